@@ -1,0 +1,84 @@
+const { defineConfig, globalIgnores } = require("eslint/config");
+const expoConfig = require("eslint-config-expo/flat");
+const typescriptEslint = require("typescript-eslint");
+
+const TEST_FILES = ["**/*.test.{ts,tsx}"];
+const UI_LAYERS = ["@/hooks/*", "@/contexts/*", "@/components/*", "@/screens/*", "@/navigation/*"];
+
+/** Forbids `patterns` in `files`, in addition to the imports that no shipped file may have. */
+function restrictImports(files, ...patterns) {
+  const shippedCodePatterns = [
+    {
+      regex: "^(@|(\\.\\.?/)+)(dev|test)/",
+      message: "Shipped code must not import dev/ or test/.",
+    },
+    {
+      regex: "^(\\.\\./)+(services|hooks|contexts|components|screens|navigation|constants)/",
+      message: "Import other layers through the @/ alias.",
+    },
+  ];
+  return {
+    files,
+    ignores: TEST_FILES,
+    rules: {
+      "@typescript-eslint/no-restricted-imports": [
+        "error",
+        { patterns: [...shippedCodePatterns, ...patterns] },
+      ],
+    },
+  };
+}
+
+module.exports = defineConfig([
+  globalIgnores(["server/", "**/dist/", "**/.expo/", "ios/", "android/", "**/generated/"]),
+  expoConfig,
+  {
+    files: ["**/*.{ts,tsx}"],
+    extends: [typescriptEslint.configs.recommendedTypeChecked],
+    languageOptions: { parserOptions: { projectService: true } },
+    rules: {
+      "@typescript-eslint/consistent-type-imports": "error",
+      "@typescript-eslint/no-non-null-assertion": "error",
+      "@typescript-eslint/no-unused-vars": [
+        "error",
+        { argsIgnorePattern: "^_", ignoreRestSiblings: true },
+      ],
+      "@typescript-eslint/switch-exhaustiveness-check": "error",
+      // An async function without await is the plain way to implement an async interface.
+      "@typescript-eslint/require-await": "off",
+      // tsc reports these faults itself.
+      "@typescript-eslint/no-redeclare": "off",
+      "import/namespace": "off",
+      "import/no-named-as-default": "off",
+      "import/no-named-as-default-member": "off",
+      "import/order": [
+        "error",
+        {
+          groups: [["builtin", "external"], "internal", ["parent", "sibling", "index"]],
+          pathGroups: [{ pattern: "@{,assets,dev,test}/**", group: "internal" }],
+          pathGroupsExcludedImportTypes: [],
+          "newlines-between": "always",
+          alphabetize: { order: "asc" },
+        },
+      ],
+    },
+  },
+  {
+    files: ["index.ts", "src/**/*.{ts,tsx}"],
+    ignores: TEST_FILES,
+    rules: { "@typescript-eslint/explicit-module-boundary-types": "error", "no-console": "error" },
+  },
+  restrictImports(["index.ts", "src/**/*.{ts,tsx}"]),
+  restrictImports(["src/domain/**/*.ts"], {
+    regex: "^(@/(?!domain/)|react|expo|@expo)",
+    message: "domain/ imports no other layer and nothing of React or Expo.",
+  }),
+  restrictImports(["src/services/**/*.ts"], {
+    group: UI_LAYERS,
+    message: "Services import no hooks or UI.",
+  }),
+  restrictImports(["src/{screens,components,navigation}/**/*.{ts,tsx}"], {
+    group: ["@/services/*", "@/contexts/ServicesContext"],
+    message: "Screens and components reach services through hooks.",
+  }),
+]);

@@ -1,0 +1,14 @@
+declare module "*.sql" {
+  const statements: string;
+  export default statements;
+}
+
+declare module "*.svg" {
+  const markup: string;
+  export default markup;
+}
+
+declare module "*.ttf" {
+  const assetId: number;
+  export default assetId;
+}

@@ -1,0 +1,50 @@
+import type { LeafIndex } from "./checkResult";
+import type { Severity } from "./severity";
+
+/** Milliseconds since the Unix epoch. */
+export type Timestamp = number;
+
+export type SyncStatus = "pending" | "synced" | "failed";
+
+export interface Plant {
+  id: string;
+  name: string;
+  species: string | null;
+  locationLabel: string | null;
+  createdAt: Timestamp;
+  updatedAt: Timestamp;
+  syncStatus: SyncStatus;
+}
+
+export interface Check {
+  id: string;
+  plantId: string;
+  leaf1: Severity;
+  leaf2: Severity;
+  leaf3: Severity;
+  status: Severity;
+  confidence: number;
+  checkedAt: Timestamp;
+  lat: number | null;
+  lon: number | null;
+  geohash: string | null;
+  note: string | null;
+  updatedAt: Timestamp;
+  syncStatus: SyncStatus;
+}
+
+export interface LeafPhoto {
+  checkId: string;
+  leafIndex: LeafIndex;
+  /** Relative to the photo directory, because iOS moves the app container on update. */
+  path: string;
+}
+
+export interface CareNote {
+  id: string;
+  plantId: string;
+  text: string;
+  createdAt: Timestamp;
+  updatedAt: Timestamp;
+  syncStatus: SyncStatus;
+}

@@ -1,0 +1,30 @@
+const LINE_BREAKS = /\r\n?|[\v\f\u0085\u2028\u2029]/g;
+const CONTROL_CHARACTERS = /(?![\n\t])\p{Cc}/gu;
+// In a Unicode-aware pattern this class matches unpaired surrogates only.
+const LONE_SURROGATES = /[\uD800-\uDFFF]/gu;
+const INVISIBLE_TEXT = /^[\s\p{Cf}]*$/u;
+
+/** Counts code points, as the server does. `String.length` counts UTF-16 units. */
+export function countCharacters(text: string): number {
+  return Array.from(text).length;
+}
+
+/** Normalizes line breaks, removes what PostgreSQL cannot store or nobody can see, and trims. */
+export function cleanMultilineText(text: string): string {
+  const cleanedText = text
+    .replace(LINE_BREAKS, "\n")
+    .replace(LONE_SURROGATES, "")
+    .replace(CONTROL_CHARACTERS, "")
+    .trim();
+  return INVISIBLE_TEXT.test(cleanedText) ? "" : cleanedText;
+}
+
+/** Like `cleanMultilineText`, with each run of whitespace replaced by one space. */
+export function cleanSingleLineText(text: string): string {
+  return cleanMultilineText(text).replace(/\s+/g, " ");
+}
+
+/** Returns "1 plant" or "2 plants" for a `noun` with a regular plural. */
+export function formatCount(count: number, noun: string): string {
+  return `${count.toLocaleString()} ${noun}${count === 1 ? "" : "s"}`;
+}

@@ -1,0 +1,47 @@
+import { object, string, type InferType, type StringSchema } from "yup";
+
+import { cleanMultilineText, cleanSingleLineText, countCharacters, formatCount } from "./text";
+
+/** Maximum lengths in code points. The server enforces the same values. */
+export const MAX_LENGTHS = {
+  plantName: 60,
+  species: 80,
+  locationLabel: 60,
+  checkNote: 500,
+  careNote: 1000,
+} as const;
+
+function createTextSchema(
+  cleanText: (text: string) => string,
+  maxLength: number,
+): StringSchema<string> {
+  return string()
+    .defined()
+    .transform(cleanText)
+    .test("maxLength", (text, context) => {
+      const excessCount = countCharacters(text) - maxLength;
+      return (
+        excessCount <= 0 ||
+        context.createError({
+          message: `This is ${formatCount(excessCount, "character")} too long.`,
+        })
+      );
+    });
+}
+
+export const plantFormSchema = object({
+  name: createTextSchema(cleanSingleLineText, MAX_LENGTHS.plantName).required(
+    "Give your plant a name.",
+  ),
+  species: createTextSchema(cleanSingleLineText, MAX_LENGTHS.species),
+  locationLabel: createTextSchema(cleanSingleLineText, MAX_LENGTHS.locationLabel),
+});
+
+/** An empty string stands for an omitted optional field. */
+export type PlantFormValues = InferType<typeof plantFormSchema>;
+
+export const checkNoteSchema = createTextSchema(cleanMultilineText, MAX_LENGTHS.checkNote);
+
+export const careNoteSchema = createTextSchema(cleanMultilineText, MAX_LENGTHS.careNote).required(
+  "Write something first.",
+);

@@ -1,0 +1,50 @@
+import { setStringAsync } from "expo-clipboard";
+import { randomUUID } from "expo-crypto";
+import { openSettings } from "expo-linking";
+
+import { foregroundMonitor } from "./foreground";
+import { expoHaptics, type Haptics } from "./haptics";
+import { asyncKeyValueStore, expoSecureStore, type KeyValueStore } from "./keyValueStore";
+import { findExpoLocation, type FindLocation } from "./location";
+import { createOnlineMonitor } from "./network";
+import type { Observable } from "./observable";
+import { expoCameraPermission, expoLocationPermission, type Permission } from "./permissions";
+import { expoPhotoFiles, type PhotoFiles } from "./photoFiles";
+import { openExpoConnection, type SqlConnection } from "./sqlite";
+
+/** Everything that touches the device. An entry point passes these to `<App>`. */
+export interface PlatformServices {
+  apiUrl: string;
+  createId: () => string;
+  openConnection: () => Promise<SqlConnection>;
+  keyValueStore: KeyValueStore;
+  secureStore: KeyValueStore;
+  isOnline: Observable<boolean>;
+  isInForeground: Observable<boolean>;
+  cameraPermission: Permission;
+  locationPermission: Permission;
+  openSystemSettings: () => Promise<void>;
+  findLocation: FindLocation;
+  photoFiles: PhotoFiles;
+  haptics: Haptics;
+  copyText: (text: string) => Promise<unknown>;
+}
+
+export function createPlatformServices(apiUrl: string): PlatformServices {
+  return {
+    apiUrl,
+    createId: randomUUID,
+    openConnection: openExpoConnection,
+    keyValueStore: asyncKeyValueStore,
+    secureStore: expoSecureStore,
+    isOnline: createOnlineMonitor(),
+    isInForeground: foregroundMonitor,
+    cameraPermission: expoCameraPermission,
+    locationPermission: expoLocationPermission,
+    openSystemSettings: openSettings,
+    findLocation: findExpoLocation,
+    photoFiles: expoPhotoFiles,
+    haptics: expoHaptics,
+    copyText: setStringAsync,
+  };
+}

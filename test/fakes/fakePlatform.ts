@@ -1,0 +1,95 @@
+import { randomUUID } from "node:crypto";
+import { createStore } from "zustand/vanilla";
+
+import type { KeyValueStore } from "@/services/platform/keyValueStore";
+import type { Permission, PermissionStatus } from "@/services/platform/permissions";
+import type { PhotoFiles } from "@/services/platform/photoFiles";
+import type { PlatformServices } from "@/services/platform/platformServices";
+
+import { openNodeConnection } from "./nodeConnection";
+
+function createFakeObservable(initialValue: boolean) {
+  const store = createStore(() => initialValue);
+  return {
+    getValue: store.getState,
+    subscribe: store.subscribe,
+    setValue: (value: boolean) => store.setState(value),
+  };
+}
+
+function createFakeKeyValueStore(): KeyValueStore {
+  const items = new Map<string, string>();
+  return {
+    getItem: async (key) => items.get(key) ?? null,
+    setItem: async (key, value) => void items.set(key, value),
+    removeItem: async (key) => void items.delete(key),
+  };
+}
+
+interface FakePermission extends Permission {
+  status: PermissionStatus;
+  requestCount: number;
+}
+
+/** `request` changes `status` to `requestedStatus`, as the user's answer to the prompt would. */
+export function createFakePermission(
+  status: PermissionStatus,
+  requestedStatus: PermissionStatus = status,
+): FakePermission {
+  const permission: FakePermission = {
+    status,
+    requestCount: 0,
+    getStatus: async () => permission.status,
+    request: async () => {
+      permission.requestCount += 1;
+      permission.status = requestedStatus;
+      return permission.status;
+    },
+  };
+  return permission;
+}
+
+/** The content of a saved file is the URI that it was saved from. */
+function createFakePhotoFiles(): PhotoFiles {
+  const files = new Map<string, string>();
+  return {
+    saveFile: async (sourceUri, path) => void files.set(path, sourceUri),
+    getUri: (path) => `file:///documents/photos/${path}`,
+    readBase64: async (path) => {
+      const content = files.get(path);
+      return content === undefined ? null : btoa(content);
+    },
+    listPaths: async () => [...files.keys()],
+    deleteFiles: async (paths) => paths.forEach((path) => files.delete(path)),
+  };
+}
+
+export interface FakePlatform extends PlatformServices {
+  isOnline: ReturnType<typeof createFakeObservable>;
+  isInForeground: ReturnType<typeof createFakeObservable>;
+}
+
+/** A phone that is offline at first. Its storage outlives an app instance, as a real one's does. */
+export function createFakePlatform(): FakePlatform {
+  const connection = openNodeConnection();
+  return {
+    apiUrl: "http://127.0.0.1:0",
+    createId: randomUUID,
+    openConnection: async () => ({ ...connection, close: async () => {} }),
+    keyValueStore: createFakeKeyValueStore(),
+    secureStore: createFakeKeyValueStore(),
+    isOnline: createFakeObservable(false),
+    isInForeground: createFakeObservable(true),
+    cameraPermission: createFakePermission("granted"),
+    locationPermission: createFakePermission("granted"),
+    openSystemSettings: async () => {},
+    findLocation: async () => ({
+      type: "found",
+      coordinates: { lat: 57.64911, lon: 10.40744 },
+      isApproximate: false,
+    }),
+    photoFiles: createFakePhotoFiles(),
+    haptics: { playImpact: () => {}, playSelection: () => {}, playSuccess: () => {} },
+    copyText: async () => {},
+  };
+}
