@@ -1,0 +1,65 @@
+"""Assembly of the routes, the middleware and the resources of one worker."""
+
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+
+from fastapi import FastAPI
+from fastapi.exceptions import RequestValidationError
+from fastapi.middleware.cors import CORSMiddleware
+from pydantic.alias_generators import to_camel
+from starlette.middleware.body_limit import RequestBodyLimitMiddleware
+
+from trefoil import health
+from trefoil.auth import routes as auth_routes
+from trefoil.config import Settings
+from trefoil.database import create_request_engine
+from trefoil.errors import DatabaseUnavailableError, describe_errors, handle_validation_error
+from trefoil.jobs import create_scheduler
+from trefoil.journal import routes as journal_routes
+from trefoil.logs import RequestLogMiddleware
+from trefoil.signals import live as live_routes
+from trefoil.signals import routes as signal_routes
+from trefoil.signals.notifications import RegionNotifier
+
+
+@asynccontextmanager
+async def manage_resources(app: FastAPI) -> AsyncIterator[dict[str, object]]:
+    """Start without waiting for the database: requests get 503 until it is available."""
+    settings: Settings = app.state.settings
+    engine = create_request_engine(settings.database_url, settings.database_pool_size)
+    scheduler = create_scheduler(settings.database_url)
+    scheduler.start()
+    async with RegionNotifier(settings.database_url) as notifier:
+        yield {"settings": settings, "engine": engine, "notifier": notifier}
+    scheduler.shutdown()
+    await engine.dispose()
+
+
+def create_api() -> FastAPI:
+    """Create the routes alone, which is all that the OpenAPI document needs."""
+    app = FastAPI(
+        title="Trefoil API",
+        version="1.0.0",
+        lifespan=manage_resources,
+        exception_handlers={RequestValidationError: handle_validation_error},
+        responses=describe_errors(DatabaseUnavailableError),
+        generate_unique_id_function=lambda route: to_camel(route.name),
+    )
+    for module in (auth_routes, journal_routes, signal_routes, live_routes, health):
+        app.include_router(module.router)
+    return app
+
+
+def create_app(settings: Settings) -> FastAPI:
+    app = create_api()
+    app.state.settings = settings
+    app.add_middleware(RequestBodyLimitMiddleware, max_body_size=settings.max_body_bytes)
+    app.add_middleware(
+        CORSMiddleware,
+        allow_origins=settings.cors_origins,
+        allow_methods=["GET", "POST", "PUT", "DELETE"],
+        allow_headers=["Authorization"],
+        expose_headers=["Retry-After"],
+    )
+    app.add_middleware(RequestLogMiddleware)
+    return app

@@ -1,0 +1,16 @@
+from uuid import UUID
+
+from pydantic import Field
+
+from trefoil.schemas import ApiSchema
+
+
+class DeviceCredentials(ApiSchema):
+    device_id: UUID = Field(description="A random UUID. Whoever knows it can read the journal.")
+
+
+class DeviceSession(ApiSchema):
+    access_token: str
+    sync_epoch: UUID = Field(
+        description="Identifies the server's copy of the journal. When it changes, upload it all."
+    )

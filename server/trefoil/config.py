@@ -1,0 +1,59 @@
+"""Settings, each read from the environment variable of the same name in upper case."""
+
+import sys
+from typing import Annotated, TypeVar
+
+from pydantic import Field, PositiveInt, SecretStr, ValidationError, field_validator
+from pydantic_settings import BaseSettings, NoDecode
+from uvicorn.config import STARTUP_FAILURE
+
+MIN_SECRET_LENGTH = 32
+
+
+class DatabaseSettings(BaseSettings):
+    """The settings of the commands that only need the database."""
+
+    database_url: str = Field(
+        default="postgresql://localhost/trefoil", pattern=r"^postgres(ql)?://", repr=False
+    )
+
+
+class Settings(DatabaseSettings):
+    jwt_secret: SecretStr
+    cors_origins: Annotated[list[str], NoDecode] = []
+    database_pool_size: PositiveInt = 10
+    token_lifetime_days: PositiveInt = 30
+    max_body_bytes: PositiveInt = 4 * 1024 * 1024
+    max_signals_per_day: PositiveInt = 300
+    max_new_devices_per_hour: PositiveInt = 120
+    live_auth_timeout_seconds: float = Field(default=5, gt=0)
+    live_update_interval_seconds: float = Field(default=2, gt=0)
+
+    @field_validator("jwt_secret")
+    @classmethod
+    def validate_secret_length(cls, value: SecretStr) -> SecretStr:
+        if len(value.get_secret_value().strip()) < MIN_SECRET_LENGTH:
+            raise ValueError(f"the secret must have at least {MIN_SECRET_LENGTH} characters")
+        return value
+
+    @field_validator("cors_origins", mode="before")
+    @classmethod
+    def split_origins(cls, value: object) -> object:
+        if not isinstance(value, str):
+            return value
+        return [origin.rstrip("/") for origin in value.replace(",", " ").split()]
+
+
+SettingsT = TypeVar("SettingsT", bound=DatabaseSettings)
+
+
+def load_settings(settings_class: type[SettingsT]) -> SettingsT:
+    """Read the environment, or exit with the invalid variables' names and never their values."""
+    try:
+        return settings_class()
+    except ValidationError as error:
+        for detail in error.errors():
+            name = str(detail["loc"][0]).upper()
+            print(f"Invalid setting {name}: {detail['msg']}", file=sys.stderr)
+        # Uvicorn restarts a worker that exits with any other code, forever.
+        sys.exit(STARTUP_FAILURE)

@@ -1,0 +1,90 @@
+"""Connections to PostgreSQL, and the classification of its outages."""
+
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+
+import asyncpg
+import structlog
+from sqlalchemy import NullPool, exc
+from sqlalchemy.ext.asyncio import AsyncConnection, AsyncEngine, create_async_engine
+from sqlmodel import SQLModel
+
+from trefoil.errors import DatabaseUnavailableError
+
+# asyncpg receives DATABASE_URL as its `dsn`, because SQLAlchemy's URL parser would turn libpq
+# options such as `sslmode` into keyword arguments that asyncpg rejects.
+DIALECT_URL = "postgresql+asyncpg://"
+CONNECT_TIMEOUT_SECONDS = 5
+QUERY_TIMEOUT_SECONDS = 10
+
+# Connection exception, insufficient resources, operator intervention, read-only standby.
+OUTAGE_SQLSTATE_PREFIXES = ("08", "53", "57", "25006")
+
+# SQLAlchemy does not wrap the driver's errors while it connects.
+CONNECTION_ERRORS = (OSError, asyncpg.PostgresError, asyncpg.InterfaceError)
+
+logger = structlog.get_logger()
+
+
+class TableModel(SQLModel):
+    """The base class of every table."""
+
+
+TableModel.metadata.naming_convention = {
+    "pk": "%(table_name)s_pkey",
+    "fk": "%(table_name)s_%(column_0_N_name)s_fkey",
+    "uq": "%(table_name)s_%(column_0_N_name)s_key",
+    "ix": "%(table_name)s_%(column_0_N_name)s_idx",
+}
+
+
+def create_request_engine(database_url: str, pool_size: int) -> AsyncEngine:
+    """Create a pooled engine whose timeouts let a request fail before the app's 15 s timeout."""
+    return create_async_engine(
+        DIALECT_URL,
+        connect_args={
+            "dsn": database_url,
+            "timeout": CONNECT_TIMEOUT_SECONDS,
+            "command_timeout": QUERY_TIMEOUT_SECONDS,
+        },
+        pool_size=pool_size,
+        max_overflow=0,
+        pool_timeout=QUERY_TIMEOUT_SECONDS,
+        pool_pre_ping=True,
+        hide_parameters=True,
+    )
+
+
+def create_maintenance_engine(database_url: str) -> AsyncEngine:
+    """Create an engine without a pool or a query timeout, for migrations, jobs and commands."""
+    return create_async_engine(
+        DIALECT_URL,
+        connect_args={"dsn": database_url, "timeout": CONNECT_TIMEOUT_SECONDS},
+        poolclass=NullPool,
+        hide_parameters=True,
+    )
+
+
+def get_sqlstate(error: exc.DBAPIError) -> str:
+    return getattr(error.orig, "sqlstate", None) or ""
+
+
+def is_outage(error: Exception) -> bool:
+    if isinstance(error, exc.DBAPIError):
+        return error.connection_invalidated or get_sqlstate(error).startswith(
+            OUTAGE_SQLSTATE_PREFIXES
+        )
+    return isinstance(error, (*CONNECTION_ERRORS, exc.TimeoutError))
+
+
+@asynccontextmanager
+async def open_transaction(engine: AsyncEngine) -> AsyncIterator[AsyncConnection]:
+    """Commit on exit, roll back on an error, and raise `DatabaseUnavailableError` in an outage."""
+    try:
+        async with engine.begin() as connection:
+            yield connection
+    except Exception as error:
+        if not is_outage(error):
+            raise
+        logger.warning("database_unavailable", error_type=type(error).__name__)
+        raise DatabaseUnavailableError from error

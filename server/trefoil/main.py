@@ -1,0 +1,8 @@
+"""The ASGI entry point: `uvicorn trefoil.main:app`."""
+
+from trefoil.application import create_app
+from trefoil.config import Settings, load_settings
+from trefoil.logs import configure_logging
+
+configure_logging()
+app = create_app(load_settings(Settings))

@@ -1,0 +1,76 @@
+"""The WebSocket that tells the app when to fetch its regions again."""
+
+import asyncio
+
+from fastapi import APIRouter, WebSocket, WebSocketDisconnect, WebSocketException, status
+from pydantic import ValidationError
+from sqlalchemy.ext.asyncio import AsyncEngine
+
+from trefoil.auth.dependencies import authenticate_token
+from trefoil.config import Settings
+from trefoil.dependencies import AppSettings, Engine
+from trefoil.errors import DatabaseUnavailableError, InvalidTokenError
+from trefoil.signals.notifications import RegionNotifier
+from trefoil.signals.schemas import LiveSubscription
+
+router = APIRouter()
+
+
+async def receive_message(websocket: WebSocket) -> str | bytes:
+    """Return the next text or binary message. Starlette's own methods accept one kind only."""
+    message = await websocket.receive()
+    if message["type"] == "websocket.disconnect":
+        raise WebSocketDisconnect(message["code"])
+    return message.get("text") or message.get("bytes") or ""
+
+
+async def receive_subscription(
+    websocket: WebSocket, settings: Settings, engine: AsyncEngine
+) -> LiveSubscription:
+    """Read and authenticate the first message, or close the socket with the cause."""
+    try:
+        async with asyncio.timeout(settings.live_auth_timeout_seconds):
+            subscription = LiveSubscription.model_validate_json(await receive_message(websocket))
+        await authenticate_token(subscription.access_token, settings, engine)
+    except TimeoutError:
+        raise WebSocketException(status.WS_1008_POLICY_VIOLATION, "Subscription timeout") from None
+    except ValidationError:
+        raise WebSocketException(status.WS_1008_POLICY_VIOLATION, "Invalid subscription") from None
+    except InvalidTokenError:
+        raise WebSocketException(status.WS_1008_POLICY_VIOLATION, "Invalid token") from None
+    except DatabaseUnavailableError:
+        raise WebSocketException(status.WS_1013_TRY_AGAIN_LATER, "Database unavailable") from None
+    return subscription
+
+
+async def send_changes(websocket: WebSocket, changed: asyncio.Event, interval: float) -> None:
+    """Send at most one message in `interval` seconds. A change meanwhile leaves `changed` set."""
+    while True:
+        await changed.wait()
+        changed.clear()
+        await websocket.send_json({"type": "regionsChanged"})
+        await asyncio.sleep(interval)
+
+
+async def stream_changes(websocket: WebSocket, settings: Settings, engine: AsyncEngine) -> None:
+    subscription = await receive_subscription(websocket, settings, engine)
+    notifier: RegionNotifier = websocket.state.notifier
+    with notifier.subscribe(set(subscription.prefixes)) as changed:
+        await websocket.send_json({"type": "subscribed"})
+        async with asyncio.TaskGroup() as tasks:
+            tasks.create_task(
+                send_changes(websocket, changed, settings.live_update_interval_seconds)
+            )
+            # Later messages are ignored; reading them is how a disconnect is detected.
+            while True:
+                await receive_message(websocket)
+
+
+@router.websocket("/signals/live")
+async def watch_regions(websocket: WebSocket, settings: AppSettings, engine: Engine) -> None:
+    await websocket.accept()
+    try:
+        await stream_changes(websocket, settings, engine)
+    except* WebSocketDisconnect:
+        # The client closing its socket is the normal end of a subscription.
+        pass

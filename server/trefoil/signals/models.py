@@ -1,0 +1,32 @@
+from datetime import date
+from uuid import UUID
+
+from sqlalchemy import SmallInteger, Text
+from sqlmodel import Field
+
+from trefoil.database import TableModel
+
+
+class Signal(TableModel, table=True):
+    """Kept only to count each id once. It deliberately has no device and no time of arrival."""
+
+    __tablename__ = "signals"
+
+    id: UUID = Field(primary_key=True)
+    geohash5: str = Field(sa_type=Text(collation="C"))
+    status: int = Field(sa_type=SmallInteger)
+    day: date = Field(index=True)
+
+
+class SignalCount(TableModel, table=True):
+    """The signals of one cell on one day, by status. Region queries read only this table."""
+
+    __tablename__ = "signal_counts"
+
+    # Byte order makes the cells of a prefix one contiguous range of the primary key.
+    geohash5: str = Field(primary_key=True, sa_type=Text(collation="C"))
+    day: date = Field(primary_key=True)
+    healthy: int
+    watch: int
+    treat: int
+    critical: int

@@ -1,0 +1,42 @@
+from datetime import date
+from typing import Annotated
+from uuid import UUID
+
+from pydantic import BeforeValidator, Field
+
+from trefoil.schemas import ApiSchema, StrictSeverity
+
+MAX_PREFIX_COUNT = 9
+
+
+def parse_day(value: object) -> date:
+    """Reject Unix times and datetimes, which pydantic would coerce to a date."""
+    if not isinstance(value, str):
+        raise ValueError("day must be an ISO 8601 date string")
+    return date.fromisoformat(value)
+
+
+Geohash5 = Annotated[str, Field(pattern=r"^[0-9b-hjkmnp-z]{5}$")]
+GeohashPrefix = Annotated[str, Field(pattern=r"^[0-9b-hjkmnp-z]{3,5}$")]
+
+
+class SignalRecord(ApiSchema):
+    id: UUID
+    geohash5: Geohash5
+    status: StrictSeverity
+    day: Annotated[date, BeforeValidator(parse_day)] = Field(description="The check's UTC date.")
+
+
+class RegionCounts(ApiSchema):
+    geohash5: str
+    healthy: int
+    watch: int
+    treat: int
+    critical: int
+
+
+class LiveSubscription(ApiSchema):
+    """The first message on `/signals/live`."""
+
+    access_token: str
+    prefixes: list[GeohashPrefix] = Field(min_length=1, max_length=MAX_PREFIX_COUNT)
