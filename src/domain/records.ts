@@ -48,3 +48,18 @@ export interface CareNote {
   updatedAt: Timestamp;
   syncStatus: SyncStatus;
 }
+
+export interface CheckWithPhotos extends Check {
+  /** In leaf order. A leaf without a photo has no entry. */
+  photos: LeafPhoto[];
+}
+
+export interface GardenPlant extends Plant {
+  latestCheck: Pick<Check, "status" | "checkedAt"> | null;
+  /** The worst leaf of the latest check that has photos. */
+  latestPhotoPath: string | null;
+  /** The text of the latest care note. */
+  latestNote: string | null;
+  /** The worst sync status among the plant, its checks and its care notes. */
+  overallSyncStatus: SyncStatus;
+}

@@ -1,0 +1,58 @@
+import { createApi, type Api } from "./api/api";
+import { systemClock } from "./clock";
+import { createCareNoteRepository, type CareNoteRepository } from "./database/careNoteRepository";
+import { createCheckRepository, type CheckRepository } from "./database/checkRepository";
+import { openDatabase, type Database } from "./database/database";
+import { createDraftRepository, type DraftRepository } from "./database/draftRepository";
+import {
+  createLeafPhotoRepository,
+  type LeafPhotoRepository,
+} from "./database/leafPhotoRepository";
+import { createPlantRepository, type PlantRepository } from "./database/plantRepository";
+import { createSignalRepository, type SignalRepository } from "./database/signalRepository";
+import type { PlatformServices } from "./platform/platformServices";
+import { loadSettings, type SettingsStore } from "./settings";
+import { createPrivacy, type Privacy } from "./sync/privacy";
+import { createSyncEngine, type SyncEngine } from "./sync/syncEngine";
+
+export interface AppServices extends PlatformServices {
+  database: Database;
+  plants: PlantRepository;
+  checks: CheckRepository;
+  leafPhotos: LeafPhotoRepository;
+  careNotes: CareNoteRepository;
+  drafts: DraftRepository;
+  signals: SignalRepository;
+  settings: SettingsStore;
+  privacy: Privacy;
+  api: Api;
+  sync: SyncEngine;
+  close: () => Promise<void>;
+}
+
+/** Rejects if the database cannot be opened or migrated. It can then be called again. */
+export async function createAppServices(
+  platform: PlatformServices,
+  clock = systemClock,
+): Promise<AppServices> {
+  const settings = await loadSettings(platform.keyValueStore);
+  const database = await openDatabase(await platform.openConnection());
+  const context = { ...platform, database, clock, settings };
+  const api = createApi();
+  const sync = createSyncEngine();
+  return {
+    ...platform,
+    database,
+    plants: createPlantRepository(context),
+    checks: createCheckRepository(context),
+    leafPhotos: createLeafPhotoRepository(context),
+    careNotes: createCareNoteRepository(context),
+    drafts: createDraftRepository(context),
+    signals: createSignalRepository(context),
+    settings,
+    privacy: createPrivacy(context, sync.requestSync),
+    api,
+    sync,
+    close: database.close,
+  };
+}

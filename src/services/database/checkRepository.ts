@@ -1,0 +1,146 @@
+import { eq, type SQL } from "drizzle-orm";
+
+import { calculateConfidence, calculateStatus, type LeafSeverities } from "@/domain/checkResult";
+import { encodeGeohash, type Coordinates } from "@/domain/geohash";
+import type { Check, CheckWithPhotos, LeafPhoto, Timestamp } from "@/domain/records";
+import { createSignal } from "@/domain/signal";
+import { checkNoteSchema } from "@/domain/validation";
+
+import {
+  matchChecksBefore,
+  selectChecks,
+  selectChecksWithPhotos,
+  type CheckCursor,
+} from "./checkQueries";
+import { deleteChecks } from "./deletion";
+import type { RepositoryContext } from "./repositoryContext";
+import { checks, drafts, leafPhotos, plants, signals } from "./schema";
+import { getEditValues, requireLiveRow } from "./syncedRows";
+
+export interface NewCheck {
+  /** The draft's `checkId`. Saving the same id again changes nothing. */
+  id: string;
+  plantId: string;
+  leaves: LeafSeverities;
+  checkedAt: Timestamp;
+  coordinates: Coordinates | null;
+  note: string;
+  photos: Pick<LeafPhoto, "leafIndex" | "path">[];
+}
+
+export interface CheckPage {
+  checks: CheckWithPhotos[];
+  /** Null on the last page. */
+  nextCursor: CheckCursor | null;
+}
+
+export interface CheckRepository {
+  /** Stores the check, its photo rows and its signal, and deletes the draft, atomically. */
+  saveCheck: (check: NewCheck) => Promise<void>;
+  updateCheckNote: (id: string, note: string) => Promise<void>;
+  deleteCheck: (id: string) => Promise<void>;
+  getCheck: (id: string) => Promise<CheckWithPhotos | null>;
+  getPreviousCheck: (check: CheckCursor & { plantId: string }) => Promise<CheckWithPhotos | null>;
+  /** Newest first. */
+  listChecks: (plantId: string, cursor?: CheckCursor | null, limit?: number) => Promise<CheckPage>;
+  /** Newest first, without photos. Without `plantId`, the checks of every plant. */
+  listAllChecks: (plantId?: string) => Promise<Check[]>;
+}
+
+const PAGE_SIZE = 50;
+
+function parseNote(note: string): string | null {
+  return checkNoteSchema.validateSync(note) || null;
+}
+
+export function toCheckRow(check: NewCheck, updatedAt: Timestamp): Omit<Check, "syncStatus"> {
+  const { id, plantId, leaves, checkedAt, coordinates } = check;
+  const [leaf1, leaf2, leaf3] = leaves;
+  return {
+    id,
+    plantId,
+    leaf1,
+    leaf2,
+    leaf3,
+    status: calculateStatus(leaves),
+    confidence: calculateConfidence(leaves),
+    checkedAt,
+    lat: coordinates?.lat ?? null,
+    lon: coordinates?.lon ?? null,
+    geohash: coordinates && encodeGeohash(coordinates),
+    note: parseNote(check.note),
+    updatedAt,
+  };
+}
+
+export function createCheckRepository(context: RepositoryContext): CheckRepository {
+  const { database, clock, createId, photoFiles, settings } = context;
+
+  const findCheck = (condition: SQL | undefined): Promise<CheckWithPhotos | null> =>
+    database.read(async (session) => {
+      const [check] = await selectChecksWithPhotos(session, condition, 1);
+      return check ?? null;
+    });
+
+  return {
+    saveCheck: (check) =>
+      database.write(async (session) => {
+        const { id: checkId, plantId, checkedAt } = check;
+        await requireLiveRow(session, plants, plantId);
+        const [row] = await session
+          .insert(checks)
+          .values(toCheckRow(check, clock.getTime()))
+          .onConflictDoNothing()
+          .returning();
+        if (!row) return;
+
+        for (const { leafIndex, path } of check.photos) {
+          const severity = row[`leaf${leafIndex}`];
+          await session
+            .insert(leafPhotos)
+            .values({ checkId, leafIndex, path, plantId, checkedAt, severity });
+        }
+        if (settings.getState().shareSignals && row.geohash !== null) {
+          const signal = createSignal(createId(), row.geohash, row.status, checkedAt);
+          await session.insert(signals).values({ ...signal, checkId });
+        }
+        await session.delete(drafts).where(eq(drafts.plantId, plantId));
+      }),
+
+    updateCheckNote: (id, note) =>
+      database.write(async (session) => {
+        await requireLiveRow(session, checks, id);
+        await session
+          .update(checks)
+          .set({ note: parseNote(note), ...getEditValues(checks, clock.getTime()) })
+          .where(eq(checks.id, id));
+      }),
+
+    deleteCheck: async (id) => {
+      const photoPaths = await database.write((session) =>
+        deleteChecks(session, eq(checks.id, id), clock.getTime()),
+      );
+      await photoFiles.deleteFiles(photoPaths);
+    },
+
+    getCheck: (id) => findCheck(eq(checks.id, id)),
+
+    getPreviousCheck: (check) => findCheck(matchChecksBefore(check.plantId, check)),
+
+    listChecks: (plantId, cursor = null, limit = PAGE_SIZE) =>
+      database.read(async (session) => {
+        const condition = matchChecksBefore(plantId, cursor);
+        const rows = await selectChecksWithPhotos(session, condition, limit + 1);
+        const lastCheck = rows.length > limit ? rows[limit - 1] : undefined;
+        return {
+          checks: rows.slice(0, limit),
+          nextCursor: lastCheck ? { checkedAt: lastCheck.checkedAt, id: lastCheck.id } : null,
+        };
+      }),
+
+    listAllChecks: (plantId) =>
+      database.read((session) =>
+        selectChecks(session, plantId === undefined ? undefined : eq(checks.plantId, plantId)),
+      ),
+  };
+}

@@ -1,0 +1,68 @@
+import { and, desc, eq, exists, isNull, sql, type SQL } from "drizzle-orm";
+import { alias } from "drizzle-orm/sqlite-core";
+
+import type { GardenPlant, SyncStatus } from "@/domain/records";
+
+import type { Session } from "./database";
+import { careNotes, checks, leafPhotos, plants } from "./schema";
+
+export const PLANT_COLUMNS = {
+  id: plants.id,
+  name: plants.name,
+  species: plants.species,
+  locationLabel: plants.locationLabel,
+  createdAt: plants.createdAt,
+  updatedAt: plants.updatedAt,
+  syncStatus: plants.syncStatus,
+};
+
+function matchAnyRecord(session: Session, syncStatus: SyncStatus): SQL {
+  const [matchChecks, matchNotes] = [checks, careNotes].map((table) =>
+    exists(
+      session
+        .select({ plantId: table.plantId })
+        .from(table)
+        .where(and(eq(table.syncStatus, syncStatus), eq(table.plantId, plants.id))),
+    ),
+  );
+  return sql`${eq(plants.syncStatus, syncStatus)} or ${matchChecks} or ${matchNotes}`;
+}
+
+/** Every subquery is one index seek a plant, so the cost does not depend on the check count. */
+export function selectGardenPlants(session: Session): Promise<GardenPlant[]> {
+  const latestCheck = alias(checks, "latest_check");
+  const latestCheckId = session
+    .select({ id: checks.id })
+    .from(checks)
+    .where(and(eq(checks.plantId, plants.id), isNull(checks.deletedAt)))
+    .orderBy(desc(checks.checkedAt), desc(checks.id))
+    .limit(1);
+  const latestPhotoPath = session
+    .select({ path: leafPhotos.path })
+    .from(leafPhotos)
+    .where(eq(leafPhotos.plantId, plants.id))
+    .orderBy(desc(leafPhotos.checkedAt), desc(leafPhotos.severity))
+    .limit(1);
+  const latestNote = session
+    .select({ text: careNotes.text })
+    .from(careNotes)
+    .where(and(eq(careNotes.plantId, plants.id), isNull(careNotes.deletedAt)))
+    .orderBy(desc(careNotes.createdAt), desc(careNotes.id))
+    .limit(1);
+
+  return session
+    .select({
+      ...PLANT_COLUMNS,
+      latestCheck: { status: latestCheck.status, checkedAt: latestCheck.checkedAt },
+      latestPhotoPath: sql<string | null>`${latestPhotoPath}`,
+      latestNote: sql<string | null>`${latestNote}`,
+      overallSyncStatus: sql<SyncStatus>`case
+        when ${matchAnyRecord(session, "failed")} then 'failed'
+        when ${matchAnyRecord(session, "pending")} then 'pending'
+        else 'synced' end`,
+    })
+    .from(plants)
+    .leftJoin(latestCheck, eq(latestCheck.id, latestCheckId))
+    .where(isNull(plants.deletedAt))
+    .orderBy(plants.createdAt, plants.id);
+}

@@ -1,0 +1,34 @@
+import { eq, type SQL } from "drizzle-orm";
+
+import type { LeafPhoto } from "@/domain/records";
+
+import type { Session } from "./database";
+import type { RepositoryContext } from "./repositoryContext";
+import { leafPhotos } from "./schema";
+
+export interface LeafPhotoRepository {
+  /** In leaf order. */
+  listCheckPhotos: (checkId: string) => Promise<LeafPhoto[]>;
+  /** The files of every saved check. Drafts' files are not included. */
+  listAllPaths: () => Promise<string[]>;
+}
+
+export function selectLeafPhotos(session: Session, condition?: SQL): Promise<LeafPhoto[]> {
+  return session
+    .select({ checkId: leafPhotos.checkId, leafIndex: leafPhotos.leafIndex, path: leafPhotos.path })
+    .from(leafPhotos)
+    .where(condition)
+    .orderBy(leafPhotos.checkId, leafPhotos.leafIndex);
+}
+
+export function createLeafPhotoRepository({ database }: RepositoryContext): LeafPhotoRepository {
+  return {
+    listCheckPhotos: (checkId) =>
+      database.read((session) => selectLeafPhotos(session, eq(leafPhotos.checkId, checkId))),
+
+    listAllPaths: async () => {
+      const photos = await database.read(selectLeafPhotos);
+      return photos.map((photo) => photo.path);
+    },
+  };
+}

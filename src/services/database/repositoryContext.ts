@@ -1,0 +1,13 @@
+import type { Clock } from "@/services/clock";
+import type { PhotoFiles } from "@/services/platform/photoFiles";
+import type { SettingsStore } from "@/services/settings";
+
+import type { Database } from "./database";
+
+export interface RepositoryContext {
+  database: Database;
+  clock: Clock;
+  createId: () => string;
+  photoFiles: PhotoFiles;
+  settings: SettingsStore;
+}

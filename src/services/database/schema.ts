@@ -1,0 +1,130 @@
+import { index, integer, primaryKey, real, sqliteTable, text } from "drizzle-orm/sqlite-core";
+
+import type { CheckDraft } from "@/domain/checkDraft";
+import type { LeafIndex } from "@/domain/checkResult";
+import type { SyncStatus } from "@/domain/records";
+import type { Severity } from "@/domain/severity";
+import type { FailureCause } from "@/domain/syncSummary";
+
+const defineSeverity = () => integer().$type<Severity>().notNull();
+
+const definePlantId = () =>
+  text()
+    .notNull()
+    .references(() => plants.id);
+
+const defineCheckId = () =>
+  text()
+    .notNull()
+    .references(() => checks.id);
+
+const defineBackoffColumns = () => ({
+  syncAttempts: integer().notNull().default(0),
+  nextAttemptAt: integer(),
+});
+
+const defineSyncColumns = () => ({
+  updatedAt: integer().notNull(),
+  deletedAt: integer(),
+  syncStatus: text().$type<SyncStatus>().notNull().default("pending"),
+  ...defineBackoffColumns(),
+  lastError: text().$type<FailureCause>(),
+});
+
+export const plants = sqliteTable(
+  "plants",
+  {
+    id: text().primaryKey(),
+    name: text().notNull(),
+    species: text(),
+    locationLabel: text(),
+    createdAt: integer().notNull(),
+    ...defineSyncColumns(),
+  },
+  (table) => [index("plants_by_sync_status").on(table.syncStatus)],
+);
+
+export const checks = sqliteTable(
+  "checks",
+  {
+    id: text().primaryKey(),
+    plantId: definePlantId(),
+    leaf1: defineSeverity(),
+    leaf2: defineSeverity(),
+    leaf3: defineSeverity(),
+    status: defineSeverity(),
+    confidence: real().notNull(),
+    checkedAt: integer().notNull(),
+    lat: real(),
+    lon: real(),
+    geohash: text(),
+    note: text(),
+    ...defineSyncColumns(),
+  },
+  (table) => [
+    index("checks_by_plant").on(table.plantId, table.deletedAt, table.checkedAt, table.id),
+    index("checks_by_sync_status").on(table.syncStatus, table.plantId),
+  ],
+);
+
+export const careNotes = sqliteTable(
+  "care_notes",
+  {
+    id: text().primaryKey(),
+    plantId: definePlantId(),
+    text: text().notNull(),
+    createdAt: integer().notNull(),
+    ...defineSyncColumns(),
+  },
+  (table) => [
+    index("care_notes_by_plant").on(table.plantId, table.deletedAt, table.createdAt, table.id),
+    index("care_notes_by_sync_status").on(table.syncStatus, table.plantId),
+  ],
+);
+
+export const leafPhotos = sqliteTable(
+  "leaf_photos",
+  {
+    checkId: defineCheckId(),
+    leafIndex: integer().$type<LeafIndex>().notNull(),
+    path: text().notNull(),
+    // Copies of immutable check columns, so that one index seek finds a plant's latest photo.
+    plantId: definePlantId(),
+    checkedAt: integer().notNull(),
+    severity: defineSeverity(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.checkId, table.leafIndex] }),
+    index("leaf_photos_by_plant").on(table.plantId, table.checkedAt, table.severity),
+  ],
+);
+
+export const drafts = sqliteTable("drafts", {
+  plantId: definePlantId().primaryKey(),
+  document: text({ mode: "json" }).$type<CheckDraft>().notNull(),
+});
+
+/** Signals not yet sent. `checkId` stays on the phone. */
+export const signals = sqliteTable("signals", {
+  id: text().primaryKey(),
+  checkId: defineCheckId(),
+  geohash5: text().notNull(),
+  status: defineSeverity(),
+  day: text().notNull(),
+  ...defineBackoffColumns(),
+});
+
+/** Has one row while `DELETE /checks/coordinates` is queued, and none otherwise. */
+export const coordinateDeletions = sqliteTable("coordinate_deletions", {
+  id: integer().primaryKey(),
+  ...defineBackoffColumns(),
+});
+
+/** Has at most one row: the position in the server's copy of the journal. */
+export const checkpoints = sqliteTable("checkpoints", {
+  id: integer().primaryKey(),
+  syncEpoch: text().notNull(),
+  cursor: integer().notNull(),
+  /** True from the acceptance of a recovery code until the last page is downloaded. */
+  isRestoring: integer({ mode: "boolean" }).notNull(),
+});

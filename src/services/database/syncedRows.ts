@@ -1,0 +1,60 @@
+import { and, eq, isNull, sql, type SQL } from "drizzle-orm";
+
+import type { SyncStatus, Timestamp } from "@/domain/records";
+
+import type { Session } from "./database";
+import { plants, type careNotes, type checks } from "./schema";
+
+export type ChildTable = typeof checks | typeof careNotes;
+export type SyncedTable = typeof plants | ChildTable;
+
+export const NO_ATTEMPTS = { syncAttempts: 0, nextAttemptAt: null, lastError: null } as const;
+export const QUEUED = { syncStatus: "pending", ...NO_ATTEMPTS } as const;
+export const SYNCED = { syncStatus: "synced", ...NO_ATTEMPTS } as const;
+
+type EditValues = typeof QUEUED & { updatedAt: SQL };
+
+/** `updatedAt` always increases, so an edit wins over the row's last version on any clock. */
+export function getEditValues(table: SyncedTable, time: Timestamp): EditValues {
+  return { ...QUEUED, updatedAt: sql`max(${time}, ${table.updatedAt} + 1)` };
+}
+
+export function getTombstoneValues(
+  table: SyncedTable,
+  time: Timestamp,
+): EditValues & { deletedAt: Timestamp } {
+  return { ...getEditValues(table, time), deletedAt: time };
+}
+
+export function matchLiveRow(table: SyncedTable, id: string): SQL | undefined {
+  return and(eq(table.id, id), isNull(table.deletedAt));
+}
+
+/** The join condition that hides deleted children, and the children of a deleted plant. */
+export function matchLivePlant(table: ChildTable): SQL | undefined {
+  return and(eq(plants.id, table.plantId), isNull(plants.deletedAt), isNull(table.deletedAt));
+}
+
+/** A pending child of a failed plant cannot be sent, so it shows as failed. Needs the join. */
+export function selectSyncStatus(table: ChildTable): SQL<SyncStatus> {
+  return sql`case when ${table.syncStatus} = 'pending' and ${plants.syncStatus} = 'failed'
+    then 'failed' else ${table.syncStatus} end`;
+}
+
+export async function hasLiveRow(
+  session: Session,
+  table: SyncedTable,
+  id: string,
+): Promise<boolean> {
+  const rows = await session.select({ id: table.id }).from(table).where(matchLiveRow(table, id));
+  return rows.length > 0;
+}
+
+/** Throws if the row is gone, for example because sync deleted it while a form was open. */
+export async function requireLiveRow(
+  session: Session,
+  table: SyncedTable,
+  id: string,
+): Promise<void> {
+  if (!(await hasLiveRow(session, table, id))) throw new Error(`no live row has the id ${id}`);
+}
