@@ -1,0 +1,80 @@
+import type { ExpoConfig } from "expo/config";
+
+import { version } from "./package.json";
+
+const APP_ID = "app.trefoil.journal";
+const LIGHT_BACKGROUND = "#F4F8F3";
+const DARK_BACKGROUND = "#101511";
+
+/** Expo sets NODE_ENV to "production" whenever it bundles for a release. */
+function validateReleaseApiUrl(): void {
+  const apiUrl = String(process.env.EXPO_PUBLIC_API_URL ?? "");
+  const isValid = /^https:\/\/\S+$/.test(apiUrl) && URL.canParse(apiUrl);
+  if (process.env.NODE_ENV === "production" && !isValid) {
+    throw new Error(`A release build needs an https URL in EXPO_PUBLIC_API_URL, got "${apiUrl}".`);
+  }
+}
+
+export default function createConfig(): ExpoConfig {
+  validateReleaseApiUrl();
+  return {
+    name: "Trefoil",
+    slug: "trefoil",
+    scheme: "trefoil",
+    version,
+    platforms: ["ios", "android"],
+    orientation: "portrait",
+    userInterfaceStyle: "automatic",
+    icon: "./assets/images/icon.png",
+    ios: {
+      bundleIdentifier: APP_ID,
+      config: { usesNonExemptEncryption: false },
+    },
+    android: {
+      package: APP_ID,
+      adaptiveIcon: {
+        foregroundImage: "./assets/images/adaptive-icon-foreground.png",
+        backgroundImage: "./assets/images/adaptive-icon-background.png",
+        monochromeImage: "./assets/images/adaptive-icon-monochrome.png",
+      },
+      blockedPermissions: [
+        "android.permission.READ_EXTERNAL_STORAGE",
+        "android.permission.RECORD_AUDIO",
+        "android.permission.SYSTEM_ALERT_WINDOW",
+        "android.permission.WRITE_EXTERNAL_STORAGE",
+      ],
+    },
+    plugins: [
+      [
+        "expo-camera",
+        {
+          cameraPermission:
+            "Trefoil uses the camera to photograph the leaves you check. Photos are never uploaded.",
+          microphonePermission: false,
+          recordAudioAndroid: false,
+          barcodeScannerEnabled: false,
+        },
+      ],
+      [
+        "expo-location",
+        {
+          locationWhenInUsePermission:
+            "Trefoil notes where you made each check and shows plant signals for your area.",
+          locationAlwaysAndWhenInUsePermission: false,
+          locationAlwaysPermission: false,
+          motionUsagePermission: false,
+        },
+      ],
+      ["expo-secure-store", { faceIDPermission: false }],
+      [
+        "expo-splash-screen",
+        {
+          image: "./assets/images/splash.png",
+          imageWidth: 200,
+          backgroundColor: LIGHT_BACKGROUND,
+          dark: { image: "./assets/images/splash.png", backgroundColor: DARK_BACKGROUND },
+        },
+      ],
+    ],
+  };
+}

@@ -1,0 +1,22 @@
+import Constants from "expo-constants";
+import { Platform } from "react-native";
+
+import { createPlatformServices, type PlatformServices } from "@/services/platform/platformServices";
+
+import { API_PORT } from "./apiPort";
+import { createBrowserFakes } from "./fakes/browserFakes";
+import type { LaunchOptions } from "./launchOptions";
+
+/** The API runs on the computer that served the bundle. */
+function getDevApiUrl(): string {
+  const bundleHost = Constants.expoConfig?.hostUri ?? location.host;
+  return `http://${new URL(`http://${bundleHost}`).hostname}:${API_PORT}`;
+}
+
+export async function createDevServices(options: LaunchOptions): Promise<PlatformServices> {
+  const services = {
+    ...createPlatformServices(options.apiUrl ?? getDevApiUrl()),
+    ...(Platform.OS === "web" ? await createBrowserFakes() : {}),
+  };
+  return { ...services, ...options.overrideServices?.(services) };
+}

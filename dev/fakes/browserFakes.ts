@@ -1,0 +1,16 @@
+import type { PlatformServices } from "@/services/platform/platformServices";
+
+import { installFontScale } from "./fontScale";
+import { openBrowserPhotoFiles } from "./photoFiles";
+import { browserSecureStore } from "./secureStore";
+
+/** Returns replacements for the services that a browser lacks. */
+export async function createBrowserFakes(): Promise<Partial<PlatformServices>> {
+  installFontScale();
+  return {
+    secureStore: browserSecureStore,
+    photoFiles: await openBrowserPhotoFiles(),
+    openSystemSettings: async () =>
+      alert("A phone opens its Settings here. In a browser, change this site's permissions."),
+  };
+}

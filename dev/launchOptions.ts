@@ -1,0 +1,15 @@
+import type { PlatformServices } from "@/services/platform/platformServices";
+
+import type { PlantSeed } from "./demo/plantSeed";
+
+export interface LaunchOptions {
+  apiUrl?: string;
+  /** Stored at the first launch only. */
+  garden?: "demo" | PlantSeed[];
+  overrideServices?: (services: PlatformServices) => Partial<PlatformServices>;
+}
+
+declare global {
+  /** Browser tests set this before the bundle loads. */
+  var trefoilLaunchOptions: LaunchOptions | undefined;
+}

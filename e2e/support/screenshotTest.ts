@@ -1,0 +1,48 @@
+import type { Page } from "@playwright/test";
+import path from "node:path";
+
+import { appTest } from "./appTest";
+import { writeContactSheet, type Screenshot } from "./contactSheet";
+import { scaleText } from "./scaleText";
+import { applyVariant, DEFAULT_VARIANT, VARIANTS, type Variant } from "./variants";
+import { ROOT_DIRECTORY } from "../../scripts/paths";
+
+export { expect } from "@playwright/test";
+
+const OUTPUT_DIRECTORY = path.join(ROOT_DIRECTORY, "screenshots");
+const LAYOUT_DELAY_MS = 500;
+
+interface ScreenshotFixtures {
+  /** Writes the current state to screenshots/<name>.png and screenshots/<variant>/<name>.png. */
+  capture: (name: string) => Promise<void>;
+}
+
+async function takeScreenshot(page: Page, variant: Variant, name: string): Promise<Screenshot> {
+  const restoreText = await page.evaluateHandle(scaleText, variant.fontScale);
+  await page.waitForTimeout(LAYOUT_DELAY_MS);
+  const image = await page.screenshot({
+    path: path.join(OUTPUT_DIRECTORY, variant.name, `${name}.png`),
+  });
+  await restoreText.evaluate((restore) => restore());
+  return { variant, image };
+}
+
+/** Runs the app against the in-memory server, inside a phone's safe area. */
+export const test = appTest.extend<ScreenshotFixtures>({
+  apiUrl: "http://127.0.0.1:0",
+
+  capture: async ({ browser, context, page }, provide) => {
+    const session = await context.newCDPSession(page);
+    await applyVariant(page, session, DEFAULT_VARIANT);
+
+    await provide(async (name) => {
+      const screenshots: Screenshot[] = [];
+      for (const variant of VARIANTS) {
+        await applyVariant(page, session, variant);
+        screenshots.push(await takeScreenshot(page, variant, name));
+      }
+      await applyVariant(page, session, DEFAULT_VARIANT);
+      await writeContactSheet(browser, screenshots, path.join(OUTPUT_DIRECTORY, `${name}.png`));
+    });
+  },
+});
