@@ -1,7 +1,10 @@
 import Constants from "expo-constants";
 import { Platform } from "react-native";
 
-import { createPlatformServices, type PlatformServices } from "@/services/platform/platformServices";
+import {
+  createPlatformServices,
+  type PlatformServices,
+} from "@/services/platform/platformServices";
 
 import { API_PORT } from "./apiPort";
 import { createBrowserFakes } from "./fakes/browserFakes";
