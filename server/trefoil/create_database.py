@@ -5,7 +5,6 @@ import sys
 
 import asyncpg
 from sqlalchemy import make_url
-from sqlalchemy.dialects.postgresql.asyncpg import dialect
 
 from trefoil.config import DatabaseSettings, load_settings
 from trefoil.database import CONNECT_TIMEOUT_SECONDS, CONNECTION_ERRORS
@@ -15,7 +14,7 @@ def quote_database_name(database_url: str) -> str:
     name = make_url(database_url).database
     if not name:
         raise ValueError("the URL has no database name")
-    return dialect().identifier_preparer.quote_identifier(name)
+    return '"' + name.replace('"', '""') + '"'
 
 
 async def execute_on_server(database_url: str, statement: str) -> None:

@@ -40,7 +40,8 @@ async def create_device(connection: AsyncConnection, credential: UUID) -> Device
 
 
 async def get_sync_epoch(connection: AsyncConnection, device_id: int) -> UUID | None:
-    return await connection.scalar(select(Device.sync_epoch).where(Device.id == device_id))
+    result = await connection.execute(select(Device.sync_epoch).where(Device.id == device_id))
+    return result.scalar_one_or_none()
 
 
 async def allocate_revisions(connection: AsyncConnection, device_id: int, count: int) -> range:
