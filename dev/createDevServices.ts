@@ -7,6 +7,8 @@ import {
 } from "@/services/platform/platformServices";
 
 import { API_PORT } from "./apiPort";
+import { DEMO_GARDEN } from "./demo/demoGarden";
+import { seedGarden } from "./demo/seedGarden";
 import { createBrowserFakes } from "./fakes/browserFakes";
 import type { LaunchOptions } from "./launchOptions";
 
@@ -21,5 +23,8 @@ export async function createDevServices(options: LaunchOptions): Promise<Platfor
     ...createPlatformServices(options.apiUrl ?? getDevApiUrl()),
     ...(Platform.OS === "web" ? await createBrowserFakes() : {}),
   };
+  if (options.garden) {
+    await seedGarden(services, options.garden === "demo" ? DEMO_GARDEN : options.garden);
+  }
   return { ...services, ...options.overrideServices?.(services) };
 }

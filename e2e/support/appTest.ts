@@ -4,6 +4,8 @@ import type { LaunchOptions } from "@dev/launchOptions";
 
 import { startPreviewServer } from "./preview";
 
+const SEED_TIMEOUT_MS = 90_000;
+
 interface AppFixtures {
   apiUrl: string;
   /**
@@ -36,7 +38,10 @@ export const appTest = baseTest.extend<AppFixtures, { previewUrl: string }>({
         overrideServices: ${String(overrideServices)},
       };`);
       await page.goto(previewUrl);
-      await page.locator("#root > *").first().waitFor({ state: "attached" });
+      await page
+        .locator("#root > *")
+        .first()
+        .waitFor({ state: "attached", timeout: SEED_TIMEOUT_MS });
     });
 
     expect(pageErrors, "uncaught errors in the page").toEqual([]);

@@ -1,0 +1,69 @@
+import { set, subDays } from "date-fns";
+
+import { LEAF_INDEXES } from "@/domain/checkResult";
+import type { Timestamp } from "@/domain/records";
+import { createAppServices, type AppServices } from "@/services/appServices";
+import { systemClock } from "@/services/clock";
+import type { PlatformServices } from "@/services/platform/platformServices";
+
+import { createLeafPhotoFile } from "./createLeafPhotoFile";
+import { DEMO_COORDINATES } from "./demoLocation";
+import type { CheckSeed, PlantSeed } from "./plantSeed";
+
+const SEEDED_KEY = "dev.isGardenSeeded";
+
+/** Returns a daytime `daysAgo` days before today, or the current time for 0. */
+function getPastTime(daysAgo: number): Timestamp {
+  if (daysAgo === 0) return Date.now();
+  const timeOfDay = { hours: 7 + ((daysAgo * 5) % 11), minutes: (daysAgo * 17) % 60 };
+  return set(subDays(Date.now(), daysAgo), timeOfDay).getTime();
+}
+
+async function savePhotos(services: AppServices, seed: CheckSeed) {
+  return Promise.all(
+    LEAF_INDEXES.map(async (leafIndex) => {
+      const severity = seed.leaves[leafIndex - 1] ?? seed.leaves[0];
+      const path = `${services.createId()}.jpg`;
+      const uri = await createLeafPhotoFile(severity, seed.daysAgo + leafIndex);
+      await services.photoFiles.saveFile(uri, path);
+      return { leafIndex, path };
+    }),
+  );
+}
+
+/** Stores `garden` through the repositories, once, and only in a journal without plants. */
+export async function seedGarden(platform: PlatformServices, garden: PlantSeed[]): Promise<void> {
+  if (await platform.keyValueStore.getItem(SEEDED_KEY)) return;
+
+  let time = 0;
+  const services = await createAppServices(platform, { ...systemClock, getTime: () => time });
+
+  async function savePlant(seed: PlantSeed): Promise<void> {
+    const { name, species = "", locationLabel = "", checks = [], careNotes = [] } = seed;
+    time = getPastTime(Math.max(0, ...[...checks, ...careNotes].map(({ daysAgo }) => daysAgo)));
+    const plantId = await services.plants.createPlant({ name, species, locationLabel });
+
+    for (const check of checks) {
+      time = getPastTime(check.daysAgo);
+      await services.checks.saveCheck({
+        id: services.createId(),
+        plantId,
+        leaves: check.leaves,
+        checkedAt: time,
+        coordinates: check.hasLocation ? DEMO_COORDINATES : null,
+        note: check.note ?? "",
+        photos: check.hasPhotos ? await savePhotos(services, check) : [],
+      });
+    }
+    for (const { daysAgo, text } of careNotes) {
+      time = getPastTime(daysAgo);
+      await services.careNotes.createCareNote(plantId, text);
+    }
+  }
+
+  if ((await services.plants.listGardenPlants()).length === 0) {
+    for (const seed of garden) await savePlant(seed);
+  }
+  await services.close();
+  await platform.keyValueStore.setItem(SEEDED_KEY, "true");
+}
