@@ -1,4 +1,6 @@
 import { createApi, type Api } from "./api/api";
+import { createAuthenticator } from "./api/authenticator";
+import { createHttpTransport } from "./api/transport";
 import { systemClock } from "./clock";
 import { createCareNoteRepository, type CareNoteRepository } from "./database/careNoteRepository";
 import { createCheckRepository, type CheckRepository } from "./database/checkRepository";
@@ -34,12 +36,13 @@ export interface AppServices extends PlatformServices {
 export async function createAppServices(
   platform: PlatformServices,
   clock = systemClock,
+  transport = createHttpTransport(platform.apiUrl),
 ): Promise<AppServices> {
   const settings = await loadSettings(platform.keyValueStore);
   const database = await openDatabase(await platform.openConnection());
-  const context = { ...platform, database, clock, settings };
-  const api = createApi();
-  const sync = createSyncEngine();
+  const authenticator = createAuthenticator(platform, transport);
+  const context = { ...platform, database, clock, settings, transport, authenticator };
+  const sync = createSyncEngine(context);
   return {
     ...platform,
     database,
@@ -51,8 +54,11 @@ export async function createAppServices(
     signals: createSignalRepository(context),
     settings,
     privacy: createPrivacy(context, sync.requestSync),
-    api,
+    api: createApi(context),
     sync,
-    close: database.close,
+    close: async () => {
+      await sync.close();
+      await database.close();
+    },
   };
 }

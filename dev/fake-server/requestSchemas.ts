@@ -1,0 +1,128 @@
+import { array, mixed, number, object, string, type ObjectSchema, type StringSchema } from "yup";
+
+import { calculateConfidence, calculateStatus, getLeafSeverities } from "@/domain/checkResult";
+import { SEVERITIES, type Severity } from "@/domain/severity";
+import { countCharacters } from "@/domain/text";
+import { MAX_LENGTHS } from "@/domain/validation";
+import type {
+  CareNoteRecord,
+  CheckInput,
+  PlantRecord,
+  RecordBatchInput,
+  SignalRecord,
+} from "@/services/api/apiTypes";
+import { MAX_BATCH_SIZE } from "@/services/api/endpoints";
+
+const DATE_TIME = /^\d{4}-\d\d-\d\dT\d\d:\d\d:\d\d(\.\d+)?(Z|[+-]\d\d:\d\d)$/;
+const MAX_TIME = Date.UTC(9001, 0);
+const UNSTORABLE_CHARACTERS = /[\0\uD800-\uDFFF]/u;
+
+const uuidSchema = string()
+  .required()
+  .matches(/^[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/i);
+
+const severitySchema = mixed<Severity>().required().oneOf(SEVERITIES);
+
+/** Converts a valid time to UTC. An invalid one becomes "", which the test refuses. */
+const timeSchema = string()
+  .defined()
+  .transform((value: string) => {
+    const time = DATE_TIME.test(value) ? Date.parse(value) : NaN;
+    return time >= 0 && time < MAX_TIME ? new Date(time).toISOString() : value && "";
+  })
+  .min(1, "${path} must be an ISO 8601 time with an offset, in the years 1970 to 9000");
+
+function createTextSchema(maxLength: number): StringSchema<string> {
+  return string()
+    .strict()
+    .defined()
+    .test({
+      message: `\${path} must be storable text of at most ${maxLength} code points`,
+      skipAbsent: true,
+      test: (text) => countCharacters(text) <= maxLength && !UNSTORABLE_CHARACTERS.test(text),
+    });
+}
+
+const RECORD_FIELDS = { id: uuidSchema, updatedAt: timeSchema, deletedAt: timeSchema.nullable() };
+
+export const credentialsSchema = object({ deviceId: uuidSchema });
+
+export const plantSchema: ObjectSchema<PlantRecord> = object({
+  ...RECORD_FIELDS,
+  name: createTextSchema(MAX_LENGTHS.plantName).min(1),
+  species: createTextSchema(MAX_LENGTHS.species).nullable(),
+  locationLabel: createTextSchema(MAX_LENGTHS.locationLabel).nullable(),
+  createdAt: timeSchema,
+});
+
+export const checkSchema: ObjectSchema<CheckInput> = object({
+  ...RECORD_FIELDS,
+  plantId: uuidSchema,
+  leaf1: severitySchema,
+  leaf2: severitySchema,
+  leaf3: severitySchema,
+  status: severitySchema,
+  confidence: number().strict().required(),
+  checkedAt: timeSchema,
+  lat: number().strict().min(-90).max(90).nullable(),
+  lon: number().strict().min(-180).max(180).nullable(),
+  note: createTextSchema(MAX_LENGTHS.checkNote).nullable(),
+})
+  .test("result", "status and confidence must agree with the leaves", (check) => {
+    const leaves = getLeafSeverities(check);
+    return (
+      check.status === calculateStatus(leaves) && check.confidence === calculateConfidence(leaves)
+    );
+  })
+  .test(
+    "coordinates",
+    "lat and lon must be sent together",
+    ({ lat, lon }) => (typeof lat === "number") === (typeof lon === "number"),
+  );
+
+export const careNoteSchema: ObjectSchema<CareNoteRecord> = object({
+  ...RECORD_FIELDS,
+  plantId: uuidSchema,
+  text: createTextSchema(MAX_LENGTHS.careNote).min(1),
+  createdAt: timeSchema,
+});
+
+export const batchSchema: ObjectSchema<RecordBatchInput> = object({
+  plants: array(plantSchema).required(),
+  checks: array(checkSchema).required(),
+  careNotes: array(careNoteSchema).required(),
+}).test(
+  "size",
+  `a batch must have at most ${MAX_BATCH_SIZE} records`,
+  (batch) => Object.values(batch).flat().length <= MAX_BATCH_SIZE,
+);
+
+export const changesQuerySchema = object({
+  cursor: number().integer().min(0).default(0),
+  limit: number().integer().min(1).max(MAX_BATCH_SIZE).default(MAX_BATCH_SIZE),
+});
+
+export const signalSchema: ObjectSchema<SignalRecord> = object({
+  id: uuidSchema,
+  geohash5: string()
+    .required()
+    .matches(/^[\db-hjkmnp-z]{5}$/),
+  status: severitySchema,
+  day: string()
+    .required()
+    .matches(/^\d{4}-\d\d-\d\d$/),
+});
+
+export const prefixesSchema = array(
+  string()
+    .required()
+    .matches(/^[\db-hjkmnp-z]{3,5}$/),
+)
+  .required()
+  .min(1)
+  .max(9);
+
+export const subscriptionSchema = object({
+  accessToken: string().required(),
+  prefixes: prefixesSchema,
+}).json();

@@ -1,0 +1,14 @@
+import type { components } from "./generated/schema";
+
+type Schemas = components["schemas"];
+
+export type PlantRecord = Schemas["PlantRecord"];
+export type CheckInput = Schemas["CheckInput"];
+export type CheckRecord = Schemas["CheckRecord"];
+export type CareNoteRecord = Schemas["CareNoteRecord"];
+export type RecordBatchInput = Schemas["RecordBatchInput"];
+export type RecordBatch = Schemas["RecordBatch"];
+export type ChangePage = Schemas["ChangePage"];
+export type DeviceSession = Schemas["DeviceSession"];
+export type SignalRecord = Schemas["SignalRecord"];
+export type RegionCounts = Schemas["RegionCounts"];

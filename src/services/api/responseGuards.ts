@@ -1,0 +1,101 @@
+import { SEVERITIES } from "@/domain/severity";
+
+import type {
+  CareNoteRecord,
+  ChangePage,
+  CheckRecord,
+  DeviceSession,
+  PlantRecord,
+  RecordBatch,
+  RegionCounts,
+} from "./apiTypes";
+
+// Plain type guards instead of yup, which is too slow for the hundreds of pages of a restore.
+
+export type Guard<Value> = (value: unknown) => value is Value;
+type Predicate = (value: unknown) => boolean;
+
+const isString: Predicate = (value) => typeof value === "string";
+const isBoolean: Predicate = (value) => typeof value === "boolean";
+const isNumber: Predicate = Number.isFinite;
+const isSeverity: Predicate = (value) => SEVERITIES.some((severity) => severity === value);
+const isDateTime: Predicate = (value) => typeof value === "string" && !isNaN(Date.parse(value));
+
+function isObject(value: unknown): value is Record<string, unknown> {
+  return typeof value === "object" && value !== null;
+}
+
+function allowNull(predicate: Predicate): Predicate {
+  return (value) => value === null || predicate(value);
+}
+
+function createArrayGuard<Item>(isItem: Guard<Item>): Guard<Item[]> {
+  return (value): value is Item[] => Array.isArray(value) && value.every(isItem);
+}
+
+/** `fields` needs a predicate for every key, so a new field in the API fails to compile. */
+function createObjectGuard<Value>(fields: Record<keyof Value, Predicate>): Guard<Value> {
+  const entries = Object.entries<Predicate>(fields);
+  return (value): value is Value =>
+    isObject(value) && entries.every(([key, predicate]) => predicate(value[key]));
+}
+
+const RECORD_FIELDS = { id: isString, updatedAt: isDateTime, deletedAt: allowNull(isDateTime) };
+
+export const isPlantRecord = createObjectGuard<PlantRecord>({
+  ...RECORD_FIELDS,
+  name: isString,
+  species: allowNull(isString),
+  locationLabel: allowNull(isString),
+  createdAt: isDateTime,
+});
+
+export const isCheckRecord = createObjectGuard<CheckRecord>({
+  ...RECORD_FIELDS,
+  plantId: isString,
+  leaf1: isSeverity,
+  leaf2: isSeverity,
+  leaf3: isSeverity,
+  status: isSeverity,
+  confidence: isNumber,
+  checkedAt: isDateTime,
+  lat: allowNull(isNumber),
+  lon: allowNull(isNumber),
+  note: allowNull(isString),
+});
+
+export const isCareNoteRecord = createObjectGuard<CareNoteRecord>({
+  ...RECORD_FIELDS,
+  plantId: isString,
+  text: isString,
+  createdAt: isDateTime,
+});
+
+const BATCH_FIELDS = {
+  plants: createArrayGuard(isPlantRecord),
+  checks: createArrayGuard(isCheckRecord),
+  careNotes: createArrayGuard(isCareNoteRecord),
+};
+
+export const isRecordBatch = createObjectGuard<RecordBatch>(BATCH_FIELDS);
+
+export const isChangePage = createObjectGuard<ChangePage>({
+  ...BATCH_FIELDS,
+  cursor: isNumber,
+  hasMore: isBoolean,
+});
+
+export const isDeviceSession = createObjectGuard<DeviceSession>({
+  accessToken: isString,
+  syncEpoch: isString,
+});
+
+export const isRegionList = createArrayGuard(
+  createObjectGuard<RegionCounts>({
+    geohash5: isString,
+    healthy: isNumber,
+    watch: isNumber,
+    treat: isNumber,
+    critical: isNumber,
+  }),
+);

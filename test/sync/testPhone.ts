@@ -1,0 +1,149 @@
+import { ApiError } from "@/services/api/apiError";
+import type { RecordBatch } from "@/services/api/apiTypes";
+import { createAuthenticator } from "@/services/api/authenticator";
+import { createEndpoints } from "@/services/api/endpoints";
+import type { HttpRequest, HttpResponse, Transport } from "@/services/api/transport";
+import { createAppServices, type AppServices } from "@/services/appServices";
+import { FakeApi } from "@dev/fake-server/fakeApi";
+
+import { createTestClock, type TestClock } from "./testClock";
+import { createFakePlatform, type FakePlatform } from "../fakes/fakePlatform";
+
+/** Calls `api` without a socket. */
+export function createFakeTransport(api = new FakeApi()): Transport {
+  return async (request) => api.handleRequest(request);
+}
+
+/** Stands between a phone and its server. `forwardRequest` reaches the server. */
+export type Interceptor = (
+  forwardRequest: () => Promise<HttpResponse>,
+  request: HttpRequest,
+) => Promise<HttpResponse>;
+
+export const loseRequest: Interceptor = () => Promise.reject(new ApiError("request was lost"));
+
+export const loseResponse: Interceptor = async (forwardRequest) => {
+  await forwardRequest();
+  throw new ApiError("response was lost");
+};
+
+export function respondWith(status: number, retryAfter?: string): Interceptor {
+  return async () => ({ status, retryAfter });
+}
+
+/** Runs `action` after the server has handled the request and before the phone has the response. */
+export function runInFlight(action: () => unknown): Interceptor {
+  return async (forwardRequest) => {
+    const response = await forwardRequest();
+    await action();
+    return response;
+  };
+}
+
+interface Network {
+  requests: HttpRequest[];
+  /** Returns "METHOD /url" of each request that starts with `prefix`. */
+  listRoutes: (prefix?: string) => string[];
+  /** Applies `interceptor` to the next `count` requests whose route starts with `prefix`. */
+  intercept: (prefix: string, interceptor: Interceptor, count?: number) => void;
+  clearInterceptors: () => void;
+  transport: Transport;
+}
+
+function createNetwork(server: Transport): Network {
+  const requests: HttpRequest[] = [];
+  let rules: { prefix: string; interceptor: Interceptor; count: number }[] = [];
+  const getRoute = ({ method, url }: HttpRequest): string => `${method} ${url}`;
+  return {
+    requests,
+    listRoutes: (prefix = "") => requests.map(getRoute).filter((route) => route.startsWith(prefix)),
+    intercept: (prefix, interceptor, count = Infinity) =>
+      void rules.push({ prefix, interceptor, count }),
+    clearInterceptors: () => {
+      rules = [];
+    },
+    transport: (request) => {
+      requests.push(request);
+      const rule = rules.find(
+        ({ prefix, count }) => count > 0 && getRoute(request).startsWith(prefix),
+      );
+      if (!rule) return server(request);
+      rule.count -= 1;
+      return rule.interceptor(() => server(request), request);
+    },
+  };
+}
+
+export interface TestPhone extends AppServices {
+  platform: FakePlatform;
+  clock: TestClock;
+  network: Network;
+  server: Transport;
+  /** Runs sync as a trigger does, without re-queuing anything, and waits for it. */
+  runSync: () => Promise<void>;
+  /** Advances the clock, and waits for the run that its timers start. */
+  advanceTime: (durationMs: number) => Promise<void>;
+}
+
+/** An online phone with the real services and real SQLite. Its triggers are not started. */
+export async function createTestPhone(
+  server = createFakeTransport(),
+  platform = createFakePlatform(),
+  clock = createTestClock(),
+): Promise<TestPhone> {
+  platform.isOnline.setValue(true);
+  const network = createNetwork(server);
+  const services = await createAppServices(platform, clock, network.transport);
+  return {
+    ...services,
+    platform,
+    clock,
+    network,
+    server,
+    runSync: () => {
+      services.sync.requestSync();
+      return services.sync.waitUntilIdle();
+    },
+    advanceTime: (durationMs) => {
+      clock.advance(durationMs);
+      return services.sync.waitUntilIdle();
+    },
+  };
+}
+
+/** Returns a new app instance on the same storage. */
+export async function restartApp(phone: TestPhone): Promise<TestPhone> {
+  await phone.close();
+  return createTestPhone(phone.server, phone.platform, phone.clock);
+}
+
+/** Returns a second phone that has restored the journal of `phone`. */
+export async function pairPhone(phone: TestPhone): Promise<TestPhone> {
+  await phone.runSync();
+  const secondPhone = await createTestPhone(phone.server);
+  const { type } = await secondPhone.sync.restoreJournal(await phone.sync.getRecoveryCode());
+  if (type !== "restored") throw new Error(`restoreJournal returned ${type}`);
+  await secondPhone.sync.waitUntilIdle();
+  return secondPhone;
+}
+
+/** Reads the server's copy of the journal of `phone`, past its interceptors. */
+export function readServerRecords({ platform, server }: TestPhone): Promise<RecordBatch> {
+  const secureStore = { ...platform.secureStore, setItem: async () => {} };
+  const authenticator = createAuthenticator({ ...platform, secureStore }, server);
+  return authenticator.authorize(async ({ accessToken }) => {
+    const endpoints = createEndpoints(server, { accessToken });
+    const pages = [await endpoints.getChanges(0)];
+    for (let page = pages[0]; page?.hasMore; page = pages.at(-1)) {
+      pages.push(await endpoints.getChanges(page.cursor));
+    }
+    const plantsById = new Map(
+      pages.flatMap((page) => page.plants).map((plant) => [plant.id, plant]),
+    );
+    return {
+      plants: [...plantsById.values()],
+      checks: pages.flatMap((page) => page.checks),
+      careNotes: pages.flatMap((page) => page.careNotes),
+    };
+  });
+}
