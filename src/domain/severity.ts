@@ -12,3 +12,8 @@ export const SEVERITY_LABELS: Record<Severity, string> = {
 };
 
 export type SeverityCounts = Record<Severity, number>;
+
+/** Returns "5 Healthy, 2 Watch, 0 Treat, 1 Critical". */
+export function formatSeverityCounts(counts: SeverityCounts): string {
+  return SEVERITIES.map((severity) => `${counts[severity]} ${SEVERITY_LABELS[severity]}`).join(", ");
+}

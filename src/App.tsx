@@ -1,0 +1,77 @@
+import { QueryClientProvider } from "@tanstack/react-query";
+import { useFonts } from "expo-font";
+import * as SplashScreen from "expo-splash-screen";
+import { useEffect, useState, type ReactElement } from "react";
+import { ErrorBoundary } from "react-error-boundary";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { KeyboardProvider } from "react-native-keyboard-controller";
+import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
+
+import { ConfirmProvider } from "@/components/ui/ConfirmProvider";
+import { ToastHost } from "@/components/ui/ToastHost";
+import { FONT_ASSETS } from "@/constants/fonts";
+import { ServicesContext } from "@/contexts/ServicesContext";
+import { ThemeProvider } from "@/contexts/ThemeContext";
+import { TodayProvider } from "@/contexts/TodayContext";
+import { createQueryClient } from "@/hooks/app/journalQueries";
+import { useAppServices } from "@/hooks/app/useAppServices";
+import { useBackgroundSync } from "@/hooks/app/useBackgroundSync";
+import { useSetting } from "@/hooks/app/useSettings";
+import { RootNavigator } from "@/navigation/RootNavigator";
+import { FailureScreen } from "@/screens/startup/FailureScreen";
+import type { PlatformServices } from "@/services/platform/platformServices";
+
+void SplashScreen.preventAutoHideAsync();
+
+export function App({ services }: { services: PlatformServices }): ReactElement | null {
+  const [queryClient] = useState(createQueryClient);
+  const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
+  const startup = useAppServices(services);
+  const isLoading = startup.type === "loading" || !(areFontsLoaded || fontError);
+
+  useEffect(() => {
+    if (!isLoading) SplashScreen.hide();
+  }, [isLoading]);
+
+  if (isLoading) return null;
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <KeyboardProvider>
+          {startup.type === "failed" ? (
+            <ThemeProvider appearance="system">
+              <FailureScreen cause="database" onRetry={startup.retry} />
+            </ThemeProvider>
+          ) : (
+            <ServicesContext value={startup.services}>
+              <QueryClientProvider client={queryClient}>
+                <AppContent />
+              </QueryClientProvider>
+            </ServicesContext>
+          )}
+        </KeyboardProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+function AppContent(): ReactElement {
+  const appearance = useSetting("appearance");
+  useBackgroundSync();
+  return (
+    <ThemeProvider appearance={appearance}>
+      <ErrorBoundary
+        fallbackRender={({ resetErrorBoundary }) => (
+          <FailureScreen cause="render" onRetry={resetErrorBoundary} />
+        )}
+      >
+        <TodayProvider>
+          <ConfirmProvider>
+            <RootNavigator />
+          </ConfirmProvider>
+        </TodayProvider>
+      </ErrorBoundary>
+      <ToastHost />
+    </ThemeProvider>
+  );
+}

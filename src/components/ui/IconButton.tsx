@@ -1,0 +1,46 @@
+import type { ReactElement } from "react";
+import { StyleSheet } from "react-native";
+
+import { OVERLAY_COLORS, SHADOWS } from "@/constants/colors";
+import { MIN_TARGET_SIZE, RADII } from "@/constants/layout";
+import { useTheme } from "@/contexts/ThemeContext";
+
+import { Icon, type IconName } from "./Icon";
+import { Touchable } from "./Touchable";
+
+interface IconButtonProps {
+  icon: IconName;
+  label: string;
+  onPress: () => void;
+  /** "overlay" is for use on a photo or the camera preview. */
+  variant?: "card" | "overlay" | "plain";
+}
+
+export function IconButton({
+  icon,
+  label,
+  onPress,
+  variant = "card",
+}: IconButtonProps): ReactElement {
+  const { colors } = useTheme();
+  const { color, ...fillStyle } = {
+    card: { color: colors.text, backgroundColor: colors.card, boxShadow: SHADOWS.card },
+    overlay: { color: OVERLAY_COLORS.text, backgroundColor: OVERLAY_COLORS.control },
+    plain: { color: colors.textSecondary },
+  }[variant];
+  return (
+    <Touchable aria-label={label} onPress={() => onPress()} style={[styles.button, fillStyle]}>
+      <Icon name={icon} color={color} size={22} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    width: MIN_TARGET_SIZE,
+    height: MIN_TARGET_SIZE,
+    borderRadius: RADII.pill,
+    alignItems: "center",
+    justifyContent: "center",
+  },
+});

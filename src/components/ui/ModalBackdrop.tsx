@@ -1,0 +1,38 @@
+import type { ReactElement, ReactNode } from "react";
+import { Modal, Pressable, StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
+
+import { useTheme } from "@/contexts/ThemeContext";
+
+interface ModalBackdropProps {
+  isVisible: boolean;
+  /** Called on Android Back, the VoiceOver escape gesture and a tap outside the content. */
+  onClose: () => void;
+  style: StyleProp<ViewStyle>;
+  children: ReactNode;
+}
+
+export function ModalBackdrop({
+  isVisible,
+  onClose,
+  style,
+  children,
+}: ModalBackdropProps): ReactElement {
+  const backgroundColor = useTheme().colors.scrim;
+  return (
+    <Modal
+      visible={isVisible}
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      onRequestClose={onClose}
+    >
+      <View style={[styles.backdrop, { backgroundColor }, style]} onAccessibilityEscape={onClose}>
+        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+        {children}
+      </View>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({ backdrop: { flex: 1 } });

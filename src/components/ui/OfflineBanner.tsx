@@ -1,0 +1,32 @@
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { RADII, SPACING } from "@/constants/layout";
+import { useTheme } from "@/contexts/ThemeContext";
+import { useIsOnline } from "@/hooks/device/useDeviceState";
+
+import { AppText } from "./AppText";
+import { Icon } from "./Icon";
+
+export function OfflineBanner(): ReactElement | null {
+  const { colors } = useTheme();
+  const isOnline = useIsOnline();
+  if (isOnline) return null;
+  return (
+    <View aria-live="polite" style={[styles.banner, { backgroundColor: colors.neutralContainer }]}>
+      <Icon name="cloud-offline-outline" color={colors.text} size={18} />
+      <AppText variant="captionStrong">Offline. Your checks are safe on this phone.</AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.sm,
+    borderRadius: RADII.thumbnail,
+  },
+});

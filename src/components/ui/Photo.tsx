@@ -1,0 +1,56 @@
+import { Image, type ImageContentFit } from "expo-image";
+import { useState, type ReactElement } from "react";
+import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
+
+import { RADII, TRANSITION_DURATION_MS } from "@/constants/layout";
+import { useTheme } from "@/contexts/ThemeContext";
+
+interface PhotoProps {
+  uri: string | null;
+  /** Shown when there is no `uri`, or when its file is missing. */
+  placeholder: ReactElement;
+  /** Omit for a thumbnail inside a labelled control. */
+  label?: string;
+  contentFit?: ImageContentFit;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function Photo({
+  uri,
+  placeholder,
+  label = "",
+  contentFit = "cover",
+  style,
+}: PhotoProps): ReactElement {
+  const backgroundColor = useTheme().colors.primaryContainer;
+  const [failedUri, setFailedUri] = useState<string | null>(null);
+  return (
+    <View style={[styles.frame, { backgroundColor }, style]}>
+      {uri === null || uri === failedUri ? (
+        placeholder
+      ) : (
+        <Image
+          source={{ uri }}
+          recyclingKey={uri}
+          accessible={label !== ""}
+          accessibilityLabel={label}
+          contentFit={contentFit}
+          // A disk cache would keep copies of photos after they are deleted.
+          cachePolicy="memory"
+          transition={TRANSITION_DURATION_MS}
+          onError={() => setFailedUri(uri)}
+          style={StyleSheet.absoluteFill}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: {
+    alignItems: "center",
+    justifyContent: "center",
+    borderRadius: RADII.thumbnail,
+    overflow: "hidden",
+  },
+});

@@ -1,0 +1,126 @@
+import { useState, type ReactElement, type Ref } from "react";
+import { StyleSheet, TextInput, View, type TextInputProps } from "react-native";
+
+import { PRIMARY_BUTTON_HEIGHT, RADII, SPACING } from "@/constants/layout";
+import type { Theme } from "@/constants/theme";
+import { FONT_FAMILIES, MAX_FONT_SCALE } from "@/constants/typography";
+import { useTheme, useThemedStyles } from "@/contexts/ThemeContext";
+import { cleanMultilineText, countCharacters } from "@/domain/text";
+
+import { AppText } from "./AppText";
+
+interface TextFieldProps extends Omit<TextInputProps, "maxLength" | "onFocus" | "value"> {
+  label: string;
+  value: string;
+  isOptional?: boolean;
+  /** Shows a counter. Longer input is kept, not cut, and the form's schema refuses it. */
+  characterLimit?: number;
+  hint?: string;
+  error?: string;
+  /** Rendered beside the input, such as a submit button. */
+  accessory?: ReactElement;
+  ref?: Ref<TextInput>;
+}
+
+export function TextField({
+  label,
+  value,
+  isOptional = false,
+  characterLimit,
+  hint,
+  error,
+  accessory,
+  onBlur,
+  style,
+  ...inputProps
+}: TextFieldProps): ReactElement {
+  const { colors, scheme } = useTheme();
+  const styles = useThemedStyles(createStyles);
+  const [isFocused, setIsFocused] = useState(false);
+  const characterCount = countCharacters(cleanMultilineText(value));
+
+  return (
+    <View style={styles.field}>
+      <View style={styles.labelRow}>
+        <AppText variant="label">
+          {label}
+          {isOptional && <AppText color="textSecondary"> optional</AppText>}
+        </AppText>
+        {characterLimit !== undefined && (isFocused || characterCount > 0) && (
+          <AppText
+            variant="caption"
+            color={characterCount > characterLimit ? "error" : "textSecondary"}
+            aria-label={`${characterCount} of ${characterLimit} characters`}
+            style={styles.counter}
+          >
+            {characterCount} / {characterLimit}
+          </AppText>
+        )}
+      </View>
+      <View style={styles.inputRow}>
+        <TextInput
+          aria-label={label}
+          value={value}
+          keyboardAppearance={scheme}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          placeholderTextColor={colors.textSecondary}
+          cursorColor={colors.primary}
+          onFocus={() => setIsFocused(true)}
+          onBlur={(event) => {
+            setIsFocused(false);
+            onBlur?.(event);
+          }}
+          style={[
+            styles.input,
+            inputProps.multiline && styles.multilineInput,
+            isFocused && styles.focusedInput,
+            error !== undefined && styles.invalidInput,
+            style,
+          ]}
+          {...inputProps}
+        />
+        {accessory}
+      </View>
+      {error !== undefined && (
+        <AppText variant="caption" color="error" role="alert" aria-live="polite">
+          {error}
+        </AppText>
+      )}
+      {error === undefined && hint !== undefined && (
+        <AppText variant="caption" color="textSecondary">
+          {hint}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+const createStyles = ({ colors }: Theme) =>
+  StyleSheet.create({
+    field: { gap: SPACING.sm },
+    labelRow: { flexDirection: "row", alignItems: "flex-end", gap: SPACING.sm },
+    counter: { marginLeft: "auto", flexShrink: 0 },
+    inputRow: { flexDirection: "row", gap: SPACING.sm },
+    input: {
+      flex: 1,
+      minWidth: 0,
+      minHeight: PRIMARY_BUTTON_HEIGHT,
+      paddingHorizontal: SPACING.lg,
+      paddingVertical: SPACING.md,
+      borderRadius: RADII.input,
+      borderWidth: 1,
+      borderColor: colors.inputBorder,
+      backgroundColor: colors.card,
+      color: colors.text,
+      fontFamily: FONT_FAMILIES.regular,
+      fontSize: 16,
+    },
+    multilineInput: { minHeight: 96, textAlignVertical: "top" },
+    focusedInput: {
+      borderColor: colors.primary,
+      outlineStyle: "solid",
+      outlineWidth: 1,
+      outlineColor: colors.primary,
+    },
+    invalidInput: { borderColor: colors.error, outlineColor: colors.error },
+  });

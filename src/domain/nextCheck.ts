@@ -1,0 +1,40 @@
+import { addDays, differenceInCalendarDays, startOfDay } from "date-fns";
+
+import type { Check, Timestamp } from "./records";
+import { Severity } from "./severity";
+
+type CheckSummary = Pick<Check, "status" | "checkedAt">;
+
+const INTERVALS_IN_DAYS: Record<Severity, { first: number; last: number }> = {
+  [Severity.Healthy]: { first: 14, last: 14 },
+  [Severity.Watch]: { first: 3, last: 5 },
+  [Severity.Treat]: { first: 2, last: 2 },
+  [Severity.Critical]: { first: 1, last: 1 },
+};
+
+/** The local days on which the next check is suggested. They differ only for Watch. */
+export interface NextCheckWindow {
+  firstDay: Timestamp;
+  lastDay: Timestamp;
+}
+
+export type DueState =
+  | { type: "upcoming"; dayCount: number }
+  | { type: "due" }
+  | { type: "overdue"; dayCount: number };
+
+export function calculateNextCheckWindow({ status, checkedAt }: CheckSummary): NextCheckWindow {
+  const { first, last } = INTERVALS_IN_DAYS[status];
+  return {
+    firstDay: startOfDay(addDays(checkedAt, first)).getTime(),
+    lastDay: startOfDay(addDays(checkedAt, last)).getTime(),
+  };
+}
+
+export function calculateDueState(check: CheckSummary, today: Timestamp): DueState {
+  const { firstDay, lastDay } = calculateNextCheckWindow(check);
+  const daysUntilDue = differenceInCalendarDays(firstDay, today);
+  if (daysUntilDue > 0) return { type: "upcoming", dayCount: daysUntilDue };
+  const daysOverdue = differenceInCalendarDays(today, lastDay);
+  return daysOverdue > 0 ? { type: "overdue", dayCount: daysOverdue } : { type: "due" };
+}

@@ -1,0 +1,38 @@
+import {
+  createBottomTabNavigator,
+  type BottomTabNavigationOptions,
+} from "@react-navigation/bottom-tabs";
+import type { ReactElement } from "react";
+
+import { Icon } from "@/components/ui/Icon";
+import { GardenScreen } from "@/screens/garden/GardenScreen";
+import { SettingsScreen } from "@/screens/settings/SettingsScreen";
+import { SignalsScreen } from "@/screens/signals/SignalsScreen";
+
+import type { TabParamList } from "./paramLists";
+import { TabBar } from "./TabBar";
+
+const Tabs = createBottomTabNavigator<TabParamList>();
+
+function createTabOptions(icon: "leaf" | "radio" | "settings"): BottomTabNavigationOptions {
+  return {
+    headerShown: false,
+    tabBarIcon: ({ focused, color, size }) => (
+      <Icon name={focused ? icon : `${icon}-outline`} color={color} size={size} />
+    ),
+  };
+}
+
+export function TabNavigator(): ReactElement {
+  return (
+    <Tabs.Navigator tabBar={(props) => <TabBar {...props} />}>
+      <Tabs.Screen name="Garden" component={GardenScreen} options={createTabOptions("leaf")} />
+      <Tabs.Screen name="Signals" component={SignalsScreen} options={createTabOptions("radio")} />
+      <Tabs.Screen
+        name="Settings"
+        component={SettingsScreen}
+        options={createTabOptions("settings")}
+      />
+    </Tabs.Navigator>
+  );
+}

@@ -1,0 +1,34 @@
+import type { NavigatorScreenParams } from "@react-navigation/native";
+import type { NativeStackScreenProps } from "@react-navigation/native-stack";
+
+export type TabParamList = {
+  Garden: undefined;
+  Signals: undefined;
+  Settings: undefined;
+};
+
+export type RootStackParamList = {
+  Tabs: NavigatorScreenParams<TabParamList> | undefined;
+
+  PlantForm: { plantId: string } | undefined;
+
+  /** `savedCheckId` is set when a check has just been saved: the Journal tab opens on it. */
+  PlantDetail: { plantId: string; savedCheckId?: string };
+  CheckDetail: { checkId: string };
+
+  /** Resumes the plant's draft if it has one. */
+  Check: { plantId: string };
+
+  RestoreJournal: undefined;
+};
+
+export type RootScreenProps<RouteName extends keyof RootStackParamList> = NativeStackScreenProps<
+  RootStackParamList,
+  RouteName
+>;
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends RootStackParamList {}
+  }
+}
