@@ -17,7 +17,7 @@ import { createQueryClient } from "@/hooks/app/journalQueries";
 import { useAppServices } from "@/hooks/app/useAppServices";
 import { useBackgroundSync } from "@/hooks/app/useBackgroundSync";
 import { useSetting } from "@/hooks/app/useSettings";
-import { RootNavigator } from "@/navigation/RootNavigator";
+import { AppNavigator } from "@/navigation/AppNavigator";
 import { FailureScreen } from "@/screens/startup/FailureScreen";
 import type { PlatformServices } from "@/services/platform/platformServices";
 
@@ -67,7 +67,7 @@ function AppContent(): ReactElement {
       >
         <TodayProvider>
           <ConfirmProvider>
-            <RootNavigator />
+            <AppNavigator />
           </ConfirmProvider>
         </TodayProvider>
       </ErrorBoundary>

@@ -2,6 +2,7 @@ import { addDays, differenceInCalendarDays, startOfDay } from "date-fns";
 
 import type { Check, Timestamp } from "./records";
 import { Severity } from "./severity";
+import { formatCount } from "./text";
 
 type CheckSummary = Pick<Check, "status" | "checkedAt">;
 
@@ -37,4 +38,17 @@ export function calculateDueState(check: CheckSummary, today: Timestamp): DueSta
   if (daysUntilDue > 0) return { type: "upcoming", dayCount: daysUntilDue };
   const daysOverdue = differenceInCalendarDays(today, lastDay);
   return daysOverdue > 0 ? { type: "overdue", dayCount: daysOverdue } : { type: "due" };
+}
+
+/** Returns "Due in 3 days", "Due tomorrow", "Due today" or "2 days overdue". */
+export function formatDueDate(check: CheckSummary, today: Timestamp): string {
+  const dueState = calculateDueState(check, today);
+  switch (dueState.type) {
+    case "upcoming":
+      return dueState.dayCount === 1 ? "Due tomorrow" : `Due in ${dueState.dayCount} days`;
+    case "due":
+      return "Due today";
+    case "overdue":
+      return `${formatCount(dueState.dayCount, "day")} overdue`;
+  }
 }

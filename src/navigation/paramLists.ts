@@ -26,9 +26,3 @@ export type RootScreenProps<RouteName extends keyof RootStackParamList> = Native
   RootStackParamList,
   RouteName
 >;
-
-declare global {
-  namespace ReactNavigation {
-    interface RootParamList extends RootStackParamList {}
-  }
-}

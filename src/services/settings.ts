@@ -1,6 +1,7 @@
 import { createJSONStorage, persist } from "zustand/middleware";
 import { createStore, type StoreApi } from "zustand/vanilla";
 
+import type { GardenSortOrder } from "@/domain/garden";
 import type { Timestamp } from "@/domain/records";
 
 import type { KeyValueStore } from "./platform/keyValueStore";
@@ -11,7 +12,7 @@ export interface Settings {
   /** Changed through `privacy.setBackUpLocations`, which has side effects. */
   backUpLocations: boolean;
   appearance: "system" | "light" | "dark";
-  gardenSortOrder: "priority" | "name" | "lastCheck";
+  gardenSortOrder: GardenSortOrder;
   hasAskedForLocation: boolean;
   lastSyncAt: Timestamp | null;
 }

@@ -2,8 +2,8 @@ import {
   QueryClient,
   useMutation,
   useQueryClient,
-  type UseMutationResult,
 } from "@tanstack/react-query";
+import { useId } from "react";
 
 import { useServices } from "@/contexts/ServicesContext";
 
@@ -29,6 +29,12 @@ export function invalidateJournal(queryClient: QueryClient): Promise<void> {
   return queryClient.invalidateQueries({ queryKey: [JOURNAL_KEY] });
 }
 
+export interface JournalMutation<Variables, Result = void> {
+  /** Ignores a call while the previous one is in flight, so a double tap writes once. */
+  mutate: (variables: Variables, onSuccess?: (result: Result) => void) => void;
+  isPending: boolean;
+}
+
 /**
  * Runs a write on SQLite, refreshes the journal queries and requests a sync.
  * A failed write shows `errorMessage` in a toast.
@@ -36,10 +42,12 @@ export function invalidateJournal(queryClient: QueryClient): Promise<void> {
 export function useJournalMutation<Variables = void, Result = void>(
   mutationFn: (variables: Variables) => Promise<Result>,
   errorMessage: string,
-): UseMutationResult<Result, Error, Variables> {
+): JournalMutation<Variables, Result> {
   const queryClient = useQueryClient();
   const { sync } = useServices();
-  return useMutation({
+  const mutationKey = [useId()];
+  const { mutate, isPending } = useMutation({
+    mutationKey,
     mutationFn,
     onSuccess: async () => {
       await invalidateJournal(queryClient);
@@ -47,4 +55,10 @@ export function useJournalMutation<Variables = void, Result = void>(
     },
     onError: () => showErrorToast(errorMessage),
   });
+  return {
+    isPending,
+    mutate: (variables, onSuccess) => {
+      if (queryClient.isMutating({ mutationKey }) === 0) mutate(variables, { onSuccess });
+    },
+  };
 }

@@ -1,12 +1,32 @@
 import type { ReactElement } from "react";
 
+import { EmptyGarden } from "@/components/garden/EmptyGarden";
+import { GardenList } from "@/components/garden/GardenList";
+import { ErrorState } from "@/components/ui/ErrorState";
+import { Screen } from "@/components/ui/Screen";
 import { ScrollScreen } from "@/components/ui/ScrollScreen";
+import { Skeleton } from "@/components/ui/Skeleton";
 import { TitleHeader } from "@/components/ui/TitleHeader";
+import { useGardenPlants } from "@/hooks/garden/plantQueries";
 
 export function GardenScreen(): ReactElement {
+  const { data: plants, status, refetch } = useGardenPlants();
+
+  if (plants !== undefined && plants.length > 0) {
+    return (
+      <Screen>
+        <GardenList plants={plants} />
+      </Screen>
+    );
+  }
   return (
     <ScrollScreen>
       <TitleHeader title="My garden" />
+      {status === "pending" && <Skeleton label="Loading plants" heights={[180, 88, 88, 88]} />}
+      {status === "error" && (
+        <ErrorState title="Couldn't load your garden" onRetry={() => void refetch()} />
+      )}
+      {status === "success" && <EmptyGarden />}
     </ScrollScreen>
   );
 }

@@ -3,23 +3,34 @@ import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import type { ReactElement } from "react";
 
 import { useTheme } from "@/contexts/ThemeContext";
+import { PlantFormScreen } from "@/screens/plant/PlantFormScreen";
 
 import type { RootStackParamList } from "./paramLists";
 import { TabNavigator } from "./TabNavigator";
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
+type RootStack = typeof Stack;
+
+// Types useNavigation() throughout the app.
+declare module "@react-navigation/native" {
+  interface RootNavigator extends RootStack {}
+}
+
+const SLIDE_UP_OPTIONS = { animation: "slide_from_bottom" } as const;
+
 /**
  * Every screen is pushed as a card. On iOS, a screen presented as a native modal would cover the
  * toast and prevent the confirmation dialog from opening.
  */
-export function RootNavigator(): ReactElement {
+export function AppNavigator(): ReactElement {
   const { scheme, colors } = useTheme();
   const baseTheme = scheme === "dark" ? DarkTheme : DefaultTheme;
   return (
     <NavigationContainer theme={{ ...baseTheme, colors: { ...baseTheme.colors, ...colors } }}>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
+        <Stack.Screen name="PlantForm" component={PlantFormScreen} options={SLIDE_UP_OPTIONS} />
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -1,0 +1,27 @@
+import { useNavigation } from "@react-navigation/native";
+import type { ReactElement } from "react";
+import { useWindowDimensions } from "react-native";
+
+import { Button } from "@/components/ui/Button";
+import { EmptyState } from "@/components/ui/EmptyState";
+import { Illustration } from "@/components/ui/Illustration";
+
+export function EmptyGarden(): ReactElement {
+  const navigation = useNavigation();
+  const { height, fontScale } = useWindowDimensions();
+  return (
+    <EmptyState
+      illustration={<Illustration name="emptyGarden" size={height / fontScale > 700 ? 240 : 130} />}
+      title="No plants yet"
+      message="Add a plant, look at three of its leaves, and get a care plan. It works without signal."
+    >
+      <Button label="Add plant" icon="add" onPress={() => navigation.navigate("PlantForm")} />
+      <Button
+        label="I have a recovery code"
+        variant="text"
+        size="small"
+        onPress={() => navigation.navigate("RestoreJournal")}
+      />
+    </EmptyState>
+  );
+}

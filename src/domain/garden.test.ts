@@ -1,0 +1,100 @@
+import { filterPlants, listLocationLabels, searchPlants, sortPlants, summarizeGarden } from "./garden";
+import type { GardenPlant } from "./records";
+import { Severity } from "./severity";
+
+const TODAY = new Date(2027, 5, 20).getTime();
+
+function buildPlant(name: string, overrides: Partial<GardenPlant> = {}): GardenPlant {
+  return {
+    id: name,
+    name,
+    species: null,
+    locationLabel: null,
+    createdAt: 0,
+    updatedAt: 0,
+    syncStatus: "synced",
+    overallSyncStatus: "synced",
+    latestCheck: null,
+    latestPhotoPath: null,
+    latestNote: null,
+    ...overrides,
+  };
+}
+
+function buildCheckedPlant(name: string, status: Severity, dayInJune: number) {
+  const checkedAt = new Date(2027, 5, dayInJune, 12).getTime();
+  return buildPlant(name, { latestCheck: { status, checkedAt } });
+}
+
+function getNames(plants: readonly GardenPlant[]) {
+  return plants.map(({ name }) => name);
+}
+
+const PLANTS = [
+  buildCheckedPlant("Basil", Severity.Healthy, 12),
+  buildCheckedPlant("Fig", Severity.Healthy, 1),
+  buildPlant("Lemon"),
+  buildCheckedPlant("Mint", Severity.Treat, 20),
+  buildCheckedPlant("Rose", Severity.Critical, 19),
+];
+
+test("priority order has due plants by severity, unchecked plants, then the rest by due date", () => {
+  expect(getNames(sortPlants(PLANTS, "priority", TODAY))).toEqual([
+    "Rose",
+    "Fig",
+    "Lemon",
+    "Mint",
+    "Basil",
+  ]);
+});
+
+test("last-check order has the most recent check first and unchecked plants last", () => {
+  expect(getNames(sortPlants(PLANTS, "lastCheck", TODAY))).toEqual([
+    "Mint",
+    "Rose",
+    "Basil",
+    "Fig",
+    "Lemon",
+  ]);
+});
+
+test("name order ignores case and accents and compares numbers by value", () => {
+  const plants = ["Row 10", "row 2", "Épinard", "Fig"].map((name) => buildPlant(name));
+  expect(getNames(sortPlants(plants, "name", TODAY))).toEqual(["Épinard", "Fig", "row 2", "Row 10"]);
+});
+
+test("the due filter keeps due and overdue plants", () => {
+  expect(getNames(filterPlants(PLANTS, { type: "due" }, TODAY))).toEqual(["Fig", "Rose"]);
+});
+
+test("the location filter ignores case", () => {
+  const plants = [buildPlant("Fig", { locationLabel: "balcony" }), buildPlant("Mint")];
+  const filter = { type: "location", label: "Balcony" } as const;
+  expect(getNames(filterPlants(plants, filter, TODAY))).toEqual(["Fig"]);
+});
+
+test("search covers the name, the species and the location", () => {
+  const plants = [
+    buildPlant("Rose"),
+    buildPlant("Climber", { species: "Rosa canina" }),
+    buildPlant("Mint", { locationLabel: "Rose bed" }),
+    buildPlant("Fig"),
+  ];
+  expect(getNames(searchPlants(plants, "ros"))).toEqual(["Rose", "Climber", "Mint"]);
+});
+
+test("location labels are merged by spelling and ordered by use", () => {
+  const plants = ["Balcony", "Greenhouse", "greenhouse", null].map((locationLabel) =>
+    buildPlant("Fig", { locationLabel }),
+  );
+  expect(listLocationLabels(plants)).toEqual(["Greenhouse", "Balcony"]);
+});
+
+test("the summary counts plants by status and names the most urgent", () => {
+  expect(summarizeGarden(PLANTS, TODAY)).toMatchObject({
+    statusCounts: { 0: 2, 1: 0, 2: 1, 3: 1 },
+    dueCount: 2,
+    uncheckedCount: 1,
+    nextPlant: { name: "Rose" },
+  });
+});

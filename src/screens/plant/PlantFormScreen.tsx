@@ -1,0 +1,94 @@
+import type { ReactElement } from "react";
+import { useWatch } from "react-hook-form";
+import { StyleSheet, View } from "react-native";
+
+import { LocationSuggestions } from "@/components/garden/LocationSuggestions";
+import { Button } from "@/components/ui/Button";
+import { FormTextField } from "@/components/ui/FormTextField";
+import { NavigationHeader } from "@/components/ui/NavigationHeader";
+import { ScrollScreen } from "@/components/ui/ScrollScreen";
+import { Thumbnail } from "@/components/ui/Thumbnail";
+import { SPACING } from "@/constants/layout";
+import { MAX_LENGTHS } from "@/domain/validation";
+import { usePlant } from "@/hooks/garden/plantQueries";
+import { usePlantForm } from "@/hooks/garden/usePlantForm";
+import type { RootScreenProps } from "@/navigation/paramLists";
+
+export function PlantFormScreen({ route }: RootScreenProps<"PlantForm">): ReactElement {
+  const plant = usePlant(route.params?.plantId).data ?? null;
+  const isNew = route.params === undefined;
+  const { form, isSaving, savePlant, deletePlant } = usePlantForm(plant);
+  const { control, setFocus, setValue } = form;
+  const locationLabel = useWatch({ control, name: "locationLabel" });
+
+  return (
+    <ScrollScreen
+      header={<NavigationHeader title={isNew ? "New plant" : "Edit plant"} leadingButton="close" />}
+      footer={<Button label="Save" isLoading={isSaving} onPress={savePlant} />}
+    >
+      <View style={styles.thumbnail}>
+        <Thumbnail
+          path={plant?.latestPhotoPath ?? null}
+          severity={plant?.latestCheck?.status ?? null}
+          size={104}
+        />
+      </View>
+      <View style={styles.fields}>
+        <FormTextField
+          control={control}
+          name="name"
+          label="Name"
+          placeholder="Roma tomato"
+          characterLimit={MAX_LENGTHS.plantName}
+          autoFocus={isNew}
+          enterKeyHint="next"
+          submitBehavior="submit"
+          onSubmitEditing={() => setFocus("species")}
+        />
+        <FormTextField
+          control={control}
+          name="species"
+          label="Species"
+          isOptional
+          placeholder="Solanum lycopersicum"
+          characterLimit={MAX_LENGTHS.species}
+          autoCorrect={false}
+          enterKeyHint="next"
+          submitBehavior="submit"
+          onSubmitEditing={() => setFocus("locationLabel")}
+        />
+        <FormTextField
+          control={control}
+          name="locationLabel"
+          label="Where it grows"
+          isOptional
+          placeholder="Greenhouse"
+          characterLimit={MAX_LENGTHS.locationLabel}
+          enterKeyHint="done"
+          onSubmitEditing={savePlant}
+        />
+      </View>
+      <LocationSuggestions
+        value={locationLabel}
+        onSelect={(label) =>
+          setValue("locationLabel", label, { shouldDirty: true, shouldValidate: true })
+        }
+      />
+      {plant && (
+        <Button
+          label="Delete plant"
+          icon="trash-outline"
+          variant="dangerText"
+          onPress={() => deletePlant(plant)}
+          style={styles.deleteButton}
+        />
+      )}
+    </ScrollScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  thumbnail: { alignItems: "center" },
+  fields: { gap: SPACING.lg },
+  deleteButton: { marginTop: "auto" },
+});
