@@ -57,7 +57,9 @@ test("garden with the longest text", async ({ page, launchApp, capture }) => {
 
 test("database failure", async ({ page, launchApp, capture }) => {
   await launchApp({
-    overrideServices: () => ({ openConnection: () => Promise.reject(new Error("SQLITE_CANTOPEN")) }),
+    overrideServices: () => ({
+      openConnection: () => Promise.reject(new Error("SQLITE_CANTOPEN")),
+    }),
   });
   await expect(page.getByText("Couldn't open your journal")).toBeVisible();
   await capture("startup-failure");

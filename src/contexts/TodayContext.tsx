@@ -1,5 +1,12 @@
 import { addDays, startOfDay } from "date-fns";
-import { createContext, use, useCallback, useSyncExternalStore, type ReactElement, type ReactNode } from "react";
+import {
+  createContext,
+  use,
+  useCallback,
+  useSyncExternalStore,
+  type ReactElement,
+  type ReactNode,
+} from "react";
 
 import type { Timestamp } from "@/domain/records";
 import type { Observable } from "@/services/platform/observable";

@@ -1,4 +1,10 @@
-import { filterPlants, listLocationLabels, searchPlants, sortPlants, summarizeGarden } from "./garden";
+import {
+  filterPlants,
+  listLocationLabels,
+  searchPlants,
+  sortPlants,
+  summarizeGarden,
+} from "./garden";
 import type { GardenPlant } from "./records";
 import { Severity } from "./severity";
 
@@ -60,7 +66,12 @@ test("last-check order has the most recent check first and unchecked plants last
 
 test("name order ignores case and accents and compares numbers by value", () => {
   const plants = ["Row 10", "row 2", "Épinard", "Fig"].map((name) => buildPlant(name));
-  expect(getNames(sortPlants(plants, "name", TODAY))).toEqual(["Épinard", "Fig", "row 2", "Row 10"]);
+  expect(getNames(sortPlants(plants, "name", TODAY))).toEqual([
+    "Épinard",
+    "Fig",
+    "row 2",
+    "Row 10",
+  ]);
 });
 
 test("the due filter keeps due and overdue plants", () => {

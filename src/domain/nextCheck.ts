@@ -20,9 +20,7 @@ export interface NextCheckWindow {
 }
 
 export type DueState =
-  | { type: "upcoming"; dayCount: number }
-  | { type: "due" }
-  | { type: "overdue"; dayCount: number };
+  { type: "upcoming"; dayCount: number } | { type: "due" } | { type: "overdue"; dayCount: number };
 
 export function calculateNextCheckWindow({ status, checkedAt }: CheckSummary): NextCheckWindow {
   const { first, last } = INTERVALS_IN_DAYS[status];

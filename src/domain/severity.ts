@@ -15,5 +15,7 @@ export type SeverityCounts = Record<Severity, number>;
 
 /** Returns "5 Healthy, 2 Watch, 0 Treat, 1 Critical". */
 export function formatSeverityCounts(counts: SeverityCounts): string {
-  return SEVERITIES.map((severity) => `${counts[severity]} ${SEVERITY_LABELS[severity]}`).join(", ");
+  return SEVERITIES.map((severity) => `${counts[severity]} ${SEVERITY_LABELS[severity]}`).join(
+    ", ",
+  );
 }

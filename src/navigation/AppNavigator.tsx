@@ -5,8 +5,8 @@ import type { ReactElement } from "react";
 import { useTheme } from "@/contexts/ThemeContext";
 import { PlantFormScreen } from "@/screens/plant/PlantFormScreen";
 
-import type { RootStackParamList } from "./paramLists";
 import { TabNavigator } from "./TabNavigator";
+import type { RootStackParamList } from "./paramLists";
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
 

@@ -9,7 +9,12 @@ import type { Theme } from "@/constants/theme";
 import { useTheme, useThemedStyles } from "@/contexts/ThemeContext";
 
 /** Unlike the stock tab bar, this one grows with the system text size. */
-export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarProps): ReactElement {
+export function TabBar({
+  state,
+  descriptors,
+  navigation,
+  insets,
+}: BottomTabBarProps): ReactElement {
   const { colors } = useTheme();
   const styles = useThemedStyles(createStyles);
   return (

@@ -9,8 +9,8 @@ import { GardenScreen } from "@/screens/garden/GardenScreen";
 import { SettingsScreen } from "@/screens/settings/SettingsScreen";
 import { SignalsScreen } from "@/screens/signals/SignalsScreen";
 
-import type { TabParamList } from "./paramLists";
 import { TabBar } from "./TabBar";
+import type { TabParamList } from "./paramLists";
 
 const Tabs = createBottomTabNavigator<TabParamList>();
 

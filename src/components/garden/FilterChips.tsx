@@ -22,8 +22,16 @@ export function FilterChips({ locationLabels, filter, onChange }: FilterChipsPro
       style={styles.scrollView}
       contentContainerStyle={styles.content}
     >
-      <Chip label="All" isSelected={filter.type === "all"} onPress={() => onChange({ type: "all" })} />
-      <Chip label="Due" isSelected={filter.type === "due"} onPress={() => onChange({ type: "due" })} />
+      <Chip
+        label="All"
+        isSelected={filter.type === "all"}
+        onPress={() => onChange({ type: "all" })}
+      />
+      <Chip
+        label="Due"
+        isSelected={filter.type === "due"}
+        onPress={() => onChange({ type: "due" })}
+      />
       {locationLabels.map((label) => (
         <Chip
           key={label}

@@ -17,7 +17,11 @@ export function SortButton(): ReactElement {
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   return (
     <>
-      <IconButton icon="swap-vertical" label="Sort plants" onPress={() => setIsSheetVisible(true)} />
+      <IconButton
+        icon="swap-vertical"
+        label="Sort plants"
+        onPress={() => setIsSheetVisible(true)}
+      />
       <OptionSheet
         title="Sort by"
         options={SORT_OPTIONS}

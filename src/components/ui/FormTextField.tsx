@@ -1,5 +1,10 @@
 import type { ComponentProps, ReactElement } from "react";
-import { useController, type Control, type FieldPathByValue, type FieldValues } from "react-hook-form";
+import {
+  useController,
+  type Control,
+  type FieldPathByValue,
+  type FieldValues,
+} from "react-hook-form";
 
 import { TextField } from "./TextField";
 

@@ -2,13 +2,14 @@ import { useId, type ReactElement } from "react";
 import { View } from "react-native";
 import { SvgXml } from "react-native-svg";
 
-import emptyGarden from "@assets/illustrations/empty-garden.svg";
-import leafCritical from "@assets/illustrations/leaf-critical.svg";
-import leafHealthy from "@assets/illustrations/leaf-healthy.svg";
-import leafTreat from "@assets/illustrations/leaf-treat.svg";
-import leafWatch from "@assets/illustrations/leaf-watch.svg";
-import logo from "@assets/illustrations/logo.svg";
 import { Severity } from "@/domain/severity";
+
+import emptyGarden from "../../../assets/illustrations/empty-garden.svg";
+import leafCritical from "../../../assets/illustrations/leaf-critical.svg";
+import leafHealthy from "../../../assets/illustrations/leaf-healthy.svg";
+import leafTreat from "../../../assets/illustrations/leaf-treat.svg";
+import leafWatch from "../../../assets/illustrations/leaf-watch.svg";
+import logo from "../../../assets/illustrations/logo.svg";
 
 const ILLUSTRATIONS = { emptyGarden, logo };
 

@@ -24,7 +24,12 @@ export function Skeleton({ label, heights }: SkeletonProps): ReactElement {
   useEffect(() => opacity.set(withRepeat(withTiming(0.5, { duration: 800 }), -1, true)), [opacity]);
 
   return (
-    <Animated.View accessible role="progressbar" aria-label={label} style={[styles.list, pulseStyle]}>
+    <Animated.View
+      accessible
+      role="progressbar"
+      aria-label={label}
+      style={[styles.list, pulseStyle]}
+    >
       {heights.map((height, index) => (
         <View key={index} style={[styles.card, { height, backgroundColor }]} />
       ))}

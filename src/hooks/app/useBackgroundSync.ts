@@ -3,9 +3,8 @@ import { useEffect } from "react";
 
 import { useServices } from "@/contexts/ServicesContext";
 
-import { useIsInForeground } from "../device/useDeviceState";
-
 import { invalidateJournal } from "./journalQueries";
+import { useIsInForeground } from "../device/useDeviceState";
 
 /** Runs the sync engine and keeps the queries current while the app is mounted. */
 export function useBackgroundSync(): void {

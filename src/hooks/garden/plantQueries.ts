@@ -22,9 +22,7 @@ export function usePlant(plantId: string | undefined): UseQueryResult<GardenPlan
 }
 
 /** Updates the plant with `plantId`, or creates one if it is undefined. */
-export function useSavePlant(
-  plantId: string | undefined,
-): JournalMutation<PlantFormValues> {
+export function useSavePlant(plantId: string | undefined): JournalMutation<PlantFormValues> {
   const { plants } = useServices();
   return useJournalMutation(async (values: PlantFormValues) => {
     if (plantId === undefined) await plants.createPlant(values);

@@ -56,5 +56,14 @@ export function useGardenView(plants: readonly GardenPlant[]): GardenView {
     setQuery(null);
   }
 
-  return { summary, locationLabels, visiblePlants, filter, setFilter, query, setQuery, showAllPlants };
+  return {
+    summary,
+    locationLabels,
+    visiblePlants,
+    filter,
+    setFilter,
+    query,
+    setQuery,
+    showAllPlants,
+  };
 }

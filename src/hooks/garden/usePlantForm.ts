@@ -5,11 +5,10 @@ import { useForm, type UseFormReturn } from "react-hook-form";
 import type { Plant } from "@/domain/records";
 import { plantFormSchema, type PlantFormValues } from "@/domain/validation";
 
-import { showSuccessToast } from "../ui/toast";
-import { useDiscardGuard } from "../ui/useDiscardGuard";
-
 import { useSavePlant } from "./plantQueries";
 import { useDeletePlant } from "./useDeletePlant";
+import { showSuccessToast } from "../ui/toast";
+import { useDiscardGuard } from "../ui/useDiscardGuard";
 
 interface PlantForm {
   form: UseFormReturn<PlantFormValues>;
