@@ -1,5 +1,19 @@
 import "react-native-gesture-handler/jestSetup";
 
+import { timeoutManager } from "@tanstack/react-query";
+import { configure } from "@testing-library/react-native";
+
+// The first render of a screen loads its modules, which takes longer than the default second.
+configure({ asyncUtilTimeout: 20_000 });
+
+// The garbage collection timers of react-query would keep Jest alive for five minutes.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delay) => setTimeout(callback, delay).unref(),
+  clearTimeout: (timeout) => clearTimeout(timeout),
+  setInterval: (callback, delay) => setInterval(callback, delay).unref(),
+  clearInterval: (interval) => clearInterval(interval),
+});
+
 jest.mock("react-native-keyboard-controller", () =>
   jest.requireActual<object>("react-native-keyboard-controller/jest"),
 );
