@@ -4,6 +4,7 @@ import type { ReactElement } from "react";
 
 import { useTheme } from "@/contexts/ThemeContext";
 import { PlantFormScreen } from "@/screens/plant/PlantFormScreen";
+import { PrivacyScreen } from "@/screens/settings/PrivacyScreen";
 
 import { TabNavigator } from "./TabNavigator";
 import type { RootStackParamList } from "./paramLists";
@@ -31,6 +32,7 @@ export function AppNavigator(): ReactElement {
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Screen name="PlantForm" component={PlantFormScreen} options={SLIDE_UP_OPTIONS} />
+        <Stack.Screen name="Privacy" component={PrivacyScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -20,6 +20,7 @@ export type RootStackParamList = {
   Check: { plantId: string };
 
   RestoreJournal: undefined;
+  Privacy: undefined;
 };
 
 export type RootScreenProps<RouteName extends keyof RootStackParamList> = NativeStackScreenProps<

@@ -1,0 +1,46 @@
+import type { ReactElement } from "react";
+
+import { AppText } from "@/components/ui/AppText";
+import { Button } from "@/components/ui/Button";
+import { ListGroup, ListRow } from "@/components/ui/ListRow";
+import { Sheet } from "@/components/ui/Sheet";
+import { useEnableSharing } from "@/hooks/signals/useEnableSharing";
+
+interface SharingConsentSheetProps {
+  isVisible: boolean;
+  onClose: () => void;
+}
+
+/** Lists the four fields of a `Signal`, and turns sharing on if the user accepts. */
+export function SharingConsentSheet({
+  isVisible,
+  onClose,
+}: SharingConsentSheetProps): ReactElement {
+  const enableSharing = useEnableSharing();
+
+  function acceptSharing(): void {
+    enableSharing();
+    onClose();
+  }
+
+  return (
+    <Sheet title="Share anonymous signals?" isVisible={isVisible} onClose={onClose}>
+      <AppText color="textSecondary">
+        From now on, each check that you save with a location sends one signal. It holds these four
+        things and nothing else.
+      </AppText>
+      <ListGroup>
+        <ListRow icon="grid" title="The area" subtitle="About 5 km across, never your exact spot" />
+        <ListRow icon="leaf" title="The status" subtitle="Healthy, Watch, Treat or Critical" />
+        <ListRow icon="calendar" title="The day" subtitle="The date, without the time" />
+        <ListRow icon="dice" title="A random number" subtitle="So that it is counted only once" />
+      </ListGroup>
+      <AppText color="textSecondary">
+        <AppText variant="label">A signal can&apos;t be taken back.</AppText> It is stored with no
+        link to you, so deleting the check doesn&apos;t remove it. It expires after 30 days.
+      </AppText>
+      <Button label="Start sharing" onPress={acceptSharing} />
+      <Button label="Not now" variant="text" size="small" onPress={onClose} />
+    </Sheet>
+  );
+}
