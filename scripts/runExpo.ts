@@ -1,6 +1,8 @@
 import { spawn } from "node:child_process";
 import { once } from "node:events";
 
+export const EXPO_CLI_PATH = require.resolve("expo/bin/cli");
+
 /** Keeps the Expo CLI from calling Expo's servers, so that every command works without a network. */
 export const EXPO_ENVIRONMENT = { EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1" };
 
@@ -10,7 +12,7 @@ export async function runExpo(
   args: string[],
   environment: Record<string, string> = {},
 ): Promise<void> {
-  const child = spawn(process.execPath, [require.resolve("expo/bin/cli"), ...args], {
+  const child = spawn(process.execPath, [EXPO_CLI_PATH, ...args], {
     cwd: directory,
     stdio: ["ignore", "pipe", "pipe"],
     env: { ...process.env, ...EXPO_ENVIRONMENT, CI: "1", ...environment },

@@ -2,7 +2,7 @@ import { chromium } from "@playwright/test";
 import { readFile, writeFile } from "node:fs/promises";
 import path from "node:path";
 
-import { drawLeafPhoto, LEAF_PHOTO_SIZE } from "@dev/demo/drawLeafPhoto";
+import { drawLeafPhoto, LEAF_PHOTO_SIZE } from "../../dev/demo/drawLeafPhoto";
 
 import { PREVIEW_DIRECTORY } from "./preview";
 import { getChromiumOptions } from "../../scripts/chromium";
