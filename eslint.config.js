@@ -72,6 +72,11 @@ module.exports = defineConfig([
     ignores: TEST_FILES,
     rules: { "@typescript-eslint/explicit-module-boundary-types": "error", "no-console": "error" },
   },
+  {
+    // Playwright reads a fixture's dependencies from its first parameter, even if there are none.
+    files: ["e2e/**/*.ts"],
+    rules: { "no-empty-pattern": ["error", { allowObjectPatternsAsParameters: true }] },
+  },
   restrictImports(["index.ts", "src/**/*.{ts,tsx}"]),
   restrictImports(["src/domain/**/*.ts"], {
     regex: "^(@/(?!domain/)|react|expo|@expo)",

@@ -2,12 +2,12 @@ import { Image } from "expo-image";
 import { ImageManipulator, type ImageRef } from "expo-image-manipulator";
 
 import { Severity } from "@/domain/severity";
+
+import { drawLeafPhoto } from "./drawLeafPhoto";
 import criticalLeafSvg from "../../assets/illustrations/leaf-critical.svg";
 import healthyLeafSvg from "../../assets/illustrations/leaf-healthy.svg";
 import treatLeafSvg from "../../assets/illustrations/leaf-treat.svg";
 import watchLeafSvg from "../../assets/illustrations/leaf-watch.svg";
-
-import { drawLeafPhoto } from "./drawLeafPhoto";
 
 const VARIATION_COUNT = 5;
 

@@ -2,9 +2,8 @@ import { chromium } from "@playwright/test";
 import { readFile, writeFile } from "node:fs/promises";
 import path from "node:path";
 
-import { drawLeafPhoto, LEAF_PHOTO_SIZE } from "../../dev/demo/drawLeafPhoto";
-
 import { PREVIEW_DIRECTORY } from "./preview";
+import { drawLeafPhoto, LEAF_PHOTO_SIZE } from "../../dev/demo/drawLeafPhoto";
 import { getChromiumOptions } from "../../scripts/chromium";
 import { ROOT_DIRECTORY } from "../../scripts/paths";
 import { renderSvg } from "../../scripts/renderSvg";

@@ -15,8 +15,8 @@ export function scaleText(fontScale: number): () => void {
 
   // react-native-web ignores both props and keeps them out of the DOM.
   function getMaxScale(element: HTMLElement): number {
-    const entries: [string, Fiber][] = Object.entries(element);
-    let fiber = entries.find(([key]) => key.startsWith("__reactFiber$"))?.[1] ?? null;
+    const fiberEntry = Object.entries(element).find(([key]) => key.startsWith("__reactFiber$"));
+    let fiber = fiberEntry?.[1] as Fiber | null | undefined;
     for (; fiber; fiber = fiber.return) {
       const props = fiber.memoizedProps;
       if (props?.allowFontScaling === false) return 1;

@@ -1,8 +1,5 @@
 import { expect, test } from "@playwright/test";
-import {
-  generateSQLiteDrizzleJson,
-  type DrizzleSQLiteSnapshotJSON as Snapshot,
-} from "drizzle-kit/api";
+import { generateSQLiteDrizzleJson } from "drizzle-kit/api";
 import { spawnSync } from "node:child_process";
 import { readdirSync, readFileSync } from "node:fs";
 import path from "node:path";
@@ -13,6 +10,11 @@ import { ROOT_DIRECTORY, SERVER_DIRECTORY } from "../../scripts/paths";
 import { runPython } from "../../scripts/runPython";
 
 const SNAPSHOT_DIRECTORY = path.join(ROOT_DIRECTORY, "src/services/database/generated/meta");
+
+/** drizzle-kit declares its snapshot type through zod, which it does not install. */
+interface Snapshot {
+  tables: unknown;
+}
 
 function readLatestSnapshot() {
   const names = readdirSync(SNAPSHOT_DIRECTORY).filter((name) => name.endsWith("_snapshot.json"));
@@ -35,7 +37,7 @@ test("the API types match the OpenAPI file", () => {
 });
 
 test("the SQLite migrations match the schema", async () => {
-  const snapshot = await generateSQLiteDrizzleJson(schema, undefined, "snake_case");
+  const snapshot = (await generateSQLiteDrizzleJson(schema, undefined, "snake_case")) as Snapshot;
 
   expect(readLatestSnapshot().tables, "run `npm run generate:migration`").toEqual(snapshot.tables);
 });

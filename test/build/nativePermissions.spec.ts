@@ -46,8 +46,12 @@ async function listAndroidPermissions() {
   return [...names].filter((name) => !removedNames.has(name)).sort();
 }
 
+function readIosFile(name: string) {
+  return readFile(path.join(projectDirectory, "ios", name), "utf8");
+}
+
 async function readUsageDescriptions() {
-  const plist = await readFile(path.join(projectDirectory, "ios/Trefoil/Info.plist"), "utf8");
+  const plist = await readIosFile("Trefoil/Info.plist");
   const matches = plist.matchAll(/<key>(\w+UsageDescription)<\/key>\s*<string>(.*?)<\/string>/g);
   return Object.fromEntries([...matches].map(([, key, text]) => [String(key), text]));
 }
@@ -64,11 +68,18 @@ test("Android asks only for the camera, foreground location, network and vibrati
   ]);
 });
 
-test("iOS asks only for the camera, foreground location and network, in our words", async () => {
+test("iOS asks only for the camera, foreground location and, in debug builds, the local network", async () => {
   expect(await readUsageDescriptions()).toEqual({
     NSCameraUsageDescription:
       "Trefoil uses the camera to photograph the leaves you check. Photos are never uploaded.",
     NSLocationWhenInUseUsageDescription:
       "Trefoil notes where you made each check and shows plant signals for your area.",
+    NSLocalNetworkUsageDescription: expect.stringContaining("Expo Dev Launcher"),
   });
+});
+
+test("an iOS release build deletes the development client's local network permission", async () => {
+  expect(await readIosFile("Trefoil.xcodeproj/project.pbxproj")).toContain(
+    "Delete :NSLocalNetworkUsageDescription",
+  );
 });
