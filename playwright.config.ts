@@ -29,6 +29,11 @@ export default defineConfig({
   },
   projects: [
     { name: "e2e", testMatch: "*.spec.ts" },
-    { name: "screenshots", testMatch: "*.screenshots.ts", use: { deviceScaleFactor: 2 } },
+    {
+      name: "screenshots",
+      testMatch: "*.screenshots.ts",
+      timeout: 300_000,
+      use: { deviceScaleFactor: 2 },
+    },
   ],
 });

@@ -4,12 +4,24 @@ import { Suspense, use } from "react";
 import { App } from "@/App";
 
 import { createDevServices } from "./createDevServices";
+import { DEMO_LAUNCH_OPTIONS } from "./demo/demoLaunchOptions";
+import { FaultPanel } from "./FaultPanel";
 
-const servicesPromise = createDevServices(globalThis.trefoilLaunchOptions ?? {});
+/** `npm run dev:fake` sets this. */
+const isDemo = process.env.EXPO_PUBLIC_DEMO === "true";
+
+const servicesPromise = createDevServices(
+  globalThis.trefoilLaunchOptions ?? (isDemo ? DEMO_LAUNCH_OPTIONS : {}),
+);
 
 function DevApp() {
   const services = use(servicesPromise);
-  return <App services={services} />;
+  return (
+    <>
+      <App services={services} />
+      {isDemo && <FaultPanel apiUrl={services.apiUrl} />}
+    </>
+  );
 }
 
 registerRootComponent(() => (

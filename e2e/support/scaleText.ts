@@ -9,7 +9,6 @@ interface Fiber {
  * renders later, and returns the function that restores it.
  */
 export function scaleText(fontScale: number): () => void {
-  const scaledElements = new Set<HTMLElement>();
   const styleSheet = new CSSStyleSheet();
   document.adoptedStyleSheets = [styleSheet];
 
@@ -25,18 +24,22 @@ export function scaleText(fontScale: number): () => void {
     return Infinity;
   }
 
-  function scaleNewElements(): void {
-    const elements = [...document.querySelectorAll<HTMLElement>("[dir=auto], input, textarea")];
-    for (const element of elements.filter((element) => !scaledElements.has(element))) {
-      const { fontSize, lineHeight } = getComputedStyle(element);
-      const scale = Math.min(fontScale, getMaxScale(element));
-      element.dataset.scaledText = String(scaledElements.size);
-      styleSheet.insertRule(`[data-scaled-text="${scaledElements.size}"] {
-        font-size: calc(${fontSize} * ${scale}) !important;
-        line-height: calc(${lineHeight} * ${scale}) !important;
-      }`);
-      scaledElements.add(element);
-    }
+  function createRule(element: HTMLElement): string {
+    const { fontSize, lineHeight } = getComputedStyle(element);
+    const scale = Math.min(fontScale, getMaxScale(element));
+    return `[data-scaled-text="${element.dataset.scaledText}"] {
+      font-size: calc(${fontSize} * ${scale}) !important;
+      line-height: calc(${lineHeight} * ${scale}) !important;
+    }`;
+  }
+
+  function scaleElements(): void {
+    const selector = "[dir=auto], [dir=auto] span, input, textarea";
+    const elements = [...document.querySelectorAll<HTMLElement>(selector)];
+    // Sizes are read unscaled, or nested text would be scaled twice.
+    styleSheet.replaceSync("");
+    elements.forEach((element, index) => (element.dataset.scaledText = String(index)));
+    styleSheet.replaceSync(elements.map(createRule).join(""));
   }
 
   function reportFontScale(value: number): void {
@@ -44,15 +47,14 @@ export function scaleText(fontScale: number): () => void {
     window.visualViewport?.dispatchEvent(new Event("resize"));
   }
 
-  const observer = new MutationObserver(scaleNewElements);
+  const observer = new MutationObserver(scaleElements);
   observer.observe(document.body, { childList: true, subtree: true });
-  scaleNewElements();
+  scaleElements();
   reportFontScale(fontScale);
 
   return () => {
     observer.disconnect();
     document.adoptedStyleSheets = [];
-    for (const element of scaledElements) delete element.dataset.scaledText;
     reportFontScale(1);
   };
 }

@@ -1,6 +1,8 @@
 import type { Page } from "@playwright/test";
 import path from "node:path";
 
+import { startFakeServer, type FakeServer } from "@dev/fake-server/startFakeServer";
+
 import { appTest } from "./appTest";
 import { writeContactSheet, type Screenshot } from "./contactSheet";
 import { scaleText } from "./scaleText";
@@ -13,23 +15,31 @@ const OUTPUT_DIRECTORY = path.join(ROOT_DIRECTORY, "screenshots");
 const LAYOUT_DELAY_MS = 500;
 
 interface ScreenshotFixtures {
+  fakeServer: FakeServer;
   /** Writes the current state to screenshots/<name>.png and screenshots/<variant>/<name>.png. */
   capture: (name: string) => Promise<void>;
 }
 
 async function takeScreenshot(page: Page, variant: Variant, name: string): Promise<Screenshot> {
-  const restoreText = await page.evaluateHandle(scaleText, variant.fontScale);
+  const restoreText =
+    variant.fontScale === 1 ? null : await page.evaluateHandle(scaleText, variant.fontScale);
   await page.waitForTimeout(LAYOUT_DELAY_MS);
   const image = await page.screenshot({
     path: path.join(OUTPUT_DIRECTORY, variant.name, `${name}.png`),
   });
-  await restoreText.evaluate((restore) => restore());
+  await restoreText?.evaluate((restore) => restore());
   return { variant, image };
 }
 
 /** Runs the app against the in-memory server, inside a phone's safe area. */
 export const test = appTest.extend<ScreenshotFixtures>({
-  apiUrl: "http://127.0.0.1:0",
+  fakeServer: async ({}, provide) => {
+    const server = await startFakeServer();
+    await provide(server);
+    await server.close();
+  },
+
+  apiUrl: ({ fakeServer }, provide) => provide(fakeServer.url),
 
   capture: async ({ browser, context, page }, provide) => {
     const session = await context.newCDPSession(page);
