@@ -16,8 +16,8 @@ export type RootStackParamList = {
   PlantDetail: { plantId: string; savedCheckId?: string };
   CheckDetail: { checkId: string };
 
-  /** Resumes the plant's draft if it has one. */
-  Check: { plantId: string };
+  /** If the plant has a draft, offers to resume or discard it, unless `isResuming`. */
+  Check: { plantId: string; isResuming?: boolean };
 
   RestoreJournal: undefined;
   Privacy: undefined;

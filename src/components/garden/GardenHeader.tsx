@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { DraftBanner } from "@/components/check/DraftBanner";
 import { IconButton } from "@/components/ui/IconButton";
 import { TitleHeader } from "@/components/ui/TitleHeader";
 import { SPACING } from "@/constants/layout";
@@ -41,6 +42,7 @@ export function GardenHeader({ plantCount, view }: GardenHeaderProps): ReactElem
         }
       />
       {query !== null && <SearchField query={query} onChange={setQuery} />}
+      {query === null && <DraftBanner />}
       {query === null && summary && <SummaryCard summary={summary} />}
       <FilterChips
         locationLabels={view.locationLabels}
