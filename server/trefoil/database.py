@@ -6,6 +6,7 @@ from contextlib import asynccontextmanager
 import asyncpg
 import structlog
 from sqlalchemy import NullPool, exc
+from sqlalchemy.engine.interfaces import IsolationLevel
 from sqlalchemy.ext.asyncio import AsyncConnection, AsyncEngine, create_async_engine
 from sqlmodel import SQLModel
 
@@ -51,6 +52,8 @@ def create_request_engine(database_url: str, pool_size: int) -> AsyncEngine:
         max_overflow=0,
         pool_timeout=QUERY_TIMEOUT_SECONDS,
         pool_pre_ping=True,
+        # A single statement and the pre-ping then need no BEGIN and COMMIT round trips.
+        isolation_level="AUTOCOMMIT",
         hide_parameters=True,
     )
 
@@ -78,13 +81,24 @@ def is_outage(error: Exception) -> bool:
 
 
 @asynccontextmanager
-async def open_transaction(engine: AsyncEngine) -> AsyncIterator[AsyncConnection]:
-    """Commit on exit, roll back on an error, and raise `DatabaseUnavailableError` in an outage."""
+async def open_connection(engine: AsyncEngine) -> AsyncIterator[AsyncConnection]:
+    """Connect for a single read, and raise `DatabaseUnavailableError` in an outage."""
     try:
-        async with engine.begin() as connection:
+        async with engine.connect() as connection:
             yield connection
     except Exception as error:
         if not is_outage(error):
             raise
         logger.warning("database_unavailable", error_type=type(error).__name__)
         raise DatabaseUnavailableError from error
+
+
+@asynccontextmanager
+async def open_transaction(
+    engine: AsyncEngine, isolation_level: IsolationLevel = "READ COMMITTED"
+) -> AsyncIterator[AsyncConnection]:
+    """Connect and begin a transaction, which commits on exit and rolls back on an error."""
+    async with open_connection(engine) as connection:
+        await connection.execution_options(isolation_level=isolation_level)
+        async with connection.begin():
+            yield connection

@@ -5,7 +5,7 @@ from typing import Literal
 from fastapi import APIRouter
 from sqlmodel import select
 
-from trefoil.database import open_transaction
+from trefoil.database import open_connection
 from trefoil.dependencies import Engine
 from trefoil.schemas import ApiSchema
 
@@ -19,6 +19,6 @@ class Health(ApiSchema):
 @router.get("/health")
 async def get_health(engine: Engine) -> Health:
     """Confirm that the database answers a query."""
-    async with open_transaction(engine) as connection:
+    async with open_connection(engine) as connection:
         await connection.execute(select(1))
     return Health(status="ok")

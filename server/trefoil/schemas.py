@@ -1,11 +1,12 @@
 """The base class and field types that the API's schemas share."""
 
-from datetime import UTC, datetime
-from enum import IntEnum
-from typing import Annotated
+from datetime import UTC, datetime, timedelta
+from typing import Annotated, Any, TypeVar
 
-from pydantic import BaseModel, BeforeValidator, ConfigDict, PlainSerializer, WithJsonSchema
+from pydantic import BaseModel, BeforeValidator, ConfigDict, Field, PlainSerializer, WithJsonSchema
 from pydantic.alias_generators import to_camel
+from sqlalchemy import Result
+from typing_extensions import TypeAliasType
 
 MIN_TIMESTAMP = datetime(1970, 1, 1, tzinfo=UTC)
 MAX_TIMESTAMP = datetime(9000, 12, 31, 23, 59, 59, 999_999, tzinfo=UTC)
@@ -15,20 +16,13 @@ class ApiSchema(BaseModel):
     model_config = ConfigDict(alias_generator=to_camel, validate_by_name=True)
 
 
-class Severity(IntEnum):
-    """0 is Healthy, 1 Watch, 2 Treat and 3 Critical."""
-
-    HEALTHY = 0
-    WATCH = 1
-    TREAT = 2
-    CRITICAL = 3
+SchemaT = TypeVar("SchemaT", bound=ApiSchema)
 
 
-def require_integer(value: object) -> object:
-    """Reject `true` and `"1"`, which pydantic would coerce to a member of an `IntEnum`."""
-    if isinstance(value, bool) or not isinstance(value, int):
-        raise ValueError("value must be an integer")
-    return value
+def validate_rows(schema: type[SchemaT], result: Result[Any]) -> list[SchemaT]:
+    """Convert each row to `schema`. A plain dict validates several times faster than a `Row`."""
+    names = list(result.keys())
+    return [schema.model_validate(dict(zip(names, row, strict=True))) for row in result.all()]
 
 
 def parse_timestamp(value: object) -> datetime:
@@ -43,7 +37,7 @@ def parse_timestamp(value: object) -> datetime:
     if not MIN_TIMESTAMP <= timestamp <= MAX_TIMESTAMP:
         raise ValueError("timestamp must be in the years 1970 to 9000")
     timestamp = timestamp.astimezone(UTC)
-    return timestamp.replace(microsecond=timestamp.microsecond // 1000 * 1000)
+    return timestamp - timestamp.microsecond % 1000 * timedelta.resolution
 
 
 def format_timestamp(timestamp: datetime) -> str:
@@ -51,7 +45,22 @@ def format_timestamp(timestamp: datetime) -> str:
     return timestamp.isoformat(timespec="milliseconds").replace("+00:00", "Z")
 
 
-StrictSeverity = Annotated[Severity, BeforeValidator(require_integer)]
+# An `IntEnum` would also accept `true` and `"1"`. The alias names the schema in OpenAPI.
+Severity = TypeAliasType(
+    "Severity",
+    Annotated[
+        int,
+        Field(strict=True, ge=0, le=3),
+        WithJsonSchema(
+            {
+                "type": "integer",
+                "enum": [0, 1, 2, 3],
+                "title": "Severity",
+                "description": "0 is Healthy, 1 Watch, 2 Treat and 3 Critical.",
+            }
+        ),
+    ],
+)
 
 Timestamp = Annotated[
     datetime,

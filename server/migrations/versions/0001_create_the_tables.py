@@ -35,7 +35,12 @@ def upgrade() -> None:
         sa.Column("watch", sa.Integer(), nullable=False),
         sa.Column("treat", sa.Integer(), nullable=False),
         sa.Column("critical", sa.Integer(), nullable=False),
-        sa.PrimaryKeyConstraint("geohash5", "day", name=op.f("signal_counts_pkey")),
+        sa.PrimaryKeyConstraint(
+            "geohash5",
+            "day",
+            name=op.f("signal_counts_pkey"),
+            postgresql_include=["healthy", "watch", "treat", "critical"],
+        ),
     )
     op.create_table(
         "signals",

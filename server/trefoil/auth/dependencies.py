@@ -8,7 +8,7 @@ from sqlalchemy.ext.asyncio import AsyncEngine
 from trefoil.auth.repository import get_sync_epoch
 from trefoil.auth.tokens import decode_token
 from trefoil.config import Settings
-from trefoil.database import open_transaction
+from trefoil.database import open_connection
 from trefoil.dependencies import AppSettings, Engine
 from trefoil.errors import InvalidTokenError
 
@@ -18,7 +18,7 @@ bearer_scheme = HTTPBearer(bearerFormat="JWT", auto_error=False)
 async def authenticate_token(token: str, settings: Settings, engine: AsyncEngine) -> int:
     """Return the token's device id, provided that the device exists with the token's epoch."""
     identity = decode_token(token, settings)
-    async with open_transaction(engine) as connection:
+    async with open_connection(engine) as connection:
         sync_epoch = await get_sync_epoch(connection, identity.device_id)
     if sync_epoch != identity.sync_epoch:
         raise InvalidTokenError

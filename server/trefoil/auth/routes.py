@@ -7,7 +7,7 @@ from trefoil.auth.dependencies import ClientNetwork, CurrentDeviceId
 from trefoil.auth.schemas import DeviceCredentials, DeviceSession
 from trefoil.auth.tokens import DeviceIdentity, encode_token
 from trefoil.config import Settings
-from trefoil.database import open_transaction
+from trefoil.database import open_connection, open_transaction
 from trefoil.dependencies import AppSettings, CurrentTime, Engine
 from trefoil.errors import InvalidTokenError, RateLimitError, UnknownDeviceError, describe_errors
 from trefoil.rate_limits import RateLimit
@@ -46,7 +46,7 @@ async def restore_device(
     credentials: DeviceCredentials, settings: AppSettings, engine: Engine, now: CurrentTime
 ) -> DeviceSession:
     """Sign in as an existing device. Nothing is created."""
-    async with open_transaction(engine) as connection:
+    async with open_connection(engine) as connection:
         identity = await repository.find_device(connection, credentials.device_id)
     if identity is None:
         raise UnknownDeviceError

@@ -1,3 +1,4 @@
+from sqlalchemy import BigInteger, CompoundSelect, Integer, bindparam
 from sqlalchemy.ext.asyncio import AsyncConnection
 from sqlmodel import col, select, union_all, update
 
@@ -29,10 +30,13 @@ async def clear_coordinates(connection: AsyncConnection, device_id: int) -> None
     )
 
 
-async def list_revisions(
-    connection: AsyncConnection, device_id: int, cursor: int, limit: int
-) -> list[int]:
-    """Return the first `limit` revisions after `cursor`, across the three tables."""
+def build_revision_query() -> CompoundSelect[tuple[int]]:
+    """Select the device's first `limit` revisions after `cursor`, across the three tables."""
+    device_id, cursor = (
+        bindparam("device_id", type_=BigInteger),
+        bindparam("cursor", type_=BigInteger),
+    )
+    limit = bindparam("limit", type_=Integer)
     queries = [
         select(model.revision)
         .where(model.device_id == device_id, model.revision > cursor)
@@ -40,14 +44,18 @@ async def list_revisions(
         .limit(limit)
         for model in (Plant, Check, CareNote)
     ]
-    result = await connection.scalars(union_all(*queries).order_by("revision").limit(limit))
-    return list(result.all())
+    return union_all(*queries).order_by("revision").limit(limit)
+
+
+REVISION_QUERY = build_revision_query()
 
 
 async def read_change_page(
     connection: AsyncConnection, device_id: int, cursor: int, limit: int
 ) -> ChangePage:
-    revisions = await list_revisions(connection, device_id, cursor, limit + 1)
+    # One revision beyond `limit` shows whether another page follows.
+    parameters = {"device_id": device_id, "cursor": cursor, "limit": limit + 1}
+    revisions = (await connection.scalars(REVISION_QUERY, parameters)).all()
     if not revisions:
         return ChangePage(plants=[], checks=[], care_notes=[], cursor=cursor, has_more=False)
 

@@ -90,6 +90,5 @@ async def get_changes(
     limit: Annotated[int, Query(ge=1, le=MAX_BATCH_SIZE)] = MAX_BATCH_SIZE,
 ) -> ChangePage:
     """Return up to `limit` records written after `cursor`, plus the plant of each child."""
-    snapshot_engine = engine.execution_options(isolation_level="REPEATABLE READ")
-    async with open_transaction(snapshot_engine) as connection:
+    async with open_transaction(engine, "REPEATABLE READ") as connection:
         return await repository.read_change_page(connection, device_id, cursor, limit)

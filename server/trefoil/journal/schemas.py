@@ -3,7 +3,7 @@ from uuid import UUID
 
 from pydantic import Field, model_validator
 
-from trefoil.schemas import ApiSchema, Severity, StrictSeverity, Timestamp
+from trefoil.schemas import ApiSchema, Severity, Timestamp
 
 MAX_BATCH_SIZE = 500
 CONFIDENCE_BY_MATCHING_LEAF_COUNT = {1: 0.33, 2: 0.67, 3: 1.0}
@@ -51,10 +51,6 @@ class CheckRecord(JournalRecord):
 class CheckInput(CheckRecord):
     """An uploaded check. Omitted or null coordinates leave the stored ones unchanged."""
 
-    leaf1: StrictSeverity
-    leaf2: StrictSeverity
-    leaf3: StrictSeverity
-    status: StrictSeverity
     lat: Latitude | None = None
     lon: Longitude | None = None
 

@@ -5,7 +5,7 @@ from operator import attrgetter
 from typing import Generic, TypeVar
 from uuid import UUID
 
-from sqlalchemy import ARRAY, BigInteger, ColumnElement, Uuid, any_, bindparam, literal, select
+from sqlalchemy import ARRAY, BigInteger, Uuid, any_, bindparam, select
 from sqlalchemy.dialects.postgresql import Insert, insert
 from sqlalchemy.exc import IntegrityError
 from sqlalchemy.ext.asyncio import AsyncConnection
@@ -17,6 +17,7 @@ from trefoil.database import get_sqlstate
 from trefoil.errors import UnknownPlantError
 from trefoil.journal.models import CareNote, Check, JournalRow, Plant
 from trefoil.journal.schemas import CareNoteRecord, CheckRecord, JournalRecord, PlantRecord
+from trefoil.schemas import validate_rows
 
 FOREIGN_KEY_VIOLATION = "23503"
 
@@ -44,7 +45,19 @@ class JournalTable(Generic[RecordT]):
         self.schema = schema
         self.field_names = list(schema.model_fields)
         self.columns = class_mapper(model).columns
-        self.upsert_statement = self.build_upsert(model, retained_fields)
+        # Building a statement takes longer than running it, so each is built once.
+        device_query = (
+            select(*(self.columns[name] for name in self.field_names))
+            .where(self.columns.device_id == bindparam("owner_id"))
+            .order_by(self.columns.revision)
+        )
+        self.id_query = device_query.where(
+            self.columns.id == any_(bindparam("ids", type_=ARRAY(Uuid)))
+        )
+        self.revision_query = device_query.where(
+            self.columns.revision.between(bindparam("first"), bindparam("last"))
+        )
+        self.upsert_statement = self.build_upsert(model, retained_fields).returning(self.columns.id)
 
     def build_upsert(self, model: type[JournalRow], retained_fields: Sequence[str]) -> Insert:
         """Bind one array for each column, so that the SQL is the same for any number of rows."""
@@ -80,14 +93,12 @@ class JournalTable(Generic[RecordT]):
             **{f"{name}_values": list(map(attrgetter(name), records)) for name in self.field_names},
         }
         try:
-            written_ids = await connection.scalars(
-                self.upsert_statement.returning(self.columns.id), parameters
-            )
+            written_ids = await connection.scalars(self.upsert_statement, parameters)
         except IntegrityError as error:
             if get_sqlstate(error) == FOREIGN_KEY_VIOLATION:
                 raise UnknownPlantError from error
             raise
-        unwritten_ids = {record.id for record in records}.difference(written_ids)
+        unwritten_ids = {record.id for record in records}.difference(written_ids.all())
         return await self.find_by_ids(connection, device_id, unwritten_ids)
 
     async def find_by_ids(
@@ -95,27 +106,16 @@ class JournalTable(Generic[RecordT]):
     ) -> list[RecordT]:
         if not ids:
             return []
-        has_id = self.columns.id == any_(literal(list(ids), ARRAY(Uuid)))
-        return await self.find_records(connection, device_id, has_id)
+        result = await connection.execute(self.id_query, {"owner_id": device_id, "ids": list(ids)})
+        return validate_rows(self.schema, result)
 
     async def find_by_revisions(
         self, connection: AsyncConnection, device_id: int, first: int, last: int
     ) -> list[RecordT]:
-        is_in_range = self.columns.revision.between(first, last)
-        return await self.find_records(connection, device_id, is_in_range)
-
-    async def find_records(
-        self, connection: AsyncConnection, device_id: int, condition: ColumnElement[bool]
-    ) -> list[RecordT]:
         result = await connection.execute(
-            select(*(self.columns[name] for name in self.field_names))
-            .where(self.columns.device_id == device_id, condition)
-            .order_by(self.columns.revision)
+            self.revision_query, {"owner_id": device_id, "first": first, "last": last}
         )
-        return [
-            self.schema.model_validate(dict(zip(self.field_names, row, strict=True)))
-            for row in result.all()
-        ]
+        return validate_rows(self.schema, result)
 
 
 plant_table = JournalTable(Plant, PlantRecord)

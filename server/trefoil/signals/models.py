@@ -1,10 +1,13 @@
 from datetime import date
 from uuid import UUID
 
-from sqlalchemy import SmallInteger, Text
+from sqlalchemy import PrimaryKeyConstraint, SmallInteger, Text
 from sqlmodel import Field
 
 from trefoil.database import TableModel
+
+# Indexed by status.
+COUNT_COLUMN_NAMES = ["healthy", "watch", "treat", "critical"]
 
 
 class Signal(TableModel, table=True):
@@ -22,6 +25,10 @@ class SignalCount(TableModel, table=True):
     """The signals of one cell on one day, by status. Region queries read only this table."""
 
     __tablename__ = "signal_counts"
+    # A cell's rows are scattered over the table, so the index holds their counts too.
+    __table_args__ = (
+        PrimaryKeyConstraint("geohash5", "day", postgresql_include=COUNT_COLUMN_NAMES),
+    )
 
     # Byte order makes the cells of a prefix one contiguous range of the primary key.
     geohash5: str = Field(primary_key=True, sa_type=Text(collation="C"))

@@ -1,23 +1,19 @@
 from collections.abc import Sequence
 from datetime import date, datetime, timedelta
 
-from sqlalchemy import select
+from sqlalchemy import ARRAY, Select, Text, bindparam, select, true
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncConnection
-from sqlmodel import col, delete, func, or_
+from sqlalchemy.orm import class_mapper
+from sqlmodel import col, delete, func
 
-from trefoil.schemas import Severity
-from trefoil.signals.models import Signal, SignalCount
+from trefoil.schemas import validate_rows
+from trefoil.signals.models import COUNT_COLUMN_NAMES, Signal, SignalCount
 from trefoil.signals.schemas import RegionCounts, SignalRecord
 
 WINDOW_DAYS = 30
 
-COUNT_COLUMNS = {
-    Severity.HEALTHY: col(SignalCount.healthy),
-    Severity.WATCH: col(SignalCount.watch),
-    Severity.TREAT: col(SignalCount.treat),
-    Severity.CRITICAL: col(SignalCount.critical),
-}
+count_columns = class_mapper(SignalCount).columns
 
 
 def get_window_start(today: date) -> date:
@@ -33,36 +29,52 @@ async def insert_signal(connection: AsyncConnection, signal: SignalRecord) -> bo
 
 
 async def increment_count(connection: AsyncConnection, signal: SignalRecord) -> None:
-    initial_counts = {
-        column: int(status == signal.status) for status, column in COUNT_COLUMNS.items()
-    }
-    column = COUNT_COLUMNS[signal.status]
+    name = COUNT_COLUMN_NAMES[signal.status]
+    initial_counts = dict.fromkeys(COUNT_COLUMN_NAMES, 0) | {name: 1}
     await connection.execute(
         insert(SignalCount)
-        .values({"geohash5": signal.geohash5, "day": signal.day, **initial_counts})
-        .on_conflict_do_update(index_elements=["geohash5", "day"], set_={column: column + 1})
+        .values(geohash5=signal.geohash5, day=signal.day, **initial_counts)
+        .on_conflict_do_update(
+            index_elements=["geohash5", "day"], set_={name: count_columns[name] + 1}
+        )
     )
+
+
+def build_region_query() -> Select[tuple[str, int, int, int, int]]:
+    """Scan one index range for each prefix. DISTINCT drops the cells that two prefixes share."""
+    geohash5 = count_columns.geohash5
+    prefixes = (
+        func.unnest(bindparam("prefixes", type_=ARRAY(Text)))
+        .table_valued("prefix")
+        .render_derived()
+    )
+    cells = (
+        select(
+            geohash5, *(func.sum(count_columns[name]).label(name) for name in COUNT_COLUMN_NAMES)
+        )
+        .where(
+            # Unlike LIKE, a range can use the index when the prefix is not a constant.
+            geohash5.between(prefixes.c.prefix, func.rpad(prefixes.c.prefix, 5, "z")),
+            count_columns.day.between(bindparam("first_day"), bindparam("last_day")),
+        )
+        .group_by(geohash5)
+        .lateral()
+    )
+    return select(cells).join_from(prefixes, cells, true()).distinct().order_by(cells.c.geohash5)
+
+
+REGION_QUERY = build_region_query()
 
 
 async def count_by_region(
     connection: AsyncConnection, prefixes: Sequence[str], today: date
 ) -> list[RegionCounts]:
     """Sum the window's daily counts for each cell that starts with one of `prefixes`."""
-    geohash5 = col(SignalCount.geohash5)
-    # Unlike LIKE, a range can use the index when the prefix is a bound parameter.
-    has_prefix = or_(
-        *((geohash5 >= prefix) & (geohash5 <= prefix.ljust(5, "z")) for prefix in prefixes)
-    )
-    totals = [
-        func.sum(column).label(status.name.lower()) for status, column in COUNT_COLUMNS.items()
-    ]
     result = await connection.execute(
-        select(geohash5, *totals)
-        .where(has_prefix, col(SignalCount.day).between(get_window_start(today), today))
-        .group_by(geohash5)
-        .order_by(geohash5)
+        REGION_QUERY,
+        {"prefixes": prefixes, "first_day": get_window_start(today), "last_day": today},
     )
-    return [RegionCounts.model_validate(row) for row in result.mappings().all()]
+    return validate_rows(RegionCounts, result)
 
 
 async def delete_expired_signals(connection: AsyncConnection, now: datetime) -> None:

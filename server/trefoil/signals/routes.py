@@ -4,7 +4,7 @@ from typing import Annotated
 from fastapi import APIRouter, Depends, Query, status
 
 from trefoil.auth.dependencies import CurrentDeviceId, authenticate_request
-from trefoil.database import open_transaction
+from trefoil.database import open_connection, open_transaction
 from trefoil.dependencies import AppSettings, CurrentTime, Engine
 from trefoil.errors import InvalidFieldError, InvalidTokenError, RateLimitError, describe_errors
 from trefoil.rate_limits import RateLimit
@@ -51,5 +51,5 @@ async def get_regions(
     now: CurrentTime,
 ) -> list[RegionCounts]:
     """Return exact counts for today and the 29 days before it, for each cell under a prefix."""
-    async with open_transaction(engine) as connection:
+    async with open_connection(engine) as connection:
         return await repository.count_by_region(connection, prefixes, now.date())

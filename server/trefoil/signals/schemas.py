@@ -4,7 +4,7 @@ from uuid import UUID
 
 from pydantic import BeforeValidator, Field
 
-from trefoil.schemas import ApiSchema, StrictSeverity
+from trefoil.schemas import ApiSchema, Severity
 
 MAX_PREFIX_COUNT = 9
 
@@ -23,7 +23,7 @@ GeohashPrefix = Annotated[str, Field(pattern=r"^[0-9b-hjkmnp-z]{3,5}$")]
 class SignalRecord(ApiSchema):
     id: UUID
     geohash5: Geohash5
-    status: StrictSeverity
+    status: Severity
     day: Annotated[date, BeforeValidator(parse_day)] = Field(description="The check's UTC date.")
 
 
