@@ -38,7 +38,7 @@ const dark: Colors = {
   inputBorder: "#6B786E",
   primary: "#6CC070",
   onPrimary: "#0B1F0D",
-  primaryContainer: "#1F2E1F",
+  primaryContainer: "#233624",
   onPrimaryContainer: "#A5D6A7",
   neutralContainer: "#2C362E",
   pending: "#82B1FF",

@@ -24,3 +24,10 @@ export type TextVariant = keyof typeof TYPOGRAPHY;
 
 /** Every layout holds up to this system text size. */
 export const MAX_FONT_SCALE = 2;
+
+/** Large variants grow less than body text, as they do in the type scales of iOS and Android. */
+export const REDUCED_MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
+  title: 1.35,
+  heading: 1.6,
+  subheading: 1.85,
+};

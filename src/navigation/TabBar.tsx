@@ -45,7 +45,7 @@ export function TabBar({
                 size: 22,
               })}
             </View>
-            <AppText variant="micro" color={color} numberOfLines={1}>
+            <AppText variant="micro" color={color} numberOfLines={1} maxFontSizeMultiplier={1.5}>
               {name}
             </AppText>
           </Touchable>

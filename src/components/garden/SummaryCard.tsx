@@ -29,7 +29,7 @@ function describeSummary({ dueCount, uncheckedCount, nextPlant }: GardenSummary)
     const verb = uncheckedCount === 1 ? "needs" : "need";
     return { headline: `${formatCount(uncheckedCount, "plant")} ${verb} a first check`, action };
   }
-  return { headline: "All caught up. Nothing is due", action: `Check ${nextPlant.name} early` };
+  return { headline: "No plant is due for a check", action: `Next up: ${nextPlant.name}` };
 }
 
 export function SummaryCard({ summary }: { summary: GardenSummary }): ReactElement {
@@ -52,10 +52,14 @@ export function SummaryCard({ summary }: { summary: GardenSummary }): ReactEleme
               {headline}
             </AppText>
             <View style={styles.actionRow}>
-              <AppText variant="captionStrong" numberOfLines={2} style={styles.secondaryText}>
+              <Icon name="camera" color={OVERLAY_COLORS.textSecondary} size={15} />
+              <AppText
+                variant="captionStrong"
+                numberOfLines={isCompact ? 2 : 1}
+                style={styles.secondaryText}
+              >
                 {action}
               </AppText>
-              <Icon name="arrow-forward" color={OVERLAY_COLORS.textSecondary} size={15} />
             </View>
           </View>
           <View style={styles.logo}>
@@ -84,6 +88,6 @@ const styles = StyleSheet.create({
   headline: { maxWidth: 190 },
   primaryText: { color: OVERLAY_COLORS.text },
   secondaryText: { color: OVERLAY_COLORS.textSecondary },
-  actionRow: { flexDirection: "row", alignItems: "center", gap: SPACING.xs, marginTop: 2 },
+  actionRow: { flexDirection: "row", alignItems: "center", gap: 6, marginTop: SPACING.xs },
   logo: { marginVertical: -SPACING.md, marginRight: -SPACING.sm },
 });

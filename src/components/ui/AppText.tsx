@@ -2,7 +2,12 @@ import type { ReactElement } from "react";
 import { Text, type TextProps } from "react-native";
 
 import type { Colors } from "@/constants/colors";
-import { MAX_FONT_SCALE, TYPOGRAPHY, type TextVariant } from "@/constants/typography";
+import {
+  MAX_FONT_SCALE,
+  REDUCED_MAX_FONT_SCALES,
+  TYPOGRAPHY,
+  type TextVariant,
+} from "@/constants/typography";
 import { useTheme } from "@/contexts/ThemeContext";
 
 interface AppTextProps extends TextProps {
@@ -21,7 +26,7 @@ export function AppText({
   const { colors } = useTheme();
   return (
     <Text
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={REDUCED_MAX_FONT_SCALES[variant] ?? MAX_FONT_SCALE}
       style={[
         TYPOGRAPHY[variant],
         { color: colors[color], flexShrink: 1 },

@@ -38,7 +38,7 @@ export function PlantFormScreen({ route }: RootScreenProps<"PlantForm">): ReactE
           control={control}
           name="name"
           label="Name"
-          placeholder="Roma tomato"
+          placeholder="e.g. Roma tomato"
           characterLimit={MAX_LENGTHS.plantName}
           autoFocus={isNew}
           enterKeyHint="next"
@@ -50,7 +50,7 @@ export function PlantFormScreen({ route }: RootScreenProps<"PlantForm">): ReactE
           name="species"
           label="Species"
           isOptional
-          placeholder="Solanum lycopersicum"
+          placeholder="e.g. Solanum lycopersicum"
           characterLimit={MAX_LENGTHS.species}
           autoCorrect={false}
           enterKeyHint="next"
@@ -62,7 +62,7 @@ export function PlantFormScreen({ route }: RootScreenProps<"PlantForm">): ReactE
           name="locationLabel"
           label="Where it grows"
           isOptional
-          placeholder="Greenhouse"
+          placeholder="e.g. Greenhouse"
           characterLimit={MAX_LENGTHS.locationLabel}
           enterKeyHint="done"
           onSubmitEditing={savePlant}

@@ -1,0 +1,103 @@
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+
+import { createCareNote, createCheck, createPlant } from "@test/factories";
+import { createPhone, enterText, pressControl, renderApp, type TestPhone } from "@test/renderApp";
+
+async function openNewPlantForm(phone: TestPhone) {
+  await renderApp(phone);
+  await pressControl("Add plant");
+  return phone;
+}
+
+/** Basil has two checks and one care note. */
+async function openBasilForm() {
+  const phone = await createPhone();
+  const plantId = await createPlant(phone.services, { name: "Basil" });
+  await createCheck(phone.services, plantId);
+  await createCheck(phone.services, plantId);
+  await createCareNote(phone.services, plantId);
+  await renderApp(phone);
+  await pressControl(/^Basil/);
+  await pressControl("Edit plant");
+}
+
+test("a saved plant appears in the garden with its text cleaned", async () => {
+  await openNewPlantForm(await createPhone());
+  await enterText("Name", "  Thai\nbasil ");
+  await pressControl("Save");
+
+  expect(
+    await screen.findByRole("button", { name: /^Thai basil, Not checked yet/ }),
+  ).toBeOnTheScreen();
+});
+
+test("a double tap on Save creates one plant", async () => {
+  const { services } = await openNewPlantForm(await createPhone());
+  await enterText("Name", "Basil");
+  const saveButton = await screen.findByRole("button", { name: "Save" });
+  fireEvent.press(saveButton);
+  fireEvent.press(saveButton);
+  await screen.findByText("1 plant");
+
+  expect(await services.plants.listGardenPlants()).toHaveLength(1);
+});
+
+test("a missing name is reported beside its field", async () => {
+  await openNewPlantForm(await createPhone());
+  await pressControl("Save");
+
+  expect(await screen.findByRole("alert")).toHaveTextContent("Give your plant a name.");
+});
+
+test("a failed save keeps the form and says so", async () => {
+  const { platform } = await openNewPlantForm(await createPhone());
+  await (await platform.openConnection()).executeScript("PRAGMA query_only = ON");
+  await enterText("Name", "Basil");
+  await pressControl("Save");
+
+  expect(await screen.findByText(/^Couldn't save the plant/)).toBeOnTheScreen();
+  expect(screen.getByLabelText("Name")).toHaveDisplayValue("Basil");
+});
+
+test("a suggestion fills in a location that is already in use", async () => {
+  const phone = await createPhone();
+  await createPlant(phone.services, { locationLabel: "Greenhouse" });
+  await openNewPlantForm(phone);
+  await pressControl("Greenhouse", "radio");
+
+  await waitFor(() =>
+    expect(screen.getByLabelText("Where it grows")).toHaveDisplayValue("Greenhouse"),
+  );
+});
+
+test("closing with unsaved edits asks first and can be cancelled", async () => {
+  await openNewPlantForm(await createPhone());
+  await enterText("Name", "Basil");
+  await pressControl("Close");
+  await pressControl("Keep editing");
+
+  expect(await screen.findByLabelText("Name")).toHaveDisplayValue("Basil");
+});
+
+test("an edited name shows on the plant's screen", async () => {
+  await openBasilForm();
+  await enterText("Name", "Holy basil");
+  await pressControl("Save");
+
+  expect(await screen.findByRole("heading", { name: "Holy basil" })).toBeOnTheScreen();
+});
+
+test("the delete confirmation counts the checks and notes", async () => {
+  await openBasilForm();
+  await pressControl("Delete plant");
+
+  expect(await screen.findByText(/^Its 2 checks and 1 care note go with it/)).toBeOnTheScreen();
+});
+
+test("deleting the last plant returns to the empty garden", async () => {
+  await openBasilForm();
+  await pressControl("Delete plant");
+  await pressControl("Delete");
+
+  expect(await screen.findByText("No plants yet")).toBeOnTheScreen();
+});
