@@ -1,5 +1,6 @@
 import type { PlatformServices } from "@/services/platform/platformServices";
 
+import { browserFileSharing } from "./fileSharing";
 import { installFontScale } from "./fontScale";
 import { openBrowserPhotoFiles } from "./photoFiles";
 import { browserSecureStore } from "./secureStore";
@@ -10,6 +11,7 @@ export async function createBrowserFakes(): Promise<Partial<PlatformServices>> {
   return {
     secureStore: browserSecureStore,
     photoFiles: await openBrowserPhotoFiles(),
+    fileSharing: browserFileSharing,
     openSystemSettings: async () =>
       alert("A phone opens its Settings here. In a browser, change this site's permissions."),
   };

@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { createStore } from "zustand/vanilla";
 
+import type { FileSharing } from "@/services/platform/fileSharing";
 import type { KeyValueStore } from "@/services/platform/keyValueStore";
 import type { Permission, PermissionStatus } from "@/services/platform/permissions";
 import type { PhotoFiles } from "@/services/platform/photoFiles";
@@ -64,7 +65,28 @@ function createFakePhotoFiles(): PhotoFiles {
   };
 }
 
+interface FakeFileSharing extends FileSharing {
+  /** The latest export. The content of a PDF is its HTML. */
+  sharedFile: { fileName: string; content: string } | null;
+}
+
+function createFakeFileSharing(): FakeFileSharing {
+  async function shareFile(fileName: string, content: string): Promise<void> {
+    fileSharing.sharedFile = { fileName, content };
+  }
+  const fileSharing: FakeFileSharing = {
+    sharedFile: null,
+    sharePdf: shareFile,
+    shareCsv: shareFile,
+    deleteFiles: async () => {
+      fileSharing.sharedFile = null;
+    },
+  };
+  return fileSharing;
+}
+
 export interface FakePlatform extends PlatformServices {
+  fileSharing: FakeFileSharing;
   isOnline: ReturnType<typeof createFakeObservable>;
   isInForeground: ReturnType<typeof createFakeObservable>;
 }
@@ -89,6 +111,7 @@ export function createFakePlatform(): FakePlatform {
       isApproximate: false,
     }),
     photoFiles: createFakePhotoFiles(),
+    fileSharing: createFakeFileSharing(),
     haptics: { playImpact: () => {}, playSelection: () => {}, playSuccess: () => {} },
     copyText: async () => {},
   };

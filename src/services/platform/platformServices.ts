@@ -2,6 +2,7 @@ import { setStringAsync } from "expo-clipboard";
 import { randomUUID } from "expo-crypto";
 import { openSettings } from "expo-linking";
 
+import { expoFileSharing, type FileSharing } from "./fileSharing";
 import { foregroundMonitor } from "./foreground";
 import { expoHaptics, type Haptics } from "./haptics";
 import { asyncKeyValueStore, expoSecureStore, type KeyValueStore } from "./keyValueStore";
@@ -26,6 +27,7 @@ export interface PlatformServices {
   openSystemSettings: () => Promise<void>;
   findLocation: FindLocation;
   photoFiles: PhotoFiles;
+  fileSharing: FileSharing;
   haptics: Haptics;
   copyText: (text: string) => Promise<unknown>;
 }
@@ -44,6 +46,7 @@ export function createPlatformServices(apiUrl: string): PlatformServices {
     openSystemSettings: openSettings,
     findLocation: findExpoLocation,
     photoFiles: expoPhotoFiles,
+    fileSharing: expoFileSharing,
     haptics: expoHaptics,
     copyText: setStringAsync,
   };

@@ -35,6 +35,7 @@ export async function eraseAllData(context: SyncContext): Promise<EraseOutcome> 
   await eraseDatabase(context);
   await authenticator.replaceCredentials({ deviceId: context.createId(), session: null });
   await photoFiles.deleteFiles(await photoFiles.listPaths());
+  await context.fileSharing.deleteFiles();
   for (const key of Object.values(CACHE_KEYS)) await keyValueStore.removeItem(key);
   context.settings.setState(DEFAULT_SETTINGS);
   context.state.setState({ lastRunFailure: null, hasEnabledLocationBackup: false });

@@ -19,7 +19,7 @@ export interface SyncState {
 export interface SyncDependencies
   extends
     RepositoryContext,
-    Pick<PlatformServices, "keyValueStore" | "isOnline" | "isInForeground"> {
+    Pick<PlatformServices, "fileSharing" | "keyValueStore" | "isOnline" | "isInForeground"> {
   authenticator: Authenticator;
   transport: Transport;
 }

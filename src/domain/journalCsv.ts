@@ -1,0 +1,109 @@
+import { format } from "date-fns";
+import { unparse } from "papaparse";
+
+import { getConfidenceLabel } from "./checkResult";
+import { getRegionGeohash } from "./geohash";
+import type { CareNote, Check, Plant, Timestamp } from "./records";
+import { SEVERITY_LABELS } from "./severity";
+
+export interface Journal {
+  plants: Plant[];
+  checks: Check[];
+  careNotes: CareNote[];
+}
+
+const COLUMNS = [
+  "Plant",
+  "Species",
+  "Where it grows",
+  "Entry",
+  "Date",
+  "Time",
+  "Status",
+  "Confidence",
+  "Leaf 1",
+  "Leaf 2",
+  "Leaf 3",
+  "Area (geohash)",
+  "Note",
+] as const;
+
+type Cells = Partial<Record<(typeof COLUMNS)[number], string | null>>;
+
+interface Entry {
+  plantId: string;
+  time: Timestamp;
+  cells: Cells;
+}
+
+/** Without it, Excel reads the file in a legacy encoding. */
+const BYTE_ORDER_MARK = "\uFEFF";
+
+// papaparse's default pattern misses text with a line break, and the full-width operators.
+const FORMULA_PATTERN = /^[\s\p{Cf}]*[=+\-@＝＋－＠]/u;
+
+/** Spreadsheets split on a semicolon in locales that write decimals with a comma. */
+export function getCsvDelimiter(locale?: string): string {
+  return (1.5).toLocaleString(locale).includes(",") ? ";" : ",";
+}
+
+function getCheckCells(check: Check): Cells {
+  return {
+    Entry: "Check",
+    Status: SEVERITY_LABELS[check.status],
+    Confidence: getConfidenceLabel(check.confidence),
+    "Leaf 1": SEVERITY_LABELS[check.leaf1],
+    "Leaf 2": SEVERITY_LABELS[check.leaf2],
+    "Leaf 3": SEVERITY_LABELS[check.leaf3],
+    "Area (geohash)": check.geohash && getRegionGeohash(check.geohash),
+    Note: check.note,
+  };
+}
+
+function listEntries({ plants, checks, careNotes }: Journal): Entry[] {
+  return [
+    ...plants.map(({ id, createdAt }) => ({
+      plantId: id,
+      time: createdAt,
+      cells: { Entry: "Plant added" },
+    })),
+    ...checks.map((check) => ({
+      plantId: check.plantId,
+      time: check.checkedAt,
+      cells: getCheckCells(check),
+    })),
+    ...careNotes.map(({ plantId, createdAt, text }) => ({
+      plantId,
+      time: createdAt,
+      cells: { Entry: "Care note", Note: text },
+    })),
+  ];
+}
+
+function createRow(plant: Plant, { time, cells }: Entry): Cells {
+  return {
+    Plant: plant.name,
+    Species: plant.species,
+    "Where it grows": plant.locationLabel,
+    Date: format(time, "yyyy-MM-dd"),
+    Time: format(time, "HH:mm"),
+    ...cells,
+  };
+}
+
+/** One row for each plant, check and care note: plant by plant, oldest first, in local time. */
+export function formatJournalCsv(journal: Journal, delimiter: string): string {
+  const entriesByPlantId = new Map<string, Entry[]>(journal.plants.map(({ id }) => [id, []]));
+  for (const entry of listEntries(journal).sort((first, second) => first.time - second.time)) {
+    entriesByPlantId.get(entry.plantId)?.push(entry);
+  }
+  const rows = journal.plants.flatMap((plant) =>
+    (entriesByPlantId.get(plant.id) ?? []).map((entry) => createRow(plant, entry)),
+  );
+  const csv = unparse(
+    { fields: [...COLUMNS], data: rows },
+    // Quoting every cell keeps it whole in a spreadsheet that splits on several delimiters.
+    { delimiter, quotes: true, escapeFormulae: FORMULA_PATTERN },
+  );
+  return BYTE_ORDER_MARK + csv;
+}

@@ -1,0 +1,58 @@
+import type { LeafIndex } from "@/domain/checkResult";
+import type { CareNote, Check, CheckWithPhotos, Plant, Timestamp } from "@/domain/records";
+import type { AppServices } from "@/services/appServices";
+
+export interface ReportPhotos {
+  check: Check;
+  /** JPEG data. iOS loads no local file into a printed page. */
+  base64ByLeafIndex: Map<LeafIndex, string>;
+}
+
+export interface PlantReport {
+  plant: Plant;
+  /** Newest first, as are `careNotes`. */
+  checks: Check[];
+  careNotes: CareNote[];
+  /** From the latest check that has a photo on this phone. */
+  photos: ReportPhotos | null;
+  createdAt: Timestamp;
+}
+
+async function readPhotos(services: AppServices, check: CheckWithPhotos): Promise<ReportPhotos> {
+  const base64ByLeafIndex = new Map<LeafIndex, string>();
+  for (const { leafIndex, path } of check.photos) {
+    const base64 = await services.photoFiles.readBase64(path);
+    if (base64 !== null) base64ByLeafIndex.set(leafIndex, base64);
+  }
+  return { check, base64ByLeafIndex };
+}
+
+async function findLatestPhotos(
+  services: AppServices,
+  plantId: string,
+): Promise<ReportPhotos | null> {
+  let page = await services.checks.listChecks(plantId);
+  for (;;) {
+    for (const check of page.checks) {
+      const photos = await readPhotos(services, check);
+      if (photos.base64ByLeafIndex.size > 0) return photos;
+    }
+    if (page.nextCursor === null) return null;
+    page = await services.checks.listChecks(plantId, page.nextCursor);
+  }
+}
+
+export async function readPlantReport(
+  services: AppServices,
+  plantId: string,
+): Promise<PlantReport> {
+  const plant = await services.plants.getPlant(plantId);
+  if (plant === null) throw new Error(`No plant has plantId ${plantId}`);
+  return {
+    plant,
+    checks: await services.checks.listAllChecks(plantId),
+    careNotes: await services.careNotes.listCareNotes(plantId),
+    photos: await findLatestPhotos(services, plantId),
+    createdAt: Date.now(),
+  };
+}

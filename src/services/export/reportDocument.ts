@@ -1,0 +1,42 @@
+import { DISCLAIMER } from "@/domain/carePlan";
+
+import { html, type Html } from "./html";
+import type { PlantReport } from "./plantReport";
+import { renderOverview } from "./reportOverview";
+import { formatFullDate } from "./reportParts";
+import { REPORT_STYLES } from "./reportStyles";
+import { renderCareNotes, renderHistory } from "./reportTables";
+import logo from "../../../assets/illustrations/logo.svg";
+
+function renderHeader({ plant, createdAt }: PlantReport): Html {
+  const details = [plant.species, plant.locationLabel].filter((detail) => detail !== null);
+  return html`
+    <header>
+      <div class="header-text">
+        <p class="eyebrow">Plant health report · ${formatFullDate(createdAt)}</p>
+        <h1><bdi>${plant.name}</bdi></h1>
+        <p class="details">${details.map((detail) => html`<span><bdi>${detail}</bdi></span>`)}</p>
+      </div>
+      <div class="brand">${{ markup: logo }}Trefoil</div>
+    </header>
+  `;
+}
+
+/** Returns a self-contained HTML document. The disclaimer precedes the tables, on the first page. */
+export function renderReport(report: PlantReport): string {
+  const { plant, checks, careNotes, photos } = report;
+  return html`<!doctype html>
+    <html lang="en">
+      <head>
+        <meta charset="utf-8" />
+        <meta name="viewport" content="width=device-width, initial-scale=1" />
+        <title>${plant.name} report</title>
+        ${{ markup: `<style>${REPORT_STYLES}</style>` }}
+      </head>
+      <body>
+        ${renderHeader(report)} ${renderOverview(checks, photos)}
+        <p class="disclaimer">${DISCLAIMER}</p>
+        ${renderCareNotes(careNotes)} ${renderHistory(checks)}
+      </body>
+    </html>`.markup;
+}

@@ -1,0 +1,85 @@
+import { CARE_GUIDANCE } from "@/domain/carePlan";
+import { getConfidenceLabel, LEAF_INDEXES, type LeafIndex } from "@/domain/checkResult";
+import { getRegionGeohash } from "@/domain/geohash";
+import { calculateNextCheckWindow } from "@/domain/nextCheck";
+import type { Check } from "@/domain/records";
+
+import { html, type Html } from "./html";
+import type { ReportPhotos } from "./plantReport";
+import { renderChart } from "./reportChart";
+import { formatFullDate, renderBadge, renderSectionTitle } from "./reportParts";
+
+function renderFact(label: string, value: Html | string): Html {
+  return html`<div>
+    <dt>${label}</dt>
+    <dd>${value}</dd>
+  </div>`;
+}
+
+function renderFacts(latestCheck: Check, geohash: string | null): Html {
+  return html`
+    <dl class="card facts">
+      ${renderFact("Latest status", renderBadge(latestCheck.status))}
+      ${renderFact("Confidence", getConfidenceLabel(latestCheck.confidence))}
+      ${renderFact("Checked", formatFullDate(latestCheck.checkedAt))}
+      ${renderFact("Next check", formatFullDate(calculateNextCheckWindow(latestCheck).firstDay))}
+      ${geohash === null ? null : renderFact("5 km area (geohash)", getRegionGeohash(geohash))}
+    </dl>
+  `;
+}
+
+function renderLeaf({ check, base64ByLeafIndex }: ReportPhotos, leafIndex: LeafIndex): Html {
+  const base64 = base64ByLeafIndex.get(leafIndex);
+  const photo =
+    base64 === undefined
+      ? html`<div class="photo">No photo</div>`
+      : html`<img class="photo" alt="Leaf ${leafIndex}" src="data:image/jpeg;base64,${base64}" />`;
+  return html`
+    <figure>
+      ${photo}
+      <figcaption>Leaf ${leafIndex} ${renderBadge(check[`leaf${leafIndex}`])}</figcaption>
+    </figure>
+  `;
+}
+
+function renderPhotos(photos: ReportPhotos): Html {
+  return html`
+    <section class="photos">
+      ${renderSectionTitle("Latest photos", formatFullDate(photos.check.checkedAt))}
+      <div class="columns">${LEAF_INDEXES.map((leafIndex) => renderLeaf(photos, leafIndex))}</div>
+    </section>
+  `;
+}
+
+function renderCarePlan({ status }: Check): Html {
+  const { title, steps } = CARE_GUIDANCE[status];
+  return html`
+    <section class="card">
+      ${renderSectionTitle(title, "Care plan")}
+      ${steps.map(
+        (step, index) =>
+          html`<p class="step"><b class="severity-${status}">${index + 1}</b>${step}</p>`,
+      )}
+    </section>
+  `;
+}
+
+/** The plant's current state. `checks` is newest first. */
+export function renderOverview(checks: Check[], photos: ReportPhotos | null): Html {
+  const [latestCheck] = checks;
+  if (!latestCheck) {
+    return html`
+      <section class="card">
+        ${renderSectionTitle("No checks yet")}
+        <p class="secondary">
+          Photos, a care plan and a history appear here after the first check.
+        </p>
+      </section>
+    `;
+  }
+  const latestGeohash = checks.find(({ geohash }) => geohash !== null)?.geohash ?? null;
+  return html`
+    ${renderFacts(latestCheck, latestGeohash)} ${photos && renderPhotos(photos)}
+    <div class="columns">${renderChart(checks)} ${renderCarePlan(latestCheck)}</div>
+  `;
+}

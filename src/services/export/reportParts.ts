@@ -1,0 +1,26 @@
+import type { Timestamp } from "@/domain/records";
+import { SEVERITY_LABELS, type Severity } from "@/domain/severity";
+
+import { html, type Html } from "./html";
+
+/** A report is read long after it is made, so every date has its year. */
+export function formatFullDate(time: Timestamp): string {
+  return new Date(time).toLocaleDateString(undefined, {
+    day: "numeric",
+    month: "short",
+    year: "numeric",
+  });
+}
+
+export function renderBadge(severity: Severity): Html {
+  return html`<span class="badge severity-${severity}">${SEVERITY_LABELS[severity]}</span>`;
+}
+
+/** Keeps the line breaks of `text`, and lays it out in the direction of its own script. */
+export function renderUserText(text: string): Html {
+  return html`<div class="user-text" dir="auto">${text}</div>`;
+}
+
+export function renderSectionTitle(title: string, caption: string | null = null): Html {
+  return html`<h2>${title}<small>${caption}</small></h2>`;
+}

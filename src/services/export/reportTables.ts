@@ -1,0 +1,82 @@
+import { getConfidenceLabel, getLeafSeverities, LEAF_INDEXES } from "@/domain/checkResult";
+import { formatTime } from "@/domain/dates";
+import type { CareNote, Check, Timestamp } from "@/domain/records";
+import { SEVERITY_LABELS, type Severity } from "@/domain/severity";
+import { formatCount } from "@/domain/text";
+
+import { html, type Html } from "./html";
+import { formatFullDate, renderBadge, renderSectionTitle, renderUserText } from "./reportParts";
+
+function renderTimeCell(time: Timestamp): Html {
+  return html`<td class="time"><b>${formatFullDate(time)}</b> ${formatTime(time)}</td>`;
+}
+
+function renderLeafCell(severity: Severity): Html {
+  return html`<td><i class="dot severity-${severity}"></i>${SEVERITY_LABELS[severity]}</td>`;
+}
+
+function renderCheck(check: Check): Html {
+  const noteRow =
+    check.note === null
+      ? null
+      : html`<tr>
+          <td></td>
+          <td class="check-note" colspan="5">${renderUserText(check.note)}</td>
+        </tr>`;
+  return html`
+    <tbody>
+      <tr>
+        ${renderTimeCell(check.checkedAt)}
+        <td>${renderBadge(check.status)}</td>
+        ${getLeafSeverities(check).map(renderLeafCell)}
+        <td>${getConfidenceLabel(check.confidence)}</td>
+      </tr>
+      ${noteRow}
+    </tbody>
+  `;
+}
+
+export function renderHistory(checks: Check[]): Html | null {
+  if (checks.length === 0) return null;
+  return html`
+    <div class="table-title">
+      ${renderSectionTitle("History", formatCount(checks.length, "check"))}
+      <p class="secondary">
+        The grower rates three leaves by eye. The status is the worst of them, and the confidence
+        says how many agree with it: one is Low, two Medium, three High.
+      </p>
+    </div>
+    <table>
+      <thead>
+        <tr>
+          <th class="time">Date</th>
+          <th>Status</th>
+          ${LEAF_INDEXES.map((leafIndex) => html`<th>Leaf ${leafIndex}</th>`)}
+          <th>Confidence</th>
+        </tr>
+      </thead>
+      ${checks.map(renderCheck)}
+    </table>
+  `;
+}
+
+function renderCareNote({ createdAt, text }: CareNote): Html {
+  return html`<tbody>
+    <tr>
+      ${renderTimeCell(createdAt)}
+      <td>${renderUserText(text)}</td>
+    </tr>
+  </tbody>`;
+}
+
+export function renderCareNotes(careNotes: CareNote[]): Html | null {
+  if (careNotes.length === 0) return null;
+  return html`
+    <div class="table-title">
+      ${renderSectionTitle("Care notes", formatCount(careNotes.length, "note"))}
+    </div>
+    <table>
+      ${careNotes.map(renderCareNote)}
+    </table>
+  `;
+}
