@@ -33,3 +33,9 @@ export function formatAge(time: Timestamp, today: Timestamp): string {
   const ageInDays = differenceInCalendarDays(today, time);
   return ageInDays > 1 && ageInDays < 7 ? `${ageInDays} days ago` : formatDay(time, today);
 }
+
+/** Returns "June", with the year if it is not the current one. */
+export function formatMonth(time: Timestamp, today: Timestamp): string {
+  const year = isSameYear(time, today) ? undefined : "numeric";
+  return new Date(time).toLocaleDateString(undefined, { month: "long", year });
+}

@@ -3,6 +3,9 @@ import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import type { ReactElement } from "react";
 
 import { useTheme } from "@/contexts/ThemeContext";
+import { CheckNoteFormScreen } from "@/screens/journal/CheckNoteFormScreen";
+import { CareNoteFormScreen } from "@/screens/plant/CareNoteFormScreen";
+import { PlantDetailScreen } from "@/screens/plant/PlantDetailScreen";
 import { PlantFormScreen } from "@/screens/plant/PlantFormScreen";
 import { PrivacyScreen } from "@/screens/settings/PrivacyScreen";
 
@@ -31,6 +34,17 @@ export function AppNavigator(): ReactElement {
     <NavigationContainer theme={{ ...baseTheme, colors: { ...baseTheme.colors, ...colors } }}>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
+        <Stack.Screen name="PlantDetail" component={PlantDetailScreen} />
+        <Stack.Screen
+          name="CareNoteForm"
+          component={CareNoteFormScreen}
+          options={SLIDE_UP_OPTIONS}
+        />
+        <Stack.Screen
+          name="CheckNoteForm"
+          component={CheckNoteFormScreen}
+          options={SLIDE_UP_OPTIONS}
+        />
         <Stack.Screen name="PlantForm" component={PlantFormScreen} options={SLIDE_UP_OPTIONS} />
         <Stack.Screen name="Privacy" component={PrivacyScreen} />
       </Stack.Navigator>

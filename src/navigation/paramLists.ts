@@ -1,10 +1,17 @@
 import type { NavigatorScreenParams } from "@react-navigation/native";
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
 
+import type { LeafIndex } from "@/domain/checkResult";
+
 export type TabParamList = {
   Garden: undefined;
   Signals: undefined;
   Settings: undefined;
+};
+
+export type PlantTabParamList = {
+  Journal: undefined;
+  CarePlan: undefined;
 };
 
 export type RootStackParamList = {
@@ -14,7 +21,10 @@ export type RootStackParamList = {
 
   /** `savedCheckId` is set when a check has just been saved: the Journal tab opens on it. */
   PlantDetail: { plantId: string; savedCheckId?: string };
+  CareNoteForm: { plantId: string; careNoteId?: string };
   CheckDetail: { checkId: string };
+  CheckNoteForm: { checkId: string };
+  PhotoViewer: { checkId: string; leafIndex: LeafIndex };
 
   /** If the plant has a draft, offers to resume or discard it, unless `isResuming`. */
   Check: { plantId: string; isResuming?: boolean };

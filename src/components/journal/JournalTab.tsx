@@ -1,0 +1,106 @@
+import { TabActions, useNavigation } from "@react-navigation/native";
+import { FlashList, type FlashListRef, type ListRenderItem } from "@shopify/flash-list";
+import { useEffect, useMemo, useRef, type ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { EmptyState } from "@/components/ui/EmptyState";
+import { ErrorState } from "@/components/ui/ErrorState";
+import { LeafEmblem } from "@/components/ui/LeafEmblem";
+import { ListGroup } from "@/components/ui/ListRow";
+import { SectionHeading } from "@/components/ui/SectionHeading";
+import { Skeleton } from "@/components/ui/Skeleton";
+import { GUTTER, SPACING } from "@/constants/layout";
+import { useToday } from "@/contexts/TodayContext";
+import { formatMonth } from "@/domain/dates";
+import { listJournalItems, type JournalItem } from "@/domain/journal";
+import type { Plant, Timestamp } from "@/domain/records";
+import { capitalizeText } from "@/domain/text";
+import { usePagedChecks } from "@/hooks/journal/checkQueries";
+import type { ScrollHandler } from "@/hooks/journal/useCollapsibleHeader";
+
+import { CheckRow } from "./CheckRow";
+import { HealthCard } from "./HealthCard";
+import { NextPlantCard } from "./NextPlantCard";
+import { SyncRow } from "./SyncRow";
+
+function MonthHeading({ time }: { time: Timestamp }): ReactElement {
+  return (
+    <View style={styles.monthHeading}>
+      <SectionHeading title={capitalizeText(formatMonth(time, useToday()))} />
+    </View>
+  );
+}
+
+const renderItem: ListRenderItem<JournalItem> = ({ item }) =>
+  item.type === "month" ? <MonthHeading time={item.time} /> : <CheckRow check={item.check} />;
+
+interface JournalTabProps {
+  plant: Plant;
+  savedCheckId: string | undefined;
+  onScroll: ScrollHandler;
+}
+
+export function JournalTab({ plant, savedCheckId, onScroll }: JournalTabProps): ReactElement {
+  const navigation = useNavigation();
+  const listRef = useRef<FlashListRef<JournalItem>>(null);
+  const query = usePagedChecks(plant.id);
+  const checks = query.data;
+  const items = useMemo(() => listJournalItems(checks ?? []), [checks]);
+
+  useEffect(() => {
+    if (savedCheckId === undefined) return;
+    navigation.dispatch(TabActions.jumpTo("Journal"));
+    listRef.current?.scrollToTop({ animated: false });
+  }, [navigation, savedCheckId]);
+
+  const listHeader = (
+    <View style={styles.header}>
+      {savedCheckId !== undefined && <NextPlantCard plantId={plant.id} />}
+      {plant.syncStatus === "failed" && (
+        <ListGroup>
+          <SyncRow kind="plant" record={plant} title="Couldn't sync this plant" />
+        </ListGroup>
+      )}
+      {checks && <HealthCard checks={checks} />}
+    </View>
+  );
+  const listFooter = (
+    <>
+      {query.isPending && <Skeleton label="Loading checks" heights={[160, 76, 76]} />}
+      {query.isError && (
+        <ErrorState title="Couldn't load your checks" onRetry={() => void query.refetch()} />
+      )}
+      {checks?.length === 0 && (
+        <EmptyState
+          illustration={<LeafEmblem icon="camera" size={112} />}
+          title="No checks yet."
+          message="Look at three leaves to start this plant's journal. It takes about a minute."
+        />
+      )}
+    </>
+  );
+
+  return (
+    <FlashList
+      ref={listRef}
+      data={items}
+      renderItem={renderItem}
+      keyExtractor={({ key }) => key}
+      getItemType={({ type }) => type}
+      ListHeaderComponent={listHeader}
+      ListFooterComponent={listFooter}
+      onEndReached={() => void query.fetchNextPage()}
+      onEndReachedThreshold={2}
+      // By default the list would scroll past a new first row, to keep the old one in place.
+      maintainVisibleContentPosition={{ disabled: true }}
+      onScroll={onScroll}
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: GUTTER, paddingTop: SPACING.md },
+  header: { gap: 10, paddingBottom: 10 },
+  monthHeading: { paddingBottom: SPACING.sm },
+});

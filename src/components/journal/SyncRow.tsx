@@ -1,0 +1,33 @@
+import type { ReactElement } from "react";
+
+import { Button } from "@/components/ui/Button";
+import { ListRow } from "@/components/ui/ListRow";
+import type { SyncStatus } from "@/domain/records";
+import type { RecordKind } from "@/domain/syncSummary";
+import { useRetryRecord } from "@/hooks/journal/useRetryRecord";
+
+import { SYNC_STATES } from "./syncStates";
+
+interface SyncRowProps {
+  kind: RecordKind;
+  record: { id: string; syncStatus: SyncStatus };
+  /** Defaults to the name of the sync state. */
+  title?: string;
+}
+
+export function SyncRow({ kind, record, title }: SyncRowProps): ReactElement {
+  const retryRecord = useRetryRecord(kind, record.id);
+  const { label, description, icon } = SYNC_STATES[record.syncStatus];
+  const hasFailed = record.syncStatus === "failed";
+  return (
+    <ListRow
+      icon={icon}
+      title={title ?? label}
+      subtitle={description}
+      isError={hasFailed}
+      accessory={
+        hasFailed && <Button label="Retry" variant="secondary" size="small" onPress={retryRecord} />
+      }
+    />
+  );
+}

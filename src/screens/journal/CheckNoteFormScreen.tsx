@@ -1,0 +1,30 @@
+import type { ReactElement } from "react";
+
+import { NoteForm } from "@/components/journal/NoteForm";
+import { checkNoteSchema, MAX_LENGTHS } from "@/domain/validation";
+import { usePlant } from "@/hooks/garden/plantQueries";
+import { useCheckDetail, useSaveCheckNote } from "@/hooks/journal/checkQueries";
+import { useNoteForm } from "@/hooks/journal/useNoteForm";
+import type { RootScreenProps } from "@/navigation/paramLists";
+
+/** Opens from the check detail, which has loaded the check. */
+export function CheckNoteFormScreen({ route }: RootScreenProps<"CheckNoteForm">): ReactElement {
+  const { checkId } = route.params;
+  const check = useCheckDetail(checkId).data?.check;
+  const plant = usePlant(check?.plantId).data;
+  const form = useNoteForm(checkNoteSchema, check?.note ?? "", useSaveCheckNote(checkId));
+
+  return (
+    <NoteForm
+      form={form}
+      title="Edit note"
+      subtitle={plant?.name}
+      label="Field note"
+      placeholder="What did you notice?"
+      characterLimit={MAX_LENGTHS.checkNote}
+      deletionMessage={
+        check ? undefined : "This check was deleted on another phone. Copy what you need."
+      }
+    />
+  );
+}

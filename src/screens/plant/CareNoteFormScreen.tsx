@@ -1,0 +1,44 @@
+import type { ReactElement } from "react";
+
+import { NoteForm } from "@/components/journal/NoteForm";
+import { Button } from "@/components/ui/Button";
+import { careNoteSchema, MAX_LENGTHS } from "@/domain/validation";
+import { usePlant } from "@/hooks/garden/plantQueries";
+import { useCareNotes, useSaveCareNote } from "@/hooks/journal/careNoteQueries";
+import { useDeleteRecord } from "@/hooks/journal/useDeleteRecord";
+import { useNoteForm } from "@/hooks/journal/useNoteForm";
+import type { RootScreenProps } from "@/navigation/paramLists";
+
+/** Opens from the care plan, which has loaded the notes. */
+export function CareNoteFormScreen({ route }: RootScreenProps<"CareNoteForm">): ReactElement {
+  const { plantId, careNoteId } = route.params;
+  const plant = usePlant(plantId).data;
+  // If sync deletes the note during editing, the text is saved as a new note.
+  const careNote = useCareNotes(plantId).data?.find(({ id }) => id === careNoteId);
+  const saveMutation = useSaveCareNote(plantId, careNote?.id);
+  const form = useNoteForm(careNoteSchema, careNote?.text ?? "", saveMutation);
+  const deleteMutation = useDeleteRecord("careNote", form.closeForm);
+
+  return (
+    <NoteForm
+      form={form}
+      title={careNoteId === undefined ? "New note" : "Edit note"}
+      subtitle={plant?.name}
+      label="Care note"
+      placeholder="Watered, fed, moved, pruned…"
+      characterLimit={MAX_LENGTHS.careNote}
+      deletionMessage={
+        plant === null ? "This plant was deleted on another phone. Copy what you need." : undefined
+      }
+    >
+      {careNote && (
+        <Button
+          label="Delete note"
+          icon="trash-outline"
+          variant="dangerText"
+          onPress={() => deleteMutation.mutate(careNote.id)}
+        />
+      )}
+    </NoteForm>
+  );
+}
