@@ -1,7 +1,7 @@
 import { ApiError } from "@/services/api/apiError";
 import type { RecordBatch } from "@/services/api/apiTypes";
 import { createAuthenticator } from "@/services/api/authenticator";
-import { createEndpoints } from "@/services/api/endpoints";
+import { createEndpoints, type Endpoints } from "@/services/api/endpoints";
 import type { HttpRequest, HttpResponse, Transport } from "@/services/api/transport";
 import { createAppServices, type AppServices } from "@/services/appServices";
 import { FakeApi } from "@dev/fake-server/fakeApi";
@@ -120,19 +120,31 @@ export async function restartApp(phone: TestPhone): Promise<TestPhone> {
 /** Returns a second phone that has restored the journal of `phone`. */
 export async function pairPhone(phone: TestPhone): Promise<TestPhone> {
   await phone.runSync();
-  const secondPhone = await createTestPhone(phone.server);
+  const secondPhone = await createTestPhone(phone.server, createFakePlatform(), createTestClock(phone.clock.getTime()));
   const { type } = await secondPhone.sync.restoreJournal(await phone.sync.getRecoveryCode());
   if (type !== "restored") throw new Error(`restoreJournal returned ${type}`);
   await secondPhone.sync.waitUntilIdle();
   return secondPhone;
 }
 
-/** Reads the server's copy of the journal of `phone`, past its interceptors. */
-export function readServerRecords({ platform, server }: TestPhone): Promise<RecordBatch> {
+/** Calls the server as the device of `phone`, without its interceptors and without changing it. */
+export function callServer<Result>(
+  { platform, server }: TestPhone,
+  request: (endpoints: Endpoints) => Promise<Result>,
+): Promise<Result> {
   const secureStore = { ...platform.secureStore, setItem: async () => {} };
-  const authenticator = createAuthenticator({ ...platform, secureStore }, server);
-  return authenticator.authorize(async ({ accessToken }) => {
-    const endpoints = createEndpoints(server, { accessToken });
+  return createAuthenticator({ ...platform, secureStore }, server).authorize(({ accessToken }) =>
+    request(createEndpoints(server, { accessToken })),
+  );
+}
+
+/** Deleting the device loses its rows and its epoch, as a new server database would. */
+export function resetServer(phone: TestPhone): Promise<void> {
+  return callServer(phone, (endpoints) => endpoints.deleteDevice());
+}
+
+export function readServerRecords(phone: TestPhone): Promise<RecordBatch> {
+  return callServer(phone, async (endpoints) => {
     const pages = [await endpoints.getChanges(0)];
     for (let page = pages[0]; page?.hasMore; page = pages.at(-1)) {
       pages.push(await endpoints.getChanges(page.cursor));

@@ -37,17 +37,24 @@ const LOCATION_UPDATES = Object.fromEntries(
   ]),
 );
 
+/** Binds `rows` as one JSON parameter, which is several times faster than one for each value. */
+function selectFromJson(columns: Column[], rows: object[]): SQL {
+  const values = columns.map((column) => `value ->> '${column.name}'`).join(", ");
+  // Without a where clause, SQLite parses the upsert's "on" as part of a join.
+  return sql`select ${sql.raw(values)} from json_each(${JSON.stringify(rows)}) where true`;
+}
+
 async function upsertRows<Table extends SyncedTable>(
   session: Session,
   table: Table,
-  rows: Table["$inferInsert"][],
+  rows: Table["$inferSelect"][],
   source: Source,
 ): Promise<MergedRow[]> {
   if (rows.length === 0) return [];
-  const { id: _id, ...columns } = getTableColumns<SyncedTable>(table);
-  const updates = Object.values<Column>(columns).map(
-    (column) => [column.name, getIncomingValue(column)] as const,
-  );
+  const columns = Object.values<Column>(getTableColumns(table));
+  const updates = columns
+    .filter((column) => !column.primary)
+    .map((column) => [column.name, getIncomingValue(column)] as const);
   // On equal times the server keeps its version, so a row that was just sent adopts that version.
   const isReplaced = sql`excluded.updated_at > ${table.updatedAt}`.append(
     source === "push"
@@ -56,7 +63,7 @@ async function upsertRows<Table extends SyncedTable>(
   );
   return session
     .insert<SyncedTable>(table)
-    .values(rows)
+    .select(selectFromJson(columns, rows))
     .onConflictDoUpdate({
       target: table.id,
       set: { ...Object.fromEntries(updates), ...("lat" in table && LOCATION_UPDATES) },

@@ -2,6 +2,7 @@ import { encodeGeohash } from "@/domain/geohash";
 import type { Timestamp } from "@/domain/records";
 import type { CareNoteRecord, CheckInput, CheckRecord, PlantRecord } from "@/services/api/apiTypes";
 import type { careNotes, checks, plants } from "@/services/database/schema";
+import { SYNCED } from "@/services/database/syncedRows";
 
 // Outgoing fields are listed one by one, so that a new local column is never uploaded by accident.
 
@@ -23,12 +24,12 @@ function formatVersion({ id, updatedAt, deletedAt }: Version<Timestamp>): Versio
   };
 }
 
-function parseVersion(record: Version<string>): Version<Timestamp> & { syncStatus: "synced" } {
+function parseVersion(record: Version<string>): Version<Timestamp> & typeof SYNCED {
   return {
     id: record.id,
     updatedAt: Date.parse(record.updatedAt),
     deletedAt: record.deletedAt === null ? null : Date.parse(record.deletedAt),
-    syncStatus: "synced",
+    ...SYNCED,
   };
 }
 
@@ -58,11 +59,11 @@ export function formatCareNote(row: typeof careNotes.$inferSelect): CareNoteReco
   return { ...formatVersion(row), plantId, text, createdAt: formatTime(createdAt) };
 }
 
-export function parsePlant(record: PlantRecord): typeof plants.$inferInsert {
+export function parsePlant(record: PlantRecord): typeof plants.$inferSelect {
   return { ...record, ...parseVersion(record), createdAt: Date.parse(record.createdAt) };
 }
 
-export function parseCheck(record: CheckRecord): typeof checks.$inferInsert {
+export function parseCheck(record: CheckRecord): typeof checks.$inferSelect {
   const { lat, lon } = record;
   return {
     ...record,
@@ -72,6 +73,6 @@ export function parseCheck(record: CheckRecord): typeof checks.$inferInsert {
   };
 }
 
-export function parseCareNote(record: CareNoteRecord): typeof careNotes.$inferInsert {
+export function parseCareNote(record: CareNoteRecord): typeof careNotes.$inferSelect {
   return { ...record, ...parseVersion(record), createdAt: Date.parse(record.createdAt) };
 }

@@ -1,0 +1,78 @@
+import { millisecondsInDay } from "date-fns/constants";
+
+import { LEAF_INDEXES, type LeafSeverities } from "@/domain/checkResult";
+import { Severity } from "@/domain/severity";
+import type { AppServices } from "@/services/appServices";
+import { toCheckRow } from "@/services/database/checkRepository";
+import { careNotes, checks, leafPhotos, plants } from "@/services/database/schema";
+
+export interface LargeGardenOptions {
+  plantCount: number;
+  checksPerPlant: number;
+  /** Adds three photo rows to each check. Their files do not exist. */
+  hasPhotoRows?: boolean;
+}
+
+const CROPS = ["Tomato", "Basil", "Pepper", "Rose", "Cucumber", "Lemon", "Kale", "Strawberry"];
+const PLANTS_PER_BED = 25;
+const CHECK_INTERVAL_MS = 3 * millisecondsInDay;
+
+/** Varies with `seed`, and is mostly Healthy. */
+function pickSeverity(seed: number): Severity {
+  const bucket = (seed * 7919) % 23;
+  if (bucket < 15) return Severity.Healthy;
+  if (bucket < 20) return Severity.Watch;
+  return bucket < 22 ? Severity.Treat : Severity.Critical;
+}
+
+/** Inserts pending rows in bulk, one transaction a plant. Returns the plants' ids. */
+export async function createLargeGarden(
+  { database, createId }: AppServices,
+  options: LargeGardenOptions = { plantCount: 500, checksPerPlant: 100 },
+): Promise<string[]> {
+  const { plantCount, checksPerPlant, hasPhotoRows } = options;
+  const now = Date.now();
+  const createdAt = now - (checksPerPlant + 1) * CHECK_INTERVAL_MS;
+  const plantIds = Array.from({ length: plantCount }, () => createId());
+
+  for (const [plantIndex, plantId] of plantIds.entries()) {
+    const checkRows = Array.from({ length: checksPerPlant }, (_, checkIndex) => {
+      const seed = plantIndex + checkIndex * plantCount;
+      const leaves: LeafSeverities = [
+        pickSeverity(seed),
+        pickSeverity(seed * 3),
+        pickSeverity(seed + 5),
+      ];
+      const checkedAt = now - checkIndex * CHECK_INTERVAL_MS - plantIndex * 60_000;
+      const note = checkIndex % 4 === 0 ? "Small brown spots on the lower leaves." : "";
+      const check = { id: createId(), plantId, leaves, checkedAt, note };
+      return toCheckRow({ ...check, coordinates: null, photos: [] }, checkedAt);
+    });
+    const photoRows = checkRows.flatMap((check) =>
+      LEAF_INDEXES.map((leafIndex) => ({
+        checkId: check.id,
+        leafIndex,
+        path: `${check.id}-${leafIndex}.jpg`,
+        plantId,
+        checkedAt: check.checkedAt,
+        severity: check[`leaf${leafIndex}`],
+      })),
+    );
+
+    await database.write(async (session) => {
+      const times = { createdAt, updatedAt: createdAt };
+      await session.insert(plants).values({
+        id: plantId,
+        name: `${CROPS[plantIndex % CROPS.length]} ${plantIndex + 1}`,
+        locationLabel: `Bed ${Math.floor(plantIndex / PLANTS_PER_BED) + 1}`,
+        ...times,
+      });
+      await session
+        .insert(careNotes)
+        .values({ id: createId(), plantId, text: "Water in the morning.", ...times });
+      await session.insert(checks).values(checkRows);
+      if (hasPhotoRows) await session.insert(leafPhotos).values(photoRows);
+    });
+  }
+  return plantIds;
+}
