@@ -3,7 +3,7 @@ import { once } from "node:events";
 
 export const EXPO_CLI_PATH = require.resolve("expo/bin/cli");
 
-/** Keeps the Expo CLI from calling Expo's servers, so that every command works without a network. */
+/** No command needs an Expo account or a network. */
 export const EXPO_ENVIRONMENT = { EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1" };
 
 /** Runs `expo <args>` in `directory`. A failure's message holds the command's output. */

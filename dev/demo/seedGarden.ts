@@ -37,6 +37,8 @@ export async function seedGarden(platform: PlatformServices, garden: PlantSeed[]
 
   let time = 0;
   const services = await createAppServices(platform, { ...systemClock, getTime: () => time });
+  // A journal file for each of the many transactions is slow in a browser.
+  await services.database.read((session) => session.run("PRAGMA journal_mode = MEMORY"));
 
   async function savePlant(seed: PlantSeed): Promise<void> {
     const { name, species = "", locationLabel = "", checks = [], careNotes = [] } = seed;
