@@ -1,5 +1,5 @@
 module.exports = {
   presets: ["babel-preset-expo"],
-  // Migrations and illustrations are imported as strings.
-  plugins: [["inline-import", { extensions: [".sql", ".svg"] }]],
+  // Migrations, illustrations and the font licence are imported as strings.
+  plugins: [["inline-import", { extensions: [".sql", ".svg", ".txt"] }]],
 };

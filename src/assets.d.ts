@@ -8,6 +8,11 @@ declare module "*.svg" {
   export default markup;
 }
 
+declare module "*.txt" {
+  const text: string;
+  export default text;
+}
+
 declare module "*.ttf" {
   const assetId: number;
   export default assetId;

@@ -7,7 +7,11 @@ import { CheckNoteFormScreen } from "@/screens/journal/CheckNoteFormScreen";
 import { CareNoteFormScreen } from "@/screens/plant/CareNoteFormScreen";
 import { PlantDetailScreen } from "@/screens/plant/PlantDetailScreen";
 import { PlantFormScreen } from "@/screens/plant/PlantFormScreen";
+import { AboutScreen } from "@/screens/settings/AboutScreen";
+import { FontLicenseScreen } from "@/screens/settings/FontLicenseScreen";
 import { PrivacyScreen } from "@/screens/settings/PrivacyScreen";
+import { RecoveryCodeScreen } from "@/screens/settings/RecoveryCodeScreen";
+import { RestoreJournalScreen } from "@/screens/settings/RestoreJournalScreen";
 
 import { TabNavigator } from "./TabNavigator";
 import type { RootStackParamList } from "./paramLists";
@@ -46,6 +50,10 @@ export function AppNavigator(): ReactElement {
           options={SLIDE_UP_OPTIONS}
         />
         <Stack.Screen name="PlantForm" component={PlantFormScreen} options={SLIDE_UP_OPTIONS} />
+        <Stack.Screen name="RecoveryCode" component={RecoveryCodeScreen} />
+        <Stack.Screen name="RestoreJournal" component={RestoreJournalScreen} />
+        <Stack.Screen name="About" component={AboutScreen} />
+        <Stack.Screen name="FontLicense" component={FontLicenseScreen} />
         <Stack.Screen name="Privacy" component={PrivacyScreen} />
       </Stack.Navigator>
     </NavigationContainer>

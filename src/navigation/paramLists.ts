@@ -29,7 +29,10 @@ export type RootStackParamList = {
   /** If the plant has a draft, offers to resume or discard it, unless `isResuming`. */
   Check: { plantId: string; isResuming?: boolean };
 
+  RecoveryCode: undefined;
   RestoreJournal: undefined;
+  About: undefined;
+  FontLicense: undefined;
   Privacy: undefined;
 };
 

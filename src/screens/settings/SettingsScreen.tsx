@@ -1,12 +1,30 @@
+import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 
+import { AppearanceRow } from "@/components/settings/AppearanceRow";
+import { JournalSection } from "@/components/settings/JournalSection";
+import { PrivacySection } from "@/components/settings/PrivacySection";
+import { SyncSection } from "@/components/settings/SyncSection";
+import { ListGroup, ListRow } from "@/components/ui/ListRow";
 import { ScrollScreen } from "@/components/ui/ScrollScreen";
 import { TitleHeader } from "@/components/ui/TitleHeader";
 
 export function SettingsScreen(): ReactElement {
+  const navigation = useNavigation();
   return (
     <ScrollScreen>
       <TitleHeader title="Settings" />
+      <SyncSection />
+      <PrivacySection />
+      <JournalSection />
+      <ListGroup>
+        <AppearanceRow />
+        <ListRow
+          icon="information-circle-outline"
+          title="About and disclaimer"
+          onPress={() => navigation.navigate("About")}
+        />
+      </ListGroup>
     </ScrollScreen>
   );
 }

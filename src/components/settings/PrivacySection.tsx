@@ -1,0 +1,48 @@
+import { useState, type ReactElement } from "react";
+
+import { SharingConsentSheet } from "@/components/signals/SharingConsentSheet";
+import { Footnote } from "@/components/ui/Footnote";
+import { ListGroup } from "@/components/ui/ListRow";
+import { SectionHeading } from "@/components/ui/SectionHeading";
+import { useSetting } from "@/hooks/app/useSettings";
+import { useSyncState } from "@/hooks/settings/syncQueries";
+import { usePrivacyControls } from "@/hooks/settings/usePrivacyControls";
+
+import { SwitchRow } from "./SwitchRow";
+
+export function PrivacySection(): ReactElement {
+  const shareSignals = useSetting("shareSignals");
+  const backUpLocations = useSetting("backUpLocations");
+  const hasEnabledLocationBackup = useSyncState("hasEnabledLocationBackup");
+  const { disableSharing, setBackUpLocations } = usePrivacyControls();
+  const [isConsentVisible, setIsConsentVisible] = useState(false);
+
+  return (
+    <>
+      <SectionHeading title="Privacy" />
+      <ListGroup>
+        <SwitchRow
+          icon="radio-outline"
+          title="Share anonymous signals"
+          subtitle="Only a 5 km area, status and day"
+          isOn={shareSignals}
+          onChange={(isOn) => (isOn ? setIsConsentVisible(true) : disableSharing())}
+        />
+        <SwitchRow
+          icon="location-outline"
+          title="Back up exact locations"
+          subtitle={backUpLocations ? "On: sent with new checks" : "Off: they stay on this phone"}
+          isOn={backUpLocations}
+          onChange={setBackUpLocations}
+        />
+      </ListGroup>
+      {backUpLocations && hasEnabledLocationBackup && (
+        <Footnote text="The journal you restored had exact locations, so their backup was turned on." />
+      )}
+      <SharingConsentSheet
+        isVisible={isConsentVisible}
+        onClose={() => setIsConsentVisible(false)}
+      />
+    </>
+  );
+}

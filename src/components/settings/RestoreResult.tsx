@@ -1,0 +1,33 @@
+import type { ReactElement } from "react";
+
+import { EmptyState } from "@/components/ui/EmptyState";
+import { LeafEmblem } from "@/components/ui/LeafEmblem";
+import { formatCount } from "@/domain/text";
+import type { AcceptedOutcome } from "@/hooks/settings/useRestoreForm";
+
+export function RestoreResult({ outcome }: { outcome: AcceptedOutcome }): ReactElement {
+  if (outcome.type === "interrupted") {
+    return (
+      <EmptyState
+        illustration={<LeafEmblem icon="hourglass" />}
+        title="The rest is on its way"
+        message="Your code was accepted, but the download stopped early. It carries on by itself as soon as it can."
+      />
+    );
+  }
+  const sentences = [
+    outcome.recordCount === 0
+      ? "That journal had nothing new for this phone."
+      : `${formatCount(outcome.recordCount, "record")} came to this phone.`,
+    "From now on, both phones share one journal and one code.",
+    outcome.hasEnabledLocationBackup &&
+      "It had exact locations, so Back up exact locations is now on.",
+  ];
+  return (
+    <EmptyState
+      illustration={<LeafEmblem icon="checkmark-circle" />}
+      title="Your journal is back"
+      message={sentences.filter(Boolean).join(" ")}
+    />
+  );
+}

@@ -1,0 +1,25 @@
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { AppText } from "@/components/ui/AppText";
+import type { IconName } from "@/components/ui/Icon";
+import { LeafEmblem } from "@/components/ui/LeafEmblem";
+import { SPACING } from "@/constants/layout";
+import { useIsCompact } from "@/hooks/ui/useIsCompact";
+
+/** A compact window leaves the emblem out, so that the main control stays in view. */
+export function ScreenIntro({ icon, text }: { icon: IconName; text: string }): ReactElement {
+  const isCompact = useIsCompact();
+  return (
+    <View style={styles.intro}>
+      {!isCompact && <LeafEmblem icon={icon} size={112} />}
+      <AppText color="textSecondary" isCentered={!isCompact}>
+        {text}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  intro: { alignItems: "center", gap: SPACING.lg, paddingVertical: SPACING.xs },
+});

@@ -1,0 +1,86 @@
+import { useState, type ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { Button } from "@/components/ui/Button";
+import { Footnote } from "@/components/ui/Footnote";
+import type { IconName } from "@/components/ui/Icon";
+import { ListGroup, ListRow } from "@/components/ui/ListRow";
+import { SectionHeading } from "@/components/ui/SectionHeading";
+import { SPACING } from "@/constants/layout";
+import { FAILURE_MESSAGES, formatFailedRecord } from "@/domain/syncMessages";
+import type { RecordKind, SyncFailure, SyncSummary } from "@/domain/syncSummary";
+import { useRetryFailure, useSyncNow } from "@/hooks/settings/syncQueries";
+
+const COLLAPSED_ROW_COUNT = 3;
+
+const RECORD_ICONS: Record<RecordKind, IconName> = {
+  plant: "leaf-outline",
+  check: "camera-outline",
+  careNote: "document-text-outline",
+};
+
+function FailureRow({ failure }: { failure: SyncFailure }): ReactElement {
+  const retryMutation = useRetryFailure();
+  const record = formatFailedRecord(failure);
+  return (
+    <ListRow
+      icon={failure.isDeletion ? "trash-outline" : RECORD_ICONS[failure.kind]}
+      isError
+      title={failure.name}
+      subtitle={`${record} · ${FAILURE_MESSAGES[failure.cause]}`}
+      accessory={
+        <Button
+          label="Retry"
+          accessibilityLabel={`Retry ${record.toLowerCase()}, ${failure.name}`}
+          variant="secondary"
+          size="small"
+          onPress={() => retryMutation.mutate(failure)}
+        />
+      }
+    />
+  );
+}
+
+export function SyncFailures({ summary }: { summary: SyncSummary }): ReactElement {
+  const { failures, failureCount } = summary;
+  const { syncNow } = useSyncNow();
+  const [isExpanded, setIsExpanded] = useState(false);
+  const visibleFailures = isExpanded ? failures : failures.slice(0, COLLAPSED_ROW_COUNT);
+  const hiddenCount = failureCount - visibleFailures.length;
+
+  return (
+    <>
+      <View style={styles.header}>
+        <SectionHeading title={`Couldn't sync (${failureCount.toLocaleString()})`} />
+        <Button label="Retry all" variant="text" size="small" onPress={syncNow} />
+      </View>
+      <ListGroup>
+        {visibleFailures.map((failure) => (
+          <FailureRow key={failure.id} failure={failure} />
+        ))}
+        {!isExpanded && hiddenCount > 0 && (
+          <Button
+            label="Show more"
+            variant="text"
+            size="small"
+            onPress={() => setIsExpanded(true)}
+          />
+        )}
+      </ListGroup>
+      {isExpanded && hiddenCount > 0 && (
+        <Footnote text={`And ${hiddenCount.toLocaleString()} more. Retry all sends them too.`} />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: "row",
+    alignItems: "baseline",
+    justifyContent: "space-between",
+    flexWrap: "wrap",
+    columnGap: SPACING.md,
+    marginVertical: -SPACING.sm,
+  },
+});

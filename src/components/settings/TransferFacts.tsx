@@ -1,0 +1,30 @@
+import type { ReactElement } from "react";
+
+import { ListGroup, ListRow } from "@/components/ui/ListRow";
+import { SectionHeading } from "@/components/ui/SectionHeading";
+
+/** What a recovery code brings to another phone. */
+export function TransferFacts(): ReactElement {
+  return (
+    <>
+      <SectionHeading title="What moves" />
+      <ListGroup>
+        <ListRow
+          icon="book-outline"
+          title="Plants, checks and notes"
+          subtitle="They join any plants already on the new phone."
+        />
+        <ListRow
+          icon="image-outline"
+          title="Photos don't move"
+          subtitle="They stay on the phone that took them."
+        />
+        <ListRow
+          icon="location-outline"
+          title="Locations, only if backed up"
+          subtitle="That's Back up exact locations, in Settings."
+        />
+      </ListGroup>
+    </>
+  );
+}
