@@ -62,6 +62,8 @@ def create_client(database_url):
 
 @pytest.fixture
 def set_time():
+    """Set the clock of the routes. Use future times: the jobs delete rows by the real clock."""
+
     def override_clock(client, timestamp):
         now = datetime.fromisoformat(timestamp)
         client.app.dependency_overrides[get_current_time] = lambda: now

@@ -16,25 +16,25 @@ async def run_job_at(database_url, job, timestamp):
 
 
 def test_signals_and_counts_before_the_window_are_deleted(client, device, database_url, set_time):
-    set_time(client, "2026-05-02T12:00:00Z")
-    for day in ("2026-05-01", "2026-05-02"):
+    set_time(client, "2126-05-02T12:00:00Z")
+    for day in ("2126-05-01", "2126-05-02"):
         device.share_signal(build_signal(day=day))
 
-    asyncio.run(run_job_at(database_url, delete_expired_signals, "2026-05-31T00:05:00Z"))
+    asyncio.run(run_job_at(database_url, delete_expired_signals, "2126-05-31T00:05:00Z"))
 
     query = "SELECT day::text FROM signals UNION ALL SELECT day::text FROM signal_counts"
-    assert execute_sql(database_url, query) == [{"day": "2026-05-02"}, {"day": "2026-05-02"}]
+    assert execute_sql(database_url, query) == [{"day": "2126-05-02"}, {"day": "2126-05-02"}]
 
 
 def test_counters_of_past_windows_are_deleted(client, database_url, set_time):
-    for timestamp in ("2026-05-02T08:59:00Z", "2026-05-02T09:00:00Z"):
+    for timestamp in ("2126-05-02T08:59:00Z", "2126-05-02T09:00:00Z"):
         set_time(client, timestamp)
         DeviceClient(client)
 
-    asyncio.run(run_job_at(database_url, delete_expired_counters, "2026-05-02T09:00:00Z"))
+    asyncio.run(run_job_at(database_url, delete_expired_counters, "2126-05-02T09:00:00Z"))
 
     [row] = execute_sql(database_url, "SELECT expires_at FROM rate_limit_counters")
-    assert row["expires_at"].isoformat() == "2026-05-02T10:00:00+00:00"
+    assert row["expires_at"].isoformat() == "2126-05-02T10:00:00+00:00"
 
 
 def test_scheduled_jobs_delete_both_kinds_of_expired_rows(client, device, database_url, set_time):

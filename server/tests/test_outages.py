@@ -10,7 +10,7 @@ from tests.support.cluster import PostgresCluster
 from tests.support.databases import migrate_database
 from tests.support.devices import DeviceClient
 from tests.support.factories import build_check, build_plant, build_signal
-from tests.support.processes import ServerProcess, wait_until
+from tests.support.processes import TIMEOUT_SECONDS, ServerProcess, wait_until
 from tests.support.sockets import receive_json, subscribe
 
 
@@ -90,6 +90,19 @@ def test_routes_answer_503_only_while_the_database_is_down(cluster, device):
 
     assert statuses_during_outage == [503, 503, 503, 503]
     assert get_statuses() == [200, 200, 200, 200]
+
+
+def test_unresponsive_database_gives_503_after_the_query_timeout(
+    cluster, create_client, monkeypatch
+):
+    monkeypatch.setattr("trefoil.database.QUERY_TIMEOUT_SECONDS", 2)
+    client = create_client(url=cluster.url)
+    client.get("/health").raise_for_status()
+
+    with ThreadPoolExecutor(1) as pool, cluster.suspend():
+        response = pool.submit(client.get, "/health").result(TIMEOUT_SECONDS)
+
+    assert response.status_code == 503
 
 
 def test_application_starts_before_the_database(cluster, create_client):

@@ -5,7 +5,7 @@ from contextlib import asynccontextmanager
 
 import asyncpg
 import structlog
-from sqlalchemy import NullPool, exc
+from sqlalchemy import AdaptedConnection, NullPool, event, exc
 from sqlalchemy.engine.interfaces import IsolationLevel
 from sqlalchemy.ext.asyncio import AsyncConnection, AsyncEngine, create_async_engine
 from sqlmodel import SQLModel
@@ -39,9 +39,14 @@ TableModel.metadata.naming_convention = {
 }
 
 
+def abort_connection(connection: AdaptedConnection, *_event_arguments: object) -> None:
+    """After a timeout, a graceful close would wait for the unresponsive server without limit."""
+    connection.driver_connection.terminate()
+
+
 def create_request_engine(database_url: str, pool_size: int) -> AsyncEngine:
     """Create a pooled engine whose timeouts let a request fail before the app's 15 s timeout."""
-    return create_async_engine(
+    engine = create_async_engine(
         DIALECT_URL,
         connect_args={
             "dsn": database_url,
@@ -56,6 +61,8 @@ def create_request_engine(database_url: str, pool_size: int) -> AsyncEngine:
         isolation_level="AUTOCOMMIT",
         hide_parameters=True,
     )
+    event.listen(engine.sync_engine, "invalidate", abort_connection)
+    return engine
 
 
 def create_maintenance_engine(database_url: str) -> AsyncEngine:

@@ -14,7 +14,7 @@ def register_device(client, device_id=None):
 def create_limited_client(create_client, set_time):
     def start_client(address="192.0.2.1"):
         client = create_client(address, max_new_devices_per_hour=1)
-        set_time(client, "2026-05-02T08:45:00Z")
+        set_time(client, "2126-05-02T08:45:00Z")
         return client
 
     return start_client
@@ -33,7 +33,7 @@ def test_limit_resets_on_the_hour(create_limited_client, set_time):
     client = create_limited_client()
     register_device(client)
 
-    set_time(client, "2026-05-02T09:00:00Z")
+    set_time(client, "2126-05-02T09:00:00Z")
 
     assert register_device(client).status_code == 200
 
@@ -82,4 +82,4 @@ def test_address_is_stored_only_as_a_hash_that_expires_with_the_hour(
     [row] = execute_sql(database_url, "SELECT * FROM rate_limit_counters")
 
     assert "192.0.2.1" not in str(row)
-    assert row["expires_at"].isoformat() == "2026-05-02T09:00:00+00:00"
+    assert row["expires_at"].isoformat() == "2126-05-02T09:00:00+00:00"

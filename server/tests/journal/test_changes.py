@@ -1,6 +1,10 @@
+import asyncio
+
 import pytest
 
+from tests.support.databases import execute_sql
 from tests.support.factories import LATER, build_care_note, build_check, build_plant
+from trefoil.journal.tables import check_table
 
 
 def test_new_device_has_no_changes(device):
@@ -67,6 +71,19 @@ def test_page_carries_the_plant_of_each_child_outside_the_limit(device):
     page = device.get_changes(limit=2)
 
     assert (len(page["checks"]), len(page["careNotes"]), page["plants"]) == (1, 1, edited_plants)
+
+
+def test_page_is_read_from_one_snapshot(device, plant, database_url, monkeypatch):
+    check = device.put_record("checks", build_check(plant)).json()
+    find_by_revisions = check_table.find_by_revisions
+
+    async def edit_then_find(*arguments):
+        await asyncio.to_thread(execute_sql, database_url, "UPDATE checks SET note = 'Edited'")
+        return await find_by_revisions(*arguments)
+
+    monkeypatch.setattr(check_table, "find_by_revisions", edit_then_find)
+
+    assert device.get_changes()["checks"] == [check]
 
 
 def test_page_lists_a_plant_once(device, plant):

@@ -10,9 +10,9 @@ def list_cells(device, *prefixes):
 
 
 def test_counts_are_summed_by_status_over_the_days(client, device, set_time):
-    set_time(client, "2026-05-30T12:00:00Z")
+    set_time(client, "2126-05-30T12:00:00Z")
     for day, status in [(1, 0), (1, 0), (2, 0), (2, 1), (30, 3), (30, 3)]:
-        device.share_signal(build_signal(day=f"2026-05-{day:02}", status=status))
+        device.share_signal(build_signal(day=f"2126-05-{day:02}", status=status))
 
     assert device.get_regions("u4pr").json() == [
         {"geohash5": "u4pru", "healthy": 3, "watch": 1, "treat": 0, "critical": 2}
@@ -46,15 +46,15 @@ def test_overlapping_prefixes_do_not_multiply_the_counts(device):
 @pytest.mark.parametrize(
     ("now", "expected_cells"),
     [
-        ("2026-04-30T23:59:59Z", []),
-        ("2026-05-01T00:00:00Z", ["u4pru"]),
-        ("2026-05-30T23:59:59Z", ["u4pru"]),
-        ("2026-05-31T00:00:00Z", []),
+        ("2126-04-30T23:59:59Z", []),
+        ("2126-05-01T00:00:00Z", ["u4pru"]),
+        ("2126-05-30T23:59:59Z", ["u4pru"]),
+        ("2126-05-31T00:00:00Z", []),
     ],
 )
 def test_signal_shows_for_30_days_from_its_day(client, device, set_time, now, expected_cells):
-    set_time(client, "2026-04-30T12:00:00Z")
-    device.share_signal(build_signal(day="2026-05-01"))
+    set_time(client, "2126-04-30T12:00:00Z")
+    device.share_signal(build_signal(day="2126-05-01"))
 
     set_time(client, now)
 

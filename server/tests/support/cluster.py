@@ -2,10 +2,13 @@
 
 import os
 import shutil
+import signal
 import subprocess
 import tempfile
+from contextlib import contextmanager, suppress
 from pathlib import Path
 
+from tests.support.databases import execute_sql
 from tests.support.processes import find_free_port
 
 CLUSTER_PORTS = range(5500, 5520)
@@ -13,6 +16,13 @@ CLUSTER_PORTS = range(5500, 5520)
 
 def get_postgres_program(name):
     return Path(subprocess.check_output(["pg_config", "--bindir"], text=True).strip(), name)
+
+
+def send_signal(pids, signal_number):
+    for pid in pids:
+        # A backend can exit after it was listed.
+        with suppress(ProcessLookupError):
+            os.kill(pid, signal_number)
 
 
 class PostgresCluster:
@@ -44,6 +54,18 @@ class PostgresCluster:
     def crash(self):
         """Abort every process without a checkpoint, so that the next start runs crash recovery."""
         self.run_program("pg_ctl", "stop", "--wait", "--mode=immediate")
+
+    @contextmanager
+    def suspend(self):
+        """Stop answering while the sockets stay open, as in a network partition."""
+        postmaster_pid = int((self.directory / "data/postmaster.pid").read_text().split()[0])
+        query = "SELECT pid FROM pg_stat_activity WHERE pid <> pg_backend_pid()"
+        pids = [postmaster_pid, *(row["pid"] for row in execute_sql(self.url, query))]
+        send_signal(pids, signal.SIGSTOP)
+        try:
+            yield
+        finally:
+            send_signal(pids, signal.SIGCONT)
 
     def run_program(self, name, *arguments):
         subprocess.run(

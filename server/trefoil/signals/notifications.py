@@ -11,7 +11,7 @@ import structlog
 from sqlalchemy.ext.asyncio import AsyncConnection
 from sqlmodel import func, select
 
-from trefoil.database import CONNECT_TIMEOUT_SECONDS, CONNECTION_ERRORS, QUERY_TIMEOUT_SECONDS
+from trefoil.database import CONNECT_TIMEOUT_SECONDS, QUERY_TIMEOUT_SECONDS
 
 CHANNEL = "region_changes"
 PING_INTERVAL_SECONDS = 1
@@ -86,6 +86,7 @@ class RegionNotifier:
         while True:
             try:
                 await self.listen_until_disconnected()
-            except CONNECTION_ERRORS as error:
+            except Exception as error:
+                # Whatever the cause, ending this task would end the live updates of the worker.
                 logger.warning("listener_disconnected", error_type=type(error).__name__)
             await asyncio.sleep(RECONNECT_DELAY_SECONDS)
