@@ -3,7 +3,9 @@ import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import type { ReactElement } from "react";
 
 import { useTheme } from "@/contexts/ThemeContext";
+import { CheckDetailScreen } from "@/screens/journal/CheckDetailScreen";
 import { CheckNoteFormScreen } from "@/screens/journal/CheckNoteFormScreen";
+import { PhotoViewerScreen } from "@/screens/journal/PhotoViewerScreen";
 import { CareNoteFormScreen } from "@/screens/plant/CareNoteFormScreen";
 import { PlantDetailScreen } from "@/screens/plant/PlantDetailScreen";
 import { PlantFormScreen } from "@/screens/plant/PlantFormScreen";
@@ -25,6 +27,8 @@ declare module "@react-navigation/native" {
   interface RootNavigator extends RootStack {}
 }
 
+// The iOS back swipe would compete with the swipe between photos.
+const PHOTO_VIEWER_OPTIONS = { animation: "fade", gestureEnabled: false } as const;
 const SLIDE_UP_OPTIONS = { animation: "slide_from_bottom" } as const;
 
 /**
@@ -39,6 +43,12 @@ export function AppNavigator(): ReactElement {
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Screen name="PlantDetail" component={PlantDetailScreen} />
+        <Stack.Screen name="CheckDetail" component={CheckDetailScreen} />
+        <Stack.Screen
+          name="PhotoViewer"
+          component={PhotoViewerScreen}
+          options={PHOTO_VIEWER_OPTIONS}
+        />
         <Stack.Screen
           name="CareNoteForm"
           component={CareNoteFormScreen}

@@ -3,6 +3,7 @@ import { FlashList, type FlashListRef, type ListRenderItem } from "@shopify/flas
 import { useEffect, useMemo, useRef, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { DraftBanner } from "@/components/check/DraftBanner";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { ErrorState } from "@/components/ui/ErrorState";
 import { LeafEmblem } from "@/components/ui/LeafEmblem";
@@ -15,8 +16,8 @@ import { formatMonth } from "@/domain/dates";
 import { listJournalItems, type JournalItem } from "@/domain/journal";
 import type { Plant, Timestamp } from "@/domain/records";
 import { capitalizeText } from "@/domain/text";
-import { usePagedChecks } from "@/hooks/journal/checkQueries";
 import type { ScrollHandler } from "@/hooks/journal/useCollapsibleHeader";
+import { useJournal } from "@/hooks/journal/useJournal";
 
 import { CheckRow } from "./CheckRow";
 import { HealthCard } from "./HealthCard";
@@ -43,9 +44,8 @@ interface JournalTabProps {
 export function JournalTab({ plant, savedCheckId, onScroll }: JournalTabProps): ReactElement {
   const navigation = useNavigation();
   const listRef = useRef<FlashListRef<JournalItem>>(null);
-  const query = usePagedChecks(plant.id);
-  const checks = query.data;
-  const items = useMemo(() => listJournalItems(checks ?? []), [checks]);
+  const { checks, status, requestNextPage, reload } = useJournal(plant.id);
+  const items = useMemo(() => listJournalItems(checks), [checks]);
 
   useEffect(() => {
     if (savedCheckId === undefined) return;
@@ -55,22 +55,21 @@ export function JournalTab({ plant, savedCheckId, onScroll }: JournalTabProps): 
 
   const listHeader = (
     <View style={styles.header}>
+      <DraftBanner plantId={plant.id} />
       {savedCheckId !== undefined && <NextPlantCard plantId={plant.id} />}
       {plant.syncStatus === "failed" && (
         <ListGroup>
           <SyncRow kind="plant" record={plant} title="Couldn't sync this plant" />
         </ListGroup>
       )}
-      {checks && <HealthCard checks={checks} />}
+      <HealthCard checks={checks} />
     </View>
   );
   const listFooter = (
     <>
-      {query.isPending && <Skeleton label="Loading checks" heights={[160, 76, 76]} />}
-      {query.isError && (
-        <ErrorState title="Couldn't load your checks" onRetry={() => void query.refetch()} />
-      )}
-      {checks?.length === 0 && (
+      {status === "pending" && <Skeleton label="Loading checks" heights={[160, 76, 76]} />}
+      {status === "error" && <ErrorState title="Couldn't load your checks" onRetry={reload} />}
+      {status === "success" && checks.length === 0 && (
         <EmptyState
           illustration={<LeafEmblem icon="camera" size={112} />}
           title="No checks yet."
@@ -89,7 +88,7 @@ export function JournalTab({ plant, savedCheckId, onScroll }: JournalTabProps): 
       getItemType={({ type }) => type}
       ListHeaderComponent={listHeader}
       ListFooterComponent={listFooter}
-      onEndReached={() => void query.fetchNextPage()}
+      onEndReached={requestNextPage}
       onEndReachedThreshold={2}
       // By default the list would scroll past a new first row, to keep the old one in place.
       maintainVisibleContentPosition={{ disabled: true }}

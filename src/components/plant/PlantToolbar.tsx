@@ -7,6 +7,7 @@ import { IconButton } from "@/components/ui/IconButton";
 import { OVERLAY_COLORS } from "@/constants/colors";
 import { GUTTER, SPACING } from "@/constants/layout";
 import type { Plant } from "@/domain/records";
+import { useSharePlantReport } from "@/hooks/export/useSharePlantReport";
 
 interface PlantToolbarProps {
   plant: Plant;
@@ -15,6 +16,7 @@ interface PlantToolbarProps {
 
 export function PlantToolbar({ plant, hasTitle }: PlantToolbarProps): ReactElement {
   const navigation = useNavigation();
+  const { shareReport, isSharing } = useSharePlantReport(plant.id);
   return (
     <View style={styles.toolbar}>
       <IconButton
@@ -30,6 +32,13 @@ export function PlantToolbar({ plant, hasTitle }: PlantToolbarProps): ReactEleme
           </AppText>
         )}
       </View>
+      <IconButton
+        icon="share-outline"
+        label="Share report"
+        variant="overlay"
+        isLoading={isSharing}
+        onPress={shareReport}
+      />
       <IconButton
         icon="create-outline"
         label="Edit plant"

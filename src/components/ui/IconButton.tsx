@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { StyleSheet } from "react-native";
+import { ActivityIndicator, StyleSheet, View } from "react-native";
 
 import { OVERLAY_COLORS, SHADOWS } from "@/constants/colors";
 import { MIN_TARGET_SIZE, RADII } from "@/constants/layout";
@@ -14,6 +14,8 @@ interface IconButtonProps {
   onPress: () => void;
   /** "overlay" is for use on a photo or the camera preview. */
   variant?: "card" | "overlay" | "plain";
+  isDisabled?: boolean;
+  isLoading?: boolean;
 }
 
 export function IconButton({
@@ -21,6 +23,8 @@ export function IconButton({
   label,
   onPress,
   variant = "card",
+  isDisabled = false,
+  isLoading = false,
 }: IconButtonProps): ReactElement {
   const { colors } = useTheme();
   const { color, ...fillStyle } = {
@@ -29,8 +33,20 @@ export function IconButton({
     plain: { color: colors.textSecondary },
   }[variant];
   return (
-    <Touchable aria-label={label} onPress={() => onPress()} style={[styles.button, fillStyle]}>
-      <Icon name={icon} color={color} size={22} />
+    <Touchable
+      aria-label={label}
+      aria-busy={isLoading}
+      disabled={isDisabled || isLoading}
+      onPress={() => onPress()}
+      style={[styles.button, fillStyle]}
+    >
+      <View style={isDisabled && styles.disabledIcon}>
+        {isLoading ? (
+          <ActivityIndicator color={color} aria-hidden />
+        ) : (
+          <Icon name={icon} color={color} size={22} />
+        )}
+      </View>
     </Touchable>
   );
 }
@@ -43,4 +59,5 @@ const styles = StyleSheet.create({
     alignItems: "center",
     justifyContent: "center",
   },
+  disabledIcon: { opacity: 0.35 },
 });

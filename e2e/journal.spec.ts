@@ -1,0 +1,107 @@
+import type { Page } from "@playwright/test";
+
+import type { CheckSeed } from "@dev/demo/plantSeed";
+
+import { pressButton, rateLeaves, runCheck } from "./support/checkSteps";
+import { openLatestCheck, openPlant, openTab, scrollList } from "./support/journalSteps";
+import { expect, test } from "./support/test";
+
+test("acceptance 8: the care plan of a Critical check shows its guidance and the disclaimer", async ({
+  page,
+  launchApp,
+}) => {
+  await launchApp({ garden: [{ name: "Rose", checks: [{ daysAgo: 3, leaves: [0, 0, 0] }] }] });
+  await openPlant(page, "Rose");
+  await runCheck(page, ["Healthy", "Critical", "Watch"]);
+  await openTab(page, "Care plan");
+
+  await expect(page.getByText("Consider removing the plant.")).toBeInViewport();
+  await expect(page.getByText("Contact an extension service or a specialist.")).toBeInViewport();
+  await expect(page.getByText("It does not replace professional agronomy")).toBeInViewport();
+});
+
+test("a check started from the care plan lands on the journal", async ({ page, launchApp }) => {
+  await launchApp({ garden: [{ name: "Rose" }] });
+  await openPlant(page, "Rose");
+  await openTab(page, "Care plan");
+  await runCheck(page, ["Watch", "Watch", "Watch"]);
+
+  await expect(page.getByRole("button", { name: /^Today.*Watch, High/ })).toBeInViewport();
+});
+
+test("a saved check leads to the check of the next due plant", async ({ page, launchApp }) => {
+  await launchApp({
+    garden: [{ name: "Basil" }, { name: "Rose", checks: [{ daysAgo: 2, leaves: [3, 3, 3] }] }],
+  });
+  await openPlant(page, "Basil");
+  await runCheck(page, ["Healthy", "Healthy", "Healthy"]);
+  await pressButton(page, "Check Rose next, 1 plant still due");
+  await rateLeaves(page, ["Watch", "Watch", "Watch"]);
+  await pressButton(page, "Save");
+
+  await expect(page.getByRole("heading", { name: "Rose", exact: true })).toBeVisible();
+  await expect(page.getByText("Better than last check")).toBeVisible();
+});
+
+test("a care note reaches the server", async ({ page, launchApp, database }) => {
+  await launchApp({ garden: [{ name: "Rose" }] });
+  await openPlant(page, "Rose");
+  await openTab(page, "Care plan");
+  await pressButton(page, "Add note");
+  await page.getByRole("textbox", { name: "Care note" }).fill("Mulched 🌹");
+  await pressButton(page, "Save");
+
+  await expect(page.getByRole("button", { name: /Mulched 🌹.*Synced$/ })).toBeVisible();
+  expect(await database.selectRows("SELECT text FROM care_notes")).toEqual([
+    { text: "Mulched 🌹" },
+  ]);
+});
+
+test.describe("a journal of 120 checks", () => {
+  test.beforeEach(async ({ page, launchApp }) => {
+    const checks = Array.from({ length: 120 }, (_, index): CheckSeed => ({
+      daysAgo: index + 1,
+      leaves: index === 119 ? [3, 3, 3] : [0, 0, 0],
+    }));
+    await launchApp({ garden: [{ name: "Rose", checks }] });
+    await openPlant(page, "Rose");
+  });
+
+  test("scrolls to its oldest check with few rows mounted", async ({ page }) => {
+    await expect(async () => {
+      await scrollList(page, 5000);
+      await expect(page.getByRole("button", { name: /Critical, High/ })).toBeInViewport({
+        timeout: 500,
+      });
+    }).toPass();
+
+    expect(await page.getByRole("button", { name: /High confidence/ }).count()).toBeLessThan(50);
+  });
+
+  test("returns to the top after a check is saved", async ({ page }) => {
+    await scrollList(page, 2000);
+    await runCheck(page, ["Watch", "Watch", "Watch"]);
+
+    await expect(page.getByRole("button", { name: /^Today.*Watch, High/ })).toBeInViewport();
+  });
+});
+
+async function swipeLeft(page: Page) {
+  await page.mouse.move(320, 400);
+  await page.mouse.down();
+  await page.mouse.move(60, 400, { steps: 8 });
+  await page.mouse.up();
+}
+
+test("a swipe shows the next photo", async ({ page, launchApp }) => {
+  await launchApp({
+    garden: [{ name: "Rose", checks: [{ daysAgo: 1, leaves: [0, 1, 2], hasPhotos: true }] }],
+  });
+  await openPlant(page, "Rose");
+  await openLatestCheck(page);
+  await pressButton(page, "View leaf 1, Healthy");
+  await page.getByRole("heading", { name: "Leaf 1 of 3" }).waitFor();
+  await swipeLeft(page);
+
+  await expect(page.getByRole("img", { name: "Photo of leaf 2" })).toBeInViewport({ ratio: 1 });
+});
