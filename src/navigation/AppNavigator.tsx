@@ -14,6 +14,7 @@ import { FontLicenseScreen } from "@/screens/settings/FontLicenseScreen";
 import { PrivacyScreen } from "@/screens/settings/PrivacyScreen";
 import { RecoveryCodeScreen } from "@/screens/settings/RecoveryCodeScreen";
 import { RestoreJournalScreen } from "@/screens/settings/RestoreJournalScreen";
+import { SignalsAreaScreen } from "@/screens/signals/SignalsAreaScreen";
 
 import { TabNavigator } from "./TabNavigator";
 import type { RootStackParamList } from "./paramLists";
@@ -65,6 +66,7 @@ export function AppNavigator(): ReactElement {
         <Stack.Screen name="About" component={AboutScreen} />
         <Stack.Screen name="FontLicense" component={FontLicenseScreen} />
         <Stack.Screen name="Privacy" component={PrivacyScreen} />
+        <Stack.Screen name="SignalsArea" component={SignalsAreaScreen} options={SLIDE_UP_OPTIONS} />
       </Stack.Navigator>
     </NavigationContainer>
   );

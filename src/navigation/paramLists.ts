@@ -34,6 +34,7 @@ export type RootStackParamList = {
   About: undefined;
   FontLicense: undefined;
   Privacy: undefined;
+  SignalsArea: undefined;
 };
 
 export type RootScreenProps<RouteName extends keyof RootStackParamList> = NativeStackScreenProps<

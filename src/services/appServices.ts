@@ -13,6 +13,7 @@ import {
 import { createPlantRepository, type PlantRepository } from "./database/plantRepository";
 import { createSignalRepository, type SignalRepository } from "./database/signalRepository";
 import type { PlatformServices } from "./platform/platformServices";
+import { createRegionCache, type RegionCache } from "./regionCache";
 import { loadSettings, type SettingsStore } from "./settings";
 import { createPrivacy, type Privacy } from "./sync/privacy";
 import { createSyncEngine, type SyncEngine } from "./sync/syncEngine";
@@ -25,6 +26,7 @@ export interface AppServices extends PlatformServices {
   careNotes: CareNoteRepository;
   drafts: DraftRepository;
   signals: SignalRepository;
+  regionCache: RegionCache;
   settings: SettingsStore;
   privacy: Privacy;
   api: Api;
@@ -52,6 +54,7 @@ export async function createAppServices(
     careNotes: createCareNoteRepository(context),
     drafts: createDraftRepository(context),
     signals: createSignalRepository(context),
+    regionCache: createRegionCache(platform.keyValueStore),
     settings,
     privacy: createPrivacy(context, sync.requestSync),
     api: createApi(context),

@@ -110,6 +110,7 @@ export function createFakePlatform(): FakePlatform {
       coordinates: { lat: 57.64911, lon: 10.40744 },
       isApproximate: false,
     }),
+    getDistanceUnit: () => "km",
     photoFiles: createFakePhotoFiles(),
     fileSharing: createFakeFileSharing(),
     haptics: { playImpact: () => {}, playSelection: () => {}, playSuccess: () => {} },

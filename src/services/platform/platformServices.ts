@@ -6,6 +6,7 @@ import { expoFileSharing, type FileSharing } from "./fileSharing";
 import { foregroundMonitor } from "./foreground";
 import { expoHaptics, type Haptics } from "./haptics";
 import { asyncKeyValueStore, expoSecureStore, type KeyValueStore } from "./keyValueStore";
+import { getDistanceUnit } from "./locale";
 import { findExpoLocation, type FindLocation } from "./location";
 import { createOnlineMonitor } from "./network";
 import type { Observable } from "./observable";
@@ -26,6 +27,7 @@ export interface PlatformServices {
   locationPermission: Permission;
   openSystemSettings: () => Promise<void>;
   findLocation: FindLocation;
+  getDistanceUnit: typeof getDistanceUnit;
   photoFiles: PhotoFiles;
   fileSharing: FileSharing;
   haptics: Haptics;
@@ -45,6 +47,7 @@ export function createPlatformServices(apiUrl: string): PlatformServices {
     locationPermission: expoLocationPermission,
     openSystemSettings: openSettings,
     findLocation: findExpoLocation,
+    getDistanceUnit,
     photoFiles: expoPhotoFiles,
     fileSharing: expoFileSharing,
     haptics: expoHaptics,

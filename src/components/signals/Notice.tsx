@@ -1,0 +1,54 @@
+import type { ComponentProps, ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { AppText } from "@/components/ui/AppText";
+import { Button } from "@/components/ui/Button";
+import { Icon, type IconName } from "@/components/ui/Icon";
+import { RADII, SPACING } from "@/constants/layout";
+import { useTheme } from "@/contexts/ThemeContext";
+
+interface NoticeProps {
+  icon: IconName;
+  text: string;
+  action?: Pick<ComponentProps<typeof Button>, "label" | "onPress" | "isLoading">;
+}
+
+export function Notice({ icon, text, action }: NoticeProps): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <View aria-live="polite" style={[styles.notice, { backgroundColor: colors.neutralContainer }]}>
+      <View style={styles.message}>
+        <Icon name={icon} color={colors.text} size={18} />
+        <AppText variant="captionStrong">{text}</AppText>
+      </View>
+      {action && (
+        <Button
+          {...action}
+          variant="secondary"
+          size="small"
+          style={{ backgroundColor: colors.card }}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "flex-end",
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.sm,
+    borderRadius: RADII.thumbnail,
+  },
+  message: {
+    flexGrow: 1,
+    flexBasis: 160,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: SPACING.sm,
+  },
+});

@@ -1,0 +1,69 @@
+import { useNavigation } from "@react-navigation/native";
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { IconButton } from "@/components/ui/IconButton";
+import { TitleHeader } from "@/components/ui/TitleHeader";
+import { SPACING } from "@/constants/layout";
+import type { RegionsView } from "@/hooks/signals/useRegions";
+import type { LocationStatus, SignalsArea } from "@/hooks/signals/useSignalsArea";
+
+import { CellMap } from "./CellMap";
+import { Notice } from "./Notice";
+import { SummaryBanner } from "./SummaryBanner";
+
+const LOCATION_FAULTS: Partial<Record<LocationStatus, string>> = {
+  noFix: "Couldn't find your location.",
+  servicesDisabled: "Location is switched off.",
+  undetermined: "Location isn't allowed.",
+  denied: "Location isn't allowed.",
+  blocked: "Location isn't allowed.",
+};
+
+interface RegionListHeaderProps {
+  view: RegionsView;
+  signalsArea: SignalsArea;
+}
+
+export function RegionListHeader({ view, signalsArea }: RegionListHeaderProps): ReactElement {
+  const navigation = useNavigation();
+  const { regions, frame, fault } = view;
+  const canReportLocation = frame.area.source === "device" && !signalsArea.isLoading;
+  const locationFault = canReportLocation && LOCATION_FAULTS[signalsArea.locationStatus];
+  const openAreaPicker = (): void => navigation.navigate("SignalsArea");
+
+  return (
+    <View style={styles.header}>
+      <TitleHeader
+        title="Regional signals"
+        subtitle={view.subtitle}
+        actions={<IconButton icon="search" label="Choose an area" onPress={openAreaPicker} />}
+      />
+      {fault === "fetchFailed" && (
+        <Notice
+          icon="alert-circle-outline"
+          text="Couldn't load signals. These are the last saved ones."
+          action={{ label: "Retry", onPress: view.refresh, isLoading: view.isRefreshing }}
+        />
+      )}
+      {fault === "cacheWriteFailed" && (
+        <Notice icon="save-outline" text="Couldn't save these signals for offline use." />
+      )}
+      {locationFault && (
+        <Notice
+          icon="location-outline"
+          text={`${locationFault} Showing your last area.`}
+          action={{ label: "Change", onPress: openAreaPicker }}
+        />
+      )}
+      {regions.length > 0 && (
+        <>
+          <SummaryBanner regions={regions} frame={frame} />
+          <CellMap regions={regions} frame={frame} />
+        </>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ header: { gap: SPACING.md, paddingBottom: SPACING.md } });

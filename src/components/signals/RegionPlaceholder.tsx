@@ -1,0 +1,55 @@
+import type { ReactElement } from "react";
+
+import { EmptyState } from "@/components/ui/EmptyState";
+import { ErrorState } from "@/components/ui/ErrorState";
+import { LeafEmblem } from "@/components/ui/LeafEmblem";
+import { Skeleton } from "@/components/ui/Skeleton";
+import type { Area } from "@/domain/cells";
+import type { EmptyCause } from "@/hooks/signals/useRegions";
+
+import { SharingInvitation } from "./SharingInvitation";
+
+export function RegionSkeleton(): ReactElement {
+  return <Skeleton label="Loading signals" heights={[64, 290, 100, 100]} />;
+}
+
+interface RegionPlaceholderProps {
+  cause: EmptyCause;
+  area: Area;
+  onRetry: () => void;
+}
+
+export function RegionPlaceholder({ cause, area, onRetry }: RegionPlaceholderProps): ReactElement {
+  const areaName = area.source === "device" ? "your area" : area.geohash;
+  switch (cause) {
+    case "loading":
+      return <RegionSkeleton />;
+    case "error":
+      return (
+        <ErrorState
+          title="Couldn't load signals"
+          message="The server didn't answer. Try again in a moment."
+          onRetry={onRetry}
+        />
+      );
+    case "offline":
+      return (
+        <EmptyState
+          illustration={<LeafEmblem icon="cloud-offline" size={140} />}
+          title="No saved signals"
+          message={`Signals for ${areaName} will load as soon as you are back online.`}
+        />
+      );
+    case "noSignals":
+      return (
+        <>
+          <EmptyState
+            illustration={<LeafEmblem icon="radio" size={140} />}
+            title="No signals nearby"
+            message={`Nobody in or around ${areaName} has shared a check in the last 30 days. That doesn't mean that every plant there is well.`}
+          />
+          <SharingInvitation />
+        </>
+      );
+  }
+}

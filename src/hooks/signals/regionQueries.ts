@@ -1,0 +1,56 @@
+import { useQuery, type QueryClient, type UseQueryResult } from "@tanstack/react-query";
+
+import { useServices } from "@/contexts/ServicesContext";
+import { getNeighborPrefixes } from "@/domain/cells";
+import type { RegionSnapshot } from "@/domain/regions";
+
+interface FetchedSnapshot extends RegionSnapshot {
+  /** False if the cache could not be written, as on a full disk. */
+  isCached: boolean;
+}
+
+function getSnapshotKey(geohashPrefix: string): string[] {
+  return ["signals", "regions", geohashPrefix];
+}
+
+export function useCachedSnapshot(geohashPrefix: string): UseQueryResult<RegionSnapshot | null> {
+  const { regionCache } = useServices();
+  return useQuery({
+    queryKey: ["signals", "cache", geohashPrefix],
+    queryFn: () => regionCache.getSnapshot(geohashPrefix),
+  });
+}
+
+export function useFetchedSnapshot(
+  geohashPrefix: string,
+  isEnabled: boolean,
+): UseQueryResult<FetchedSnapshot> {
+  const { api, regionCache } = useServices();
+  return useQuery({
+    queryKey: getSnapshotKey(geohashPrefix),
+    queryFn: async ({ signal }) => {
+      const groups = await api.getRegions(getNeighborPrefixes(geohashPrefix), signal);
+      const snapshot = { geohashPrefix, fetchedAt: Date.now(), groups };
+      const isCached = await regionCache.saveSnapshot(snapshot).then(
+        () => true,
+        () => false,
+      );
+      return { ...snapshot, isCached };
+    },
+    enabled: isEnabled,
+  });
+}
+
+/**
+ * A request in flight may predate the change, so another one follows it. Cancelling it instead
+ * would starve a slow connection while changes keep arriving.
+ */
+export async function refetchSnapshot(
+  queryClient: QueryClient,
+  geohashPrefix: string,
+): Promise<void> {
+  const filters = { queryKey: getSnapshotKey(geohashPrefix) };
+  const options = { cancelRefetch: false };
+  if (queryClient.isFetching(filters) > 0) await queryClient.refetchQueries(filters, options);
+  await queryClient.refetchQueries(filters, options);
+}
