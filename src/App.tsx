@@ -17,6 +17,7 @@ import { createQueryClient } from "@/hooks/app/journalQueries";
 import { useAppServices } from "@/hooks/app/useAppServices";
 import { useBackgroundSync } from "@/hooks/app/useBackgroundSync";
 import { useSetting } from "@/hooks/app/useSettings";
+import { usePhotoCleanup } from "@/hooks/check/usePhotoCleanup";
 import { AppNavigator } from "@/navigation/AppNavigator";
 import { FailureScreen } from "@/screens/startup/FailureScreen";
 import type { PlatformServices } from "@/services/platform/platformServices";
@@ -58,6 +59,7 @@ export function App({ services }: { services: PlatformServices }): ReactElement 
 function AppContent(): ReactElement {
   const appearance = useSetting("appearance");
   useBackgroundSync();
+  usePhotoCleanup();
   return (
     <ThemeProvider appearance={appearance}>
       <ErrorBoundary

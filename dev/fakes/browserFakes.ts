@@ -2,12 +2,14 @@ import type { PlatformServices } from "@/services/platform/platformServices";
 
 import { browserFileSharing } from "./fileSharing";
 import { installFontScale } from "./fontScale";
+import { installFreshGeolocation } from "./geolocation";
 import { openBrowserPhotoFiles } from "./photoFiles";
 import { browserSecureStore } from "./secureStore";
 
 /** Returns replacements for the services that a browser lacks. */
 export async function createBrowserFakes(): Promise<Partial<PlatformServices>> {
   installFontScale();
+  installFreshGeolocation();
   return {
     secureStore: browserSecureStore,
     photoFiles: await openBrowserPhotoFiles(),

@@ -38,5 +38,8 @@ export async function openBrowserPhotoFiles(): Promise<PhotoFiles> {
         urisByPath.delete(path);
       }
     },
+    deleteTemporaryFile: async (uri) => URL.revokeObjectURL(uri),
+    listTemporaryUris: async () => [],
+    isStorageFull: () => false,
   };
 }

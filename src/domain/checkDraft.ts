@@ -83,10 +83,12 @@ export function countRatedLeaves({ leaves }: CheckDraft): number {
   return LEAF_INDEXES.filter((leafIndex) => leaves[leafIndex].severity !== null).length;
 }
 
-/** Returns null while a leaf is unrated. */
-export function getDraftSeverities({ leaves }: CheckDraft): LeafSeverities | null {
+export function getDraftSeverities({ leaves }: CheckDraft): LeafSeverities {
   const [first, second, third] = [leaves[1].severity, leaves[2].severity, leaves[3].severity];
-  return first === null || second === null || third === null ? null : [first, second, third];
+  if (first === null || second === null || third === null) {
+    throw new Error("draft.leaves must each have a severity");
+  }
+  return [first, second, third];
 }
 
 export function listDraftPhotos({ leaves }: CheckDraft): Pick<LeafPhoto, "leafIndex" | "path">[] {
@@ -117,4 +119,8 @@ export function getPreviousStep(step: CheckStep): LeafIndex | null {
 /** Returns "2 of 3 leaves rated". */
 export function formatDraftProgress(draft: CheckDraft): string {
   return `${countRatedLeaves(draft)} of ${LEAF_INDEXES.length} leaves rated`;
+}
+
+export function formatStepTitle(step: CheckStep): string {
+  return step === "review" ? "Review check" : `Leaf ${step} of ${LEAF_INDEXES.length}`;
 }

@@ -1,4 +1,4 @@
-import { object, string, type InferType, type StringSchema } from "yup";
+import { object, string, ValidationError, type InferType, type StringSchema } from "yup";
 
 import { cleanMultilineText, cleanSingleLineText, countCharacters, formatCount } from "./text";
 
@@ -41,6 +41,17 @@ export const plantFormSchema = object({
 export type PlantFormValues = InferType<typeof plantFormSchema>;
 
 export const checkNoteSchema = createTextSchema(cleanMultilineText, MAX_LENGTHS.checkNote);
+
+/** Returns the message for an invalid `note`, or undefined for a valid one. */
+export function getCheckNoteError(note: string): string | undefined {
+  try {
+    checkNoteSchema.validateSync(note);
+    return undefined;
+  } catch (error) {
+    if (error instanceof ValidationError) return error.message;
+    throw error;
+  }
+}
 
 export const careNoteSchema = createTextSchema(cleanMultilineText, MAX_LENGTHS.careNote).required(
   "Write something first.",

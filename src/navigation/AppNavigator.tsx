@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import type { ReactElement } from "react";
 
 import { useTheme } from "@/contexts/ThemeContext";
+import { CheckScreen } from "@/screens/check/CheckScreen";
 import { CheckDetailScreen } from "@/screens/journal/CheckDetailScreen";
 import { CheckNoteFormScreen } from "@/screens/journal/CheckNoteFormScreen";
 import { PhotoViewerScreen } from "@/screens/journal/PhotoViewerScreen";
@@ -60,6 +61,7 @@ export function AppNavigator(): ReactElement {
           component={CheckNoteFormScreen}
           options={SLIDE_UP_OPTIONS}
         />
+        <Stack.Screen name="Check" component={CheckScreen} options={SLIDE_UP_OPTIONS} />
         <Stack.Screen name="PlantForm" component={PlantFormScreen} options={SLIDE_UP_OPTIONS} />
         <Stack.Screen name="RecoveryCode" component={RecoveryCodeScreen} />
         <Stack.Screen name="RestoreJournal" component={RestoreJournalScreen} />

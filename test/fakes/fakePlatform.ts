@@ -51,10 +51,13 @@ export function createFakePermission(
 }
 
 /** The content of a saved file is the URI that it was saved from. */
-function createFakePhotoFiles(): PhotoFiles {
+function createFakePhotoFiles(temporaryUris: Set<string>): PhotoFiles {
   const files = new Map<string, string>();
   return {
-    saveFile: async (sourceUri, path) => void files.set(path, sourceUri),
+    saveFile: async (sourceUri, path) => {
+      temporaryUris.delete(sourceUri);
+      files.set(path, sourceUri);
+    },
     getUri: (path) => `file:///documents/photos/${path}`,
     readBase64: async (path) => {
       const content = files.get(path);
@@ -62,6 +65,9 @@ function createFakePhotoFiles(): PhotoFiles {
     },
     listPaths: async () => [...files.keys()],
     deleteFiles: async (paths) => paths.forEach((path) => files.delete(path)),
+    deleteTemporaryFile: async (uri) => void temporaryUris.delete(uri),
+    listTemporaryUris: async () => [...temporaryUris],
+    isStorageFull: () => false,
   };
 }
 
@@ -86,6 +92,8 @@ function createFakeFileSharing(): FakeFileSharing {
 }
 
 export interface FakePlatform extends PlatformServices {
+  /** The files in the cache directories of the camera and the compressor. */
+  temporaryUris: Set<string>;
   fileSharing: FakeFileSharing;
   isOnline: ReturnType<typeof createFakeObservable>;
   isInForeground: ReturnType<typeof createFakeObservable>;
@@ -94,7 +102,9 @@ export interface FakePlatform extends PlatformServices {
 /** A phone that is offline at first. Its storage outlives an app instance, as a real one's does. */
 export function createFakePlatform(): FakePlatform {
   const connection = openNodeConnection();
+  const temporaryUris = new Set<string>();
   return {
+    temporaryUris,
     apiUrl: "http://127.0.0.1:0",
     createId: randomUUID,
     openConnection: async () => ({ ...connection, close: async () => {} }),
@@ -105,13 +115,19 @@ export function createFakePlatform(): FakePlatform {
     cameraPermission: createFakePermission("granted"),
     locationPermission: createFakePermission("granted"),
     openSystemSettings: async () => {},
+    areLocationServicesEnabled: async () => true,
     findLocation: async () => ({
       type: "found",
       coordinates: { lat: 57.64911, lon: 10.40744 },
       isApproximate: false,
     }),
     getDistanceUnit: () => "km",
-    photoFiles: createFakePhotoFiles(),
+    compressPhoto: async (sourceUri) => {
+      const uri = `${sourceUri}.compressed`;
+      temporaryUris.add(uri);
+      return uri;
+    },
+    photoFiles: createFakePhotoFiles(temporaryUris),
     fileSharing: createFakeFileSharing(),
     haptics: { playImpact: () => {}, playSelection: () => {}, playSuccess: () => {} },
     copyText: async () => {},

@@ -11,6 +11,8 @@ interface PhotoProps {
   placeholder: ReactElement;
   /** Omit for a thumbnail inside a labelled control. */
   label?: string;
+  /** Keep it constant to cross-fade from one `uri` to the next, with no blank frame. */
+  recyclingKey?: string;
   contentFit?: ImageContentFit;
   style?: StyleProp<ViewStyle>;
 }
@@ -19,6 +21,7 @@ export function Photo({
   uri,
   placeholder,
   label = "",
+  recyclingKey,
   contentFit = "cover",
   style,
 }: PhotoProps): ReactElement {
@@ -31,7 +34,7 @@ export function Photo({
       ) : (
         <Image
           source={{ uri }}
-          recyclingKey={uri}
+          recyclingKey={recyclingKey ?? uri}
           accessible={label !== ""}
           accessibilityLabel={label}
           contentFit={contentFit}

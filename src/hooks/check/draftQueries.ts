@@ -1,15 +1,18 @@
 import { useQuery, type UseQueryResult } from "@tanstack/react-query";
+import { useId } from "react";
 
 import { useConfirm, type Confirmation } from "@/contexts/ConfirmContext";
 import { useServices } from "@/contexts/ServicesContext";
-import { listDraftPhotoPaths, type CheckDraft } from "@/domain/checkDraft";
-import type { AppServices } from "@/services/appServices";
+import type { CheckDraft } from "@/domain/checkDraft";
 
+import { deleteDraftWithPhotos } from "./deleteDraftWithPhotos";
 import { JOURNAL_KEY, useJournalMutation, type JournalMutation } from "../app/journalQueries";
 
 export const DRAFTS_KEY = [JOURNAL_KEY, "drafts"];
 
-const DISCARD_CONFIRMATION: Confirmation = {
+export const DISCARD_ERROR_MESSAGE = "Couldn't discard the check. Try again.";
+
+export const DISCARD_CONFIRMATION: Confirmation = {
   title: "Discard this check?",
   message: "Its photos and ratings will be deleted.",
   confirmLabel: "Discard check",
@@ -21,9 +24,15 @@ export function useDrafts(): UseQueryResult<CheckDraft[]> {
   return useQuery({ queryKey: DRAFTS_KEY, queryFn: useServices().drafts.listDrafts });
 }
 
-async function deleteDraftWithPhotos(services: AppServices, draft: CheckDraft): Promise<void> {
-  await services.drafts.deleteDraft(draft.plantId);
-  await services.photoFiles.deleteFiles(listDraftPhotoPaths(draft));
+/** Reads the plant's draft once a mount, so that the check's own writes do not change it. */
+export function useInitialDraft(plantId: string): UseQueryResult<CheckDraft | null> {
+  const { drafts } = useServices();
+  return useQuery({
+    queryKey: [JOURNAL_KEY, "initialDraft", plantId, useId()],
+    queryFn: () => drafts.getDraft(plantId),
+    staleTime: "static",
+    gcTime: 0,
+  });
 }
 
 /** Asks for confirmation, then deletes the draft. The result says whether it was deleted. */
@@ -34,5 +43,5 @@ export function useDiscardDraft(): JournalMutation<CheckDraft, boolean> {
     const isConfirmed = await requestConfirmation(DISCARD_CONFIRMATION);
     if (isConfirmed) await deleteDraftWithPhotos(services, draft);
     return isConfirmed;
-  }, "Couldn't discard the check. Try again.");
+  }, DISCARD_ERROR_MESSAGE);
 }

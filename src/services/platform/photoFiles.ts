@@ -10,7 +10,17 @@ export interface PhotoFiles {
   listPaths: () => Promise<string[]>;
   /** Ignores missing files. */
   deleteFiles: (paths: string[]) => Promise<void>;
+  /** Deletes a file that the camera or the compressor wrote. Ignores a missing file. */
+  deleteTemporaryFile: (uri: string) => Promise<void>;
+  /** The URIs of the files that the camera and the compressor have written. */
+  listTemporaryUris: () => Promise<string[]>;
+  /** No library reports a full disk by an error code, so this explains a failed write. */
+  isStorageFull: () => boolean;
 }
+
+/** The cache directories to which expo-camera and expo-image-manipulator write. */
+const TEMPORARY_DIRECTORY_NAMES = ["Camera", "ImageManipulator"];
+const MIN_FREE_BYTES = 50 * 1024 * 1024;
 
 function getDirectory(): Directory {
   return new Directory(Paths.document, "photos");
@@ -18,6 +28,14 @@ function getDirectory(): Directory {
 
 function getFile(path: string): File {
   return new File(getDirectory(), path);
+}
+
+function listEntries(directory: Directory): (File | Directory)[] {
+  return directory.exists ? directory.list() : [];
+}
+
+function deleteFile(file: File): void {
+  if (file.exists) file.delete();
 }
 
 export const expoPhotoFiles: PhotoFiles = {
@@ -30,13 +48,12 @@ export const expoPhotoFiles: PhotoFiles = {
     const file = getFile(path);
     return file.exists ? file.base64() : null;
   },
-  listPaths: async () => {
-    const directory = getDirectory();
-    return directory.exists ? directory.list().map((file) => file.name) : [];
-  },
-  deleteFiles: async (paths) => {
-    for (const file of paths.map(getFile)) {
-      if (file.exists) file.delete();
-    }
-  },
+  listPaths: async () => listEntries(getDirectory()).map((file) => file.name),
+  deleteFiles: async (paths) => paths.map(getFile).forEach(deleteFile),
+  deleteTemporaryFile: async (uri) => deleteFile(new File(uri)),
+  listTemporaryUris: async () =>
+    TEMPORARY_DIRECTORY_NAMES.flatMap((name) => listEntries(new Directory(Paths.cache, name))).map(
+      (file) => file.uri,
+    ),
+  isStorageFull: () => Paths.availableDiskSpace < MIN_FREE_BYTES,
 };

@@ -7,10 +7,11 @@ import { foregroundMonitor } from "./foreground";
 import { expoHaptics, type Haptics } from "./haptics";
 import { asyncKeyValueStore, expoSecureStore, type KeyValueStore } from "./keyValueStore";
 import { getDistanceUnit } from "./locale";
-import { findExpoLocation, type FindLocation } from "./location";
+import { areExpoLocationServicesEnabled, findExpoLocation, type FindLocation } from "./location";
 import { createOnlineMonitor } from "./network";
 import type { Observable } from "./observable";
 import { expoCameraPermission, expoLocationPermission, type Permission } from "./permissions";
+import { compressExpoPhoto, type CompressPhoto } from "./photoCompressor";
 import { expoPhotoFiles, type PhotoFiles } from "./photoFiles";
 import { openExpoConnection, type SqlConnection } from "./sqlite";
 
@@ -26,8 +27,10 @@ export interface PlatformServices {
   cameraPermission: Permission;
   locationPermission: Permission;
   openSystemSettings: () => Promise<void>;
+  areLocationServicesEnabled: () => Promise<boolean>;
   findLocation: FindLocation;
   getDistanceUnit: typeof getDistanceUnit;
+  compressPhoto: CompressPhoto;
   photoFiles: PhotoFiles;
   fileSharing: FileSharing;
   haptics: Haptics;
@@ -46,8 +49,10 @@ export function createPlatformServices(apiUrl: string): PlatformServices {
     cameraPermission: expoCameraPermission,
     locationPermission: expoLocationPermission,
     openSystemSettings: openSettings,
+    areLocationServicesEnabled: areExpoLocationServicesEnabled,
     findLocation: findExpoLocation,
     getDistanceUnit,
+    compressPhoto: compressExpoPhoto,
     photoFiles: expoPhotoFiles,
     fileSharing: expoFileSharing,
     haptics: expoHaptics,

@@ -1,0 +1,65 @@
+import type { ReactElement } from "react";
+import { ActivityIndicator } from "react-native";
+
+import { Button } from "@/components/ui/Button";
+import { IconButton } from "@/components/ui/IconButton";
+import { ListRow } from "@/components/ui/ListRow";
+import { useTheme } from "@/contexts/ThemeContext";
+import type { DraftLocation } from "@/domain/checkDraft";
+import { encodeGeohash, getRegionGeohash } from "@/domain/geohash";
+import { useSetting } from "@/hooks/app/useSettings";
+
+type MissingLocationType = Exclude<DraftLocation["type"], "found" | "pending">;
+
+const MISSING_LOCATION_TEXT: Record<MissingLocationType, { reason: string; action: string }> = {
+  noPermission: { reason: "Location is off for Trefoil", action: "Turn on" },
+  servicesDisabled: { reason: "Location services are off on this phone", action: "Try again" },
+  noFix: { reason: "Your position couldn't be found", action: "Try again" },
+  removed: { reason: "Removed from this check", action: "Use this spot" },
+  expired: { reason: "None was added when you rated these leaves", action: "Use this spot" },
+};
+
+interface LocationRowProps {
+  location: DraftLocation;
+  onAdd: () => void;
+  onRemove: () => void;
+}
+
+export function LocationRow({ location, onAdd, onRemove }: LocationRowProps): ReactElement {
+  const { colors } = useTheme();
+  const backUpLocations = useSetting("backUpLocations");
+
+  if (location.type === "pending") {
+    return (
+      <ListRow
+        icon="location-outline"
+        title="Finding location"
+        subtitle="Save now to go without it"
+        accessory={<ActivityIndicator color={colors.primary} aria-hidden />}
+      />
+    );
+  }
+  if (location.type === "found") {
+    const region = getRegionGeohash(encodeGeohash(location.coordinates));
+    const storage = backUpLocations ? "is backed up to the server" : "stays on this phone";
+    return (
+      <ListRow
+        icon="location-outline"
+        title={location.isApproximate ? "Location added (approximate)" : "Location added"}
+        subtitle={`Area ${region} · exact spot ${storage}`}
+        accessory={
+          <IconButton icon="close" label="Remove location" variant="plain" onPress={onRemove} />
+        }
+      />
+    );
+  }
+  const { reason, action } = MISSING_LOCATION_TEXT[location.type];
+  return (
+    <ListRow
+      icon="location-outline"
+      title="No location"
+      subtitle={reason}
+      accessory={<Button label={action} variant="text" size="small" onPress={onAdd} />}
+    />
+  );
+}

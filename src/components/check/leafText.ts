@@ -1,0 +1,15 @@
+import type { LeafIndex } from "@/domain/checkResult";
+import { Severity } from "@/domain/severity";
+
+export const LEAF_PROMPTS: Record<LeafIndex, string> = {
+  1: "Pick a leaf from low down",
+  2: "Pick a leaf from the middle",
+  3: "Pick a leaf from the top",
+};
+
+export const SEVERITY_SUMMARIES: Record<Severity, string> = {
+  [Severity.Healthy]: "No marks",
+  [Severity.Watch]: "Up to a tenth marked",
+  [Severity.Treat]: "Up to half marked",
+  [Severity.Critical]: "Over half, or dying",
+};

@@ -1,0 +1,12 @@
+import { useMutation } from "@tanstack/react-query";
+import { useEffect } from "react";
+
+import { useServices } from "@/contexts/ServicesContext";
+import { deleteOrphanedPhotos } from "@/services/orphanedPhotos";
+
+/** Runs once a launch. After a failure the files stay until the next launch. */
+export function usePhotoCleanup(): void {
+  const services = useServices();
+  const { mutate } = useMutation({ mutationFn: deleteOrphanedPhotos });
+  useEffect(() => mutate(services), [mutate, services]);
+}
