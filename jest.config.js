@@ -34,6 +34,8 @@ module.exports = {
       ...sharedOptions,
       displayName: "node",
       testEnvironment: "node",
+      // Global lookups are slow in Jest's sandbox, and Drizzle makes many.
+      sandboxInjectedGlobals: ["Array", "Object", "Promise", "Symbol"],
       testMatch: ["<rootDir>/{src,dev}/**/*.test.ts", `!${PLATFORM_TESTS}`],
     },
     createPhoneProject("ios"),

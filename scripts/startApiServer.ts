@@ -16,6 +16,10 @@ const LOG_TAIL_LENGTH = 4000;
 export interface ApiServer {
   url: string;
   databaseUrl: string;
+  /** Ends the process with SIGKILL, as a crash would. */
+  kill: () => Promise<void>;
+  /** Starts a killed server again, with the same port, database and secret. */
+  restart: () => Promise<void>;
   /** Stops the server and drops its database. */
   stop: () => Promise<void>;
 }
@@ -60,32 +64,41 @@ export async function startApiServer(settings: Record<string, string> = {}): Pro
   await prepareDatabase(databaseUrl);
 
   const port = await findFreePort();
-  const child = spawn(PYTHON_PATH, ["-m", "uvicorn", "trefoil.main:app", "--port", String(port)], {
-    cwd: SERVER_DIRECTORY,
-    stdio: ["ignore", "ignore", "pipe"],
-    env: {
-      ...process.env,
-      DATABASE_URL: databaseUrl,
-      JWT_SECRET: randomBytes(32).toString("hex"),
-      CORS_ORIGINS: "*",
-      MAX_NEW_DEVICES_PER_HOUR: "1000000",
-      ...settings,
-    },
-  });
-  const exitPromise = once(child, "exit");
+  const url = `http://127.0.0.1:${port}`;
+  const env = {
+    ...process.env,
+    DATABASE_URL: databaseUrl,
+    JWT_SECRET: randomBytes(32).toString("hex"),
+    CORS_ORIGINS: "*",
+    MAX_NEW_DEVICES_PER_HOUR: "1000000",
+    ...settings,
+  };
+  let endProcess: (signal: NodeJS.Signals) => Promise<void>;
+
+  function startProcess(): Promise<void> {
+    const child = spawn(PYTHON_PATH, ["-m", "uvicorn", "trefoil.main:app", "--port", `${port}`], {
+      cwd: SERVER_DIRECTORY,
+      stdio: ["ignore", "ignore", "pipe"],
+      env,
+    });
+    const exitPromise = once(child, "exit");
+    endProcess = async (signal) => {
+      child.kill(signal);
+      await exitPromise;
+    };
+    return waitUntilHealthy(url, child);
+  }
 
   async function stop(): Promise<void> {
-    child.kill();
-    await exitPromise;
+    await endProcess("SIGTERM");
     await runPython(["tests.drop_database"], { DATABASE_URL: databaseUrl });
   }
 
-  const url = `http://127.0.0.1:${port}`;
   try {
-    await waitUntilHealthy(url, child);
+    await startProcess();
   } catch (error) {
     await stop();
     throw error;
   }
-  return { url, databaseUrl, stop };
+  return { url, databaseUrl, kill: () => endProcess("SIGKILL"), restart: startProcess, stop };
 }

@@ -50,7 +50,8 @@ async function applyEdit(phone: TestPhone, { action, targetIndex }: Edit, text: 
   const values = { name: text, species: "", locationLabel: "" };
   if (action === "createPlant") return createPlant(phone, values);
 
-  const candidates: { id: string }[] = await (action.startsWith("create") || action.endsWith("Plant")
+  const candidates: { id: string }[] = await (action.startsWith("create") ||
+  action.endsWith("Plant")
     ? phone.plants.listGardenPlants()
     : action.endsWith("Check")
       ? phone.checks.listAllChecks()
@@ -147,7 +148,9 @@ export class Simulation {
   }
 
   private async recordWrites(phone: TestPhone, write: () => Promise<unknown>): Promise<void> {
-    const previousRows = new Set((await readLocalVersions(phone)).map((row) => JSON.stringify(row)));
+    const previousRows = new Set(
+      (await readLocalVersions(phone)).map((row) => JSON.stringify(row)),
+    );
     await write();
     const rows = await readLocalVersions(phone);
     this.writes.push(...rows.filter((row) => !previousRows.has(JSON.stringify(row))));

@@ -120,7 +120,11 @@ export async function restartApp(phone: TestPhone): Promise<TestPhone> {
 /** Returns a second phone that has restored the journal of `phone`. */
 export async function pairPhone(phone: TestPhone): Promise<TestPhone> {
   await phone.runSync();
-  const secondPhone = await createTestPhone(phone.server, createFakePlatform(), createTestClock(phone.clock.getTime()));
+  const secondPhone = await createTestPhone(
+    phone.server,
+    createFakePlatform(),
+    createTestClock(phone.clock.getTime()),
+  );
   const { type } = await secondPhone.sync.restoreJournal(await phone.sync.getRecoveryCode());
   if (type !== "restored") throw new Error(`restoreJournal returned ${type}`);
   await secondPhone.sync.waitUntilIdle();

@@ -65,7 +65,11 @@ test("erasing aborts the current run and discards its response", async () => {
   await otherPhone.runSync();
   const listener = jest.fn();
   phone.sync.subscribeToChanges(listener);
-  phone.network.intercept("GET", runInFlight(() => void phone.sync.eraseAllData()), 1);
+  phone.network.intercept(
+    "GET",
+    runInFlight(() => void phone.sync.eraseAllData()),
+    1,
+  );
 
   await phone.runSync();
 

@@ -122,7 +122,10 @@ describe("with sharing on", () => {
   test("turning sharing off in mid-run stops the remaining signals", async () => {
     await createLocatedCheck();
     await createLocatedCheck();
-    phone.network.intercept("POST /signals", runInFlight(() => phone.privacy.setShareSignals(false)));
+    phone.network.intercept(
+      "POST /signals",
+      runInFlight(() => phone.privacy.setShareSignals(false)),
+    );
 
     await phone.runSync();
 

@@ -1,0 +1,34 @@
+import { createDraft } from "@/domain/checkDraft";
+import { createCheck, createPlant } from "@test/factories";
+import { createTestPhone, type TestPhone } from "@test/sync/testPhone";
+
+let phone: TestPhone;
+let plantId: string;
+
+beforeEach(async () => {
+  phone = await createTestPhone();
+  plantId = await createPlant(phone);
+});
+
+test("a plant has one draft, the last one saved", async () => {
+  await phone.drafts.saveDraft(createDraft("first", plantId, 0));
+  await phone.drafts.saveDraft(createDraft("second", plantId, 0));
+
+  expect(await phone.drafts.listDrafts()).toEqual([createDraft("second", plantId, 0)]);
+});
+
+test("a late write does not bring back the draft of a saved check", async () => {
+  const checkId = await createCheck(phone, plantId);
+
+  await phone.drafts.saveDraft(createDraft(checkId, plantId, 0));
+
+  expect(await phone.drafts.getDraft(plantId)).toBeNull();
+});
+
+test("a deleted plant gets no draft", async () => {
+  await phone.plants.deletePlant(plantId);
+
+  await phone.drafts.saveDraft(createDraft("check", plantId, 0));
+
+  expect(await phone.drafts.listDrafts()).toEqual([]);
+});
