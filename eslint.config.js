@@ -16,6 +16,10 @@ function restrictImports(files, ...patterns) {
       regex: "^(\\.\\./)+(services|hooks|contexts|components|screens|navigation|constants)/",
       message: "Import other layers through the @/ alias.",
     },
+    {
+      regex: "^date-fns$",
+      message: "Import date-fns/<function>: Metro bundles the whole library for its index.",
+    },
   ];
   return {
     files,

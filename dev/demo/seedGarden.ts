@@ -1,4 +1,5 @@
-import { set, subDays } from "date-fns";
+import { set } from "date-fns/set";
+import { subDays } from "date-fns/subDays";
 
 import { LEAF_INDEXES } from "@/domain/checkResult";
 import type { Timestamp } from "@/domain/records";

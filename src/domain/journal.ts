@@ -1,4 +1,4 @@
-import { isSameMonth } from "date-fns";
+import { isSameMonth } from "date-fns/isSameMonth";
 
 import type { LeafIndex } from "./checkResult";
 import type { Check, CheckWithPhotos, LeafPhoto, Timestamp } from "./records";

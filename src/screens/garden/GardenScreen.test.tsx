@@ -1,5 +1,6 @@
 import { act, screen } from "@testing-library/react-native";
-import { addDays, subDays } from "date-fns";
+import { addDays } from "date-fns/addDays";
+import { subDays } from "date-fns/subDays";
 
 import { Severity } from "@/domain/severity";
 import { createCareNote, createCheck, createPlant } from "@test/factories";
