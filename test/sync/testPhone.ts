@@ -132,7 +132,7 @@ export async function pairPhone(phone: TestPhone): Promise<TestPhone> {
 }
 
 /** Calls the server as the device of `phone`, without its interceptors and without changing it. */
-export function callServer<Result>(
+function callServer<Result>(
   { platform, server }: TestPhone,
   request: (endpoints: Endpoints) => Promise<Result>,
 ): Promise<Result> {

@@ -8,7 +8,7 @@ import { plants, type careNotes, type checks } from "./schema";
 export type ChildTable = typeof checks | typeof careNotes;
 export type SyncedTable = typeof plants | ChildTable;
 
-export const NO_ATTEMPTS = { syncAttempts: 0, nextAttemptAt: null, lastError: null } as const;
+const NO_ATTEMPTS = { syncAttempts: 0, nextAttemptAt: null, lastError: null } as const;
 export const QUEUED = { syncStatus: "pending", ...NO_ATTEMPTS } as const;
 export const SYNCED = { syncStatus: "synced", ...NO_ATTEMPTS } as const;
 

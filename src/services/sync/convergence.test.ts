@@ -5,7 +5,9 @@ import { scheduleArbitrary } from "@test/sync/schedule";
 import { listVersions, readLocalVersions, Simulation, type Version } from "@test/sync/simulation";
 import { createFakeTransport, readServerRecords } from "@test/sync/testPhone";
 
-const { SYNC_SCHEDULE_COUNT = "40", SYNC_SEED = "1", SYNC_API_URL } = process.env;
+const SCHEDULE_COUNT = Number(process.env.SYNC_SCHEDULE_COUNT ?? 40);
+const SEED = Number(process.env.SYNC_SEED ?? 1);
+const API_URL = String(process.env.SYNC_API_URL ?? "");
 const SCHEDULE_TIMEOUT_MS = 10_000;
 
 function expectLastWrite(record: Version, writes: Version[]) {
@@ -22,7 +24,7 @@ test(
   "once faults stop, both phones and the server hold the last write of every record",
   async () => {
     const property = fc.asyncProperty(scheduleArbitrary, async (schedule) => {
-      const server = SYNC_API_URL ? createHttpTransport(SYNC_API_URL) : createFakeTransport();
+      const server = API_URL ? createHttpTransport(API_URL) : createFakeTransport();
       const simulation = await Simulation.start(server);
       for (const { phoneIndex, event } of schedule) await simulation.applyEvent(phoneIndex, event);
       await simulation.settle();
@@ -41,7 +43,7 @@ test(
         });
       }
     });
-    await fc.assert(property, { numRuns: Number(SYNC_SCHEDULE_COUNT), seed: Number(SYNC_SEED) });
+    await fc.assert(property, { numRuns: SCHEDULE_COUNT, seed: SEED });
   },
-  Number(SYNC_SCHEDULE_COUNT) * SCHEDULE_TIMEOUT_MS,
+  SCHEDULE_COUNT * SCHEDULE_TIMEOUT_MS,
 );

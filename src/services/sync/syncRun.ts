@@ -7,9 +7,7 @@ import { readCheckpoint, resetCheckpoint, type Checkpoint } from "./checkpoint";
 import type { SyncContext } from "./syncContext";
 
 /** The checkpoint was reset, so the run has to start again. */
-export class EpochChangedError extends Error {}
-
-export class RunAbortedError extends Error {}
+class EpochChangedError extends Error {}
 
 export interface SyncRun extends SyncContext {
   /** Decides what is due, so that a row that fails is not due again within the same run. */
@@ -26,7 +24,7 @@ export function createRun(context: SyncContext, signal?: AbortSignal): SyncRun {
   const { authenticator, clock, database, transport } = context;
 
   function throwIfAborted(): void {
-    if (signal?.aborted) throw new RunAbortedError("the run was aborted");
+    if (signal?.aborted) throw new Error("the run was aborted");
   }
 
   const write: SyncRun["write"] = (operation) =>
