@@ -20,7 +20,7 @@ SchemaT = TypeVar("SchemaT", bound=ApiSchema)
 
 
 def validate_rows(schema: type[SchemaT], result: Result[Any]) -> list[SchemaT]:
-    """Convert each row to `schema`. A plain dict validates several times faster than a `Row`."""
+    """Convert each row to `schema`, matching columns to fields by name."""
     names = list(result.keys())
     return [schema.model_validate(dict(zip(names, row, strict=True))) for row in result.all()]
 

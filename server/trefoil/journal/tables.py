@@ -45,7 +45,7 @@ class JournalTable(Generic[RecordT]):
         self.schema = schema
         self.field_names = list(schema.model_fields)
         self.columns = class_mapper(model).columns
-        # Building a statement takes longer than running it, so each is built once.
+        # Building a statement is a large part of a small request, so each is built once.
         device_query = (
             select(*(self.columns[name] for name in self.field_names))
             .where(self.columns.device_id == bindparam("owner_id"))
