@@ -1,4 +1,4 @@
-import { formatAge, formatDayAndTime } from "./dates";
+import { formatAge, formatDayAndTime, formatMonth } from "./dates";
 
 const TODAY = new Date(2027, 5, 20).getTime();
 
@@ -16,4 +16,11 @@ test("the time follows the day", () => {
   expect(formatDayAndTime(new Date(2027, 5, 20, 9, 41).getTime(), TODAY)).toMatch(
     /^today, 9:41\sAM$/,
   );
+});
+
+test.each([
+  ["March", new Date(2027, 2, 1)],
+  ["June 2026", new Date(2026, 5, 20)],
+])("a month is formatted as %s", (expected, time) => {
+  expect(formatMonth(time.getTime(), TODAY)).toBe(expected);
 });
