@@ -1,6 +1,8 @@
+import type { Page } from "@playwright/test";
+
 import type { CheckSeed, PlantSeed } from "@dev/demo/plantSeed";
 
-import { pressButton, runCheck } from "../support/checkSteps";
+import { pressButton, runCheck, selectSeverity } from "../support/checkSteps";
 import { openLatestCheck, openPlant, openTab, scrollList } from "../support/journalSteps";
 import { expect, test } from "../support/screenshotTest";
 
@@ -27,6 +29,16 @@ const TOMATO: PlantSeed = {
     { daysAgo: 7, text: "Watering at the base now, mornings only. Opened the roof vent." },
   ],
 };
+
+async function rejectUploads(page: Page, collection: "plants" | "checks") {
+  await page.route(`**/${collection}/*`, (route) =>
+    route.fulfill({
+      status: 422,
+      headers: { "Access-Control-Allow-Origin": "*" },
+      json: { detail: "rejected" },
+    }),
+  );
+}
 
 test("journal, care plan and their forms", async ({ page, launchApp, capture }) => {
   await launchApp({ garden: [TOMATO] });
@@ -88,13 +100,7 @@ test("plant without checks", async ({ page, launchApp, capture }) => {
 });
 
 test("failed sync and the longest text", async ({ page, launchApp, capture }) => {
-  await page.route("**/plants/*", (route) =>
-    route.fulfill({
-      status: 422,
-      headers: { "Access-Control-Allow-Origin": "*" },
-      json: { detail: "rejected" },
-    }),
-  );
+  await rejectUploads(page, "plants");
   await launchApp({
     garden: [
       {
@@ -107,7 +113,7 @@ test("failed sync and the longest text", async ({ page, launchApp, capture }) =>
     ],
   });
   await openPlant(page, "Grandmother");
-  await expect(page.getByText("Couldn't sync this plant")).toBeVisible();
+  await expect(page.getByText("Plant not synced")).toBeVisible();
   await capture("journal-failed");
 
   await openLatestCheck(page);
@@ -119,6 +125,24 @@ test("failed sync and the longest text", async ({ page, launchApp, capture }) =>
 
   await openTab(page, "Care plan");
   await capture("care-plan-critical-overdue");
+});
+
+test("failed checks and a draft", async ({ page, launchApp, capture }) => {
+  await rejectUploads(page, "checks");
+  await launchApp({ garden: [TOMATO] });
+  await openPlant(page, TOMATO.name);
+  await expect(page.getByText("Failed").first()).toBeVisible();
+  await scrollList(page, 300);
+  await capture("journal-failed-checks");
+
+  await pressButton(page, "Start check");
+  await pressButton(page, "Take photo");
+  await selectSeverity(page, "Watch");
+  await pressButton(page, "Next");
+  await page.getByRole("heading", { name: "Leaf 2 of 3" }).waitFor();
+  await page.reload();
+  await openPlant(page, TOMATO.name);
+  await capture("journal-draft");
 });
 
 test("guidance for Healthy and Watch", async ({ page, launchApp, capture }) => {

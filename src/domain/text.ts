@@ -32,3 +32,8 @@ export function formatCount(count: number, noun: string): string {
 export function capitalizeText(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }
+
+/** Replaces each space with a no-break space. */
+export function preventLineBreaks(text: string): string {
+  return text.replace(/ /g, "\u00A0");
+}

@@ -1,10 +1,11 @@
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import Svg, { Line } from "react-native-svg";
 
 import { AppText } from "@/components/ui/AppText";
 import { SeverityMark } from "@/components/ui/SeverityMark";
 import { SPACING } from "@/constants/layout";
+import { MAX_FONT_SCALE } from "@/constants/typography";
 import { useTheme } from "@/contexts/ThemeContext";
 import { useToday } from "@/contexts/TodayContext";
 import { formatDay } from "@/domain/dates";
@@ -12,6 +13,7 @@ import type { ChartPoint } from "@/domain/healthChart";
 import { SEVERITIES, SEVERITY_LABELS, type Severity } from "@/domain/severity";
 
 const MARK_SIZE = 12;
+const AXIS_WIDTH = 54;
 const SEVERITIES_FROM_TOP = [...SEVERITIES].reverse();
 
 /** The plot has a margin of 4% on each side, so that no mark is clipped. */
@@ -32,13 +34,14 @@ interface HealthChartProps {
 
 export function HealthChart({ points, startLabel, endLabel }: HealthChartProps): ReactElement {
   const today = useToday();
+  const axisWidth = AXIS_WIDTH * Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
   const description = points
     .map(({ status, checkedAt }) => `${SEVERITY_LABELS[status]} ${formatDay(checkedAt, today)}`)
     .join(", ");
   return (
     <View accessible role="img" aria-label={`Status chart: ${description}`} style={styles.chart}>
       <View style={styles.plotRow}>
-        <View>
+        <View style={{ minWidth: axisWidth }}>
           {SEVERITIES_FROM_TOP.map((severity) => (
             <AppText key={severity} variant="micro" color="textSecondary" style={styles.axisLabel}>
               {SEVERITY_LABELS[severity]}
@@ -47,7 +50,7 @@ export function HealthChart({ points, startLabel, endLabel }: HealthChartProps):
         </View>
         <Plot points={points} />
       </View>
-      <View style={styles.dates}>
+      <View style={[styles.dates, { paddingLeft: axisWidth }]}>
         {[startLabel, endLabel].map((label, index) => (
           <AppText key={index} variant="micro" color="textSecondary">
             {label}
@@ -98,10 +101,10 @@ function Plot({ points }: { points: ChartPoint[] }): ReactElement {
 
 const styles = StyleSheet.create({
   chart: { gap: SPACING.xs },
-  plotRow: { flexDirection: "row", gap: SPACING.sm },
+  plotRow: { flexDirection: "row" },
   axisLabel: { paddingVertical: 4 },
   plot: { flex: 1 },
   gridLine: { position: "absolute", left: 0, right: 0, height: 1, marginTop: -0.5 },
   mark: { position: "absolute", marginLeft: -MARK_SIZE / 2, marginTop: -MARK_SIZE / 2 },
-  dates: { flexDirection: "row", justifyContent: "space-between", paddingLeft: 52 },
+  dates: { flexDirection: "row", justifyContent: "space-between", gap: SPACING.sm },
 });

@@ -59,7 +59,7 @@ export function JournalTab({ plant, savedCheckId, onScroll }: JournalTabProps): 
       {savedCheckId !== undefined && <NextPlantCard plantId={plant.id} />}
       {plant.syncStatus === "failed" && (
         <ListGroup>
-          <SyncRow kind="plant" record={plant} title="Couldn't sync this plant" />
+          <SyncRow kind="plant" record={plant} title="Plant not synced" />
         </ListGroup>
       )}
       <HealthCard checks={checks} />
@@ -73,7 +73,7 @@ export function JournalTab({ plant, savedCheckId, onScroll }: JournalTabProps): 
         <EmptyState
           illustration={<LeafEmblem icon="camera" size={112} />}
           title="No checks yet."
-          message="Look at three leaves to start this plant's journal. It takes about a minute."
+          message="Look at three leaves to start this plant's journal."
         />
       )}
     </>

@@ -46,7 +46,7 @@ export function LeafComparison({ check, previousCheck }: LeafComparisonProps): R
         ))}
       </View>
       <View style={styles.pair}>
-        <ComparedLeaf title="Last check" check={previousCheck} leafIndex={leafIndex} />
+        <ComparedLeaf title="Previous" check={previousCheck} leafIndex={leafIndex} />
         <ComparedLeaf title="This check" check={check} leafIndex={leafIndex} />
       </View>
       <View aria-live="polite" style={styles.trend}>

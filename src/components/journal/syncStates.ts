@@ -20,7 +20,7 @@ export const SYNC_STATES: Record<SyncStatus, SyncState> = {
   },
   failed: {
     label: "Failed",
-    description: "Not backed up, but safe on this phone",
+    description: "Still safe on this phone",
     icon: "alert-circle-outline",
   },
 };

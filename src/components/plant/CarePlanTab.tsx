@@ -55,7 +55,7 @@ export function CarePlanTab({ plant, onScroll }: CarePlanTabProps): ReactElement
         <ListRow
           icon="document-text-outline"
           title="No notes yet"
-          subtitle="Keep track of watering, feeding and what you tried."
+          subtitle="Watering, feeding, what you tried"
         />
       </ListGroup>
     ),

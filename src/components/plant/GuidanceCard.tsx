@@ -11,6 +11,7 @@ import { useToday } from "@/contexts/TodayContext";
 import { CARE_GUIDANCE } from "@/domain/carePlan";
 import { formatDate } from "@/domain/dates";
 import type { Check } from "@/domain/records";
+import { preventLineBreaks } from "@/domain/text";
 
 import { NextCheckBanner } from "./NextCheckBanner";
 
@@ -32,7 +33,7 @@ export function GuidanceCard({
           {title}
         </AppText>
         <AppText variant="caption" color="textSecondary">
-          From your check on {formatDate(check.checkedAt, today)}
+          From your check on {preventLineBreaks(formatDate(check.checkedAt, today))}
         </AppText>
       </View>
       {steps.map((step, index) => (

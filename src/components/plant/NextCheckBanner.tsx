@@ -9,6 +9,7 @@ import { useToday } from "@/contexts/TodayContext";
 import { formatDate } from "@/domain/dates";
 import { calculateDueState, calculateNextCheckWindow, formatDueDate } from "@/domain/nextCheck";
 import type { Check } from "@/domain/records";
+import { preventLineBreaks } from "@/domain/text";
 
 interface NextCheckBannerProps {
   check: Pick<Check, "status" | "checkedAt">;
@@ -28,7 +29,7 @@ export function NextCheckBanner({ check }: NextCheckBannerProps): ReactElement {
       <Icon name={isOverdue ? "alarm-outline" : "calendar-outline"} color={colors[color]} />
       <View style={styles.text}>
         <AppText variant="label" color={color}>
-          Next check: {days.map((day) => formatDate(day, today)).join(" – ")}
+          Next check: {days.map((day) => preventLineBreaks(formatDate(day, today))).join(" – ")}
         </AppText>
         <AppText variant="caption" color={color}>
           {formatDueDate(check, today)}

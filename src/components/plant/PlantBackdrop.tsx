@@ -1,24 +1,27 @@
 import { LinearGradient } from "expo-linear-gradient";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { Illustration, LeafDiagram } from "@/components/ui/Illustration";
 import { Photo } from "@/components/ui/Photo";
 import { FOREST_GRADIENT, OVERLAY_COLORS } from "@/constants/colors";
+import { SPACING } from "@/constants/layout";
 import type { GardenPlant } from "@/domain/records";
 import { usePhotoUri } from "@/hooks/device/usePhotoUri";
 
 const ILLUSTRATION_SIZE = 104;
-const { control, shade, transparent } = OVERLAY_COLORS;
+const { control, transparent } = OVERLAY_COLORS;
 
 interface PlantBackdropProps {
   plant: GardenPlant;
-  /** Whether the header has free space: for a drawing, or for an unshaded part of the photo. */
-  hasIllustration: boolean;
+  /** False shades the whole photo, for text that lies on any part of it. */
+  isProminent: boolean;
 }
 
-/** Fills its parent with the latest photo, shaded so that white text is legible on any photo. */
-export function PlantBackdrop({ plant, hasIllustration }: PlantBackdropProps): ReactElement {
+/** Fills its parent with the latest photo, or with a drawing if there is none. */
+export function PlantBackdrop({ plant, isProminent }: PlantBackdropProps): ReactElement {
+  const paddingTop = useSafeAreaInsets().top + SPACING.xs;
   const uri = usePhotoUri(plant.latestPhotoPath);
   const illustration = plant.latestCheck ? (
     <LeafDiagram severity={plant.latestCheck.status} height={ILLUSTRATION_SIZE} />
@@ -31,14 +34,14 @@ export function PlantBackdrop({ plant, hasIllustration }: PlantBackdropProps): R
         uri={uri}
         style={styles.photo}
         placeholder={
-          <LinearGradient colors={FOREST_GRADIENT} style={styles.placeholder}>
-            {hasIllustration && illustration}
+          <LinearGradient colors={FOREST_GRADIENT} style={[styles.placeholder, { paddingTop }]}>
+            {isProminent && illustration}
           </LinearGradient>
         }
       />
       <LinearGradient
-        colors={[control, hasIllustration ? transparent : control, control, shade]}
-        locations={[0.1, 0.4, 0.72, 1]}
+        colors={[control, isProminent ? transparent : control]}
+        locations={[0.12, 0.45]}
         style={StyleSheet.absoluteFill}
       />
     </View>
@@ -47,5 +50,5 @@ export function PlantBackdrop({ plant, hasIllustration }: PlantBackdropProps): R
 
 const styles = StyleSheet.create({
   photo: { flex: 1, borderRadius: 0, backgroundColor: OVERLAY_COLORS.background },
-  placeholder: { ...StyleSheet.absoluteFill, alignItems: "center", justifyContent: "center" },
+  placeholder: { ...StyleSheet.absoluteFill, alignItems: "center" },
 });

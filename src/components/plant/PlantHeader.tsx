@@ -1,4 +1,5 @@
 import { useIsFocused } from "@react-navigation/native";
+import { LinearGradient } from "expo-linear-gradient";
 import { StatusBar } from "expo-status-bar";
 import type { ReactElement } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
@@ -16,20 +17,22 @@ import { PlantBackdrop } from "./PlantBackdrop";
 import { PlantToolbar } from "./PlantToolbar";
 
 const MIN_TALL_WINDOW_HEIGHT = 700;
+const MAX_TITLE_LENGTH = 20;
 const TIMING = { duration: TRANSITION_DURATION_MS };
+const { control, shade, transparent } = OVERLAY_COLORS;
 
 interface PlantHeaderProps {
   plant: GardenPlant;
   header: CollapsibleHeader;
 }
 
+/** A short window or large text leaves out the space for the photo. Scrolling leaves the toolbar. */
 export function PlantHeader({ plant, header }: PlantHeaderProps): ReactElement {
   const { top } = useSafeAreaInsets();
   const { height, fontScale } = useWindowDimensions();
   const isFocused = useIsFocused();
   const { isCollapsed, collapsibleHeight, setCollapsibleHeight } = header;
   const isTall = height / fontScale >= MIN_TALL_WINDOW_HEIGHT;
-  const description = [plant.species, plant.locationLabel].filter(Boolean).join(" · ");
   const collapseStyle = useAnimatedStyle(() => ({
     marginTop: withTiming(isCollapsed ? -collapsibleHeight : 0, TIMING),
     opacity: withTiming(isCollapsed ? 0 : 1, TIMING),
@@ -38,41 +41,55 @@ export function PlantHeader({ plant, header }: PlantHeaderProps): ReactElement {
   return (
     <View style={{ paddingTop: top }}>
       {isFocused && <StatusBar style="light" />}
-      <PlantBackdrop plant={plant} hasIllustration={isTall && !isCollapsed} />
+      <PlantBackdrop plant={plant} isProminent={isTall && !isCollapsed} />
       <PlantToolbar plant={plant} hasTitle={isCollapsed} />
       <Animated.View
         aria-hidden={isCollapsed}
         onLayout={({ nativeEvent }) => setCollapsibleHeight(nativeEvent.layout.height)}
-        style={[styles.details, isTall && styles.tallDetails, collapseStyle]}
+        style={[styles.details, collapseStyle]}
       >
-        <AppText
-          variant={isTall ? "title" : "heading"}
-          role="heading"
-          numberOfLines={2}
-          style={styles.name}
-        >
-          {plant.name}
-        </AppText>
-        <View style={styles.statusRow}>
-          <AppText numberOfLines={isTall ? 2 : 1} style={styles.description}>
-            {description}
-          </AppText>
-          {plant.latestCheck && <SeverityBadge severity={plant.latestCheck.status} />}
-        </View>
+        {isTall && <LinearGradient colors={[transparent, control]} style={styles.photoSpace} />}
+        <LinearGradient colors={isTall ? [control, shade] : [transparent, control]}>
+          <PlantIdentity plant={plant} isTall={isTall} />
+        </LinearGradient>
       </Animated.View>
     </View>
   );
 }
 
+function PlantIdentity({ plant, isTall }: { plant: GardenPlant; isTall: boolean }): ReactElement {
+  const description = [plant.species, plant.locationLabel].filter(Boolean).join(" · ");
+  const badge = plant.latestCheck && <SeverityBadge severity={plant.latestCheck.status} />;
+  return (
+    <View style={styles.identity}>
+      <View style={styles.row}>
+        <AppText
+          variant={isTall && plant.name.length <= MAX_TITLE_LENGTH ? "title" : "heading"}
+          role="heading"
+          numberOfLines={2}
+          style={styles.text}
+        >
+          {plant.name}
+        </AppText>
+        {description === "" && badge}
+      </View>
+      {description !== "" && (
+        <View style={styles.row}>
+          <AppText numberOfLines={isTall ? 2 : 1} style={styles.text}>
+            {description}
+          </AppText>
+          {badge}
+        </View>
+      )}
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
-  details: {
-    justifyContent: "flex-end",
-    paddingHorizontal: GUTTER,
-    paddingBottom: SPACING.md,
-    pointerEvents: "none",
-  },
-  tallDetails: { minHeight: 120 },
-  name: { color: OVERLAY_COLORS.text },
-  statusRow: { flexDirection: "row", alignItems: "center", gap: SPACING.sm },
-  description: { flex: 1, color: OVERLAY_COLORS.text },
+  // While collapsed, the transparent details lie over the toolbar's buttons.
+  details: { pointerEvents: "none" },
+  photoSpace: { height: 52 },
+  identity: { gap: 2, paddingHorizontal: GUTTER, paddingBottom: SPACING.md },
+  row: { flexDirection: "row", alignItems: "center", gap: SPACING.sm },
+  text: { flex: 1, color: OVERLAY_COLORS.text },
 });

@@ -21,8 +21,13 @@ export function createQueryClient(): QueryClient {
   return queryClient;
 }
 
-export function invalidateJournal(queryClient: QueryClient): Promise<void> {
-  return queryClient.invalidateQueries({ queryKey: [JOURNAL_KEY] });
+export async function invalidateJournal(queryClient: QueryClient): Promise<void> {
+  // Invalidation does not restart a query's first read, whose result may predate the change.
+  await queryClient.cancelQueries({
+    queryKey: [JOURNAL_KEY],
+    predicate: ({ state }) => state.data === undefined,
+  });
+  await queryClient.invalidateQueries({ queryKey: [JOURNAL_KEY] });
 }
 
 export interface JournalMutation<Variables, Result = void> {

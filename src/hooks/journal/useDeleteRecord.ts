@@ -1,7 +1,7 @@
 import { useConfirm } from "@/contexts/ConfirmContext";
 import { useServices } from "@/contexts/ServicesContext";
 
-import { useJournalMutation, type JournalMutation } from "../app/journalQueries";
+import { useJournalMutation } from "../app/journalQueries";
 import { showSuccessToast } from "../ui/toast";
 
 const DELETION_TEXTS = {
@@ -19,22 +19,27 @@ const DELETION_TEXTS = {
   },
 };
 
-/** Asks for confirmation, then deletes the record with the given id and calls `onDeleted`. */
+/** Returns a function that asks for confirmation, deletes a record and calls `onDeleted`. */
 export function useDeleteRecord(
   kind: keyof typeof DELETION_TEXTS,
   onDeleted: () => void,
-): JournalMutation<string> {
+): (id: string) => void {
   const { checks, careNotes } = useServices();
   const requestConfirmation = useConfirm();
   const deleteRecord = kind === "check" ? checks.deleteCheck : careNotes.deleteCareNote;
   const { title, message, success, failure } = DELETION_TEXTS[kind];
 
-  return useJournalMutation(async (id: string) => {
-    const confirmation = { title, message, confirmLabel: "Delete", isDestructive: true };
-    if (!(await requestConfirmation(confirmation))) return;
-
+  // The screen closes before the queries refresh, so it never shows its record as missing.
+  const { mutate } = useJournalMutation(async (id: string) => {
     await deleteRecord(id);
     showSuccessToast(success);
     onDeleted();
   }, failure);
+
+  return (id) => {
+    const confirmation = { title, message, confirmLabel: "Delete", isDestructive: true };
+    void requestConfirmation(confirmation).then((isConfirmed) => {
+      if (isConfirmed) mutate(id);
+    });
+  };
 }

@@ -1,6 +1,6 @@
 import { yupResolver } from "@hookform/resolvers/yup";
 import { useNavigation } from "@react-navigation/native";
-import { useForm, type Control } from "react-hook-form";
+import { useForm, useWatch, type Control } from "react-hook-form";
 import { object, type StringSchema } from "yup";
 
 import type { JournalMutation } from "../app/journalQueries";
@@ -25,7 +25,9 @@ export function useNoteForm(
     mode: "onChange",
     defaultValues: { text: initialText },
   });
-  const disableDiscardGuard = useDiscardGuard(formState.isDirty);
+  // formState.isDirty changes only after the asynchronous validation.
+  const currentText = useWatch({ control, name: "text" });
+  const disableDiscardGuard = useDiscardGuard(currentText !== formState.defaultValues?.text);
 
   function closeForm(): void {
     disableDiscardGuard();

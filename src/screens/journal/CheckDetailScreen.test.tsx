@@ -1,5 +1,5 @@
 import { screen } from "@testing-library/react-native";
-import { subDays } from "date-fns";
+import { subDays } from "date-fns/subDays";
 import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
 
 import { Severity } from "@/domain/severity";
@@ -59,7 +59,7 @@ test("a leaf is set beside the same leaf of the previous check", async () => {
   await openCheck();
   await pressControl("Leaf 2", "radio");
 
-  expect(screen.getByLabelText("Last check, yesterday, leaf 2, Watch")).toBeOnTheScreen();
+  expect(screen.getByLabelText("Previous, yesterday, leaf 2, Watch")).toBeOnTheScreen();
   expect(screen.getByLabelText("This check, today, leaf 2, Treat")).toBeOnTheScreen();
 });
 

@@ -30,7 +30,7 @@ export function CheckDetailScreen({
   const query = useCheckDetail(checkId);
   const plant = usePlant(query.data?.check.plantId).data;
   const leafTiles = useLeafTiles(query.data?.check);
-  const deleteMutation = useDeleteRecord("check", () => navigation.goBack());
+  const deleteCheck = useDeleteRecord("check", () => navigation.goBack());
   if (!query.data) return <UnavailableRecord noun="check" query={query} />;
 
   const { check, previousCheck } = query.data;
@@ -47,7 +47,7 @@ export function CheckDetailScreen({
       <CheckFacts check={check} />
       {previousCheck && (
         <>
-          <SectionHeading title="Compare with the last check" />
+          <SectionHeading title="Compare with the previous check" />
           <LeafComparison check={check} previousCheck={previousCheck} />
         </>
       )}
@@ -56,7 +56,7 @@ export function CheckDetailScreen({
         label="Delete check"
         icon="trash-outline"
         variant="dangerText"
-        onPress={() => deleteMutation.mutate(checkId)}
+        onPress={() => deleteCheck(checkId)}
       />
     </ScrollScreen>
   );

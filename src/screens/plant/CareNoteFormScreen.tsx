@@ -17,7 +17,7 @@ export function CareNoteFormScreen({ route }: RootScreenProps<"CareNoteForm">): 
   const careNote = useCareNotes(plantId).data?.find(({ id }) => id === careNoteId);
   const saveMutation = useSaveCareNote(plantId, careNote?.id);
   const form = useNoteForm(careNoteSchema, careNote?.text ?? "", saveMutation);
-  const deleteMutation = useDeleteRecord("careNote", form.closeForm);
+  const deleteCareNote = useDeleteRecord("careNote", form.closeForm);
 
   return (
     <NoteForm
@@ -36,7 +36,7 @@ export function CareNoteFormScreen({ route }: RootScreenProps<"CareNoteForm">): 
           label="Delete note"
           icon="trash-outline"
           variant="dangerText"
-          onPress={() => deleteMutation.mutate(careNote.id)}
+          onPress={() => deleteCareNote(careNote.id)}
         />
       )}
     </NoteForm>

@@ -1,5 +1,5 @@
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
-import { subDays } from "date-fns";
+import { subDays } from "date-fns/subDays";
 
 import { DISCLAIMER } from "@/domain/carePlan";
 import * as journal from "@/domain/journal";

@@ -1,0 +1,18 @@
+import { QueryObserver } from "@tanstack/react-query";
+
+import { createQueryClient, invalidateJournal, JOURNAL_KEY } from "./journalQueries";
+
+test("a change during a query's first read is not missed", async () => {
+  const queryClient = createQueryClient();
+  let syncStatus = "pending";
+  const observer = new QueryObserver(queryClient, {
+    queryKey: [JOURNAL_KEY],
+    queryFn: async () => syncStatus,
+  });
+  observer.subscribe(() => {});
+
+  syncStatus = "synced";
+  await invalidateJournal(queryClient);
+
+  expect(observer.getCurrentResult().data).toBe("synced");
+});
