@@ -169,6 +169,7 @@ test("journal of 1,000 checks", async ({ page, launchApp, capture }) => {
   }));
   await launchApp({ garden: [{ name: "Old apple tree", species: "Malus domestica", checks }] });
   await openPlant(page, "Old apple tree");
+  await page.getByText("Last 12 checks").waitFor();
   await capture("journal-long");
 
   await scrollList(page, 1100);

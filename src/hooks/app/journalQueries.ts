@@ -22,11 +22,15 @@ export function createQueryClient(): QueryClient {
 }
 
 export async function invalidateJournal(queryClient: QueryClient): Promise<void> {
-  // Invalidation does not restart a query's first read, whose result may predate the change.
-  await queryClient.cancelQueries({
-    queryKey: [JOURNAL_KEY],
-    predicate: ({ state }) => state.data === undefined,
-  });
+  // Invalidation does not restart a query's first read, which may predate the change. Wait for it.
+  await queryClient.refetchQueries(
+    {
+      queryKey: [JOURNAL_KEY],
+      fetchStatus: "fetching",
+      predicate: ({ state }) => state.data === undefined,
+    },
+    { cancelRefetch: false },
+  );
   await queryClient.invalidateQueries({ queryKey: [JOURNAL_KEY] });
 }
 
