@@ -2,7 +2,7 @@ import type { Coordinates } from "./geohash";
 
 export type LinkFault = "unknownProvider" | "linkWithoutCoordinates";
 
-const LINK_PATTERN = /\b(?:geo:|https?:\/\/|[a-z]{2}\.[a-z]{2,}\/)/i;
+const LINK_PATTERN = /\bgeo:|https?:\/\/|[a-z]\.[a-z]{2,}\//i;
 
 /** These put the latitude first. Others, such as Yandex, use the same names in reverse order. */
 const PROVIDER_PATTERN = /\bgeo:|\b(?:google|goo|apple|openstreetmap|osm|bing|waze)[./]/i;

@@ -1,0 +1,52 @@
+import { createFakePlatform } from "@test/fakes/fakePlatform";
+
+import { createRegionCache } from "./regionCache";
+import { CACHE_KEYS } from "./settings";
+
+function createCache() {
+  const { keyValueStore } = createFakePlatform();
+  return { keyValueStore, cache: createRegionCache(keyValueStore) };
+}
+
+function createSnapshot(geohashPrefix: string, fetchedAt = 1000) {
+  const group = { geohash5: `${geohashPrefix}u`, healthy: 5, watch: 2, treat: 0, critical: 1 };
+  return { geohashPrefix, fetchedAt, groups: [group] };
+}
+
+test("a snapshot replaces the previous one of its prefix", async () => {
+  const { cache } = createCache();
+  await cache.saveSnapshot(createSnapshot("u4pr", 1000));
+  await cache.saveSnapshot(createSnapshot("u4pr", 2000));
+
+  expect(await cache.getSnapshot("u4pr")).toEqual(createSnapshot("u4pr", 2000));
+});
+
+test("a snapshot is not returned for another prefix", async () => {
+  const { cache } = createCache();
+  await cache.saveSnapshot(createSnapshot("u4pr"));
+
+  expect(await cache.getSnapshot("u4pq")).toBeNull();
+  expect(await cache.getSnapshot("u4p")).toBeNull();
+});
+
+test("the five most recently saved prefixes are kept, also of concurrent saves", async () => {
+  const { cache } = createCache();
+  const prefixes = ["u4p0", "u4p1", "u4p2", "u4p3", "u4p4", "u4p5"];
+  await Promise.all(prefixes.map((prefix) => cache.saveSnapshot(createSnapshot(prefix))));
+
+  const snapshots = await Promise.all(prefixes.map(cache.getSnapshot));
+
+  expect(snapshots.map(Boolean)).toEqual([false, true, true, true, true, true]);
+});
+
+test.each(['[{"geohash', "null", "{}", '[{"geohashPrefix":"u4pr","fetchedAt":1,"groups":[7]}]'])(
+  "the damaged value %s counts as missing",
+  async (json) => {
+    const { cache, keyValueStore } = createCache();
+    await keyValueStore.setItem(CACHE_KEYS.regionCache, json);
+    await keyValueStore.setItem(CACHE_KEYS.signalsArea, json);
+
+    expect(await cache.getSnapshot("u4pr")).toBeNull();
+    expect(await cache.getArea()).toBeNull();
+  },
+);
