@@ -29,7 +29,10 @@ function getGroup(page: Page, name: string) {
 
 test.beforeEach(({ apiUrl }) => shareSignals(apiUrl, "u4pru", [Healthy, Healthy, Healthy]));
 
-test("acceptance 10: a shared check raises the user's cell from 3 to 4", async ({ page, launchApp }) => {
+test("acceptance 10: a shared check raises the user's cell from 3 to 4", async ({
+  page,
+  launchApp,
+}) => {
   await launchApp({ garden: [{ name: "Basil" }] });
   await openSignals(page);
   await expect(getGroup(page, "Your area, u4pru, 3 signals")).toBeVisible();
@@ -47,7 +50,11 @@ test("acceptance 10: a shared check raises the user's cell from 3 to 4", async (
   ).toBeVisible();
 });
 
-test("acceptance 11: offline after a restart, cached groups show with their time", async ({ page, context, launchApp }) => {
+test("acceptance 11: offline after a restart, cached groups show with their time", async ({
+  page,
+  context,
+  launchApp,
+}) => {
   await page.clock.setFixedTime("2027-06-11T18:20:00+02:00");
   await launchApp();
   await openSignals(page);
@@ -63,7 +70,11 @@ test("acceptance 11: offline after a restart, cached groups show with their time
   await expect(getGroup(page, "Your area, u4pru, 3 signals")).toBeVisible();
 });
 
-test("a second device's signals appear on the open screen, across a prefix border", async ({ page, launchApp, apiUrl }) => {
+test("a second device's signals appear on the open screen, across a prefix border", async ({
+  page,
+  launchApp,
+  apiUrl,
+}) => {
   await launchApp();
   await openSignals(page);
   await expect(page.getByText("Last 30 days · live")).toBeVisible();
@@ -102,7 +113,10 @@ test("Retry loads the signals after an error", async ({ page, launchApp }) => {
 test.describe("without the location permission", () => {
   test.use({ permissions: [] });
 
-  test("pasted coordinates leave the phone as precision-4 prefixes only", async ({ page, launchApp }) => {
+  test("pasted coordinates leave the phone as precision-4 prefixes only", async ({
+    page,
+    launchApp,
+  }) => {
     const traffic: string[] = [];
     page.on("request", (request) => traffic.push(request.url(), request.postData() ?? ""));
     page.on("websocket", (socket) =>
@@ -128,7 +142,10 @@ test.describe("without the location permission", () => {
     await page.getByRole("tab", { name: "Settings" }).click();
     await page.getByRole("button", { name: /^Erase all data/ }).click();
     await pressButton(page, "Erase everything");
-    await page.getByText(/erased/i).first().waitFor();
+    await page
+      .getByText(/erased/i)
+      .first()
+      .waitFor();
     await openSignals(page);
 
     await expect(page.getByLabel("Or enter an area code (geohash)")).toBeVisible();

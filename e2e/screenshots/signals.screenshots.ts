@@ -82,7 +82,7 @@ test("states without regions", async ({ page, context, launchApp, fakeServer, ca
 test("summaries and typed areas", async ({ page, launchApp, fakeServer, capture }) => {
   addSignals(fakeServer, "u4prs", Severity.Critical, 2);
   addSignals(fakeServer, "u4r2j", Severity.Healthy, 1);
-  addSignals(fakeServer, "upbpf", Severity.Healthy, 4);
+  addSignals(fakeServer, "upbpg", Severity.Healthy, 4);
   const cityCells = getCellGrid("dr5ru", 9, 15).flat();
   cityCells.forEach((geohash, index) => {
     if (geohash === null) return;
@@ -105,7 +105,7 @@ test("summaries and typed areas", async ({ page, launchApp, fakeServer, capture 
   await capture("signals-city");
 
   await pressButton(page, "Choose an area");
-  await enterArea(page, "upbp");
+  await enterArea(page, "upbpf");
   await expectText(page, "No trouble spots nearby.");
   await capture("signals-pole");
 });

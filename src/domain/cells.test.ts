@@ -4,7 +4,9 @@ import { getCellGrid, getCenterCell, getNeighborPrefixes } from "./cells";
 import { encodeGeohash, getRegionGeohash } from "./geohash";
 
 test("a query names the precision-4 cell and its eight neighbours", () => {
-  expect(getNeighborPrefixes("u4pru").join(" ")).toBe("u4r0 u4r2 u4r8 u4pp u4pr u4px u4pn u4pq u4pw");
+  expect(getNeighborPrefixes("u4pru").join(" ")).toBe(
+    "u4r0 u4r2 u4r8 u4pp u4pr u4px u4pn u4pq u4pw",
+  );
 });
 
 test("a query for a three-character area names that prefix alone", () => {

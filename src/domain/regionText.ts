@@ -18,7 +18,7 @@ export interface ReferenceFrame {
 }
 
 export const SIGNALS_EXPLANATION =
-  "Signals are gardeners' own ratings, and nobody verifies them. They can't tell you which plants were affected or why, and one person may have sent several. A quiet area may only mean that nobody there shares.";
+  "Signals are gardeners' own ratings, and nobody verifies them. They can't tell you which plants were affected or why, or how many people checked.";
 
 function describeCenter({ source, geohash }: Area): { name: string; phrase: string } {
   if (source === "device") return { name: "Your area", phrase: "in your area" };

@@ -9,7 +9,10 @@ import { listRegions, summarizeRegions, type RegionCounts } from "./regions";
 
 const FRAME: ReferenceFrame = { area: { source: "device", geohash: "u4pru" }, unit: "km" };
 
-function createGroup(geohash5: string, [healthy = 0, watch = 0, treat = 0, critical = 0]: number[]) {
+function createGroup(
+  geohash5: string,
+  [healthy = 0, watch = 0, treat = 0, critical = 0]: number[],
+) {
   return { geohash5, healthy, watch, treat, critical };
 }
 
@@ -68,11 +71,14 @@ test.each([
   ["device", "u4pru", "More trouble in your area."],
   ["typed", "u4pru", "More trouble in the chosen area."],
   ["typed", "u4pr", "More trouble in the middle of u4pr."],
-] as const)("the centre of the %s area %s has its own wording", (source, geohash, expectedTitle) => {
-  const frame = { ...FRAME, area: { source, geohash } };
+] as const)(
+  "the centre of the %s area %s has its own wording",
+  (source, geohash, expectedTitle) => {
+    const frame = { ...FRAME, area: { source, geohash } };
 
-  expect(summarizeGroups([createGroup("u4pru", [0, 0, 3])], frame).title).toBe(expectedTitle);
-});
+    expect(summarizeGroups([createGroup("u4pru", [0, 0, 3])], frame).title).toBe(expectedTitle);
+  },
+);
 
 test("a group under 3 never counts as trouble", () => {
   const groups = [createGroup("u4pru", [3]), createGroup("u4prs", [0, 0, 0, 2])];

@@ -1,4 +1,5 @@
 import { useState, type ReactElement } from "react";
+import { Keyboard } from "react-native";
 
 import { Button } from "@/components/ui/Button";
 import { TextField } from "@/components/ui/TextField";
@@ -14,6 +15,8 @@ export function AreaField({ onSubmit }: { onSubmit: (geohash: string) => void })
   }
 
   function submitText(): void {
+    // The keyboard would cover an error message.
+    Keyboard.dismiss();
     const input = parseAreaInput(text);
     if (input.type === "valid") onSubmit(input.geohash);
     else setError(input.message);

@@ -7,9 +7,16 @@ import { SPACING } from "@/constants/layout";
 import { useTheme } from "@/contexts/ThemeContext";
 import { getCenterCell } from "@/domain/cells";
 import { formatCellSize, formatCenterName, type ReferenceFrame } from "@/domain/regionText";
+import { useIsCompact } from "@/hooks/ui/useIsCompact";
 
 export function MapLegend({ frame: { area, unit } }: { frame: ReferenceFrame }): ReactElement {
   const { colors } = useTheme();
+  const isCompact = useIsCompact();
+  const sizeText = (
+    <AppText variant="caption" color="textSecondary">
+      Each square is {formatCellSize(getCenterCell(area.geohash), unit)}
+    </AppText>
+  );
   return (
     <View accessible style={styles.legend}>
       <View style={styles.entry}>
@@ -18,15 +25,14 @@ export function MapLegend({ frame: { area, unit } }: { frame: ReferenceFrame }):
           {formatCenterName(area)}
         </AppText>
       </View>
+      {!isCompact && sizeText}
       <View style={styles.entry}>
         <Icon name="arrow-up" color={colors.textSecondary} size={14} />
         <AppText variant="caption" color="textSecondary">
           North
         </AppText>
       </View>
-      <AppText variant="caption" color="textSecondary">
-        Squares: {formatCellSize(getCenterCell(area.geohash), unit)}
-      </AppText>
+      {isCompact && sizeText}
     </View>
   );
 }

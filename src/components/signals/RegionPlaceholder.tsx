@@ -7,8 +7,6 @@ import { Skeleton } from "@/components/ui/Skeleton";
 import type { Area } from "@/domain/cells";
 import type { EmptyCause } from "@/hooks/signals/useRegions";
 
-import { SharingInvitation } from "./SharingInvitation";
-
 export function RegionSkeleton(): ReactElement {
   return <Skeleton label="Loading signals" heights={[64, 290, 100, 100]} />;
 }
@@ -17,9 +15,15 @@ interface RegionPlaceholderProps {
   cause: EmptyCause;
   area: Area;
   onRetry: () => void;
+  invitation: ReactElement;
 }
 
-export function RegionPlaceholder({ cause, area, onRetry }: RegionPlaceholderProps): ReactElement {
+export function RegionPlaceholder({
+  cause,
+  area,
+  onRetry,
+  invitation,
+}: RegionPlaceholderProps): ReactElement {
   const areaName = area.source === "device" ? "your area" : area.geohash;
   switch (cause) {
     case "loading":
@@ -28,7 +32,7 @@ export function RegionPlaceholder({ cause, area, onRetry }: RegionPlaceholderPro
       return (
         <ErrorState
           title="Couldn't load signals"
-          message="The server didn't answer. Try again in a moment."
+          message="Your own checks are safe. Try again in a moment."
           onRetry={onRetry}
         />
       );
@@ -48,7 +52,7 @@ export function RegionPlaceholder({ cause, area, onRetry }: RegionPlaceholderPro
             title="No signals nearby"
             message={`Nobody in or around ${areaName} has shared a check in the last 30 days. That doesn't mean that every plant there is well.`}
           />
-          <SharingInvitation />
+          {invitation}
         </>
       );
   }

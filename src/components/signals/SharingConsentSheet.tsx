@@ -30,7 +30,7 @@ export function SharingConsentSheet({
         things and nothing else.
       </AppText>
       <ListGroup>
-        <ListRow icon="grid" title="The area" subtitle="About 5 km across, never your exact spot" />
+        <ListRow icon="grid" title="The area" subtitle="Up to 5 km across, not your exact spot" />
         <ListRow icon="leaf" title="The status" subtitle="Healthy, Watch, Treat or Critical" />
         <ListRow icon="calendar" title="The day" subtitle="The date, without the time" />
         <ListRow icon="dice" title="A random number" subtitle="So that it is counted only once" />

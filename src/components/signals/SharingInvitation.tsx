@@ -1,27 +1,19 @@
-import { useState, type ReactElement } from "react";
+import type { ReactElement } from "react";
 
 import { ListGroup, ListRow } from "@/components/ui/ListRow";
 import { useSetting } from "@/hooks/app/useSettings";
 
-import { SharingConsentSheet } from "./SharingConsentSheet";
-
 /** Shown while sharing is off. */
-export function SharingInvitation(): ReactElement {
-  const isSharing = useSetting("shareSignals");
-  const [isSheetVisible, setIsSheetVisible] = useState(false);
+export function SharingInvitation({ onPress }: { onPress: () => void }): ReactElement | null {
+  if (useSetting("shareSignals")) return null;
   return (
-    <>
-      {!isSharing && (
-        <ListGroup>
-          <ListRow
-            icon="people"
-            title="Help gardeners near you"
-            subtitle="Add your checks to the map, anonymously"
-            onPress={() => setIsSheetVisible(true)}
-          />
-        </ListGroup>
-      )}
-      <SharingConsentSheet isVisible={isSheetVisible} onClose={() => setIsSheetVisible(false)} />
-    </>
+    <ListGroup>
+      <ListRow
+        icon="people"
+        title="Help gardeners near you"
+        subtitle="Share anonymous signals"
+        onPress={onPress}
+      />
+    </ListGroup>
   );
 }

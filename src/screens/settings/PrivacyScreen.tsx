@@ -6,20 +6,21 @@ import { NavigationHeader } from "@/components/ui/NavigationHeader";
 import { ScrollScreen } from "@/components/ui/ScrollScreen";
 import { SectionHeading } from "@/components/ui/SectionHeading";
 
-interface PrivacySection {
+interface FactSection {
   title: string;
   facts: ComponentProps<typeof ListRow>[];
 }
 
 /** States the same facts as docs/privacy.md. Change both together. */
-const SECTIONS: PrivacySection[] = [
+const SECTIONS: FactSection[] = [
   {
     title: "What leaves your phone",
     facts: [
       {
         icon: "book",
         title: "Your journal, as a backup",
-        subtitle: "Plants, checks and notes go to the Trefoil server whenever you are online.",
+        subtitle:
+          "Plants, checks and notes go to the Trefoil server whenever you are online, with all that you typed in them.",
       },
       {
         icon: "location",
@@ -31,7 +32,7 @@ const SECTIONS: PrivacySection[] = [
         icon: "radio",
         title: "Signals, only if you choose",
         subtitle:
-          "With sharing on, a check sends its area of about 5 km, its status, the day and a random number.",
+          "With sharing on, a check sends its area of up to 5 km, its status, the day and a random number.",
       },
       {
         icon: "map",
@@ -53,7 +54,7 @@ const SECTIONS: PrivacySection[] = [
         icon: "server",
         title: "Your journal, until you erase it",
         subtitle:
-          "Deleted entries stay there too, marked as deleted, so that your other phones remove them. Erase all data removes everything.",
+          "Deleted entries and their text stay there too, marked as deleted. Erase all data removes the whole journal.",
       },
       {
         icon: "hourglass",
@@ -92,7 +93,7 @@ const SECTIONS: PrivacySection[] = [
         icon: "cloud-upload",
         title: "Your phone's own backup",
         subtitle:
-          "A backup to iCloud, Google or a computer may include your photos and exact locations. Your phone's settings decide that.",
+          "A backup of your phone, such as iCloud's, may include your photos and exact locations. Your phone's settings decide that.",
       },
     ],
   },

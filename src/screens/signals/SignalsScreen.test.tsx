@@ -38,7 +38,10 @@ test("granting the permission shows the device's area and stores it at precision
   await pressControl("Use my location");
 
   expect(await screen.findByText("8 signals")).toBeOnTheScreen();
-  expect(await phone.services.regionCache.getArea()).toEqual({ source: "device", geohash: "u4pru" });
+  expect(await phone.services.regionCache.getArea()).toEqual({
+    source: "device",
+    geohash: "u4pru",
+  });
 });
 
 test("a cell under 3 opens without counts", async () => {
