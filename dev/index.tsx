@@ -3,9 +3,9 @@ import { Suspense, use } from "react";
 
 import { App } from "@/App";
 
+import { FaultPanel } from "./FaultPanel";
 import { createDevServices } from "./createDevServices";
 import { DEMO_LAUNCH_OPTIONS } from "./demo/demoLaunchOptions";
-import { FaultPanel } from "./FaultPanel";
 
 /** `npm run dev:fake` sets this. */
 const isDemo = process.env.EXPO_PUBLIC_DEMO === "true";
