@@ -9,7 +9,8 @@ import { SectionHeading } from "@/components/ui/SectionHeading";
 import { SPACING } from "@/constants/layout";
 import { FAILURE_MESSAGES, formatFailedRecord } from "@/domain/syncMessages";
 import type { RecordKind, SyncFailure, SyncSummary } from "@/domain/syncSummary";
-import { useRetryFailure, useSyncNow } from "@/hooks/settings/syncQueries";
+import { useRetryRecord } from "@/hooks/journal/useRetryRecord";
+import { useSyncNow } from "@/hooks/settings/syncQueries";
 
 const COLLAPSED_ROW_COUNT = 3;
 
@@ -20,7 +21,7 @@ const RECORD_ICONS: Record<RecordKind, IconName> = {
 };
 
 function FailureRow({ failure }: { failure: SyncFailure }): ReactElement {
-  const retryMutation = useRetryFailure();
+  const retryRecord = useRetryRecord(failure.kind, failure.id);
   const record = formatFailedRecord(failure);
   return (
     <ListRow
@@ -34,7 +35,7 @@ function FailureRow({ failure }: { failure: SyncFailure }): ReactElement {
           accessibilityLabel={`Retry ${record.toLowerCase()}, ${failure.name}`}
           variant="secondary"
           size="small"
-          onPress={() => retryMutation.mutate(failure)}
+          onPress={retryRecord}
         />
       }
     />

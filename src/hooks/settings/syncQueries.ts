@@ -2,13 +2,11 @@ import { useMutation, useQuery, type UseQueryResult } from "@tanstack/react-quer
 import { useStore } from "zustand";
 
 import { useServices } from "@/contexts/ServicesContext";
-import type { SyncFailure, SyncSummary } from "@/domain/syncSummary";
+import type { SyncSummary } from "@/domain/syncSummary";
 import type { SyncState } from "@/services/sync/syncEngine";
 
-import { JOURNAL_KEY, useJournalMutation, type JournalMutation } from "../app/journalQueries";
+import { JOURNAL_KEY } from "../app/journalQueries";
 import { showErrorToast } from "../ui/toast";
-
-const STORAGE_ERROR_MESSAGE = "Couldn't start the sync. Free up some storage and try again.";
 
 export function useSyncState<Key extends keyof SyncState>(key: Key): SyncState[Key] {
   return useStore(useServices().sync.state, (state) => state[key]);
@@ -32,16 +30,8 @@ export function useRecoveryCode(): UseQueryResult<string> {
 export function useSyncNow(): { syncNow: () => void; isSyncing: boolean } {
   const { mutate, isPending } = useMutation({
     mutationFn: useServices().sync.syncNow,
-    onError: () => showErrorToast(STORAGE_ERROR_MESSAGE),
+    onError: () => showErrorToast("Couldn't start the sync. Free up some storage and try again."),
   });
   const isRunning = useSyncState("isRunning");
   return { syncNow: () => mutate(), isSyncing: isPending || isRunning };
-}
-
-export function useRetryFailure(): JournalMutation<SyncFailure> {
-  const { sync } = useServices();
-  return useJournalMutation(
-    ({ kind, id }: SyncFailure) => sync.retryRecord(kind, id),
-    STORAGE_ERROR_MESSAGE,
-  );
 }

@@ -1,0 +1,117 @@
+import { DISCLAIMER } from "@/domain/carePlan";
+import { Severity } from "@/domain/severity";
+import { createCareNote, createCheck, createPlant } from "@test/factories";
+import { createTestPhone, type TestPhone } from "@test/sync/testPhone";
+
+import { shareJournalCsv, sharePlantReport } from "./shareExports";
+
+const COORDINATES = { lat: 57.64911, lon: 10.40744 };
+
+let phone: TestPhone;
+
+beforeEach(async () => {
+  phone = await createTestPhone();
+});
+
+afterEach(() => phone.close());
+
+async function exportReport(plantId: string) {
+  await sharePlantReport(phone, plantId);
+  return phone.platform.fileSharing.sharedFile?.content ?? "";
+}
+
+async function exportJournal() {
+  await shareJournalCsv(phone);
+  return phone.platform.fileSharing.sharedFile?.content ?? "";
+}
+
+function createCheckWithPhoto(plantId: string, path: string, checkedAt: number) {
+  return createCheck(phone, plantId, { checkedAt, photos: [{ leafIndex: 2, path }] });
+}
+
+/** The fake stores a photo's source URI as its content. */
+function listEmbeddedPhotos(report: string) {
+  return Array.from(report.matchAll(/base64,([^"]+)/g), ([, base64 = ""]) => atob(base64));
+}
+
+test("a report without checks says so, and has the disclaimer", async () => {
+  const report = await exportReport(await createPlant(phone));
+
+  expect(report).toContain("No checks yet");
+  expect(report).toContain(DISCLAIMER);
+});
+
+test("a report gives the care plan of the latest check", async () => {
+  const plantId = await createPlant(phone);
+  const { Healthy, Critical } = Severity;
+  await createCheck(phone, plantId, { checkedAt: 2000, leaves: [Healthy, Healthy, Critical] });
+  await createCheck(phone, plantId, { checkedAt: 1000 });
+
+  expect(await exportReport(plantId)).toContain("Consider removing the plant.");
+});
+
+test("a report holds the notes of its own plant only", async () => {
+  const plantId = await createPlant(phone);
+  await createCareNote(phone, plantId, "note-1");
+  await createCheck(phone, plantId, { note: "note-2" });
+  await createCareNote(phone, await createPlant(phone), "note-3");
+
+  expect((await exportReport(plantId)).match(/note-\d/g)).toEqual(["note-1", "note-2"]);
+});
+
+test("markup in any text field stays text in a report", async () => {
+  const text = '<img src="x"> & co';
+  const plantId = await createPlant(phone, { name: text, species: text, locationLabel: text });
+  await createCheck(phone, plantId, { note: text });
+  await createCareNote(phone, plantId, text);
+
+  const report = await exportReport(plantId);
+
+  expect(report).not.toContain("<img");
+  expect(report.match(/&#60;img src=&#34;x&#34;&#62; &#38; co/g)).toHaveLength(6);
+});
+
+test("a report finds the latest photos behind a page of checks without any", async () => {
+  const plantId = await createPlant(phone);
+  await createCheckWithPhoto(plantId, "older.jpg", 1000);
+  await createCheckWithPhoto(plantId, "latest.jpg", 2000);
+  for (let index = 0; index < 60; index++) await createCheck(phone, plantId);
+
+  expect(listEmbeddedPhotos(await exportReport(plantId))).toEqual(["file:///cache/latest.jpg"]);
+});
+
+test("a report skips a check whose photo file is missing", async () => {
+  const plantId = await createPlant(phone);
+  await createCheckWithPhoto(plantId, "older.jpg", 1000);
+  await createCheckWithPhoto(plantId, "missing.jpg", 2000);
+  await phone.photoFiles.deleteFiles(["missing.jpg"]);
+
+  expect(listEmbeddedPhotos(await exportReport(plantId))).toEqual(["file:///cache/older.jpg"]);
+});
+
+test.each([
+  ["report", exportReport],
+  ["spreadsheet", exportJournal],
+])("the %s holds no location finer than precision 5", async (_name, exportFile) => {
+  const plantId = await createPlant(phone);
+  await createCheck(phone, plantId, { coordinates: COORDINATES });
+
+  expect((await exportFile(plantId)).match(/u4pru\w*|57\.6|10\.40/g)).toEqual(["u4pru"]);
+});
+
+test("the spreadsheet leaves out deleted records", async () => {
+  const plantId = await createPlant(phone, { name: "record-1" });
+  await phone.checks.deleteCheck(await createCheck(phone, plantId, { note: "record-2" }));
+  await phone.careNotes.deleteCareNote(await createCareNote(phone, plantId, "record-3"));
+  await phone.plants.deletePlant(await createPlant(phone, { name: "record-4" }));
+
+  expect((await exportJournal()).match(/record-\d/g)).toEqual(["record-1"]);
+});
+
+test("erasing all data deletes the latest export", async () => {
+  await exportJournal();
+
+  await phone.sync.eraseAllData();
+
+  expect(phone.platform.fileSharing.sharedFile).toBeNull();
+});
