@@ -1,4 +1,4 @@
-import { test as baseTest, expect } from "@playwright/test";
+import { test as baseTest, expect, type Page } from "@playwright/test";
 
 import type { LaunchOptions } from "@dev/launchOptions";
 
@@ -10,9 +10,10 @@ interface AppFixtures {
   apiUrl: string;
   /**
    * Opens the app; the options also hold after `page.reload()`. `overrideServices` runs in the
-   * browser, so it cannot use variables of the test.
+   * browser, so it cannot use variables of the test. A `targetPage` in another browser context
+   * acts as a second phone.
    */
-  launchApp: (options?: LaunchOptions) => Promise<void>;
+  launchApp: (options?: LaunchOptions, targetPage?: Page) => Promise<void>;
 }
 
 /** The fixtures that do not depend on the kind of server. An uncaught page error fails the test. */
@@ -30,15 +31,15 @@ export const appTest = baseTest.extend<AppFixtures, { previewUrl: string }>({
 
   launchApp: async ({ page, previewUrl, apiUrl }, provide) => {
     const pageErrors: Error[] = [];
-    page.on("pageerror", (error) => pageErrors.push(error));
 
-    await provide(async ({ overrideServices, ...options } = {}) => {
-      await page.addInitScript(`globalThis.trefoilLaunchOptions = {
+    await provide(async ({ overrideServices, ...options } = {}, targetPage = page) => {
+      targetPage.on("pageerror", (error) => pageErrors.push(error));
+      await targetPage.addInitScript(`globalThis.trefoilLaunchOptions = {
         ...${JSON.stringify({ apiUrl, ...options })},
         overrideServices: ${String(overrideServices)},
       };`);
-      await page.goto(previewUrl);
-      await page
+      await targetPage.goto(previewUrl);
+      await targetPage
         .locator("#root > *")
         .first()
         .waitFor({ state: "attached", timeout: SEED_TIMEOUT_MS });
