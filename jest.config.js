@@ -9,7 +9,8 @@ const sharedOptions = {
 };
 
 const SCREEN_TESTS = "<rootDir>/src/**/*.test.tsx";
-const PLATFORM_TESTS = "<rootDir>/src/services/platform/**/*.test.ts";
+// Jest does not expand <rootDir> in a negated pattern.
+const PLATFORM_TESTS = "**/src/services/platform/**/*.test.ts";
 
 function createPhoneProject(platform) {
   return {

@@ -3,9 +3,10 @@ import type { Page } from "@playwright/test";
 import type { PlantSeed } from "@dev/demo/plantSeed";
 
 import { pressButton, runCheck } from "./support/checkSteps";
+import { openPlant } from "./support/journalSteps";
 import {
   eraseAllData,
-  openTab,
+  openMainTab,
   readRecoveryCode,
   submitRecoveryCode,
   waitUntilSynced,
@@ -18,10 +19,6 @@ function getCheckRows(page: Page) {
   return page.getByRole("button", { name: /confidence/ });
 }
 
-function openBasil(page: Page) {
-  return page.getByRole("button", { name: /^Basil/ }).click();
-}
-
 test("acceptance 7: two checks saved offline are Pending, then Synced within a minute", async ({
   page,
   context,
@@ -29,7 +26,7 @@ test("acceptance 7: two checks saved offline are Pending, then Synced within a m
   database,
 }) => {
   await launchApp({ garden: [BASIL] });
-  await openBasil(page);
+  await openPlant(page, "Basil");
   await context.setOffline(true);
   await runCheck(page, ["Healthy", "Healthy", "Watch"]);
   await runCheck(page, ["Healthy", "Treat", "Watch"]);
@@ -58,7 +55,7 @@ test("acceptance 9: a deleted plant leaves the list, and its remote records carr
   });
   await expect.poll(countRecords).toEqual([{ total: 4, deleted: 0 }]);
 
-  await openBasil(page);
+  await openPlant(page, "Basil");
   await pressButton(page, "Edit plant");
   await pressButton(page, "Delete plant");
   await pressButton(page, "Delete");
@@ -79,7 +76,7 @@ test("acceptance 12: a check is Failed after 5 attempts, and Retry re-queues it"
     return route.fulfill({ status: 500, json: { detail: "injected fault" } });
   });
   await launchApp({ garden: [BASIL] });
-  await openBasil(page);
+  await openPlant(page, "Basil");
   await runCheck(page, ["Watch", "Watch", "Watch"]);
 
   for (const [index, backoff] of ["00:30", "02:00", "10:00", "30:00"].entries()) {
@@ -87,10 +84,10 @@ test("acceptance 12: a check is Failed after 5 attempts, and Retry re-queues it"
     await expect(getCheckRows(page)).toContainText("Pending");
     // The next timer starts when the run ends, which only the Settings tab shows.
     await pressButton(page, "Back");
-    await openTab(page, "Settings");
+    await openMainTab(page, "Settings");
     await expect(page.getByRole("button", { name: "Sync now" })).toBeEnabled();
-    await openTab(page, "Garden");
-    await openBasil(page);
+    await openMainTab(page, "Garden");
+    await openPlant(page, "Basil");
     await page.clock.fastForward(backoff);
   }
   await expect(getCheckRows(page)).toContainText("Failed");
@@ -106,7 +103,7 @@ test("acceptance 12: a check is Failed after 5 attempts, and Retry re-queues it"
 test("Retry all sends every failed record", async ({ page, launchApp, database }) => {
   await page.route("**/plants/*", (route) => route.fulfill({ status: 422, json: {} }));
   await launchApp({ garden: [BASIL, { name: "Mint" }] });
-  await openTab(page, "Settings");
+  await openMainTab(page, "Settings");
   await expect(page.getByText("2 changes failed")).toBeVisible();
 
   await page.unrouteAll();
@@ -131,7 +128,7 @@ test("a recovery code restores the journal on a second phone, which keeps its ow
   const secondContext = await browser.newContext();
   const secondPage = await secondContext.newPage();
   await launchApp({ garden: [{ name: "Mint" }] }, secondPage);
-  await openTab(secondPage, "Settings");
+  await openMainTab(secondPage, "Settings");
   await pressButton(secondPage, "Restore a journal");
 
   await submitRecoveryCode(secondPage, code.toLowerCase());

@@ -2,19 +2,19 @@ import type { Page } from "@playwright/test";
 
 import { pressButton } from "./checkSteps";
 
-export function openTab(page: Page, name: "Garden" | "Signals" | "Settings"): Promise<void> {
+export function openMainTab(page: Page, name: "Garden" | "Signals" | "Settings"): Promise<void> {
   return page.getByRole("tab", { name }).click();
 }
 
 /** Ends on the Settings tab. */
 export async function waitUntilSynced(page: Page): Promise<void> {
-  await openTab(page, "Settings");
-  await page.getByText("Nothing waiting").waitFor();
+  await openMainTab(page, "Settings");
+  await page.getByText("All caught up").waitFor();
 }
 
 /** From any tab to the recovery code, which it reads from the screen, and back to Settings. */
 export async function readRecoveryCode(page: Page): Promise<string> {
-  await openTab(page, "Settings");
+  await openMainTab(page, "Settings");
   await page.getByRole("button", { name: /^Recovery code/ }).click();
   await pressButton(page, "Show code");
   const code = await page.getByLabel(/^Your code:/).innerText();
@@ -28,7 +28,7 @@ export async function submitRecoveryCode(page: Page, code: string): Promise<void
 }
 
 export async function eraseAllData(page: Page): Promise<void> {
-  await openTab(page, "Settings");
+  await openMainTab(page, "Settings");
   await pressButton(page, "Erase all data");
   await pressButton(page, "Erase everything");
 }

@@ -3,7 +3,7 @@ import { formatSyncProgress, formatSyncSummary } from "./syncMessages";
 const EMPTY_SUMMARY = { pendingCheckCount: 0, otherPendingCount: 0, failureCount: 0, failures: [] };
 
 test.each([
-  [{}, { title: "Nothing waiting" }],
+  [{}, { title: "All caught up" }],
   [{ pendingCheckCount: 1 }, { title: "1 check pending" }],
   [
     { pendingCheckCount: 3, otherPendingCount: 2 },

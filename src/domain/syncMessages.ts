@@ -8,10 +8,10 @@ import type {
 import { capitalizeText, formatCount } from "./text";
 
 export const FAILURE_MESSAGES: Record<FailureCause | "storage", string> = {
-  unreachable: "Couldn't reach the server.",
-  serverError: "The server had a problem.",
-  rejected: "The server didn't accept it.",
-  storage: "This phone couldn't save. Free up some storage.",
+  unreachable: "Couldn't reach the server",
+  serverError: "The server had a problem",
+  rejected: "Refused by the server",
+  storage: "Couldn't save. Free up some storage",
 };
 
 const RECORD_NOUNS: Record<RecordKind, string> = {
@@ -41,7 +41,7 @@ export function formatSyncSummary(summary: SyncSummary): { title: string; detail
     return { title: `${formatCount(otherPendingCount, "change")} waiting` };
   }
   if (failureCount > 0) return { title: `${formatCount(failureCount, "change")} failed` };
-  return { title: "Nothing waiting" };
+  return { title: "All caught up" };
 }
 
 export function formatSyncProgress(progress: SyncProgress): string {

@@ -1,13 +1,13 @@
 import { useState, type ReactElement } from "react";
 
 import { SharingConsentSheet } from "@/components/signals/SharingConsentSheet";
-import { Footnote } from "@/components/ui/Footnote";
 import { ListGroup } from "@/components/ui/ListRow";
 import { SectionHeading } from "@/components/ui/SectionHeading";
 import { useSetting } from "@/hooks/app/useSettings";
 import { useSyncState } from "@/hooks/settings/syncQueries";
 import { usePrivacyControls } from "@/hooks/settings/usePrivacyControls";
 
+import { LocationBackupNote } from "./LocationBackupNote";
 import { SwitchRow } from "./SwitchRow";
 
 export function PrivacySection(): ReactElement {
@@ -36,9 +36,7 @@ export function PrivacySection(): ReactElement {
           onChange={setBackUpLocations}
         />
       </ListGroup>
-      {backUpLocations && hasEnabledLocationBackup && (
-        <Footnote text="The journal you restored had exact locations, so their backup was turned on." />
-      )}
+      {backUpLocations && hasEnabledLocationBackup && <LocationBackupNote />}
       <SharingConsentSheet
         isVisible={isConsentVisible}
         onClose={() => setIsConsentVisible(false)}

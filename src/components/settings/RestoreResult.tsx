@@ -5,6 +5,8 @@ import { LeafEmblem } from "@/components/ui/LeafEmblem";
 import { formatCount } from "@/domain/text";
 import type { AcceptedOutcome } from "@/hooks/settings/useRestoreForm";
 
+import { LocationBackupNote } from "./LocationBackupNote";
+
 export function RestoreResult({ outcome }: { outcome: AcceptedOutcome }): ReactElement {
   if (outcome.type === "interrupted") {
     return (
@@ -15,19 +17,18 @@ export function RestoreResult({ outcome }: { outcome: AcceptedOutcome }): ReactE
       />
     );
   }
-  const sentences = [
+  const arrivalMessage =
     outcome.recordCount === 0
       ? "That journal had nothing new for this phone."
-      : `${formatCount(outcome.recordCount, "record")} came to this phone.`,
-    "From now on, both phones share one journal and one code.",
-    outcome.hasEnabledLocationBackup &&
-      "It had exact locations, so Back up exact locations is now on.",
-  ];
+      : `${formatCount(outcome.recordCount, "record")} came to this phone.`;
   return (
-    <EmptyState
-      illustration={<LeafEmblem icon="checkmark-circle" />}
-      title="Your journal is back"
-      message={sentences.filter(Boolean).join(" ")}
-    />
+    <>
+      <EmptyState
+        illustration={<LeafEmblem icon="checkmark-circle" />}
+        title="Your journal is back"
+        message={`${arrivalMessage} The code you entered is now this phone's code too.`}
+      />
+      {outcome.hasEnabledLocationBackup && <LocationBackupNote />}
+    </>
   );
 }

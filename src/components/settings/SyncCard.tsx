@@ -1,10 +1,7 @@
 import type { ReactElement } from "react";
-import { StyleSheet } from "react-native";
+import { View } from "react-native";
 
-import { AppText } from "@/components/ui/AppText";
-import { Button } from "@/components/ui/Button";
 import { ListGroup, ListRow } from "@/components/ui/ListRow";
-import { SPACING } from "@/constants/layout";
 import { useToday } from "@/contexts/TodayContext";
 import { formatDayAndTime } from "@/domain/dates";
 import { countUnsyncedChanges, FAILURE_MESSAGES, formatSyncSummary } from "@/domain/syncMessages";
@@ -12,6 +9,7 @@ import type { SyncSummary } from "@/domain/syncSummary";
 import { useSetting } from "@/hooks/app/useSettings";
 import { useSyncNow, useSyncState } from "@/hooks/settings/syncQueries";
 
+import { ButtonRow } from "./ButtonRow";
 import { SyncProgressBar } from "./SyncProgressBar";
 
 export function SyncCard({ summary }: { summary: SyncSummary }): ReactElement {
@@ -23,30 +21,31 @@ export function SyncCard({ summary }: { summary: SyncSummary }): ReactElement {
   const { title, detail } = formatSyncSummary(summary);
   const lastSync =
     lastSyncAt === null ? "Not synced yet" : `Last synced ${formatDayAndTime(lastSyncAt, today)}`;
+  const isFailureListed = summary.failures.some(({ cause }) => cause === lastRunFailure);
 
   return (
     <ListGroup>
-      <ListRow
+      <ButtonRow
         icon={countUnsyncedChanges(summary) === 0 ? "cloud-done-outline" : "sync-outline"}
         title={title}
         subtitle={[detail, lastSync].filter(Boolean).join("\n")}
-        accessory={
-          <Button
-            label={isSyncing ? "Syncing" : "Sync now"}
-            size="small"
-            isLoading={isSyncing}
-            onPress={syncNow}
-          />
-        }
+        button={{
+          label: isSyncing ? "Syncing" : "Sync now",
+          isLoading: isSyncing,
+          onPress: syncNow,
+        }}
       />
       {progress && <SyncProgressBar progress={progress} />}
-      {lastRunFailure && !isSyncing && (
-        <AppText variant="caption" color="error" aria-live="polite" style={styles.failure}>
-          {FAILURE_MESSAGES[lastRunFailure]} Your journal is safe on this phone.
-        </AppText>
+      {lastRunFailure && !isSyncing && !isFailureListed && (
+        <View aria-live="polite">
+          <ListRow
+            icon="alert-circle-outline"
+            isError
+            title={FAILURE_MESSAGES[lastRunFailure]}
+            subtitle="Your journal is safe on this phone"
+          />
+        </View>
       )}
     </ListGroup>
   );
 }
-
-const styles = StyleSheet.create({ failure: { paddingVertical: SPACING.md } });

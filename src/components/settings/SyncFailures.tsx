@@ -4,13 +4,15 @@ import { StyleSheet, View } from "react-native";
 import { Button } from "@/components/ui/Button";
 import { Footnote } from "@/components/ui/Footnote";
 import type { IconName } from "@/components/ui/Icon";
-import { ListGroup, ListRow } from "@/components/ui/ListRow";
+import { ListGroup } from "@/components/ui/ListRow";
 import { SectionHeading } from "@/components/ui/SectionHeading";
 import { SPACING } from "@/constants/layout";
 import { FAILURE_MESSAGES, formatFailedRecord } from "@/domain/syncMessages";
 import type { RecordKind, SyncFailure, SyncSummary } from "@/domain/syncSummary";
 import { useRetryRecord } from "@/hooks/journal/useRetryRecord";
 import { useSyncNow } from "@/hooks/settings/syncQueries";
+
+import { ButtonRow } from "./ButtonRow";
 
 const COLLAPSED_ROW_COUNT = 3;
 
@@ -24,20 +26,17 @@ function FailureRow({ failure }: { failure: SyncFailure }): ReactElement {
   const retryRecord = useRetryRecord(failure.kind, failure.id);
   const record = formatFailedRecord(failure);
   return (
-    <ListRow
+    <ButtonRow
       icon={failure.isDeletion ? "trash-outline" : RECORD_ICONS[failure.kind]}
       isError
       title={failure.name}
       subtitle={`${record} · ${FAILURE_MESSAGES[failure.cause]}`}
-      accessory={
-        <Button
-          label="Retry"
-          accessibilityLabel={`Retry ${record.toLowerCase()}, ${failure.name}`}
-          variant="secondary"
-          size="small"
-          onPress={retryRecord}
-        />
-      }
+      button={{
+        label: "Retry",
+        accessibilityLabel: `Retry ${record.toLowerCase()}, ${failure.name}`,
+        variant: "secondary",
+        onPress: retryRecord,
+      }}
     />
   );
 }

@@ -1,10 +1,10 @@
 import type { ReactElement } from "react";
 
-import { Button } from "@/components/ui/Button";
-import { ListGroup, ListRow } from "@/components/ui/ListRow";
+import { ListGroup } from "@/components/ui/ListRow";
 import { Skeleton } from "@/components/ui/Skeleton";
 import { useSyncSummary } from "@/hooks/settings/syncQueries";
 
+import { ButtonRow } from "./ButtonRow";
 import { SyncCard } from "./SyncCard";
 import { SyncFailures } from "./SyncFailures";
 
@@ -14,11 +14,11 @@ export function SyncSection(): ReactElement {
   if (status === "error") {
     return (
       <ListGroup>
-        <ListRow
+        <ButtonRow
           icon="alert-circle-outline"
           isError
           title="Couldn't load the sync status"
-          accessory={<Button label="Retry" size="small" onPress={() => void refetch()} />}
+          button={{ label: "Retry", onPress: () => void refetch() }}
         />
       </ListGroup>
     );

@@ -12,17 +12,17 @@ export function TransferFacts(): ReactElement {
         <ListRow
           icon="book-outline"
           title="Plants, checks and notes"
-          subtitle="They join any plants already on the new phone."
+          subtitle="Plants already on the phone are kept"
         />
         <ListRow
           icon="image-outline"
           title="Photos don't move"
-          subtitle="They stay on the phone that took them."
+          subtitle="They stay on the phone that took them"
         />
         <ListRow
           icon="location-outline"
           title="Locations, only if backed up"
-          subtitle="That's Back up exact locations, in Settings."
+          subtitle="Set by Back up exact locations"
         />
       </ListGroup>
     </>

@@ -10,8 +10,8 @@ import { showErrorToast, showSuccessToast } from "../ui/toast";
 const CONFIRMATION: Confirmation = {
   title: "Erase all data?",
   message: [
-    "Every plant, check, note and photo is erased from this phone and from the server. This can't be undone.",
-    "If another phone holds this journal, it will upload it again, so erase it there too. Signals you shared are anonymous and stay until they expire.",
+    "This erases your journal and photos here, and the server's copy. It can't be undone.",
+    "Another phone with this journal will upload it again, so erase it there too. Shared signals stay until they expire.",
   ].join("\n\n"),
   confirmLabel: "Erase everything",
   isDestructive: true,

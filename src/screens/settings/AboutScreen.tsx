@@ -22,7 +22,7 @@ export function AboutScreen({ navigation }: RootScreenProps<"About">): ReactElem
           Trefoil
         </AppText>
         <AppText color="textSecondary" isCentered>
-          A plant health journal, three leaves at a time
+          Plant health, three leaves at a time
         </AppText>
         <AppText variant="caption" color="textSecondary">
           Version {APP_VERSION}

@@ -29,7 +29,7 @@ export function RecoveryCodeScreen(): ReactElement {
     <ScrollScreen header={header}>
       <ScreenIntro
         icon="key"
-        text="Enter this code on a new phone to get your journal back. Keep a copy somewhere safe, away from this phone."
+        text="Enter this code on a new phone to get your journal back. Keep a copy somewhere safe."
       />
       {code === undefined ? (
         <Skeleton label="Loading your code" heights={[176]} />

@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, useWindowDimensions } from "react-native";
 
 import { RestoreResult } from "@/components/settings/RestoreResult";
 import { ScreenIntro } from "@/components/settings/ScreenIntro";
@@ -16,11 +16,14 @@ import { useSyncState } from "@/hooks/settings/syncQueries";
 import { useRestoreForm } from "@/hooks/settings/useRestoreForm";
 import type { RootScreenProps } from "@/navigation/paramLists";
 
+const CODE_FIELD_HEIGHT = 76;
+
 export function RestoreJournalScreen({
   navigation,
 }: RootScreenProps<"RestoreJournal">): ReactElement {
   const { code, setCode, error, submitCode, isRestoring, acceptedOutcome } = useRestoreForm();
   const progress = useSyncState("progress");
+  const { fontScale } = useWindowDimensions();
   const header = <NavigationHeader title="Restore a journal" />;
 
   if (acceptedOutcome) {
@@ -74,7 +77,7 @@ export function RestoreJournalScreen({
         submitBehavior="blurAndSubmit"
         onChangeText={setCode}
         onSubmitEditing={submitCode}
-        style={styles.code}
+        style={[styles.code, { minHeight: CODE_FIELD_HEIGHT * fontScale }]}
       />
       <TransferFacts />
     </ScrollScreen>
@@ -82,5 +85,5 @@ export function RestoreJournalScreen({
 }
 
 const styles = StyleSheet.create({
-  code: { minHeight: 72, fontFamily: FONT_FAMILIES.medium, fontSize: 18 },
+  code: { fontFamily: FONT_FAMILIES.medium, fontSize: 18 },
 });

@@ -13,7 +13,7 @@ export const REPORT_STYLES = `
 ${SEVERITY_RULES}
 @page { margin: ${PAGE_MARGIN}pt; }
 * { box-sizing: border-box; margin: 0; -webkit-print-color-adjust: exact; print-color-adjust: exact; }
-body { font: 12px/1.45 Inter, -apple-system, Roboto, sans-serif; color: ${colors.text}; overflow-wrap: anywhere; }
+body { font: 12px/1.45 -apple-system, Roboto, sans-serif; color: ${colors.text}; overflow-wrap: anywhere; }
 body > * + * { margin-top: 14px; }
 b { font-weight: 600; }
 h2 { display: flex; justify-content: space-between; align-items: baseline; gap: 12px; margin-bottom: 8px; font-size: 15px; font-weight: 600; }
