@@ -1,4 +1,4 @@
-import { format } from "date-fns/format";
+import { lightFormat } from "date-fns/lightFormat";
 
 import type { Timestamp } from "./records";
 
@@ -8,7 +8,7 @@ const UNSAFE_CHARACTERS = /[^\p{L}\p{M}\p{N}]+/gu;
 const MAX_NAME_LENGTH = 40;
 
 function formatIsoDate(time: Timestamp): string {
-  return format(time, "yyyy-MM-dd");
+  return lightFormat(time, "yyyy-MM-dd");
 }
 
 export function formatReportFileName(plantName: string, time: Timestamp): string {

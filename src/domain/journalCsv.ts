@@ -1,4 +1,4 @@
-import { format } from "date-fns/format";
+import { lightFormat } from "date-fns/lightFormat";
 import { unparse } from "papaparse";
 
 import { getConfidenceLabel } from "./checkResult";
@@ -85,8 +85,8 @@ function createRow(plant: Plant, { time, cells }: Entry): Cells {
     Plant: plant.name,
     Species: plant.species,
     "Where it grows": plant.locationLabel,
-    Date: format(time, "yyyy-MM-dd"),
-    Time: format(time, "HH:mm"),
+    Date: lightFormat(time, "yyyy-MM-dd"),
+    Time: lightFormat(time, "HH:mm"),
     ...cells,
   };
 }

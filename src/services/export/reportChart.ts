@@ -1,11 +1,10 @@
+import { calculateChartPoints } from "@/domain/healthChart";
 import type { Check } from "@/domain/records";
 import { SEVERITIES, SEVERITY_LABELS, Severity } from "@/domain/severity";
 
 import { html, type Html } from "./html";
 import { formatFullDate, renderSectionTitle } from "./reportParts";
 
-/** More points than this would overlap. */
-const MAX_POINT_COUNT = 40;
 const PLOT = { left: 62, right: 332, top: 10, rowHeight: 24 };
 const DATE_BASELINE = 106;
 
@@ -23,18 +22,16 @@ function renderGridLine(severity: Severity): Html {
 
 /** `checks` is newest first. Returns null for fewer than two. */
 export function renderChart(checks: Check[]): Html | null {
-  const plottedChecks = checks.slice(0, MAX_POINT_COUNT);
-  const [newest] = plottedChecks;
-  const oldest = plottedChecks.at(-1);
-  if (!newest || !oldest || newest === oldest) return null;
-
-  const durationMs = Math.max(newest.checkedAt - oldest.checkedAt, 1);
-  const points = plottedChecks.reverse().map(({ checkedAt, status }) => ({
-    status,
-    x: PLOT.left + ((checkedAt - oldest.checkedAt) / durationMs) * (PLOT.right - PLOT.left),
-    y: getY(status),
+  const points = calculateChartPoints(checks).map((point) => ({
+    ...point,
+    x: PLOT.left + point.x * (PLOT.right - PLOT.left),
+    y: getY(point.status),
   }));
-  const caption = checks.length > MAX_POINT_COUNT ? `Last ${MAX_POINT_COUNT} checks` : null;
+  const [oldest] = points;
+  const newest = points.at(-1);
+  if (!oldest || !newest || oldest === newest) return null;
+
+  const caption = checks.length > points.length ? `Last ${points.length} checks` : null;
   return html`
     <section class="card">
       ${renderSectionTitle("Health over time", caption)}
@@ -43,7 +40,7 @@ export function renderChart(checks: Check[]): Html | null {
         <polyline points="${points.map(({ x, y }) => `${x},${y}`).join(" ")}" />
         ${points.map(
           ({ status, x, y }) =>
-            html`<circle class="severity-${status}" cx="${x}" cy="${y}" r="4.5" />`,
+            html`<circle class="severity-${status}" cx="${x}" cy="${y}" r="5" />`,
         )}
         <text x="${PLOT.left - 8}" y="${DATE_BASELINE}">${formatFullDate(oldest.checkedAt)}</text>
         <text x="${PLOT.right + 8}" y="${DATE_BASELINE}" text-anchor="end">

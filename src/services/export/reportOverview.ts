@@ -1,6 +1,7 @@
 import { CARE_GUIDANCE } from "@/domain/carePlan";
 import { getConfidenceLabel, LEAF_INDEXES, type LeafIndex } from "@/domain/checkResult";
 import { getRegionGeohash } from "@/domain/geohash";
+import { getLeafSeverity } from "@/domain/journal";
 import { calculateNextCheckWindow } from "@/domain/nextCheck";
 import type { Check } from "@/domain/records";
 
@@ -16,13 +17,18 @@ function renderFact(label: string, value: Html | string): Html {
   </div>`;
 }
 
+function formatNextCheck(check: Check): string {
+  const { firstDay, lastDay } = calculateNextCheckWindow(check);
+  return [...new Set([firstDay, lastDay])].map(formatFullDate).join(" – ");
+}
+
 function renderFacts(latestCheck: Check, geohash: string | null): Html {
   return html`
     <dl class="card facts">
       ${renderFact("Latest status", renderBadge(latestCheck.status))}
       ${renderFact("Confidence", getConfidenceLabel(latestCheck.confidence))}
       ${renderFact("Checked", formatFullDate(latestCheck.checkedAt))}
-      ${renderFact("Next check", formatFullDate(calculateNextCheckWindow(latestCheck).firstDay))}
+      ${renderFact("Next check", formatNextCheck(latestCheck))}
       ${geohash === null ? null : renderFact("5 km area (geohash)", getRegionGeohash(geohash))}
     </dl>
   `;
@@ -32,12 +38,12 @@ function renderLeaf({ check, base64ByLeafIndex }: ReportPhotos, leafIndex: LeafI
   const base64 = base64ByLeafIndex.get(leafIndex);
   const photo =
     base64 === undefined
-      ? html`<div class="photo">No photo</div>`
-      : html`<img class="photo" alt="Leaf ${leafIndex}" src="data:image/jpeg;base64,${base64}" />`;
+      ? html`<div class="no-photo">No photo</div>`
+      : html`<img alt="Leaf ${leafIndex}" src="data:image/jpeg;base64,${base64}" />`;
   return html`
     <figure>
       ${photo}
-      <figcaption>Leaf ${leafIndex} ${renderBadge(check[`leaf${leafIndex}`])}</figcaption>
+      <figcaption>Leaf ${leafIndex} ${renderBadge(getLeafSeverity(check, leafIndex))}</figcaption>
     </figure>
   `;
 }

@@ -11,7 +11,7 @@ const SEVERITY_RULES = SEVERITIES.map((severity) => {
 
 export const REPORT_STYLES = `
 ${SEVERITY_RULES}
-@page { margin: ${PAGE_MARGIN}pt; }
+@page { margin: ${PAGE_MARGIN}pt; @bottom-right { content: counter(page) " / " counter(pages); font: 10px sans-serif; color: ${colors.textSecondary}; } }
 * { box-sizing: border-box; margin: 0; -webkit-print-color-adjust: exact; print-color-adjust: exact; }
 body { font: 12px/1.45 -apple-system, Roboto, sans-serif; color: ${colors.text}; overflow-wrap: anywhere; }
 body > * + * { margin-top: 14px; }
@@ -37,7 +37,8 @@ h1 { margin: 2px 0; font-size: 30px; line-height: 1.15; letter-spacing: -0.02em;
 dt { font-size: 11px; }
 dd { margin-top: 2px; font-size: 14px; font-weight: 600; line-height: 22px; }
 .badge { display: inline-block; padding: 0 10px; border-radius: 11px; font-size: 11px; font-weight: 600; line-height: 20px; color: var(--text); background: var(--container); }
-.photo { display: block; width: 100%; height: 240px; border-radius: 14px; object-fit: contain; line-height: 240px; text-align: center; color: ${colors.textSecondary}; background: ${colors.background}; }
+img, .no-photo { display: block; width: 100%; border-radius: 14px; }
+.no-photo { padding: calc(66.7% - 9px) 0; text-align: center; color: ${colors.textSecondary}; background: ${colors.background}; }
 figcaption { display: flex; justify-content: space-between; align-items: center; padding: 6px 2px 0; font-weight: 600; }
 .step { display: flex; gap: 8px; margin-top: 8px; font-size: 13px; line-height: 20px; }
 .step b { flex: none; width: 20px; height: 20px; border-radius: 10px; font-size: 11px; text-align: center; color: var(--text); background: var(--container); }
