@@ -44,7 +44,7 @@ const CONTENT_BY_STATUS: Partial<Record<LocationStatus, CardContent>> = {
     title: "Couldn't find your location",
     message: "It may work better outdoors. You can also enter an area below.",
     buttonLabel: "Try again",
-    faultIcon: "help",
+    faultIcon: "locate",
   },
 };
 

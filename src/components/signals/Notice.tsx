@@ -1,11 +1,14 @@
 import type { ComponentProps, ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
 import { Icon, type IconName } from "@/components/ui/Icon";
 import { RADII, SPACING } from "@/constants/layout";
 import { useTheme } from "@/contexts/ThemeContext";
+
+/** The action wraps below the message where less than this width would remain. */
+const MIN_MESSAGE_WIDTH = 160;
 
 interface NoticeProps {
   icon: IconName;
@@ -15,9 +18,10 @@ interface NoticeProps {
 
 export function Notice({ icon, text, action }: NoticeProps): ReactElement {
   const { colors } = useTheme();
+  const { fontScale } = useWindowDimensions();
   return (
     <View aria-live="polite" style={[styles.notice, { backgroundColor: colors.neutralContainer }]}>
-      <View style={styles.message}>
+      <View style={[styles.message, { flexBasis: MIN_MESSAGE_WIDTH * fontScale }]}>
         <Icon name={icon} color={colors.text} size={18} />
         <AppText variant="captionStrong">{text}</AppText>
       </View>
@@ -46,7 +50,7 @@ const styles = StyleSheet.create({
   },
   message: {
     flexGrow: 1,
-    flexBasis: 160,
+    flexShrink: 1,
     flexDirection: "row",
     alignItems: "center",
     gap: SPACING.sm,

@@ -1,6 +1,7 @@
-import { act, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
 
 import type { LocationResult } from "@/services/platform/location";
+import { loadSettings } from "@/services/settings";
 import { createFakePermission, type FakePlatform } from "@test/fakes/fakePlatform";
 import { createPhone, enterText, pressControl, renderApp, type TestPhone } from "@test/renderApp";
 
@@ -94,17 +95,22 @@ test("a late fix does not replace a typed area", async () => {
   expect(await phone.services.regionCache.getArea()).toEqual({ source: "typed", geohash: "u4pru" });
 });
 
-test.each([
-  ["Start sharing", true],
-  ["Not now", false],
-])("%s on the consent sheet leaves sharing at %s", async (buttonLabel, isSharing) => {
+test("accepting the invitation turns sharing on and removes the invitation", async () => {
   await openSignals(await createCachedPhone());
   await pressControl(/^Help gardeners near you/);
 
-  await pressControl(buttonLabel);
-  await pressControl("Settings", "tab");
+  await act(async () => fireEvent.press(screen.getByRole("button", { name: "Start sharing" })));
 
-  expect(
-    await screen.findByRole("switch", { name: /^Share anonymous signals/, checked: isSharing }),
-  ).toBeOnTheScreen();
+  expect(await screen.findByText("Sharing is on for your next checks")).toBeOnTheScreen();
+  expect(screen.queryByText("Help gardeners near you")).toBeNull();
+});
+
+test("declining the invitation leaves sharing off", async () => {
+  const phone = await createCachedPhone();
+  await openSignals(phone);
+  await pressControl(/^Help gardeners near you/);
+
+  await pressControl("Not now");
+
+  expect((await loadSettings(phone.platform.keyValueStore)).getState().shareSignals).toBe(false);
 });
