@@ -65,6 +65,7 @@ test.describe("a journal of 120 checks", () => {
     }));
     await launchApp({ garden: [{ name: "Rose", checks }] });
     await openPlant(page, "Rose");
+    await page.getByText("Last 12 checks").waitFor();
   });
 
   test("scrolls to its oldest check with few rows mounted", async ({ page }) => {
@@ -78,6 +79,13 @@ test.describe("a journal of 120 checks", () => {
     expect(await page.getByRole("button", { name: /High confidence/ }).count()).toBeLessThan(50);
   });
 
+  test("collapses the header to its toolbar while scrolled", async ({ page }) => {
+    await scrollList(page, 300);
+
+    const journalTab = page.getByRole("tab", { name: "Journal" });
+    await expect.poll(async () => (await journalTab.boundingBox())?.y).toBeCloseTo(60, 0);
+  });
+
   test("returns to the top after a check is saved", async ({ page }) => {
     await scrollList(page, 2000);
     await runCheck(page, ["Watch", "Watch", "Watch"]);
@@ -86,22 +94,50 @@ test.describe("a journal of 120 checks", () => {
   });
 });
 
-async function swipeLeft(page: Page) {
-  await page.mouse.move(320, 400);
-  await page.mouse.down();
-  await page.mouse.move(60, 400, { steps: 8 });
-  await page.mouse.up();
+/** Moves one finger for each of `paths`, horizontally across the middle of the screen. */
+async function dragFingers(page: Page, paths: { startX: number; endX: number }[]) {
+  const session = await page.context().newCDPSession(page);
+  const stepCount = 10;
+  for (let step = 0; step <= stepCount; step += 1) {
+    await session.send("Input.dispatchTouchEvent", {
+      type: step === 0 ? "touchStart" : "touchMove",
+      touchPoints: paths.map(({ startX, endX }, id) => ({
+        id,
+        x: startX + ((endX - startX) * step) / stepCount,
+        y: 400,
+      })),
+    });
+  }
+  await session.send("Input.dispatchTouchEvent", { type: "touchEnd", touchPoints: [] });
 }
 
-test("a swipe shows the next photo", async ({ page, launchApp }) => {
-  await launchApp({
-    garden: [{ name: "Rose", checks: [{ daysAgo: 1, leaves: [0, 1, 2], hasPhotos: true }] }],
+test.describe("the photo viewer", () => {
+  test.beforeEach(async ({ page, launchApp }) => {
+    await launchApp({
+      garden: [{ name: "Rose", checks: [{ daysAgo: 1, leaves: [0, 1, 2], hasPhotos: true }] }],
+    });
+    await openPlant(page, "Rose");
+    await openLatestCheck(page);
+    await pressButton(page, "View leaf 1, Healthy");
+    await page.getByRole("img", { name: "Photo of leaf 1" }).waitFor();
   });
-  await openPlant(page, "Rose");
-  await openLatestCheck(page);
-  await pressButton(page, "View leaf 1, Healthy");
-  await page.getByRole("heading", { name: "Leaf 1 of 3" }).waitFor();
-  await swipeLeft(page);
 
-  await expect(page.getByRole("img", { name: "Photo of leaf 2" })).toBeInViewport({ ratio: 1 });
+  test("shows the next photo after a swipe", async ({ page }) => {
+    await dragFingers(page, [{ startX: 320, endX: 60 }]);
+
+    await expect(page.getByRole("img", { name: "Photo of leaf 2" })).toBeInViewport({ ratio: 1 });
+  });
+
+  test("moves a pinched photo instead of turning the page", async ({ page }) => {
+    await dragFingers(page, [
+      { startX: 185, endX: 10 },
+      { startX: 205, endX: 380 },
+    ]);
+    await page.getByRole("button", { name: "Zoom in", disabled: true }).waitFor();
+    await dragFingers(page, [{ startX: 320, endX: 60 }]);
+
+    const photo = page.getByRole("img", { name: "Photo of leaf 1" });
+    // At four times the width of 390, a centred photo starts at -585.
+    await expect.poll(async () => (await photo.boundingBox())?.x).toBeLessThan(-700);
+  });
 });

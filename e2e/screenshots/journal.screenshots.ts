@@ -189,6 +189,31 @@ test("journal after a check", async ({ page, context, launchApp, capture }) => {
   await capture("journal-next-plant");
 });
 
+test("unreadable checks and notes", async ({ page, launchApp, capture }) => {
+  await launchApp({
+    garden: [{ name: "Basil" }],
+    overrideServices: (services) => ({
+      openConnection: async () => {
+        const connection = await services.openConnection();
+        return {
+          ...connection,
+          executeStatement: (sql, parameters) =>
+            /^select "(checks|care_notes)"."id"/.test(sql)
+              ? Promise.reject(new Error("SQLITE_IOERR"))
+              : connection.executeStatement(sql, parameters),
+        };
+      },
+    }),
+  });
+  await openPlant(page, "Basil");
+  await expect(page.getByText("Couldn't load your checks")).toBeVisible();
+  await capture("journal-error");
+
+  await openTab(page, "Care plan");
+  await scrollList(page, 400);
+  await capture("care-plan-error");
+});
+
 test("plant deleted on another phone", async ({ page, context, launchApp, capture }) => {
   const plantUpload = page.waitForRequest(
     (request) => request.method() === "PUT" && request.url().includes("/plants/"),
@@ -197,9 +222,10 @@ test("plant deleted on another phone", async ({ page, context, launchApp, captur
   await openPlant(page, "Basil");
 
   const request = await plantUpload;
+  const plantRecord: unknown = request.postDataJSON();
   const deletedAt = new Date().toISOString();
   await page.request.fetch(request, {
-    data: { ...request.postDataJSON(), updatedAt: deletedAt, deletedAt },
+    data: Object.assign({}, plantRecord, { updatedAt: deletedAt, deletedAt }),
   });
   await context.setOffline(true);
   await context.setOffline(false);
