@@ -32,3 +32,8 @@ jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => {
     measureItemLayout: () => ({ ...listLayout, height: 80 }),
   };
 });
+
+jest.mock("expo-camera", () => ({
+  ...jest.requireActual<object>("expo-camera"),
+  CameraView: jest.requireActual<{ FakeCameraView: unknown }>("./fakes/fakeCamera").FakeCameraView,
+}));

@@ -1,0 +1,145 @@
+import type { Page } from "@playwright/test";
+
+import { pressButton, rateLeaves, runCheck, selectSeverity } from "./support/checkSteps";
+import { openLatestCheck, openPlant } from "./support/journalSteps";
+import { expect, test } from "./support/test";
+
+const GARDEN = [{ name: "Basil" }];
+
+function getJournalRows(page: Page) {
+  return page.getByRole("button", { name: /confidence, leaves/ });
+}
+
+/** Returns the stored photos, which the browser's fake keeps in Cache Storage. */
+function listStoredPhotos(page: Page) {
+  return page.evaluate(async () => {
+    const responses = await (await caches.open("photos")).matchAll();
+    return Promise.all(
+      responses.map(async (response) => {
+        const blob = await response.blob();
+        const { width, height } = await createImageBitmap(blob);
+        return { type: blob.type, longerEdge: Math.max(width, height) };
+      }),
+    );
+  });
+}
+
+test("acceptance 3: Healthy, Treat and Watch give Treat with Low confidence (0.33)", async ({
+  page,
+  launchApp,
+}) => {
+  await launchApp({ garden: GARDEN });
+  await openPlant(page, "Basil");
+
+  await pressButton(page, "Start check");
+  await rateLeaves(page, ["Healthy", "Treat", "Watch"]);
+
+  await expect(
+    page.getByLabel("Basil, Treat, Low confidence (0.33), 1 of 3 leaves at this level"),
+  ).toBeVisible();
+});
+
+test("acceptance 4: three Watch leaves give Watch, High, at the top of the Journal", async ({
+  page,
+  launchApp,
+}) => {
+  await launchApp({ garden: [{ name: "Basil", checks: [{ daysAgo: 1, leaves: [0, 0, 0] }] }] });
+  await openPlant(page, "Basil");
+
+  await pressButton(page, "Start check");
+  await rateLeaves(page, ["Watch", "Watch", "Watch"]);
+  await expect(page.getByLabel("Basil, Watch, High confidence (1.00)")).toBeVisible();
+  await pressButton(page, "Save");
+
+  await expect(getJournalRows(page)).toHaveCount(2);
+  await expect(getJournalRows(page).first()).toHaveAccessibleName(
+    /^Today, .*, Watch, High confidence, leaves Watch Watch Watch/,
+  );
+});
+
+test.describe("without the camera permission", () => {
+  test.use({ permissions: ["geolocation"] });
+
+  test("acceptance 5: a check without photos saves with its severities", async ({
+    page,
+    launchApp,
+    database,
+  }) => {
+    await launchApp({ garden: GARDEN });
+    await openPlant(page, "Basil");
+
+    await pressButton(page, "Start check");
+    await expect(page.getByText("The camera is off for Trefoil")).toBeVisible();
+    await pressButton(page, "Continue without photo");
+    for (const label of ["Critical", "Healthy", "Watch"] as const) {
+      await selectSeverity(page, label);
+      await pressButton(page, "Next");
+    }
+    await pressButton(page, "Save");
+
+    await expect(getJournalRows(page)).toHaveAccessibleName(/leaves Critical Healthy Watch/);
+    await expect
+      .poll(() => database.selectRows("SELECT leaf1, leaf2, leaf3 FROM checks"))
+      .toEqual([{ leaf1: 3, leaf2: 0, leaf3: 1 }]);
+  });
+});
+
+test.describe("without the location permission", () => {
+  test.use({ permissions: ["camera"] });
+
+  test("acceptance 6: the check detail shows No location and no geohash", async ({
+    page,
+    launchApp,
+  }) => {
+    await launchApp({ garden: GARDEN });
+    await openPlant(page, "Basil");
+
+    await runCheck(page, ["Healthy", "Healthy", "Healthy"]);
+    await openLatestCheck(page);
+
+    await expect(page.getByText("No location", { exact: true })).toBeVisible();
+    await expect(page.getByText("Geohash")).toHaveCount(0);
+  });
+});
+
+test("a check with the location permission has a precision-7 geohash", async ({
+  page,
+  launchApp,
+}) => {
+  await launchApp({ garden: GARDEN });
+  await openPlant(page, "Basil");
+
+  await runCheck(page, ["Healthy", "Healthy", "Healthy"]);
+  await openLatestCheck(page);
+
+  await expect(page.getByText("Geohash u4pruyd")).toBeVisible();
+});
+
+test("a check stores three JPEG photos of at most 1280 px", async ({ page, launchApp }) => {
+  await launchApp({ garden: GARDEN });
+  await openPlant(page, "Basil");
+
+  await runCheck(page, ["Healthy", "Healthy", "Healthy"]);
+
+  const photos = await listStoredPhotos(page);
+  expect(photos.map(({ type }) => type)).toEqual(["image/jpeg", "image/jpeg", "image/jpeg"]);
+  expect(Math.max(...photos.map(({ longerEdge }) => longerEdge))).toBeLessThanOrEqual(1280);
+});
+
+test("a check resumes after a reload with its photo and note", async ({ page, launchApp }) => {
+  await launchApp({ garden: GARDEN });
+  await openPlant(page, "Basil");
+  await pressButton(page, "Start check");
+  await rateLeaves(page, ["Healthy", "Treat", "Watch"]);
+  await expect.poll(() => listStoredPhotos(page)).toHaveLength(3);
+  await page.getByLabel("Field note").fill("Brown rings after rain");
+  await pressButton(page, "Change leaf 2, Treat");
+
+  await page.reload();
+  await pressButton(page, "Resume the check of Basil");
+
+  await expect(page.getByRole("img", { name: "Photo of leaf 2" })).toBeVisible();
+  await pressButton(page, "Next");
+  await pressButton(page, "Next");
+  await expect(page.getByLabel("Field note")).toHaveValue("Brown rings after rain");
+});

@@ -1,0 +1,185 @@
+import type { Page } from "@playwright/test";
+
+import { pressButton, rateLeaves, selectSeverity } from "../support/checkSteps";
+import { openPlant } from "../support/journalSteps";
+import { expect, test } from "../support/screenshotTest";
+
+const garden = [{ name: "Roma tomato" }];
+
+async function startCheck(page: Page) {
+  await openPlant(page, "Roma tomato");
+  await pressButton(page, "Start check");
+}
+
+async function openReview(page: Page) {
+  await startCheck(page);
+  await rateLeaves(page, ["Healthy", "Treat", "Watch"]);
+}
+
+async function showReviewDetails(page: Page) {
+  await page.getByLabel("Field note").scrollIntoViewIfNeeded();
+}
+
+function setVisibility(page: Page, state: DocumentVisibilityState) {
+  return page.evaluate((value) => {
+    Object.defineProperty(document, "visibilityState", { value, configurable: true });
+    document.dispatchEvent(new Event("visibilitychange"));
+  }, state);
+}
+
+test("steps and review", async ({ page, launchApp, capture }) => {
+  await launchApp({ garden });
+  await startCheck(page);
+  await pressButton(page, "Skip photo");
+  await capture("check-rating-no-photo");
+
+  await pressButton(page, "Guide");
+  await capture("check-guide");
+  await pressButton(page, "Close");
+
+  await selectSeverity(page, "Healthy");
+  await pressButton(page, "Next");
+  await expect(page.getByRole("button", { name: "Take photo" })).toBeEnabled();
+  await capture("check-camera");
+
+  await pressButton(page, "Take photo");
+  await selectSeverity(page, "Treat");
+  await capture("check-rating");
+
+  await pressButton(page, "Next");
+  await pressButton(page, "Take photo");
+  await selectSeverity(page, "Watch");
+  await pressButton(page, "Next");
+  await page.getByLabel("Field note").fill("Brown rings on the middle leaves, after rain.");
+  await page.getByLabel("Field note").blur();
+  await capture("check-review");
+
+  await pressButton(page, "Remove location");
+  await page.getByLabel("Field note").fill("Brown rings on the middle leaves. ".repeat(15));
+  await capture("check-review-removed-location-long-note");
+
+  await pressButton(page, "Cancel");
+  await capture("check-discard");
+});
+
+test("drafts", async ({ page, launchApp, capture }) => {
+  await launchApp({ garden, overrideServices: () => ({ findLocation: () => new Promise(() => {}) }) });
+  await openReview(page);
+  await showReviewDetails(page);
+  await capture("check-review-finding-location");
+
+  await page.reload();
+  await expect(page.getByText("Unfinished check of Roma tomato")).toBeVisible();
+  await capture("check-draft-garden");
+
+  await startCheck(page);
+  await capture("check-draft-prompt");
+
+  await pressButton(page, "Resume");
+  await showReviewDetails(page);
+  await capture("check-review-resumed");
+});
+
+test("permissions", async ({ page, launchApp, capture }) => {
+  await launchApp({
+    garden,
+    overrideServices: () => {
+      let cameraRequestCount = 0;
+      return {
+        cameraPermission: {
+          getStatus: async () => "undetermined",
+          request: async () => (++cameraRequestCount === 1 ? "denied" : "blocked"),
+        },
+        locationPermission: { getStatus: async () => "undetermined", request: async () => "denied" },
+      };
+    },
+  });
+  await startCheck(page);
+  await capture("check-location-prompt");
+
+  await pressButton(page, "Not now");
+  await capture("check-camera-not-asked");
+
+  await pressButton(page, "Use the camera");
+  await capture("check-camera-denied");
+
+  await pressButton(page, "Ask me again");
+  await capture("check-camera-blocked");
+
+  await pressButton(page, "Continue without photo");
+  for (const label of ["Critical", "Critical", "Treat"] as const) {
+    await selectSeverity(page, label);
+    await pressButton(page, "Next");
+  }
+  await capture("check-review-no-permission");
+});
+
+test("camera failures", async ({ page, launchApp, capture }) => {
+  await launchApp({ garden });
+  await startCheck(page);
+  await page.getByRole("switch", { name: "Torch" }).click();
+  await page.evaluate(() => {
+    HTMLCanvasElement.prototype.toDataURL = () => {
+      throw new Error("Failed to capture image");
+    };
+  });
+  await pressButton(page, "Take photo");
+  await expect(page.getByText("That photo didn't work.")).toBeVisible();
+  await capture("check-camera-capture-failed");
+
+  await pressButton(page, "Skip photo");
+  await pressButton(page, "Add photo");
+  await setVisibility(page, "hidden");
+  await capture("check-camera-background");
+
+  await page.evaluate(() => {
+    navigator.mediaDevices.getUserMedia = () => new Promise(() => {});
+  });
+  await setVisibility(page, "visible");
+  await capture("check-camera-starting");
+
+  await expect(page.getByText("No camera is available")).toBeVisible();
+  await capture("check-camera-unavailable");
+});
+
+test("full storage and location failures", async ({ page, launchApp, capture }) => {
+  await launchApp({
+    garden,
+    overrideServices: ({ photoFiles }) => {
+      let requestCount = 0;
+      return {
+        photoFiles: {
+          ...photoFiles,
+          saveFile: () => Promise.reject(new Error("ENOSPC")),
+          isStorageFull: () => true,
+        },
+        findLocation: async () => ({ type: ++requestCount === 1 ? "servicesDisabled" : "noFix" }),
+      };
+    },
+  });
+  await openReview(page);
+  await capture("check-review-storage-full-services-off");
+
+  await pressButton(page, "Try again");
+  await showReviewDetails(page);
+  await capture("check-review-no-fix");
+
+  await pressButton(page, "Change leaf 2, Treat");
+  await capture("check-rating-storage-full");
+});
+
+test("sharing with an approximate location", async ({ page, context, launchApp, capture }) => {
+  await context.setGeolocation({ latitude: 57.64911, longitude: 10.40744, accuracy: 2000 });
+  await page.addInitScript(() => {
+    const state = { shareSignals: true, backUpLocations: true };
+    localStorage.setItem("settings", JSON.stringify({ state, version: 0 }));
+  });
+  await launchApp({ garden });
+  await openReview(page);
+  await showReviewDetails(page);
+  await capture("check-review-sharing");
+
+  await pressButton(page, "Save");
+  await expect(page.getByText("Check saved")).toBeVisible();
+  await capture("check-saved");
+});

@@ -1,0 +1,199 @@
+import { act, screen } from "@testing-library/react-native";
+import { State } from "react-native-gesture-handler";
+import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
+
+import {
+  createPhoneWithBasil,
+  findHeading,
+  openReview,
+  photographAndRate,
+  saveCheck,
+  selectSeverity,
+  startCheck,
+} from "@test/checkSteps";
+import { fakeCamera, resetFakeCamera } from "@test/fakes/fakeCamera";
+import { createFakePermission } from "@test/fakes/fakePlatform";
+import { pressControl, type TestPhone } from "@test/renderApp";
+
+async function setForeground({ platform }: TestPhone, isInForeground: boolean) {
+  await act(async () => platform.isInForeground.setValue(isInForeground));
+}
+
+afterEach(() => {
+  jest.useRealTimers();
+  resetFakeCamera();
+});
+
+describe("camera", () => {
+  test("Continue without photo is chosen once for the whole check", async () => {
+    await startCheck(await createPhoneWithBasil({ cameraPermission: createFakePermission("blocked") }));
+
+    await pressControl("Continue without photo");
+    for (const label of ["Healthy", "Treat", "Watch"]) {
+      await selectSeverity(label);
+      await pressControl("Next");
+    }
+
+    expect(await findHeading("Review check")).toBeOnTheScreen();
+  });
+
+  test("a permission granted in the system settings applies on return", async () => {
+    const cameraPermission = createFakePermission("blocked");
+    const openSystemSettings = async () => void (cameraPermission.status = "granted");
+    const phone = await createPhoneWithBasil({ cameraPermission, openSystemSettings });
+    await startCheck(phone);
+
+    await pressControl("Open settings");
+    await setForeground(phone, false);
+    await setForeground(phone, true);
+
+    expect(await screen.findByTestId("camera")).toBeOnTheScreen();
+  });
+
+  test("a mount error counts although iOS sends the ready event after it", async () => {
+    fakeCamera.start = ({ onMountError, onCameraReady }) => {
+      onMountError?.({ message: "Camera could not be started" });
+      onCameraReady?.();
+    };
+
+    await startCheck(await createPhoneWithBasil());
+
+    expect(await findHeading("No camera is available")).toBeOnTheScreen();
+  });
+
+  test("no camera is mounted in the background", async () => {
+    const phone = await createPhoneWithBasil();
+    await startCheck(phone);
+    await screen.findByTestId("camera");
+
+    await setForeground(phone, false);
+
+    expect(screen.queryByTestId("camera")).not.toBeOnTheScreen();
+  });
+
+  test("the shutter works again after a capture that never settles", async () => {
+    fakeCamera.takePictureAsync = () => new Promise(() => {});
+    await startCheck(await createPhoneWithBasil());
+    await screen.findByRole("button", { name: "Take photo", disabled: false });
+    jest.useFakeTimers();
+    await pressControl("Take photo");
+
+    await act(() => jest.advanceTimersByTimeAsync(8000));
+    expect(screen.getByText("That photo didn't work. Try again.")).toBeOnTheScreen();
+    resetFakeCamera();
+    await pressControl("Take photo");
+
+    expect(await screen.findByLabelText("Photo of leaf 1")).toBeOnTheScreen();
+  });
+
+  test("Review, Back, Retake shows one live camera", async () => {
+    await openReview(await createPhoneWithBasil());
+
+    await pressControl("Back");
+    await pressControl("Retake");
+
+    await screen.findByRole("button", { name: "Take photo", disabled: false });
+    expect(screen.getAllByTestId("camera", { includeHiddenElements: true })).toHaveLength(1);
+  });
+
+  test("the torch stays on for the next leaf", async () => {
+    await startCheck(await createPhoneWithBasil());
+
+    await pressControl("Torch", "switch");
+    await photographAndRate("Healthy");
+
+    expect(await screen.findByTestId("camera")).toHaveProp("enableTorch", true);
+  });
+
+  test("a pinch zooms the preview", async () => {
+    await startCheck(await createPhoneWithBasil());
+    await screen.findByTestId("camera");
+
+    await act(async () =>
+      fireGestureHandler(getByGestureTestId("zoom"), [
+        { state: State.BEGAN, scale: 1 },
+        { state: State.ACTIVE, scale: 1 },
+        { scale: 2 },
+      ]),
+    );
+
+    expect(screen.getByTestId("camera")).toHaveProp("zoom", 0.2);
+  });
+});
+
+describe("location", () => {
+  test("the first check asks for the location, and for the camera only on a later tap", async () => {
+    const cameraPermission = createFakePermission("undetermined", "granted");
+    const locationPermission = createFakePermission("undetermined", "granted");
+    await startCheck(await createPhoneWithBasil({ cameraPermission, locationPermission }));
+
+    await pressControl("Use my location");
+    await findHeading("Photograph each leaf");
+    expect(cameraPermission.requestCount).toBe(0);
+    await pressControl("Use the camera");
+    await photographAndRate("Healthy", "Healthy", "Healthy");
+
+    expect(await screen.findByText("Location added")).toBeOnTheScreen();
+  });
+
+  test("after Not now, the next check does not ask and its review offers Turn on", async () => {
+    const locationPermission = createFakePermission("undetermined", "granted");
+    await startCheck(await createPhoneWithBasil({ locationPermission }));
+    await pressControl("Not now");
+    await pressControl("Cancel check");
+    await pressControl(/first check/);
+    await photographAndRate("Healthy", "Healthy", "Healthy");
+    expect(locationPermission.requestCount).toBe(0);
+
+    await pressControl("Turn on");
+
+    expect(await screen.findByText("Location added")).toBeOnTheScreen();
+  });
+
+  test("Save does not wait for a request that never resolves", async () => {
+    const phone = await createPhoneWithBasil({ findLocation: () => new Promise(() => {}) });
+    await openReview(phone);
+    await screen.findByText("Finding location");
+
+    await saveCheck(phone);
+    await pressControl(/confidence, leaves/);
+
+    expect(await screen.findByText("No location")).toBeOnTheScreen();
+  });
+
+  test("Try again finds a fix that the first request missed", async () => {
+    const findLocation = jest
+      .fn()
+      .mockResolvedValueOnce({ type: "noFix" })
+      .mockResolvedValue({ type: "found", coordinates: { lat: 1, lon: 2 }, isApproximate: true });
+    await openReview(await createPhoneWithBasil({ findLocation }));
+
+    await pressControl("Try again");
+
+    expect(await screen.findByText("Location added (approximate)")).toBeOnTheScreen();
+  });
+
+  test.each([
+    [false, "Area u4pru · exact spot stays on this phone"],
+    [true, "Area u4pru · exact spot is backed up to the server"],
+  ])("with backUpLocations %s, the review says %s", async (backUpLocations, expected) => {
+    const phone = await createPhoneWithBasil();
+    phone.services.settings.setState({ backUpLocations });
+
+    await openReview(phone);
+
+    expect(await screen.findByText(expected)).toBeOnTheScreen();
+  });
+
+  test("removing the location withdraws the announced signal and the coordinates", async () => {
+    const phone = await createPhoneWithBasil();
+    phone.services.settings.setState({ shareSignals: true });
+    await openReview(phone);
+    await screen.findByText("An anonymous signal will be shared");
+
+    await pressControl("Remove location");
+
+    expect(screen.queryByText("An anonymous signal will be shared")).not.toBeOnTheScreen();
+    expect(await saveCheck(phone)).toMatchObject({ lat: null, lon: null, geohash: null });
+  });
+});
