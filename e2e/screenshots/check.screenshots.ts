@@ -16,8 +16,11 @@ async function openReview(page: Page) {
   await rateLeaves(page, ["Healthy", "Treat", "Watch"]);
 }
 
+/** Keeps the rows above the note in view while the variants change the layout. */
 async function showReviewDetails(page: Page) {
-  await page.getByLabel("Field note").scrollIntoViewIfNeeded();
+  await page
+    .getByText("Field note")
+    .evaluate((label) => setInterval(() => label.scrollIntoView({ block: "end" }), 100));
 }
 
 function setVisibility(page: Page, state: DocumentVisibilityState) {
@@ -111,6 +114,7 @@ test("permissions", async ({ page, launchApp, capture }) => {
     await selectSeverity(page, label);
     await pressButton(page, "Next");
   }
+  await showReviewDetails(page);
   await capture("check-review-no-permission");
 });
 

@@ -22,6 +22,7 @@ export function CaptureStep({ flow, ...step }: LeafStepProps & { flow: CheckFlow
   const [isUnavailable, setIsUnavailable] = useState(false);
   const [failures, setFailures] = useState<CaptureFailure[]>([]);
   const markUnavailable = useCallback(() => setIsUnavailable(true), []);
+  const requestPermission = () => void permission.request();
 
   const promptProps = { header: <StepHeader {...step} />, icon: "camera" } as const;
   const continueButton = (
@@ -35,26 +36,22 @@ export function CaptureStep({ flow, ...step }: LeafStepProps & { flow: CheckFlow
   if (permission.status === "undetermined") {
     return (
       <PromptLayout {...promptProps} title="Photograph each leaf" message={PHOTO_EXPLANATION}>
-        <Button label="Use the camera" onPress={() => void permission.request()} />
+        <Button label="Use the camera" onPress={requestPermission} />
         {continueButton}
       </PromptLayout>
     );
   }
   if (permission.status === "denied" || permission.status === "blocked") {
+    const askAgainButton = (
+      <Button label="Ask me again" variant="text" size="small" onPress={requestPermission} />
+    );
     return (
       <PromptLayout
         {...promptProps}
         title="The camera is off for Trefoil"
         message={PHOTO_EXPLANATION}
+        inlineAction={permission.status === "denied" ? askAgainButton : undefined}
       >
-        {permission.status === "denied" && (
-          <Button
-            label="Ask me again"
-            variant="text"
-            size="small"
-            onPress={() => void permission.request()}
-          />
-        )}
         <Button label="Open settings" onPress={permission.openSettings} />
         {continueButton}
       </PromptLayout>

@@ -46,7 +46,7 @@ export function LocationRow({ location, onAdd, onRemove }: LocationRowProps): Re
       <ListRow
         icon="location-outline"
         title={location.isApproximate ? "Location added (approximate)" : "Location added"}
-        subtitle={`Area ${region} · exact spot ${storage}`}
+        subtitle={`Area ${region}\nExact spot ${storage}`}
         accessory={
           <IconButton icon="close" label="Remove location" variant="plain" onPress={onRemove} />
         }

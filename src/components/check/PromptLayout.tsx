@@ -11,6 +11,8 @@ interface PromptLayoutProps {
   icon: IconName;
   title: string;
   message: string;
+  /** A lesser action, which scrolls with the message. */
+  inlineAction?: ReactElement;
   /** The buttons, at the bottom of the screen. */
   children: ReactNode;
 }
@@ -21,6 +23,7 @@ export function PromptLayout({
   icon,
   title,
   message,
+  inlineAction,
   children,
 }: PromptLayoutProps): ReactElement {
   const isCompact = useIsCompact();
@@ -30,7 +33,9 @@ export function PromptLayout({
         illustration={<LeafEmblem icon={icon} size={isCompact ? 96 : 190} />}
         title={title}
         message={message}
-      />
+      >
+        {inlineAction}
+      </EmptyState>
     </ScrollScreen>
   );
 }

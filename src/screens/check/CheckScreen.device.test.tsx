@@ -174,8 +174,8 @@ describe("location", () => {
   });
 
   test.each([
-    [false, "Area u4pru · exact spot stays on this phone"],
-    [true, "Area u4pru · exact spot is backed up to the server"],
+    [false, "Area u4pru Exact spot stays on this phone"],
+    [true, "Area u4pru Exact spot is backed up to the server"],
   ])("with backUpLocations %s, the review says %s", async (backUpLocations, expected) => {
     const phone = await createPhoneWithBasil();
     phone.services.settings.setState({ backUpLocations });

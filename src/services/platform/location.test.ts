@@ -1,11 +1,12 @@
-import { requireNativeModule } from "expo";
 import { CodedError } from "expo-modules-core";
 
 import { findExpoLocation } from "./location";
 
+jest.mock("expo-location");
+
 const { hasServicesEnabledAsync, getCurrentPositionAsync } =
-  requireNativeModule<Record<"hasServicesEnabledAsync" | "getCurrentPositionAsync", jest.Mock>>(
-    "ExpoLocation",
+  jest.requireMock<Record<"hasServicesEnabledAsync" | "getCurrentPositionAsync", jest.Mock>>(
+    "expo-location",
   );
 
 function createPosition(coords: object = {}, timestamp = Date.now()) {

@@ -1,46 +1,57 @@
-import { requireNativeModule } from "expo";
+import { PermissionStatus } from "expo";
+import { Camera } from "expo-camera";
+import * as Location from "expo-location";
 
 import { expoCameraPermission, expoLocationPermission } from "./permissions";
 
-type NativeModule = Record<string, jest.Mock>;
+jest.mock("expo-location");
 
-function mockResponse(moduleName: string, method: string, response: object) {
-  requireNativeModule<NativeModule>(moduleName)[method]?.mockResolvedValue(response);
+const { UNDETERMINED, GRANTED, DENIED } = PermissionStatus;
+
+function createResponse(status: PermissionStatus, canAskAgain: boolean) {
+  return { status, canAskAgain, granted: status === GRANTED, expires: "never" as const };
 }
 
+// iOS sets canAskAgain to false with the first denial, and Android with the second.
 describe.each([
-  ["ExpoCamera", "Camera", expoCameraPermission],
-  ["ExpoLocation", "Foreground", expoLocationPermission],
-])("%s", (moduleName, permissionName, permission) => {
-  // iOS sets canAskAgain to false with the first denial, and Android with the second.
-  describe.each([
-    ["undetermined", true, "undetermined"],
-    ["granted", true, "granted"],
-    ["denied", true, "denied"],
-    ["denied", false, "blocked"],
-  ])("status %s with canAskAgain %s", (status, canAskAgain, expected) => {
-    const response = { status, canAskAgain, granted: status === "granted", expires: "never" };
+  [UNDETERMINED, true, "undetermined"],
+  [GRANTED, true, "granted"],
+  [DENIED, true, "denied"],
+  [DENIED, false, "blocked"],
+])("status %s with canAskAgain %s", (status, canAskAgain, expected) => {
+  const response = createResponse(status, canAskAgain);
 
-    test(`is read as ${expected}`, async () => {
-      mockResponse(moduleName, `get${permissionName}PermissionsAsync`, response);
+  test(`is the camera status ${expected}`, async () => {
+    jest.spyOn(Camera, "getCameraPermissionsAsync").mockResolvedValueOnce(response);
 
-      expect(await permission.getStatus()).toBe(expected);
-    });
+    expect(await expoCameraPermission.getStatus()).toBe(expected);
+  });
 
-    test(`answers a request as ${expected}`, async () => {
-      mockResponse(moduleName, `request${permissionName}PermissionsAsync`, response);
+  test(`answers a camera request with ${expected}`, async () => {
+    jest.spyOn(Camera, "requestCameraPermissionsAsync").mockResolvedValueOnce(response);
 
-      expect(await permission.request()).toBe(expected);
-    });
+    expect(await expoCameraPermission.request()).toBe(expected);
+  });
+
+  test(`is the location status ${expected}`, async () => {
+    jest.mocked(Location.getForegroundPermissionsAsync).mockResolvedValueOnce(response);
+
+    expect(await expoLocationPermission.getStatus()).toBe(expected);
+  });
+
+  test(`answers a location request with ${expected}`, async () => {
+    jest.mocked(Location.requestForegroundPermissionsAsync).mockResolvedValueOnce(response);
+
+    expect(await expoLocationPermission.request()).toBe(expected);
   });
 });
 
-test.each([{ android: { accuracy: "coarse" } }, { ios: { scope: "whenInUse", accuracy: "reduced" } }])(
-  "an approximate location permission is granted: %j",
-  async (details) => {
-    const response = { status: "granted", canAskAgain: true, granted: true, ...details };
-    mockResponse("ExpoLocation", "getForegroundPermissionsAsync", response);
+test.each([
+  { android: { accuracy: "coarse" } },
+  { ios: { scope: "whenInUse", accuracy: "reduced" } },
+] as const)("an approximate location permission is granted: %j", async (details) => {
+  const response = { ...createResponse(GRANTED, true), ...details };
+  jest.mocked(Location.getForegroundPermissionsAsync).mockResolvedValueOnce(response);
 
-    expect(await expoLocationPermission.getStatus()).toBe("granted");
-  },
-);
+  expect(await expoLocationPermission.getStatus()).toBe("granted");
+});

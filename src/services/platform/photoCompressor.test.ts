@@ -1,8 +1,13 @@
-import { requireNativeModule } from "expo";
-
 import { compressExpoPhoto } from "./photoCompressor";
 
-const { manipulate } = requireNativeModule<{ manipulate: jest.Mock }>("ExpoImageManipulator");
+jest.mock("expo-image-manipulator", () => ({
+  ...jest.requireActual<object>("expo-image-manipulator"),
+  ImageManipulator: { manipulate: jest.fn() },
+}));
+
+const { manipulate } = jest.requireMock<{ ImageManipulator: { manipulate: jest.Mock } }>(
+  "expo-image-manipulator",
+).ImageManipulator;
 
 interface Size {
   width: number;
