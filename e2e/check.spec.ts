@@ -126,20 +126,20 @@ test("a check stores three JPEG photos of at most 1280 px", async ({ page, launc
   expect(Math.max(...photos.map(({ longerEdge }) => longerEdge))).toBeLessThanOrEqual(1280);
 });
 
-test("a check resumes after a reload with its photo and note", async ({ page, launchApp }) => {
+test("a check resumes after a reload with its photo and rating", async ({ page, launchApp }) => {
   await launchApp({ garden: GARDEN });
   await openPlant(page, "Basil");
   await pressButton(page, "Start check");
-  await rateLeaves(page, ["Healthy", "Treat", "Watch"]);
-  await expect.poll(() => listStoredPhotos(page)).toHaveLength(3);
-  await page.getByLabel("Field note").fill("Brown rings after rain");
-  await pressButton(page, "Change leaf 2, Treat");
+  await pressButton(page, "Take photo");
+  await selectSeverity(page, "Treat");
+  await pressButton(page, "Next");
+  await pressButton(page, "Take photo");
+  await expect.poll(() => listStoredPhotos(page)).toHaveLength(2);
 
   await page.reload();
   await pressButton(page, "Resume the check of Basil");
+  await pressButton(page, "Back");
 
-  await expect(page.getByRole("img", { name: "Photo of leaf 2" })).toBeVisible();
-  await pressButton(page, "Next");
-  await pressButton(page, "Next");
-  await expect(page.getByLabel("Field note")).toHaveValue("Brown rings after rain");
+  await expect(page.getByRole("radio", { name: "Treat" })).toBeChecked();
+  await expect(page.getByRole("img", { name: "Photo of leaf 1" })).toBeVisible();
 });

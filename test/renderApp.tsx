@@ -1,4 +1,4 @@
-import { fireEvent, render, screen } from "@testing-library/react-native";
+import { act, fireEvent, render, screen } from "@testing-library/react-native";
 
 import { App } from "@/App";
 import { createAppServices, type AppServices } from "@/services/appServices";
@@ -24,7 +24,8 @@ export async function renderApp({ platform }: Pick<TestPhone, "platform">): Prom
 
 /** Waits for an enabled control with `role` and the accessible `name`, then presses it. */
 export async function pressControl(name: string | RegExp, role = "button"): Promise<void> {
-  fireEvent.press(await screen.findByRole(role, { name, disabled: false }));
+  const control = await screen.findByRole(role, { name, disabled: false });
+  await act(async () => fireEvent.press(control));
 }
 
 export async function enterText(label: string, text: string): Promise<void> {

@@ -66,7 +66,10 @@ test("steps and review", async ({ page, launchApp, capture }) => {
 });
 
 test("drafts", async ({ page, launchApp, capture }) => {
-  await launchApp({ garden, overrideServices: () => ({ findLocation: () => new Promise(() => {}) }) });
+  await launchApp({
+    garden,
+    overrideServices: () => ({ findLocation: () => new Promise(() => {}) }),
+  });
   await openReview(page);
   await showReviewDetails(page);
   await capture("check-review-finding-location");
@@ -93,7 +96,10 @@ test("permissions", async ({ page, launchApp, capture }) => {
           getStatus: async () => "undetermined",
           request: async () => (++cameraRequestCount === 1 ? "denied" : "blocked"),
         },
-        locationPermission: { getStatus: async () => "undetermined", request: async () => "denied" },
+        locationPermission: {
+          getStatus: async () => "undetermined",
+          request: async () => "denied",
+        },
       };
     },
   });

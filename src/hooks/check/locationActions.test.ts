@@ -6,7 +6,11 @@ import { createFakePermission } from "@test/fakes/fakePlatform";
 
 import { createCheckFlow } from "./checkFlow";
 
-const ORIGIN_FIX = { type: "found", coordinates: { lat: 0, lon: 0 }, isApproximate: false } as const;
+const ORIGIN_FIX = {
+  type: "found",
+  coordinates: { lat: 0, lon: 0 },
+  isApproximate: false,
+} as const;
 
 async function startCheckWithPendingFix() {
   const check = await startCheckFlow();

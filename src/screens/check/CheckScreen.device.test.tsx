@@ -19,14 +19,13 @@ async function setForeground({ platform }: TestPhone, isInForeground: boolean) {
   await act(async () => platform.isInForeground.setValue(isInForeground));
 }
 
-afterEach(() => {
-  jest.useRealTimers();
-  resetFakeCamera();
-});
+afterEach(resetFakeCamera);
 
 describe("camera", () => {
   test("Continue without photo is chosen once for the whole check", async () => {
-    await startCheck(await createPhoneWithBasil({ cameraPermission: createFakePermission("blocked") }));
+    await startCheck(
+      await createPhoneWithBasil({ cameraPermission: createFakePermission("blocked") }),
+    );
 
     await pressControl("Continue without photo");
     for (const label of ["Healthy", "Treat", "Watch"]) {
@@ -74,12 +73,9 @@ describe("camera", () => {
   test("the shutter works again after a capture that never settles", async () => {
     fakeCamera.takePictureAsync = () => new Promise(() => {});
     await startCheck(await createPhoneWithBasil());
-    await screen.findByRole("button", { name: "Take photo", disabled: false });
-    jest.useFakeTimers();
     await pressControl("Take photo");
 
-    await act(() => jest.advanceTimersByTimeAsync(8000));
-    expect(screen.getByText("That photo didn't work. Try again.")).toBeOnTheScreen();
+    await screen.findByText("That photo didn't work. Try again.");
     resetFakeCamera();
     await pressControl("Take photo");
 

@@ -35,7 +35,9 @@ test("a check takes 11 taps from Start check to saved, by role and label alone",
   for (const [role, name] of taps) await pressControl(name, role);
 
   expect(
-    await screen.findByRole("button", { name: /Treat, Low confidence, leaves Healthy Treat Watch/ }),
+    await screen.findByRole("button", {
+      name: /Treat, Low confidence, leaves Healthy Treat Watch/,
+    }),
   ).toBeOnTheScreen();
 });
 
@@ -96,7 +98,7 @@ test("a double tap on Save saves one check", async () => {
   await openReview(phone);
   const saveButton = await screen.findByRole("button", { name: "Save" });
 
-  act(() => {
+  await act(async () => {
     fireEvent.press(saveButton);
     fireEvent.press(saveButton);
   });
@@ -137,7 +139,9 @@ test("with no storage for photos, the check saves without them and says so", asy
   await screen.findByText(/^Storage is full/);
 
   expect(await saveCheck(phone)).toMatchObject({ status: Treat, photos: [] });
-  expect(screen.getByText("Check saved, but storage is too full for its photos.")).toBeOnTheScreen();
+  expect(
+    screen.getByText("Check saved, but storage is too full for its photos."),
+  ).toBeOnTheScreen();
 });
 
 test("with no storage for the database, the entries stay on screen until Save works", async () => {
@@ -152,6 +156,18 @@ test("with no storage for the database, the entries stay on screen until Save wo
   await screen.findByText(/^Couldn't save. Your check is still here/);
   await connection.executeScript("PRAGMA query_only = OFF");
   expect(await saveCheck(phone)).toMatchObject({ status: Treat, note: "Brown rings" });
+});
+
+test("a note typed before the app is killed is there after Resume", async () => {
+  const phone = await createPhoneWithBasil();
+  await openReview(phone);
+  await enterText("Field note", "Brown rings");
+  screen.unmount();
+  await renderApp(phone);
+
+  await pressControl("Resume the check of Basil");
+
+  expect(await screen.findByLabelText("Field note")).toHaveDisplayValue("Brown rings");
 });
 
 describe("after the app is killed on leaf 2", () => {

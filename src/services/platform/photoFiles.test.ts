@@ -50,7 +50,9 @@ test("a photo loads after the system has cleared the cache", async () => {
 });
 
 test("saving rejects when the source file is gone", async () => {
-  await expect(expoPhotoFiles.saveFile("file:///mock/cache/gone.jpg", "leaf.jpg")).rejects.toThrow();
+  await expect(
+    expoPhotoFiles.saveFile("file:///mock/cache/gone.jpg", "leaf.jpg"),
+  ).rejects.toThrow();
 });
 
 test("a photo is read as base64, and a missing one as null", async () => {
