@@ -11,10 +11,12 @@ export const MAX_LENGTHS = {
   careNote: 1000,
 } as const;
 
+export type TextSchema = StringSchema<string>;
+
 function createTextSchema(
   cleanText: (text: string) => string,
   maxLength: number,
-): StringSchema<string> {
+): TextSchema {
   return string()
     .defined()
     .transform(cleanText)
@@ -29,30 +31,32 @@ function createTextSchema(
     });
 }
 
-export const plantFormSchema = object({
+export const PLANT_FIELD_SCHEMAS = {
   name: createTextSchema(cleanSingleLineText, MAX_LENGTHS.plantName).required(
     "Give your plant a name.",
   ),
   species: createTextSchema(cleanSingleLineText, MAX_LENGTHS.species),
   locationLabel: createTextSchema(cleanSingleLineText, MAX_LENGTHS.locationLabel),
-});
+};
+
+export const plantFormSchema = object(PLANT_FIELD_SCHEMAS);
 
 /** An empty string stands for an omitted optional field. */
 export type PlantFormValues = InferType<typeof plantFormSchema>;
 
 export const checkNoteSchema = createTextSchema(cleanMultilineText, MAX_LENGTHS.checkNote);
 
-/** Returns the message for an invalid `note`, or undefined for a valid one. */
-export function getCheckNoteError(note: string): string | undefined {
+export const careNoteSchema = createTextSchema(cleanMultilineText, MAX_LENGTHS.careNote).required(
+  "Write something first.",
+);
+
+/** Returns the message for an invalid `text`, or undefined for a valid one. */
+export function getValidationMessage(schema: TextSchema, text: string): string | undefined {
   try {
-    checkNoteSchema.validateSync(note);
+    schema.validateSync(text);
     return undefined;
   } catch (error) {
     if (error instanceof ValidationError) return error.message;
     throw error;
   }
 }
-
-export const careNoteSchema = createTextSchema(cleanMultilineText, MAX_LENGTHS.careNote).required(
-  "Write something first.",
-);

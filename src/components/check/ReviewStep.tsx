@@ -12,7 +12,7 @@ import { useToday } from "@/contexts/TodayContext";
 import { formatStepTitle, getDraftSeverities } from "@/domain/checkDraft";
 import { formatDayAndTime } from "@/domain/dates";
 import { capitalizeText } from "@/domain/text";
-import { getCheckNoteError, MAX_LENGTHS } from "@/domain/validation";
+import { checkNoteSchema, getValidationMessage, MAX_LENGTHS } from "@/domain/validation";
 import { useSetting } from "@/hooks/app/useSettings";
 import type { CheckFlow } from "@/hooks/check/checkFlow";
 import type { CheckExit } from "@/hooks/check/useCheckExit";
@@ -41,7 +41,7 @@ export function ReviewStep({
   const draft = useStore(flow.store, (state) => state.draft);
   const getPhotoUri = useLeafPhotoUris(flow);
   const noteInput = useRef<TextInput>(null);
-  const noteError = getCheckNoteError(draft.note);
+  const noteError = getValidationMessage(checkNoteSchema, draft.note);
   const leaves = getDraftSeverities(draft);
 
   const footer = (

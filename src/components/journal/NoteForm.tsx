@@ -5,10 +5,12 @@ import { Button } from "@/components/ui/Button";
 import { FormTextField } from "@/components/ui/FormTextField";
 import { NavigationHeader } from "@/components/ui/NavigationHeader";
 import { ScrollScreen } from "@/components/ui/ScrollScreen";
-import type { NoteFormState } from "@/hooks/journal/useNoteForm";
+import type { TextSchema } from "@/domain/validation";
+import type { EditForm } from "@/hooks/ui/useEditForm";
 
 interface NoteFormProps {
-  form: NoteFormState;
+  editForm: EditForm<{ text: string }>;
+  schema: TextSchema;
   title: string;
   subtitle: string | undefined;
   label: string;
@@ -20,7 +22,7 @@ interface NoteFormProps {
 }
 
 export function NoteForm({
-  form,
+  editForm: { form, isSaving, submitForm },
   title,
   subtitle,
   deletionMessage,
@@ -33,9 +35,9 @@ export function NoteForm({
       footer={
         <Button
           label="Save"
-          isLoading={form.isSaving}
+          isLoading={isSaving}
           isDisabled={deletionMessage !== undefined}
-          onPress={form.saveNote}
+          onPress={submitForm}
         />
       }
     >

@@ -6,6 +6,8 @@ import {
   type FieldValues,
 } from "react-hook-form";
 
+import { getValidationMessage, type TextSchema } from "@/domain/validation";
+
 import { TextField } from "./TextField";
 
 interface FormTextFieldProps<Values extends FieldValues> extends Omit<
@@ -14,18 +16,20 @@ interface FormTextFieldProps<Values extends FieldValues> extends Omit<
 > {
   control: Control<Values>;
   name: FieldPathByValue<Values, string>;
+  schema: TextSchema;
 }
 
 /** A `TextField` bound to one field of a react-hook-form form. */
 export function FormTextField<Values extends FieldValues>({
   control,
   name,
+  schema,
   ...fieldProps
 }: FormTextFieldProps<Values>): ReactElement {
   const {
     field: { ref, value, onChange, onBlur },
     fieldState: { error },
-  } = useController({ control, name });
+  } = useController({ control, name, rules: { validate: (text) => getValidationMessage(schema, text) } });
   return (
     <TextField
       ref={ref}

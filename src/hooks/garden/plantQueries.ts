@@ -5,6 +5,7 @@ import type { GardenPlant } from "@/domain/records";
 import type { PlantFormValues } from "@/domain/validation";
 
 import { JOURNAL_KEY, useJournalMutation, type JournalMutation } from "../app/journalQueries";
+import { showSuccessToast } from "../ui/toast";
 
 const GARDEN_KEY = [JOURNAL_KEY, "garden"];
 
@@ -25,7 +26,8 @@ export function usePlant(plantId: string | undefined): UseQueryResult<GardenPlan
 export function useSavePlant(plantId: string | undefined): JournalMutation<PlantFormValues> {
   const { plants } = useServices();
   return useJournalMutation(async (values: PlantFormValues) => {
-    if (plantId === undefined) await plants.createPlant(values);
-    else await plants.updatePlant(plantId, values);
+    if (plantId !== undefined) return plants.updatePlant(plantId, values);
+    await plants.createPlant(values);
+    showSuccessToast("Added to your garden");
   }, "Couldn't save the plant. Free up some storage and try again.");
 }

@@ -17,9 +17,9 @@ export function useCareNotes(plantId: string): UseQueryResult<CareNote[]> {
 export function useSaveCareNote(
   plantId: string,
   careNoteId: string | undefined,
-): JournalMutation<string> {
+): JournalMutation<{ text: string }> {
   const { careNotes } = useServices();
-  return useJournalMutation(async (text: string) => {
+  return useJournalMutation(async ({ text }) => {
     if (careNoteId === undefined) await careNotes.createCareNote(plantId, text);
     else await careNotes.updateCareNote(careNoteId, text);
   }, "Couldn't save the note. Free up some storage and try again.");

@@ -46,10 +46,10 @@ export function useCheckDetail(checkId: string): UseQueryResult<CheckDetail | nu
   });
 }
 
-export function useSaveCheckNote(checkId: Check["id"]): JournalMutation<string> {
+export function useSaveCheckNote(checkId: Check["id"]): JournalMutation<{ text: string }> {
   const { checks } = useServices();
   return useJournalMutation(
-    (note: string) => checks.updateCheckNote(checkId, note),
+    ({ text }) => checks.updateCheckNote(checkId, text),
     "Couldn't save the note. Free up some storage and try again.",
   );
 }

@@ -4,7 +4,7 @@ import { NoteForm } from "@/components/journal/NoteForm";
 import { checkNoteSchema, MAX_LENGTHS } from "@/domain/validation";
 import { usePlant } from "@/hooks/garden/plantQueries";
 import { useCheckDetail, useSaveCheckNote } from "@/hooks/journal/checkQueries";
-import { useNoteForm } from "@/hooks/journal/useNoteForm";
+import { useEditForm } from "@/hooks/ui/useEditForm";
 import type { RootScreenProps } from "@/navigation/paramLists";
 
 /** Opens from the check detail, which has loaded the check. */
@@ -12,11 +12,12 @@ export function CheckNoteFormScreen({ route }: RootScreenProps<"CheckNoteForm">)
   const { checkId } = route.params;
   const check = useCheckDetail(checkId).data?.check;
   const plant = usePlant(check?.plantId).data;
-  const form = useNoteForm(checkNoteSchema, check?.note ?? "", useSaveCheckNote(checkId));
+  const editForm = useEditForm({ text: check?.note ?? "" }, useSaveCheckNote(checkId));
 
   return (
     <NoteForm
-      form={form}
+      editForm={editForm}
+      schema={checkNoteSchema}
       title="Edit note"
       subtitle={plant?.name}
       label="Field note"

@@ -6,7 +6,7 @@ import { careNoteSchema, MAX_LENGTHS } from "@/domain/validation";
 import { usePlant } from "@/hooks/garden/plantQueries";
 import { useCareNotes, useSaveCareNote } from "@/hooks/journal/careNoteQueries";
 import { useDeleteRecord } from "@/hooks/journal/useDeleteRecord";
-import { useNoteForm } from "@/hooks/journal/useNoteForm";
+import { useEditForm } from "@/hooks/ui/useEditForm";
 import type { RootScreenProps } from "@/navigation/paramLists";
 
 /** Opens from the care plan, which has loaded the notes. */
@@ -16,12 +16,13 @@ export function CareNoteFormScreen({ route }: RootScreenProps<"CareNoteForm">): 
   // If sync deletes the note during editing, the text is saved as a new note.
   const careNote = useCareNotes(plantId).data?.find(({ id }) => id === careNoteId);
   const saveMutation = useSaveCareNote(plantId, careNote?.id);
-  const form = useNoteForm(careNoteSchema, careNote?.text ?? "", saveMutation);
-  const deleteCareNote = useDeleteRecord("careNote", form.closeForm);
+  const editForm = useEditForm({ text: careNote?.text ?? "" }, saveMutation);
+  const deleteCareNote = useDeleteRecord("careNote", editForm.closeForm);
 
   return (
     <NoteForm
-      form={form}
+      editForm={editForm}
+      schema={careNoteSchema}
       title={careNoteId === undefined ? "New note" : "Edit note"}
       subtitle={plant?.name}
       label="Care note"

@@ -9,7 +9,7 @@ import { NavigationHeader } from "@/components/ui/NavigationHeader";
 import { ScrollScreen } from "@/components/ui/ScrollScreen";
 import { Thumbnail } from "@/components/ui/Thumbnail";
 import { SPACING } from "@/constants/layout";
-import { MAX_LENGTHS } from "@/domain/validation";
+import { MAX_LENGTHS, PLANT_FIELD_SCHEMAS } from "@/domain/validation";
 import { usePlant } from "@/hooks/garden/plantQueries";
 import { usePlantForm } from "@/hooks/garden/usePlantForm";
 import type { RootScreenProps } from "@/navigation/paramLists";
@@ -17,14 +17,14 @@ import type { RootScreenProps } from "@/navigation/paramLists";
 export function PlantFormScreen({ route }: RootScreenProps<"PlantForm">): ReactElement {
   const plant = usePlant(route.params?.plantId).data ?? null;
   const isNew = route.params === undefined;
-  const { form, isSaving, savePlant, deletePlant } = usePlantForm(plant);
+  const { form, isSaving, submitForm, deletePlant } = usePlantForm(plant);
   const { control, setFocus, setValue } = form;
   const locationLabel = useWatch({ control, name: "locationLabel" });
 
   return (
     <ScrollScreen
       header={<NavigationHeader title={isNew ? "New plant" : "Edit plant"} leadingButton="close" />}
-      footer={<Button label="Save" isLoading={isSaving} onPress={savePlant} />}
+      footer={<Button label="Save" isLoading={isSaving} onPress={submitForm} />}
     >
       <View style={styles.thumbnail}>
         <Thumbnail
@@ -37,6 +37,7 @@ export function PlantFormScreen({ route }: RootScreenProps<"PlantForm">): ReactE
         <FormTextField
           control={control}
           name="name"
+          schema={PLANT_FIELD_SCHEMAS.name}
           label="Name"
           placeholder="e.g. Roma tomato"
           characterLimit={MAX_LENGTHS.plantName}
@@ -48,6 +49,7 @@ export function PlantFormScreen({ route }: RootScreenProps<"PlantForm">): ReactE
         <FormTextField
           control={control}
           name="species"
+          schema={PLANT_FIELD_SCHEMAS.species}
           label="Species"
           isOptional
           placeholder="e.g. Solanum lycopersicum"
@@ -60,12 +62,13 @@ export function PlantFormScreen({ route }: RootScreenProps<"PlantForm">): ReactE
         <FormTextField
           control={control}
           name="locationLabel"
+          schema={PLANT_FIELD_SCHEMAS.locationLabel}
           label="Where it grows"
           isOptional
           placeholder="e.g. Greenhouse"
           characterLimit={MAX_LENGTHS.locationLabel}
           enterKeyHint="done"
-          onSubmitEditing={savePlant}
+          onSubmitEditing={submitForm}
         />
       </View>
       <LocationSuggestions

@@ -1,0 +1,43 @@
+import { useNavigation } from "@react-navigation/native";
+import { useForm, useWatch, type DefaultValues, type UseFormReturn } from "react-hook-form";
+import { shallow } from "zustand/shallow";
+
+import { useDiscardGuard } from "./useDiscardGuard";
+import type { JournalMutation } from "../app/journalQueries";
+
+export interface EditForm<Values extends Record<string, string>> {
+  form: UseFormReturn<Values>;
+  isSaving: boolean;
+  /** Validates the fields, saves them and closes the form. */
+  submitForm: () => void;
+  /** Goes back without asking about unsaved text. */
+  closeForm: () => void;
+  disableDiscardGuard: () => void;
+}
+
+/** The state of a screen that edits one record and asks before it drops unsaved text. */
+export function useEditForm<Values extends Record<string, string>>(
+  defaultValues: DefaultValues<Values>,
+  saveMutation: JournalMutation<Values>,
+): EditForm<Values> {
+  const navigation = useNavigation();
+  const form = useForm<Values>({ mode: "onChange", defaultValues });
+  // formState.isDirty changes only after the asynchronous validation.
+  const values = useWatch({ control: form.control });
+  const disableDiscardGuard = useDiscardGuard(!shallow<unknown>(values, form.formState.defaultValues));
+
+  function closeForm(): void {
+    disableDiscardGuard();
+    navigation.goBack();
+  }
+
+  const submitForm = form.handleSubmit((validValues) => saveMutation.mutate(validValues, closeForm));
+
+  return {
+    form,
+    isSaving: saveMutation.isPending,
+    submitForm: () => void submitForm(),
+    closeForm,
+    disableDiscardGuard,
+  };
+}
