@@ -13,10 +13,7 @@ export const MAX_LENGTHS = {
 
 export type TextSchema = StringSchema<string>;
 
-function createTextSchema(
-  cleanText: (text: string) => string,
-  maxLength: number,
-): TextSchema {
+function createTextSchema(cleanText: (text: string) => string, maxLength: number): TextSchema {
   return string()
     .defined()
     .transform(cleanText)

@@ -29,7 +29,11 @@ export function FormTextField<Values extends FieldValues>({
   const {
     field: { ref, value, onChange, onBlur },
     fieldState: { error },
-  } = useController({ control, name, rules: { validate: (text) => getValidationMessage(schema, text) } });
+  } = useController({
+    control,
+    name,
+    rules: { validate: (text) => getValidationMessage(schema, text) },
+  });
   return (
     <TextField
       ref={ref}

@@ -24,14 +24,18 @@ export function useEditForm<Values extends Record<string, string>>(
   const form = useForm<Values>({ mode: "onChange", defaultValues });
   // formState.isDirty changes only after the asynchronous validation.
   const values = useWatch({ control: form.control });
-  const disableDiscardGuard = useDiscardGuard(!shallow<unknown>(values, form.formState.defaultValues));
+  const disableDiscardGuard = useDiscardGuard(
+    !shallow<unknown>(values, form.formState.defaultValues),
+  );
 
   function closeForm(): void {
     disableDiscardGuard();
     navigation.goBack();
   }
 
-  const submitForm = form.handleSubmit((validValues) => saveMutation.mutate(validValues, closeForm));
+  const submitForm = form.handleSubmit((validValues) =>
+    saveMutation.mutate(validValues, closeForm),
+  );
 
   return {
     form,
