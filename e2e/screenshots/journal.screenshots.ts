@@ -210,7 +210,6 @@ test("unreadable checks and notes", async ({ page, launchApp, capture }) => {
   await capture("journal-error");
 
   await openTab(page, "Care plan");
-  await scrollList(page, 400);
   await capture("care-plan-error");
 });
 

@@ -59,6 +59,7 @@ function PhotoPage({
           uri={uri}
           label={`Photo of leaf ${leafIndex}`}
           contentFit="contain"
+          isZoomable
           style={styles.photo}
           placeholder={
             <View style={styles.placeholder}>

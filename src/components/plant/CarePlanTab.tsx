@@ -5,7 +5,6 @@ import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
-import { ErrorState } from "@/components/ui/ErrorState";
 import { Footnote } from "@/components/ui/Footnote";
 import { ListGroup, ListRow } from "@/components/ui/ListRow";
 import { Skeleton } from "@/components/ui/Skeleton";
@@ -49,7 +48,18 @@ export function CarePlanTab({ plant, onScroll }: CarePlanTabProps): ReactElement
   );
   const emptyContent = {
     pending: <Skeleton label="Loading care notes" heights={[68, 68]} />,
-    error: <ErrorState title="Couldn't load your notes" onRetry={() => void refetch()} />,
+    error: (
+      <ListGroup>
+        <ListRow
+          icon="alert-circle-outline"
+          title="Couldn't load your notes"
+          isError
+          accessory={
+            <Button label="Retry" variant="secondary" size="small" onPress={() => void refetch()} />
+          }
+        />
+      </ListGroup>
+    ),
     success: (
       <ListGroup>
         <ListRow

@@ -21,34 +21,41 @@ interface PlantBackdropProps {
 
 /** Fills its parent with the latest photo, or with a drawing if there is none. */
 export function PlantBackdrop({ plant, isProminent }: PlantBackdropProps): ReactElement {
-  const paddingTop = useSafeAreaInsets().top + SPACING.xs;
+  const top = useSafeAreaInsets().top + SPACING.xs;
   const uri = usePhotoUri(plant.latestPhotoPath);
-  const illustration = plant.latestCheck ? (
-    <LeafDiagram severity={plant.latestCheck.status} height={ILLUSTRATION_SIZE} />
-  ) : (
-    <Illustration name="logo" size={ILLUSTRATION_SIZE} />
-  );
   return (
-    <View style={StyleSheet.absoluteFill}>
+    <View style={styles.backdrop}>
       <Photo
         uri={uri}
         style={styles.photo}
-        placeholder={
-          <LinearGradient colors={FOREST_GRADIENT} style={[styles.placeholder, { paddingTop }]}>
-            {isProminent && illustration}
-          </LinearGradient>
-        }
+        placeholder={<LinearGradient colors={FOREST_GRADIENT} style={StyleSheet.absoluteFill} />}
       />
       <LinearGradient
         colors={[control, isProminent ? transparent : control]}
-        locations={[0.12, 0.45]}
+        locations={[0.1, 0.35]}
         style={StyleSheet.absoluteFill}
       />
+      {uri === null && isProminent && (
+        <View style={[styles.illustration, { top }]}>
+          {plant.latestCheck ? (
+            <LeafDiagram severity={plant.latestCheck.status} height={ILLUSTRATION_SIZE} />
+          ) : (
+            <Illustration name="logo" size={ILLUSTRATION_SIZE} />
+          )}
+        </View>
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  photo: { flex: 1, borderRadius: 0, backgroundColor: OVERLAY_COLORS.background },
-  placeholder: { ...StyleSheet.absoluteFill, alignItems: "center" },
+  backdrop: { ...StyleSheet.absoluteFill, justifyContent: "center", overflow: "hidden" },
+  // The photo keeps its size while the header collapses, because a resized image is decoded again.
+  photo: {
+    width: "100%",
+    aspectRatio: 1,
+    borderRadius: 0,
+    backgroundColor: OVERLAY_COLORS.background,
+  },
+  illustration: { position: "absolute", alignSelf: "center" },
 });

@@ -14,6 +14,8 @@ interface PhotoProps {
   /** Keep it constant to cross-fade from one `uri` to the next, with no blank frame. */
   recyclingKey?: string;
   contentFit?: ImageContentFit;
+  /** Decodes the photo at its full resolution instead of the size of its frame. */
+  isZoomable?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -23,6 +25,7 @@ export function Photo({
   label = "",
   recyclingKey,
   contentFit = "cover",
+  isZoomable = false,
   style,
 }: PhotoProps): ReactElement {
   const backgroundColor = useTheme().colors.primaryContainer;
@@ -38,6 +41,7 @@ export function Photo({
           accessible={label !== ""}
           accessibilityLabel={label}
           contentFit={contentFit}
+          allowDownscaling={!isZoomable}
           // A disk cache would keep copies of photos after they are deleted.
           cachePolicy="memory"
           transition={TRANSITION_DURATION_MS}
