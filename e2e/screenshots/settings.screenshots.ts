@@ -137,5 +137,6 @@ test("interrupted restore", async ({ page, fakeServer, launchApp, capture }) => 
   await capture("restore-progress");
 
   await expect(page.getByText("The rest is on its way")).toBeVisible({ timeout: 30_000 });
+  await expect(page.getByText("their backup was turned on")).toBeVisible();
   await capture("restore-interrupted");
 });

@@ -9,7 +9,7 @@ export function openMainTab(page: Page, name: "Garden" | "Signals" | "Settings")
 /** Ends on the Settings tab. */
 export async function waitUntilSynced(page: Page): Promise<void> {
   await openMainTab(page, "Settings");
-  await page.getByText("All caught up").waitFor();
+  await page.getByText("No changes waiting").waitFor();
 }
 
 /** From any tab to the recovery code, which it reads from the screen, and back to Settings. */

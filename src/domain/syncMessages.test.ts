@@ -3,7 +3,7 @@ import { formatSyncProgress, formatSyncSummary } from "./syncMessages";
 const EMPTY_SUMMARY = { pendingCheckCount: 0, otherPendingCount: 0, failureCount: 0, failures: [] };
 
 test.each([
-  [{}, { title: "All caught up" }],
+  [{}, { title: "No changes waiting" }],
   [{ pendingCheckCount: 1 }, { title: "1 check pending" }],
   [
     { pendingCheckCount: 3, otherPendingCount: 2 },

@@ -41,7 +41,7 @@ export function formatSyncSummary(summary: SyncSummary): { title: string; detail
     return { title: `${formatCount(otherPendingCount, "change")} waiting` };
   }
   if (failureCount > 0) return { title: `${formatCount(failureCount, "change")} failed` };
-  return { title: "All caught up" };
+  return { title: "No changes waiting" };
 }
 
 export function formatSyncProgress(progress: SyncProgress): string {

@@ -4,7 +4,6 @@ import { SharingConsentSheet } from "@/components/signals/SharingConsentSheet";
 import { ListGroup } from "@/components/ui/ListRow";
 import { SectionHeading } from "@/components/ui/SectionHeading";
 import { useSetting } from "@/hooks/app/useSettings";
-import { useSyncState } from "@/hooks/settings/syncQueries";
 import { usePrivacyControls } from "@/hooks/settings/usePrivacyControls";
 
 import { LocationBackupNote } from "./LocationBackupNote";
@@ -13,7 +12,6 @@ import { SwitchRow } from "./SwitchRow";
 export function PrivacySection(): ReactElement {
   const shareSignals = useSetting("shareSignals");
   const backUpLocations = useSetting("backUpLocations");
-  const hasEnabledLocationBackup = useSyncState("hasEnabledLocationBackup");
   const { disableSharing, setBackUpLocations } = usePrivacyControls();
   const [isConsentVisible, setIsConsentVisible] = useState(false);
 
@@ -36,7 +34,7 @@ export function PrivacySection(): ReactElement {
           onChange={setBackUpLocations}
         />
       </ListGroup>
-      {backUpLocations && hasEnabledLocationBackup && <LocationBackupNote />}
+      <LocationBackupNote />
       <SharingConsentSheet
         isVisible={isConsentVisible}
         onClose={() => setIsConsentVisible(false)}

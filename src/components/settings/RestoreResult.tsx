@@ -5,8 +5,6 @@ import { LeafEmblem } from "@/components/ui/LeafEmblem";
 import { formatCount } from "@/domain/text";
 import type { AcceptedOutcome } from "@/hooks/settings/useRestoreForm";
 
-import { LocationBackupNote } from "./LocationBackupNote";
-
 export function RestoreResult({ outcome }: { outcome: AcceptedOutcome }): ReactElement {
   if (outcome.type === "interrupted") {
     return (
@@ -22,13 +20,10 @@ export function RestoreResult({ outcome }: { outcome: AcceptedOutcome }): ReactE
       ? "That journal had nothing new for this phone."
       : `${formatCount(outcome.recordCount, "record")} came to this phone.`;
   return (
-    <>
-      <EmptyState
-        illustration={<LeafEmblem icon="checkmark-circle" />}
-        title="Your journal is back"
-        message={`${arrivalMessage} The code you entered is now this phone's code too.`}
-      />
-      {outcome.hasEnabledLocationBackup && <LocationBackupNote />}
-    </>
+    <EmptyState
+      illustration={<LeafEmblem icon="checkmark-circle" />}
+      title="Your journal is back"
+      message={`${arrivalMessage} The code you entered is now this phone's code too.`}
+    />
   );
 }

@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { StyleSheet, useWindowDimensions } from "react-native";
 
+import { LocationBackupNote } from "@/components/settings/LocationBackupNote";
 import { RestoreResult } from "@/components/settings/RestoreResult";
 import { ScreenIntro } from "@/components/settings/ScreenIntro";
 import { TransferFacts } from "@/components/settings/TransferFacts";
@@ -34,6 +35,7 @@ export function RestoreJournalScreen({
         footer={<Button label="Go to my garden" onPress={openGarden} />}
       >
         <RestoreResult outcome={acceptedOutcome} />
+        <LocationBackupNote />
       </ScrollScreen>
     );
   }
