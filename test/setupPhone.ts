@@ -2,9 +2,13 @@ import "react-native-gesture-handler/jestSetup";
 
 import { timeoutManager } from "@tanstack/react-query";
 import { configure } from "@testing-library/react-native";
+import { Platform } from "react-native";
 
 // The first render of a screen loads its modules, which takes longer than the default second.
 configure({ asyncUtilTimeout: 20_000 });
+
+// Animated then finishes at once, so that a toast does not keep updating outside act().
+Object.defineProperty(Platform, "isDisableAnimations", { value: true });
 
 // The garbage collection timers of react-query would keep Jest alive for five minutes.
 timeoutManager.setTimeoutProvider({

@@ -1,4 +1,5 @@
-import { screen, userEvent, waitFor } from "@testing-library/react-native";
+import { act, screen, waitFor } from "@testing-library/react-native";
+import { setTimeout as delay } from "node:timers/promises";
 
 import { formatRecoveryCode } from "@/domain/recoveryCode";
 import { createCareNote, createCheck, createPlant } from "@test/factories";
@@ -11,6 +12,8 @@ const OTHER_CODE = formatRecoveryCode("3f2b8c1e-5a47-4d09-9c6e-71b0d2a4e8f5");
 async function openSettings(phone: { platform: FakePlatform }) {
   await renderApp(phone);
   await pressControl("Settings", "tab");
+  // The tab navigator updates its state from a 32 ms timer after each transition.
+  await act(() => delay(50));
   await screen.findByRole("button", { name: "Sync now" });
 }
 
@@ -57,7 +60,7 @@ test("sharing stays off until the consent sheet is accepted", async () => {
 
   await pressControl(name, "switch");
   expect(screen.getByRole("switch", { name, includeHiddenElements: true })).not.toBeChecked();
-  await userEvent.press(screen.getByRole("button", { name: "Start sharing" }));
+  await pressControl("Start sharing");
 
   expect(await screen.findByRole("switch", { name, checked: true })).toBeOnTheScreen();
 });
