@@ -85,7 +85,6 @@ test("summaries and typed areas", async ({ page, launchApp, fakeServer, capture 
   addSignals(fakeServer, "upbpg", Severity.Healthy, 4);
   const cityCells = getCellGrid("dr5ru", 9, 15).flat();
   cityCells.forEach((geohash, index) => {
-    if (geohash === null) return;
     addSignals(fakeServer, geohash, Severity.Healthy, (index * 37) % 90);
     addSignals(fakeServer, geohash, Severity.Watch, (index * 11) % 60);
   });

@@ -27,8 +27,8 @@ test("the grid crosses the antimeridian in both directions", () => {
 });
 
 test("the grid has no cells beyond a pole", () => {
-  expect(getCellGrid("zzzzz", 3, 1)).toEqual([[null], ["zzzzz"], ["zzzzx"]]);
-  expect(getCellGrid("00000", 3, 1)).toEqual([["00002"], ["00000"], [null]]);
+  expect(getCellGrid("zzzzz", 3, 1)).toEqual([["zzzzz"], ["zzzzx"]]);
+  expect(getCellGrid("00000", 3, 1)).toEqual([["00002"], ["00000"]]);
 });
 
 test("a query at a pole repeats no prefix", () => {
@@ -44,7 +44,7 @@ test("the query covers every cell of the map, anywhere and for any prefix length
       const prefixes = getNeighborPrefixes(geohash);
       return getCellGrid(getCenterCell(geohash), 5, 7)
         .flat()
-        .every((cell) => cell === null || prefixes.some((prefix) => cell.startsWith(prefix)));
+        .every((cell) => prefixes.some((prefix) => cell.startsWith(prefix)));
     }),
   );
 });

@@ -24,29 +24,27 @@ export function getCenterCell(geohash: string): string {
   return encode(lat, lon, REGION_PRECISION);
 }
 
-/** The offsets count cells. Returns null beyond a pole, where ngeohash would repeat a cell. */
-function getNeighborCell(geohash: string, northOffset: number, eastOffset: number): string | null {
-  const { latitude, longitude, error } = decode(geohash);
-  const lat = latitude + 2 * error.latitude * northOffset;
-  const lon = ((longitude + 2 * error.longitude * eastOffset + 540) % 360) - 180;
-  return Math.abs(lat) > 90 ? null : encode(lat, lon, geohash.length);
+function wrapLongitude(lon: number): number {
+  return ((lon + 540) % 360) - 180;
 }
 
 function listOffsets(count: number): number[] {
   return Array.from({ length: count }, (_, index) => index - (count - 1) / 2);
 }
 
-/** Returns the cells around `geohash`, north to south and west to east. Both counts are odd. */
-export function getCellGrid(
-  geohash: string,
-  rowCount: number,
-  columnCount: number,
-): (string | null)[][] {
-  return listOffsets(rowCount).map((southOffset) =>
-    listOffsets(columnCount).map((eastOffset) =>
-      getNeighborCell(geohash, -southOffset, eastOffset),
-    ),
+/**
+ * Returns the cells around `geohash`, north to south and west to east. Both counts are odd.
+ * Rows beyond a pole are left out, where the neighbours of ngeohash would repeat.
+ */
+export function getCellGrid(geohash: string, rowCount: number, columnCount: number): string[][] {
+  const { latitude, longitude, error } = decode(geohash);
+  const rowLatitudes = listOffsets(rowCount)
+    .map((offset) => latitude - 2 * error.latitude * offset)
+    .filter((lat) => Math.abs(lat) < 90);
+  const columnLongitudes = listOffsets(columnCount).map((offset) =>
+    wrapLongitude(longitude + 2 * error.longitude * offset),
   );
+  return rowLatitudes.map((lat) => columnLongitudes.map((lon) => encode(lat, lon, geohash.length)));
 }
 
 /** Areas with the same query prefix have the same response, and share a cache entry. */
@@ -57,9 +55,7 @@ export function getQueryPrefix(geohash: string): string {
 /** Returns the prefixes to send for `geohash`. A shorter prefix covers its own surroundings. */
 export function getNeighborPrefixes(geohash: string): string[] {
   if (geohash.length < QUERY_PRECISION) return [geohash];
-  return getCellGrid(getQueryPrefix(geohash), 3, 3)
-    .flat()
-    .filter((prefix) => prefix !== null);
+  return getCellGrid(getQueryPrefix(geohash), 3, 3).flat();
 }
 
 /** A cell's height is the same everywhere, and its width shrinks towards the poles. */

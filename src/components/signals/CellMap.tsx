@@ -27,18 +27,19 @@ export function CellMap({ regions, frame }: CellMapProps): ReactElement {
   const regionsByGeohash = new Map(regions.map((region) => [region.geohash, region]));
   const selectedRegion = regionsByGeohash.get(sheet.geohash);
 
-  function renderCell(geohash: string | null, columnIndex: number): ReactElement {
-    const region = geohash === null ? undefined : regionsByGeohash.get(geohash);
+  function renderCell(geohash: string): ReactElement {
+    const region = regionsByGeohash.get(geohash);
     return (
-      <View key={columnIndex} style={styles.slot}>
-        {region && (
+      <View key={geohash} style={styles.slot}>
+        {region ? (
           <RegionCell
             region={region}
             frame={frame}
-            onPress={() => setSheet({ geohash: region.geohash, isVisible: true })}
+            onPress={() => setSheet({ geohash, isVisible: true })}
           />
+        ) : (
+          <EmptyCell />
         )}
-        {!region && geohash !== null && <EmptyCell />}
       </View>
     );
   }

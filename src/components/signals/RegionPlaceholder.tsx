@@ -32,7 +32,7 @@ export function RegionPlaceholder({
       return (
         <ErrorState
           title="Couldn't load signals"
-          message="Your own checks are safe. Try again in a moment."
+          message="Your own checks are safe. Try again shortly."
           onRetry={onRetry}
         />
       );
