@@ -41,17 +41,22 @@ function createPastCheck(daysAgo: number, severity: Severity = Healthy) {
   });
 }
 
+async function waitUntilLoaded() {
+  await waitFor(() => expect(screen.queryByLabelText(/^Loading/)).not.toBeOnTheScreen());
+}
+
 /** Launches the app offline. */
 async function openPlant() {
   phone.platform.isOnline.setValue(false);
   await renderApp(phone);
   await pressControl(/^Basil/);
-  await waitFor(() => expect(screen.queryByLabelText(/^Loading/)).not.toBeOnTheScreen());
+  await waitUntilLoaded();
 }
 
 async function openCarePlan() {
   await openPlant();
   await pressControl("Care plan", "tab");
+  await waitUntilLoaded();
 }
 
 function goOnline() {
