@@ -12,7 +12,7 @@ export async function startCheckFlow() {
   const platform = createFakePlatform();
   const services = await createAppServices(platform);
   const plantId = await createPlant(services);
-  const flow = createCheckFlow(services, createDraft("check", plantId, 0));
+  const flow = createCheckFlow(services, createDraft("check", plantId, Date.now()));
   return {
     services,
     plantId,

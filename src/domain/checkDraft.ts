@@ -79,7 +79,7 @@ export function rateLeaf(
   return updateLeaf({ ...draft, checkedAt }, leafIndex, { severity });
 }
 
-export function countRatedLeaves({ leaves }: CheckDraft): number {
+function countRatedLeaves({ leaves }: CheckDraft): number {
   return LEAF_INDEXES.filter((leafIndex) => leaves[leafIndex].severity !== null).length;
 }
 

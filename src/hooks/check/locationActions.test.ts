@@ -1,4 +1,5 @@
 import { createDraft } from "@/domain/checkDraft";
+import { Severity } from "@/domain/severity";
 import type { LocationResult } from "@/services/platform/location";
 import { startCheckFlow } from "@test/checkFlow";
 import { createDeferred } from "@test/deferred";
@@ -23,6 +24,8 @@ async function startCheckWithPendingFix() {
   }
   return { ...check, deliverFix };
 }
+
+afterEach(() => jest.restoreAllMocks());
 
 test("latitude 0 and longitude 0 are saved as a location", async () => {
   const { deliverFix, rateAndSave } = await startCheckWithPendingFix();
@@ -51,6 +54,18 @@ test("a fix that arrives after the location was removed is ignored", async () =>
   await deliverFix();
 
   expect(await rateAndSave()).toMatchObject({ lat: null, lon: null, geohash: null });
+});
+
+test("a first rating an hour after the fix replaces that fix", async () => {
+  const { services, flow, rateAndSave } = await startCheckFlow();
+  await flow.findLocation();
+  services.findLocation = async () => ORIGIN_FIX;
+  jest.spyOn(Date, "now").mockReturnValue(Date.now() + 3_600_000);
+
+  flow.setSeverity(1, Severity.Healthy);
+  await new Promise(setImmediate);
+
+  expect(await rateAndSave()).toMatchObject({ lat: 0, lon: 0 });
 });
 
 test.each([

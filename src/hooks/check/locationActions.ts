@@ -9,6 +9,8 @@ export interface LocationActions {
   removeLocation: () => void;
 }
 
+const MAX_IDLE_MS = 10 * 60_000;
+
 async function readLocation(services: AppServices): Promise<DraftLocation> {
   const status = await services.locationPermission.getStatus();
   if (status === "granted") return services.findLocation();
@@ -24,14 +26,18 @@ export function createLocationActions(services: AppServices, store: CheckStore):
     updateDraft(store, (draft) => ({ ...draft, location }));
   }
 
-  return {
-    findLocation: async () => {
-      const request: DraftLocation = { type: "pending" };
-      setLocation(request);
-      const location = await readLocation(services).catch(() => ({ type: "noFix" }) as const);
-      if (store.getState().draft.location === request) setLocation(location);
-    },
+  async function findLocation(): Promise<void> {
+    const request: DraftLocation = { type: "pending" };
+    setLocation(request);
+    const location = await readLocation(services).catch(() => ({ type: "noFix" }) as const);
+    if (store.getState().draft.location === request) setLocation(location);
+  }
 
-    removeLocation: () => setLocation({ type: "removed" }),
-  };
+  // The first rating moves `checkedAt`. A fix from long before it may be of another place.
+  store.subscribe(({ draft }, { draft: previousDraft }) => {
+    const idleMs = draft.checkedAt - previousDraft.checkedAt;
+    if (idleMs > MAX_IDLE_MS && draft.location.type === "found") void findLocation();
+  });
+
+  return { findLocation, removeLocation: () => setLocation({ type: "removed" }) };
 }

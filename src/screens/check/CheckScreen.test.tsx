@@ -158,6 +158,17 @@ test("with no storage for the database, the entries stay on screen until Save wo
   expect(await saveCheck(phone)).toMatchObject({ status: Treat, note: "Brown rings" });
 });
 
+test("a check whose plant is deleted meanwhile ends at the next journal refresh", async () => {
+  const phone = await createPhoneWithBasil();
+  await openReview(phone);
+  await phone.services.plants.deletePlant(phone.plantId);
+
+  await pressControl("Cancel");
+  await pressControl("Keep it");
+
+  expect(await findHeading("This plant was deleted")).toBeOnTheScreen();
+});
+
 test("a note typed before the app is killed is there after Resume", async () => {
   const phone = await createPhoneWithBasil();
   await openReview(phone);
