@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { ActivityIndicator } from "react-native";
+import { ActivityIndicator, StyleSheet } from "react-native";
 
 import { Button } from "@/components/ui/Button";
 import { IconButton } from "@/components/ui/IconButton";
@@ -8,6 +8,7 @@ import { useTheme } from "@/contexts/ThemeContext";
 import type { DraftLocation } from "@/domain/checkDraft";
 import { encodeGeohash, getRegionGeohash } from "@/domain/geohash";
 import { useSetting } from "@/hooks/app/useSettings";
+import { useIsCompact } from "@/hooks/ui/useIsCompact";
 
 type MissingLocationType = Exclude<DraftLocation["type"], "found" | "pending">;
 
@@ -27,6 +28,7 @@ interface LocationRowProps {
 
 export function LocationRow({ location, onAdd, onRemove }: LocationRowProps): ReactElement {
   const { colors } = useTheme();
+  const isCompact = useIsCompact();
   const backUpLocations = useSetting("backUpLocations");
 
   if (location.type === "pending") {
@@ -59,7 +61,19 @@ export function LocationRow({ location, onAdd, onRemove }: LocationRowProps): Re
       icon="location-outline"
       title="No location"
       subtitle={reason}
-      accessory={<Button label={action} variant="text" size="small" onPress={onAdd} />}
+      accessory={
+        <Button
+          label={action}
+          variant="text"
+          size="small"
+          onPress={onAdd}
+          style={isCompact && styles.stackedAction}
+        />
+      }
     />
   );
 }
+
+const styles = StyleSheet.create({
+  stackedAction: { flexBasis: "100%", justifyContent: "flex-start", paddingHorizontal: 0 },
+});

@@ -30,7 +30,7 @@ export function PromptLayout({
   return (
     <ScrollScreen header={header} footer={children}>
       <EmptyState
-        illustration={<LeafEmblem icon={icon} size={isCompact ? 96 : 190} />}
+        illustration={<LeafEmblem icon={icon} size={isCompact ? 60 : 190} />}
         title={title}
         message={message}
       >
