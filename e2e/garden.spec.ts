@@ -1,12 +1,5 @@
-import type { Page } from "@playwright/test";
-
+import { addPlant } from "./support/gardenSteps";
 import { expect, test } from "./support/test";
-
-async function addPlant(page: Page, name: string) {
-  await page.getByRole("button", { name: "Add plant" }).click();
-  await page.getByLabel("Name").fill(name);
-  await page.getByRole("button", { name: "Save" }).click();
-}
 
 test("acceptance 1: a fresh install shows the empty garden with Add plant", async ({
   page,
