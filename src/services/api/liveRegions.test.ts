@@ -7,6 +7,8 @@ let phone: TestPhone;
 
 class FakeSocket {
   close = jest.fn();
+  send = jest.fn();
+  onopen = () => {};
   onclose = (_event: { code: number }) => {};
   onmessage = () => {};
 
@@ -68,4 +70,13 @@ test("unsubscribing during sign-in opens no socket", async () => {
   await flushPromises();
 
   expect(sockets).toEqual([]);
+});
+
+test("a socket that opens after unsubscribing is closed without a subscription", async () => {
+  (await subscribe())();
+
+  sockets[0]?.onopen();
+
+  expect(sockets[0]?.close).toHaveBeenCalledTimes(2);
+  expect(sockets[0]?.send).not.toHaveBeenCalled();
 });

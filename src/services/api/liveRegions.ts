@@ -37,7 +37,11 @@ export function subscribeToRegions(
       if (!isSubscribed) return resolve();
       const socket = new WebSocket(`${apiUrl.replace(/^http/, "ws")}/signals/live`);
       releaseResource = () => socket.close();
-      socket.onopen = () => socket.send(JSON.stringify({ accessToken, prefixes }));
+      socket.onopen = () => {
+        // Android ignores close() on a socket that is still connecting.
+        if (isSubscribed) socket.send(JSON.stringify({ accessToken, prefixes }));
+        else socket.close();
+      };
       // Both message types, "subscribed" and "regionsChanged", call for a refetch.
       socket.onmessage = () => {
         if (!isSubscribed) return;
