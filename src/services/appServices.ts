@@ -44,7 +44,8 @@ export async function createAppServices(
   const database = await openDatabase(await platform.openConnection());
   const authenticator = createAuthenticator(platform, transport);
   const context = { ...platform, database, clock, settings, transport, authenticator };
-  const sync = createSyncEngine(context);
+  const regionCache = createRegionCache(platform.keyValueStore);
+  const sync = createSyncEngine({ ...context, regionCache });
   return {
     ...platform,
     database,
@@ -54,7 +55,7 @@ export async function createAppServices(
     careNotes: createCareNoteRepository(context),
     drafts: createDraftRepository(context),
     signals: createSignalRepository(context),
-    regionCache: createRegionCache(platform.keyValueStore),
+    regionCache,
     settings,
     privacy: createPrivacy(context, sync.requestSync),
     api: createApi(context),

@@ -1,7 +1,6 @@
 import { createFakePlatform } from "@test/fakes/fakePlatform";
 
 import { createRegionCache } from "./regionCache";
-import { CACHE_KEYS } from "./settings";
 
 function createCache() {
   const { keyValueStore } = createFakePlatform();
@@ -39,12 +38,41 @@ test("the five most recently saved prefixes are kept, also of concurrent saves",
   expect(snapshots.map(Boolean)).toEqual([false, true, true, true, true, true]);
 });
 
+test("clearing also removes a snapshot that is being saved", async () => {
+  const { cache } = createCache();
+
+  await Promise.all([cache.saveSnapshot(createSnapshot("u4pr")), cache.clear()]);
+
+  expect(await cache.getSnapshot("u4pr")).toBeNull();
+});
+
+test("results that were requested before clearing are not saved", async () => {
+  const { cache } = createCache();
+  const generation = cache.getGeneration();
+  await cache.clear();
+
+  await cache.saveSnapshot(createSnapshot("u4pr"), generation);
+  await cache.saveArea({ source: "device", geohash: "u4pru" }, generation);
+
+  expect(await cache.getSnapshot("u4pr")).toBeNull();
+  expect(await cache.getArea()).toBeNull();
+});
+
+test("a result that is requested after clearing is saved", async () => {
+  const { cache } = createCache();
+  await cache.clear();
+
+  await cache.saveSnapshot(createSnapshot("u4pr"), cache.getGeneration());
+
+  expect(await cache.getSnapshot("u4pr")).toEqual(createSnapshot("u4pr"));
+});
+
 test.each(['[{"geohash', "null", "{}", '[{"geohashPrefix":"u4pr","fetchedAt":1,"groups":[7]}]'])(
   "the damaged value %s counts as missing",
   async (json) => {
     const { cache, keyValueStore } = createCache();
-    await keyValueStore.setItem(CACHE_KEYS.regionCache, json);
-    await keyValueStore.setItem(CACHE_KEYS.signalsArea, json);
+    await keyValueStore.setItem("regionCache", json);
+    await keyValueStore.setItem("signalsArea", json);
 
     expect(await cache.getSnapshot("u4pr")).toBeNull();
     expect(await cache.getArea()).toBeNull();

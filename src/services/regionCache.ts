@@ -6,17 +6,23 @@ import type { RegionSnapshot } from "@/domain/regions";
 
 import { isRegionList } from "./api/responseGuards";
 import type { KeyValueStore } from "./platform/keyValueStore";
-import { CACHE_KEYS } from "./settings";
 
-/** It keeps nothing in memory, so removing its `CACHE_KEYS` erases it. */
 export interface RegionCache {
   getArea: () => Promise<Area | null>;
-  saveArea: (area: Area) => Promise<void>;
+  saveArea: (area: Area, generation?: number) => Promise<void>;
   getSnapshot: (geohashPrefix: string) => Promise<RegionSnapshot | null>;
   /** Keeps the `MAX_SNAPSHOT_COUNT` most recently saved prefixes. */
-  saveSnapshot: (snapshot: RegionSnapshot) => Promise<void>;
+  saveSnapshot: (snapshot: RegionSnapshot, generation?: number) => Promise<void>;
+  /**
+   * Read it before a request or a fix, and pass it to the save. The save is dropped if `clear` has
+   * run since, so a late result cannot bring erased data back.
+   */
+  getGeneration: () => number;
+  clear: () => Promise<void>;
 }
 
+const AREA_KEY = "signalsArea";
+const SNAPSHOTS_KEY = "regionCache";
 const MAX_SNAPSHOT_COUNT = 5;
 
 const areaSchema: Schema<Area> = object({
@@ -38,6 +44,7 @@ const snapshotsSchema: Schema<RegionSnapshot[]> = array(
 
 export function createRegionCache(keyValueStore: KeyValueStore): RegionCache {
   const writeMutex = new Mutex();
+  let currentGeneration = 0;
 
   /** A damaged value counts as missing, and the next save replaces it. */
   async function readValue<Value>(key: string, schema: Schema<Value>): Promise<Value | null> {
@@ -46,24 +53,40 @@ export function createRegionCache(keyValueStore: KeyValueStore): RegionCache {
   }
 
   async function listSnapshots(): Promise<RegionSnapshot[]> {
-    return (await readValue(CACHE_KEYS.regionCache, snapshotsSchema)) ?? [];
+    return (await readValue(SNAPSHOTS_KEY, snapshotsSchema)) ?? [];
+  }
+
+  function runWrite(generation: number, writeValue: () => Promise<void>): Promise<void> {
+    return writeMutex.runExclusive(async () => {
+      if (generation === currentGeneration) await writeValue();
+    });
   }
 
   return {
-    getArea: () => readValue(CACHE_KEYS.signalsArea, areaSchema),
+    getArea: () => readValue(AREA_KEY, areaSchema),
 
-    saveArea: (area) => keyValueStore.setItem(CACHE_KEYS.signalsArea, JSON.stringify(area)),
+    saveArea: (area, generation = currentGeneration) =>
+      runWrite(generation, () => keyValueStore.setItem(AREA_KEY, JSON.stringify(area))),
 
     getSnapshot: async (geohashPrefix) =>
       (await listSnapshots()).find((snapshot) => snapshot.geohashPrefix === geohashPrefix) ?? null,
 
-    saveSnapshot: (snapshot) =>
-      writeMutex.runExclusive(async () => {
+    saveSnapshot: (snapshot, generation = currentGeneration) =>
+      runWrite(generation, async () => {
         const otherSnapshots = (await listSnapshots()).filter(
           ({ geohashPrefix }) => geohashPrefix !== snapshot.geohashPrefix,
         );
         const snapshots = [snapshot, ...otherSnapshots].slice(0, MAX_SNAPSHOT_COUNT);
-        await keyValueStore.setItem(CACHE_KEYS.regionCache, JSON.stringify(snapshots));
+        await keyValueStore.setItem(SNAPSHOTS_KEY, JSON.stringify(snapshots));
+      }),
+
+    getGeneration: () => currentGeneration,
+
+    clear: () =>
+      writeMutex.runExclusive(async () => {
+        await keyValueStore.removeItem(AREA_KEY);
+        await keyValueStore.removeItem(SNAPSHOTS_KEY);
+        currentGeneration += 1;
       }),
   };
 }

@@ -1,5 +1,5 @@
 import { createJSONStorage, persist } from "zustand/middleware";
-import { createStore, type StoreApi } from "zustand/vanilla";
+import { createStore, type Mutate, type StoreApi } from "zustand/vanilla";
 
 import type { GardenSortOrder } from "@/domain/garden";
 import type { Timestamp } from "@/domain/records";
@@ -17,7 +17,8 @@ export interface Settings {
   lastSyncAt: Timestamp | null;
 }
 
-export type SettingsStore = StoreApi<Settings>;
+/** Its `setState` returns the promise of the write to storage. */
+export type SettingsStore = Mutate<StoreApi<Settings>, [["zustand/persist", unknown]]>;
 
 export const DEFAULT_SETTINGS: Settings = {
   shareSignals: false,
@@ -27,9 +28,6 @@ export const DEFAULT_SETTINGS: Settings = {
   hasAskedForLocation: false,
   lastSyncAt: null,
 };
-
-/** The `keyValueStore` keys that hold cached data. Erasing all data removes each of them. */
-export const CACHE_KEYS = { regionCache: "regionCache", signalsArea: "signalsArea" } as const;
 
 /** An unreadable stored value yields `DEFAULT_SETTINGS`, in which nothing is shared. */
 export async function loadSettings(keyValueStore: KeyValueStore): Promise<SettingsStore> {
@@ -42,4 +40,18 @@ export async function loadSettings(keyValueStore: KeyValueStore): Promise<Settin
   );
   await store.persist.rehydrate();
   return store;
+}
+
+/** If the write fails, reverts `changes` and rejects, since the next launch would not have them. */
+export async function saveSettings(
+  store: SettingsStore,
+  changes: Partial<Settings>,
+): Promise<void> {
+  const previousSettings = store.getState();
+  try {
+    await store.setState(changes);
+  } catch (error) {
+    await store.setState(previousSettings);
+    throw error;
+  }
 }

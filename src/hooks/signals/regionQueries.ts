@@ -29,9 +29,10 @@ export function useFetchedSnapshot(
   return useQuery({
     queryKey: getSnapshotKey(geohashPrefix),
     queryFn: async ({ signal }) => {
+      const generation = regionCache.getGeneration();
       const groups = await api.getRegions(getNeighborPrefixes(geohashPrefix), signal);
       const snapshot = { geohashPrefix, fetchedAt: Date.now(), groups };
-      const isCached = await regionCache.saveSnapshot(snapshot).then(
+      const isCached = await regionCache.saveSnapshot(snapshot, generation).then(
         () => true,
         () => false,
       );

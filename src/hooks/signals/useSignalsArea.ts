@@ -41,9 +41,11 @@ export function useSignalsArea(): SignalsArea {
     staleTime: Infinity,
   });
 
-  function saveArea(newArea: Area): void {
+  function saveArea(newArea: Area, generation?: number): void {
     queryClient.setQueryData(AREA_KEY, newArea);
-    regionCache.saveArea(newArea).catch(() => showErrorToast("Couldn't remember this area."));
+    regionCache
+      .saveArea(newArea, generation)
+      .catch(() => showErrorToast("Couldn't remember this area."));
   }
 
   const isGranted = permission.status === "granted";
@@ -51,10 +53,11 @@ export function useSignalsArea(): SignalsArea {
   const locationQuery = useQuery({
     queryKey: LOCATION_KEY,
     queryFn: async ({ signal }) => {
+      const generation = regionCache.getGeneration();
       const result = await findLocation();
       if (result.type === "found" && !signal.aborted) {
         const geohash = getRegionGeohash(encodeGeohash(result.coordinates));
-        saveArea({ source: "device", geohash });
+        saveArea({ source: "device", geohash }, generation);
       }
       return result.type;
     },

@@ -3,7 +3,7 @@ import { sql } from "drizzle-orm";
 import type { EraseOutcome } from "@/domain/syncSummary";
 import { createEndpoints } from "@/services/api/endpoints";
 import * as schema from "@/services/database/schema";
-import { CACHE_KEYS, DEFAULT_SETTINGS } from "@/services/settings";
+import { DEFAULT_SETTINGS } from "@/services/settings";
 
 import { getFailureOutcome } from "./failureOutcome";
 import type { SyncContext } from "./syncContext";
@@ -22,7 +22,7 @@ async function eraseDatabase({ database }: SyncContext): Promise<void> {
 
 /** Deletes the server's copy first. If that fails, nothing on the phone changes. */
 export async function eraseAllData(context: SyncContext): Promise<EraseOutcome> {
-  const { authenticator, keyValueStore, photoFiles, transport } = context;
+  const { authenticator, photoFiles, transport } = context;
   if (!context.isOnline.getValue()) return { type: "offline" };
   try {
     await authenticator.authorize(({ accessToken }) =>
@@ -36,8 +36,8 @@ export async function eraseAllData(context: SyncContext): Promise<EraseOutcome> 
   await authenticator.replaceCredentials({ deviceId: context.createId(), session: null });
   await photoFiles.deleteFiles(await photoFiles.listPaths());
   await context.fileSharing.deleteFiles();
-  for (const key of Object.values(CACHE_KEYS)) await keyValueStore.removeItem(key);
-  context.settings.setState(DEFAULT_SETTINGS);
+  await context.settings.setState(DEFAULT_SETTINGS);
+  await context.regionCache.clear();
   context.state.setState({ lastRunFailure: null, hasEnabledLocationBackup: false });
   context.notifyChange();
   return { type: "erased" };

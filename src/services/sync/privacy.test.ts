@@ -205,3 +205,14 @@ describe("with the location backup on", () => {
     expect(JSON.stringify(phone.network.requests)).not.toContain("57.64911");
   });
 });
+
+test.each([
+  ["setShareSignals", "shareSignals"],
+  ["setBackUpLocations", "backUpLocations"],
+] as const)("%s rejects and keeps %s if the write fails", async (method, setting) => {
+  await phone.privacy[method](true);
+  jest.spyOn(phone.keyValueStore, "setItem").mockRejectedValueOnce(new Error("disk full"));
+
+  await expect(phone.privacy[method](false)).rejects.toThrow("disk full");
+  expect(phone.settings.getState()[setting]).toBe(true);
+});

@@ -1,5 +1,6 @@
 import type { RepositoryContext } from "@/services/database/repositoryContext";
 import { coordinateDeletions, signals } from "@/services/database/schema";
+import { saveSettings } from "@/services/settings";
 
 export interface Privacy {
   /** Turning sharing off drops the signals that are not yet sent. */
@@ -14,7 +15,7 @@ export function createPrivacy(
 ): Privacy {
   return {
     setShareSignals: async (shareSignals) => {
-      settings.setState({ shareSignals });
+      await saveSettings(settings, { shareSignals });
       if (!shareSignals) await database.write((session) => session.delete(signals));
     },
 
@@ -23,7 +24,7 @@ export function createPrivacy(
         // A deletion left in the queue would remove coordinates that are uploaded from now on.
         await session.delete(coordinateDeletions);
         if (!backUpLocations) await session.insert(coordinateDeletions).values({ id: 1 });
-        settings.setState({ backUpLocations });
+        await saveSettings(settings, { backUpLocations });
       });
       requestSync();
     },

@@ -5,6 +5,7 @@ import type { Authenticator } from "@/services/api/authenticator";
 import type { Transport } from "@/services/api/transport";
 import type { RepositoryContext } from "@/services/database/repositoryContext";
 import type { PlatformServices } from "@/services/platform/platformServices";
+import type { RegionCache } from "@/services/regionCache";
 
 export interface SyncState {
   isRunning: boolean;
@@ -17,10 +18,9 @@ export interface SyncState {
 }
 
 export interface SyncDependencies
-  extends
-    RepositoryContext,
-    Pick<PlatformServices, "fileSharing" | "keyValueStore" | "isOnline" | "isInForeground"> {
+  extends RepositoryContext, Pick<PlatformServices, "fileSharing" | "isOnline" | "isInForeground"> {
   authenticator: Authenticator;
+  regionCache: RegionCache;
   transport: Transport;
 }
 
