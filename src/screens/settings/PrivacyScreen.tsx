@@ -20,13 +20,13 @@ const SECTIONS: FactSection[] = [
         icon: "book",
         title: "Your journal, as a backup",
         subtitle:
-          "Plants, checks and notes go to the Trefoil server whenever you are online, with all that you typed in them.",
+          "Plants, checks and notes go to the Trefoil server whenever you are online, with all that you typed in them. A random code marks them as yours.",
       },
       {
         icon: "location",
         title: "Exact locations, only if you choose",
         subtitle:
-          "They stay on this phone unless Back up exact locations is on. Turning it off removes them from the server.",
+          "They stay on this phone unless Back up exact locations is on. Restoring a journal that has them turns it on. Turning it off removes them from the server.",
       },
       {
         icon: "radio",
@@ -43,7 +43,7 @@ const SECTIONS: FactSection[] = [
       {
         icon: "image",
         title: "Never your photos",
-        subtitle: "Trefoil uploads none. They leave only in a report that you share yourself.",
+        subtitle: "Trefoil uploads none. A report that you share yourself can include them.",
       },
     ],
   },
@@ -54,7 +54,7 @@ const SECTIONS: FactSection[] = [
         icon: "server",
         title: "Your journal, until you erase it",
         subtitle:
-          "Deleted entries and their text stay there too, marked as deleted. Erase all data removes the whole journal.",
+          "Deleted entries and their text stay there too, marked as deleted. Erase all data removes the whole journal, though older backups of the server may still hold it.",
       },
       {
         icon: "hourglass",
@@ -76,7 +76,7 @@ const SECTIONS: FactSection[] = [
         icon: "construct",
         title: "Whoever runs the server",
         subtitle:
-          "They can read your journal and see your internet address. By comparing days and statuses, they could work out which signals are yours.",
+          "They can read your journal, and see your internet address and the areas that you look up. By comparing days and statuses, they could work out which signals are yours.",
       },
       {
         icon: "people",
