@@ -11,9 +11,10 @@ import { useIsCompact } from "@/hooks/ui/useIsCompact";
 
 export function MapLegend({ frame: { area, unit } }: { frame: ReferenceFrame }): ReactElement {
   const { colors } = useTheme();
-  const isCompact = useIsCompact();
+  // The name of a typed area is too long to share a row with the size.
+  const isStacked = useIsCompact() || area.source === "typed";
   const sizeText = (
-    <AppText variant="caption" color="textSecondary">
+    <AppText variant="caption" color="textSecondary" style={isStacked && styles.fullRow}>
       Each square is {formatCellSize(getCenterCell(area.geohash), unit)}
     </AppText>
   );
@@ -25,14 +26,14 @@ export function MapLegend({ frame: { area, unit } }: { frame: ReferenceFrame }):
           {formatCenterName(area)}
         </AppText>
       </View>
-      {!isCompact && sizeText}
+      {!isStacked && sizeText}
       <View style={styles.entry}>
         <Icon name="arrow-up" color={colors.textSecondary} size={14} />
         <AppText variant="caption" color="textSecondary">
           North
         </AppText>
       </View>
-      {isCompact && sizeText}
+      {isStacked && sizeText}
     </View>
   );
 }
@@ -48,6 +49,7 @@ const styles = StyleSheet.create({
     paddingTop: SPACING.sm,
     paddingBottom: 2,
   },
+  fullRow: { width: "100%" },
   entry: { flexDirection: "row", alignItems: "center", gap: SPACING.xs },
   centerMark: { width: 13, height: 13, marginRight: 2, borderRadius: 4, borderWidth: 2 },
 });

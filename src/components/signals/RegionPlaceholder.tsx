@@ -4,7 +4,7 @@ import { EmptyState } from "@/components/ui/EmptyState";
 import { ErrorState } from "@/components/ui/ErrorState";
 import { LeafEmblem } from "@/components/ui/LeafEmblem";
 import { Skeleton } from "@/components/ui/Skeleton";
-import type { Area } from "@/domain/cells";
+import { getNeighborPrefixes, type Area } from "@/domain/cells";
 import type { EmptyCause } from "@/hooks/signals/useRegions";
 
 export function RegionSkeleton(): ReactElement {
@@ -25,6 +25,7 @@ export function RegionPlaceholder({
   invitation,
 }: RegionPlaceholderProps): ReactElement {
   const areaName = area.source === "device" ? "your area" : area.geohash;
+  const preposition = getNeighborPrefixes(area.geohash).length > 1 ? "in or around" : "in";
   switch (cause) {
     case "loading":
       return <RegionSkeleton />;
@@ -50,7 +51,7 @@ export function RegionPlaceholder({
           <EmptyState
             illustration={<LeafEmblem icon="radio" size={140} />}
             title="No signals nearby"
-            message={`Nobody in or around ${areaName} has shared a check in the last 30 days. That doesn't mean that every plant there is well.`}
+            message={`Nobody ${preposition} ${areaName} has shared a check in the last 30 days. That doesn't mean that every plant there is well.`}
           />
           {invitation}
         </>

@@ -6,25 +6,26 @@ import { getNeighborPrefixes } from "@/domain/cells";
 
 import { refetchSnapshot } from "./regionQueries";
 
-export type ConnectionStatus = "connecting" | "connected" | "disconnected";
-
-/** Holds a socket while `isEnabled`, and refetches the regions on each announced change. */
-export function useLiveUpdates(geohashPrefix: string, isEnabled: boolean): ConnectionStatus {
+/**
+ * Holds a socket while `isEnabled`, and refetches the regions on each announced change.
+ * Returns whether the socket is connected.
+ */
+export function useLiveUpdates(geohashPrefix: string, isEnabled: boolean): boolean {
   const { api } = useServices();
   const queryClient = useQueryClient();
-  const [status, setStatus] = useState<ConnectionStatus>("connecting");
+  const [isConnected, setIsConnected] = useState(false);
 
   useEffect(() => {
     if (!isEnabled) return;
     const unsubscribe = api.subscribeToRegions(getNeighborPrefixes(geohashPrefix), {
       onChange: () => void refetchSnapshot(queryClient, geohashPrefix),
-      onConnectionChange: (isConnected) => setStatus(isConnected ? "connected" : "disconnected"),
+      onConnectionChange: setIsConnected,
     });
     return () => {
       unsubscribe();
-      setStatus("connecting");
+      setIsConnected(false);
     };
   }, [api, queryClient, geohashPrefix, isEnabled]);
 
-  return status;
+  return isConnected;
 }

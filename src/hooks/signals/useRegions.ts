@@ -35,7 +35,7 @@ export function useRegions(area: Area): RegionsView {
   const geohashPrefix = getQueryPrefix(area.geohash);
   const cacheQuery = useCachedSnapshot(geohashPrefix);
   const serverQuery = useFetchedSnapshot(geohashPrefix, isEnabled);
-  const connectionStatus = useLiveUpdates(geohashPrefix, isEnabled);
+  const isConnected = useLiveUpdates(geohashPrefix, isEnabled);
   const [isRefreshing, setIsRefreshing] = useState(false);
 
   const snapshot = serverQuery.data ?? cacheQuery.data;
@@ -58,10 +58,9 @@ export function useRegions(area: Area): RegionsView {
   }
 
   function getSubtitle(): string {
-    const isCurrent = isOnline && serverQuery.isSuccess && connectionStatus !== "disconnected";
-    if (snapshot && !isCurrent)
-      return `Last updated ${formatDayAndTime(snapshot.fetchedAt, today)}`;
-    return isCurrent && connectionStatus === "connected" ? "Last 30 days · live" : "Last 30 days";
+    if (!snapshot) return "Last 30 days";
+    if (isConnected && serverQuery.isSuccess) return "Last 30 days · live";
+    return `Last updated ${formatDayAndTime(snapshot.fetchedAt, today)}`;
   }
 
   return {
