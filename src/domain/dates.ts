@@ -5,15 +5,27 @@ import type { Timestamp } from "./records";
 
 // Every function uses the phone's locale and time zone. `today` is any time in the current day.
 
-/** Returns "12 June", with the year if it is not the current one. */
-export function formatDate(time: Timestamp, today: Timestamp): string {
-  const year = isSameYear(time, today) ? undefined : "numeric";
-  const month = year === undefined ? "long" : "short";
-  return new Date(time).toLocaleDateString(undefined, { day: "numeric", month, year });
+const MS_PER_MINUTE = 60_000;
+
+/**
+ * Hermes builds a native formatter on each `toLocaleDateString` call, which is too slow for list
+ * rows. A reused formatter keeps its first time zone, so it gets the local time expressed as UTC.
+ */
+function createFormatter(options: Intl.DateTimeFormatOptions): (time: Timestamp) => string {
+  const formatter = new Intl.DateTimeFormat(undefined, { ...options, timeZone: "UTC" });
+  return (time) => formatter.format(time - new Date(time).getTimezoneOffset() * MS_PER_MINUTE);
 }
 
-export function formatTime(time: Timestamp): string {
-  return new Date(time).toLocaleTimeString(undefined, { hour: "numeric", minute: "2-digit" });
+const formatDateWithoutYear = createFormatter({ day: "numeric", month: "long" });
+const formatDateWithYear = createFormatter({ day: "numeric", month: "short", year: "numeric" });
+const formatMonthWithoutYear = createFormatter({ month: "long" });
+const formatMonthWithYear = createFormatter({ month: "long", year: "numeric" });
+
+export const formatTime = createFormatter({ hour: "numeric", minute: "2-digit" });
+
+/** Returns "12 June", with the year if it is not the current one. */
+export function formatDate(time: Timestamp, today: Timestamp): string {
+  return isSameYear(time, today) ? formatDateWithoutYear(time) : formatDateWithYear(time);
 }
 
 /** Returns "today", "yesterday" or the date, for use inside a sentence. */
@@ -37,6 +49,5 @@ export function formatAge(time: Timestamp, today: Timestamp): string {
 
 /** Returns "June", with the year if it is not the current one. */
 export function formatMonth(time: Timestamp, today: Timestamp): string {
-  const year = isSameYear(time, today) ? undefined : "numeric";
-  return new Date(time).toLocaleDateString(undefined, { month: "long", year });
+  return isSameYear(time, today) ? formatMonthWithoutYear(time) : formatMonthWithYear(time);
 }

@@ -3,6 +3,8 @@ const CONTROL_CHARACTERS = /(?![\n\t])\p{Cc}/gu;
 // In a Unicode-aware pattern this class matches unpaired surrogates only.
 const LONE_SURROGATES = /[\uD800-\uDFFF]/gu;
 const INVISIBLE_TEXT = /^[\s\p{Cf}]*$/u;
+// Hermes builds a native formatter on each `toLocaleString` call.
+const COUNT_FORMATTER = new Intl.NumberFormat();
 
 /** Counts code points, as the server does. `String.length` counts UTF-16 units. */
 export function countCharacters(text: string): number {
@@ -26,7 +28,7 @@ export function cleanSingleLineText(text: string): string {
 
 /** Returns "1 plant" or "2 plants" for a `noun` with a regular plural. */
 export function formatCount(count: number, noun: string): string {
-  return `${count.toLocaleString()} ${noun}${count === 1 ? "" : "s"}`;
+  return `${COUNT_FORMATTER.format(count)} ${noun}${count === 1 ? "" : "s"}`;
 }
 
 export function capitalizeText(text: string): string {
