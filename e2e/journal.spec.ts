@@ -4,6 +4,7 @@ import type { CheckSeed } from "@dev/demo/plantSeed";
 
 import { pressButton, rateLeaves, runCheck } from "./support/checkSteps";
 import { openLatestCheck, openPlant, openTab, scrollList } from "./support/journalSteps";
+import { prepareRemoteDeletion } from "./support/remoteDeletion";
 import { expect, test } from "./support/test";
 
 test("acceptance 8: the care plan of a Critical check shows its guidance and the disclaimer", async ({
@@ -41,6 +42,34 @@ test("a saved check leads to the check of the next due plant", async ({ page, la
 
   await expect(page.getByRole("heading", { name: "Rose", exact: true })).toBeVisible();
   await expect(page.getByText("Better than last check")).toBeVisible();
+});
+
+test("a saved check is in view on a small phone", async ({ page, launchApp }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await launchApp({
+    garden: [{ name: "Basil" }, { name: "Rose", checks: [{ daysAgo: 2, leaves: [3, 3, 3] }] }],
+  });
+  await openPlant(page, "Basil");
+  await runCheck(page, ["Watch", "Watch", "Watch"]);
+
+  await expect(page.getByRole("button", { name: /^Today.*Watch/ })).toBeInViewport({ ratio: 1 });
+});
+
+test("a note being typed stays on screen when another phone deletes its check", async ({
+  page,
+  launchApp,
+}) => {
+  const deleteCheck = prepareRemoteDeletion(page, "checks");
+  await launchApp({ garden: [{ name: "Rose", checks: [{ daysAgo: 1, leaves: [0, 0, 0] }] }] });
+  await openPlant(page, "Rose");
+  await openLatestCheck(page);
+  await pressButton(page, "Add note");
+  const noteField = page.getByRole("textbox", { name: "Field note" });
+  await noteField.fill("Aphids");
+  await deleteCheck();
+
+  await expect(page.getByText("This check was deleted on another phone")).toBeVisible();
+  await expect(noteField).toHaveValue("Aphids");
 });
 
 test("a care note reaches the server", async ({ page, launchApp, database }) => {

@@ -1,7 +1,7 @@
-import { render, screen } from "@testing-library/react-native";
+import { isHiddenFromAccessibility, render, screen, waitFor } from "@testing-library/react-native";
 
-import { createCheck, createPlant } from "@test/factories";
-import { createPhone, pressControl } from "@test/renderApp";
+import { createCareNote, createCheck, createPlant } from "@test/factories";
+import { createPhone, pressControl, renderApp } from "@test/renderApp";
 
 import { App } from "./App";
 
@@ -32,4 +32,49 @@ test("Retry restores the garden after a screen threw during rendering", async ()
   await pressControl("Retry");
 
   expect(await screen.findByText("Basil")).toBeOnTheScreen();
+});
+
+test("the Appearance setting is applied to the system's own controls", async () => {
+  const phone = await createPhone({ setNativeAppearance: jest.fn() });
+  phone.services.settings.setState({ appearance: "dark" });
+  await renderApp(phone);
+
+  expect(phone.platform.setNativeAppearance).toHaveBeenLastCalledWith("dark");
+});
+
+/** Lists the native views that a screen reader reaches and that react to a tap or take text. */
+function listControls() {
+  return screen.root
+    .findAll(({ type }) => typeof type === "string")
+    .filter(({ props }) => props.onClick ?? props.onPress ?? props.onChangeText)
+    .filter((element) => !isHiddenFromAccessibility(element))
+    .map(({ props }): { role: unknown; label: unknown } => ({
+      role: props.onChangeText ? "textbox" : (props.role ?? props.accessibilityRole),
+      label: props["aria-label"] ?? props.accessibilityLabel,
+    }));
+}
+
+test.each<[string, [name: string | RegExp, role?: string][]]>([
+  ["garden", [["Search"], ["Sort plants"], ["Close"], ["Close search"]]],
+  ["plant", [[/^Basil/], ["Edit plant"], ["Delete plant"], ["Cancel"], ["Close"]]],
+  ["care plan", [[/^Basil/], ["Care plan", "tab"], [/^Edit note/]]],
+  ["journal", [[/^Basil/], [/^Today/], ["Edit note"], ["Close"], [/^View leaf 1/]]],
+  ["check", [[/^Basil/], ["Start check"], ["Skip photo"]]],
+  ["signals and settings", [["Signals", "tab"], ["Settings", "tab"], [/^Appearance/]]],
+])("every control of the %s screens has a role and a label", async (_name, steps) => {
+  const phone = await createPhone();
+  const plantId = await createPlant(phone.services, { locationLabel: "Balcony" });
+  await createCheck(phone.services, plantId, { note: "Spots" });
+  await createCareNote(phone.services, plantId);
+  await renderApp(phone);
+
+  const controls = [];
+  for (const [name, role] of steps) {
+    await pressControl(name, role);
+    await waitFor(() => expect(screen.queryByLabelText(/^Loading/)).not.toBeOnTheScreen());
+    controls.push(...listControls());
+  }
+
+  expect(controls).not.toEqual([]);
+  expect(controls.filter(({ role, label }) => !role || !label)).toEqual([]);
 });

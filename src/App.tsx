@@ -15,8 +15,8 @@ import { ThemeProvider } from "@/contexts/ThemeContext";
 import { TodayProvider } from "@/contexts/TodayContext";
 import { createQueryClient } from "@/hooks/app/journalQueries";
 import { useAppServices } from "@/hooks/app/useAppServices";
+import { useAppearance } from "@/hooks/app/useAppearance";
 import { useBackgroundSync } from "@/hooks/app/useBackgroundSync";
-import { useSetting } from "@/hooks/app/useSettings";
 import { usePhotoCleanup } from "@/hooks/check/usePhotoCleanup";
 import { AppNavigator } from "@/navigation/AppNavigator";
 import { FailureScreen } from "@/screens/startup/FailureScreen";
@@ -57,7 +57,7 @@ export function App({ services }: { services: PlatformServices }): ReactElement 
 }
 
 function AppContent(): ReactElement {
-  const appearance = useSetting("appearance");
+  const appearance = useAppearance();
   useBackgroundSync();
   usePhotoCleanup();
   return (

@@ -14,6 +14,8 @@ export async function createBrowserFakes(): Promise<Partial<PlatformServices>> {
     secureStore: browserSecureStore,
     photoFiles: await openBrowserPhotoFiles(),
     fileSharing: browserFileSharing,
+    interceptBackButton: () => () => {},
+    setNativeAppearance: () => {},
     openSystemSettings: async () =>
       alert("A phone opens its Settings here. In a browser, change this site's permissions."),
   };

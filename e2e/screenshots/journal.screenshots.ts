@@ -212,22 +212,3 @@ test("unreadable checks and notes", async ({ page, launchApp, capture }) => {
   await openTab(page, "Care plan");
   await capture("care-plan-error");
 });
-
-test("plant deleted on another phone", async ({ page, context, launchApp, capture }) => {
-  const plantUpload = page.waitForRequest(
-    (request) => request.method() === "PUT" && request.url().includes("/plants/"),
-  );
-  await launchApp({ garden: [{ name: "Basil" }] });
-  await openPlant(page, "Basil");
-
-  const request = await plantUpload;
-  const plantRecord: unknown = request.postDataJSON();
-  const deletedAt = new Date().toISOString();
-  await page.request.fetch(request, {
-    data: Object.assign({}, plantRecord, { updatedAt: deletedAt, deletedAt }),
-  });
-  await context.setOffline(true);
-  await context.setOffline(false);
-  await expect(page.getByText("This plant has been deleted")).toBeVisible();
-  await capture("plant-deleted");
-});

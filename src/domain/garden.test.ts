@@ -1,7 +1,7 @@
 import {
+  createPlantSearch,
   filterPlants,
   listLocationLabels,
-  searchPlants,
   sortPlants,
   summarizeGarden,
 } from "./garden";
@@ -91,7 +91,7 @@ test("search covers the name, the species and the location", () => {
     buildPlant("Mint", { locationLabel: "Rose bed" }),
     buildPlant("Fig"),
   ];
-  expect(getNames(searchPlants(plants, "ros"))).toEqual(["Rose", "Climber", "Mint"]);
+  expect(getNames(createPlantSearch(plants)("ros"))).toEqual(["Rose", "Climber", "Mint"]);
 });
 
 test("location labels are merged by spelling and ordered by use", () => {

@@ -1,6 +1,6 @@
 import { calculateDueState, calculateNextCheckWindow } from "./nextCheck";
 import type { GardenPlant, Timestamp } from "./records";
-import { foldText, matchesQuery } from "./search";
+import { createSearch, foldText } from "./search";
 import type { SeverityCounts } from "./severity";
 
 export type GardenSortOrder = "priority" | "name" | "lastCheck";
@@ -71,13 +71,11 @@ export function filterPlants(
   }
 }
 
-export function searchPlants(
+export function createPlantSearch(
   plants: readonly GardenPlant[],
-  query: string,
-): readonly GardenPlant[] {
-  if (query === "") return plants;
-  return plants.filter(({ name, species, locationLabel }) =>
-    matchesQuery([name, species, locationLabel].join(" "), query),
+): (query: string) => GardenPlant[] {
+  return createSearch(plants, ({ name, species, locationLabel }) =>
+    [name, species, locationLabel].join(" "),
   );
 }
 

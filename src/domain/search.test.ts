@@ -1,4 +1,8 @@
-import { matchesQuery } from "./search";
+import { createSearch } from "./search";
+
+function matchesQuery(text: string, query: string) {
+  return createSearch([text], String)(query).length === 1;
+}
 
 test.each([
   ["Jalapeño", "JALAPENO"],

@@ -24,10 +24,19 @@ export function foldText(text: string): string {
   );
 }
 
-/** Returns whether `text` contains every word of `query`, in any order. */
-export function matchesQuery(text: string, query: string): boolean {
-  const foldedText = foldText(text);
-  return foldText(query)
-    .split(/\s+/)
-    .every((word) => foldedText.includes(word));
+/**
+ * Returns a function that lists the items whose text contains every word of a query, in any order.
+ * Each text is folded once, not on each keystroke.
+ */
+export function createSearch<Item>(
+  items: readonly Item[],
+  getText: (item: Item) => string,
+): (query: string) => Item[] {
+  const entries = items.map((item) => ({ item, foldedText: foldText(getText(item)) }));
+  return (query) => {
+    const words = foldText(query).split(/\s+/);
+    return entries
+      .filter(({ foldedText }) => words.every((word) => foldedText.includes(word)))
+      .map(({ item }) => item);
+  };
 }

@@ -130,6 +130,8 @@ export function createFakePlatform(): FakePlatform {
     photoFiles: createFakePhotoFiles(temporaryUris),
     fileSharing: createFakeFileSharing(),
     haptics: { playImpact: () => {}, playSelection: () => {}, playSuccess: () => {} },
+    interceptBackButton: () => () => {},
+    setNativeAppearance: () => {},
     copyText: async () => {},
   };
 }

@@ -1,4 +1,3 @@
-import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
@@ -10,13 +9,12 @@ import { useTheme } from "@/contexts/ThemeContext";
 
 export const ADD_BUTTON_SIZE = 58;
 
-export function AddPlantButton(): ReactElement {
-  const navigation = useNavigation();
+export function AddPlantButton({ onPress }: { onPress: () => void }): ReactElement {
   const { colors } = useTheme();
   return (
     <Touchable
       aria-label="Add plant"
-      onPress={() => navigation.navigate("PlantForm")}
+      onPress={() => onPress()}
       style={[styles.button, { backgroundColor: colors.primary }]}
     >
       <Icon name="add" color={colors.onPrimary} size={30} />

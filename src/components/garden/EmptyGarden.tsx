@@ -1,17 +1,17 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
-import { useWindowDimensions } from "react-native";
 
 import { Button } from "@/components/ui/Button";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { Illustration } from "@/components/ui/Illustration";
+import { useIsTall } from "@/hooks/ui/useIsTall";
 
 export function EmptyGarden(): ReactElement {
   const navigation = useNavigation();
-  const { height, fontScale } = useWindowDimensions();
+  const isTall = useIsTall();
   return (
     <EmptyState
-      illustration={<Illustration name="emptyGarden" size={height / fontScale > 700 ? 240 : 130} />}
+      illustration={<Illustration name="emptyGarden" size={isTall ? 240 : 130} />}
       title="No plants yet"
       message="Add a plant, look at three of its leaves, and get a care plan. It works without signal."
     >

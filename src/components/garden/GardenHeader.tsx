@@ -2,10 +2,12 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { DraftBanner } from "@/components/check/DraftBanner";
+import { ErrorCard } from "@/components/ui/ErrorCard";
 import { IconButton } from "@/components/ui/IconButton";
 import { TitleHeader } from "@/components/ui/TitleHeader";
 import { SPACING } from "@/constants/layout";
 import { formatCount } from "@/domain/text";
+import { useGardenPlants } from "@/hooks/garden/plantQueries";
 import type { GardenView } from "@/hooks/garden/useGardenView";
 
 import { FilterChips } from "./FilterChips";
@@ -20,6 +22,7 @@ interface GardenHeaderProps {
 
 export function GardenHeader({ plantCount, view }: GardenHeaderProps): ReactElement {
   const { summary, query, setQuery, visiblePlants } = view;
+  const { isRefetchError, refetch } = useGardenPlants();
   const totalText = formatCount(plantCount, "plant");
   const isFiltered = visiblePlants.length < plantCount;
   const searchButton =
@@ -41,6 +44,9 @@ export function GardenHeader({ plantCount, view }: GardenHeaderProps): ReactElem
           </>
         }
       />
+      {isRefetchError && (
+        <ErrorCard title="Couldn't refresh your garden" onRetry={() => void refetch()} />
+      )}
       {query !== null && <SearchField query={query} onChange={setQuery} />}
       {query === null && <DraftBanner />}
       {query === null && summary && <SummaryCard summary={summary} />}

@@ -1,10 +1,10 @@
-import type { ReactElement } from "react";
+import { useMemo, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { Chip } from "@/components/ui/Chip";
 import { SPACING } from "@/constants/layout";
 import { areLabelsEqual, listLocationLabels } from "@/domain/garden";
-import { matchesQuery } from "@/domain/search";
+import { createSearch } from "@/domain/search";
 import { useGardenPlants } from "@/hooks/garden/plantQueries";
 
 const MAX_SUGGESTION_COUNT = 8;
@@ -16,11 +16,13 @@ interface LocationSuggestionsProps {
 
 /** Offers the labels already in use. Text that is not one of them narrows the list. */
 export function LocationSuggestions({ value, onSelect }: LocationSuggestionsProps): ReactElement {
-  const labels = listLocationLabels(useGardenPlants().data ?? []);
+  const plants = useGardenPlants().data;
+  const labels = useMemo(() => listLocationLabels(plants ?? []), [plants]);
   const selectedLabel = labels.find((label) => areLabelsEqual(label, value.trim()));
-  const suggestions = labels
-    .filter((label) => selectedLabel !== undefined || matchesQuery(label, value))
-    .filter((label, index) => index < MAX_SUGGESTION_COUNT || label === selectedLabel);
+  const matchingLabels = selectedLabel === undefined ? createSearch(labels, String)(value) : labels;
+  const suggestions = matchingLabels.filter(
+    (label, index) => index < MAX_SUGGESTION_COUNT || label === selectedLabel,
+  );
   return (
     <View role="radiogroup" aria-label="Places in your garden" style={styles.chips}>
       {suggestions.map((label) => (

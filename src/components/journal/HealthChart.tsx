@@ -1,16 +1,16 @@
 import type { ReactElement } from "react";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import Svg, { Line } from "react-native-svg";
 
 import { AppText } from "@/components/ui/AppText";
 import { SeverityMark } from "@/components/ui/SeverityMark";
 import { SPACING } from "@/constants/layout";
-import { MAX_FONT_SCALE } from "@/constants/typography";
 import { useTheme } from "@/contexts/ThemeContext";
 import { useToday } from "@/contexts/TodayContext";
 import { formatDay } from "@/domain/dates";
 import type { ChartPoint } from "@/domain/healthChart";
 import { SEVERITIES, SEVERITY_LABELS, type Severity } from "@/domain/severity";
+import { useFontScale } from "@/hooks/ui/useFontScale";
 
 const MARK_SIZE = 12;
 const AXIS_WIDTH = 54;
@@ -34,7 +34,7 @@ interface HealthChartProps {
 
 export function HealthChart({ points, startLabel, endLabel }: HealthChartProps): ReactElement {
   const today = useToday();
-  const axisWidth = AXIS_WIDTH * Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  const axisWidth = AXIS_WIDTH * useFontScale();
   const description = points
     .map(({ status, checkedAt }) => `${SEVERITY_LABELS[status]} ${formatDay(checkedAt, today)}`)
     .join(", ");

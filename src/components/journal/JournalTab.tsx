@@ -1,10 +1,10 @@
-import { TabActions, useNavigation } from "@react-navigation/native";
-import { FlashList, type FlashListRef, type ListRenderItem } from "@shopify/flash-list";
-import { useEffect, useMemo, useRef, type ReactElement } from "react";
+import { FlashList, type ListRenderItem } from "@shopify/flash-list";
+import { useMemo, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { DraftBanner } from "@/components/check/DraftBanner";
 import { EmptyState } from "@/components/ui/EmptyState";
+import { ErrorCard } from "@/components/ui/ErrorCard";
 import { ErrorState } from "@/components/ui/ErrorState";
 import { LeafEmblem } from "@/components/ui/LeafEmblem";
 import { ListGroup } from "@/components/ui/ListRow";
@@ -18,6 +18,7 @@ import type { Plant, Timestamp } from "@/domain/records";
 import { capitalizeText } from "@/domain/text";
 import type { ScrollHandler } from "@/hooks/journal/useCollapsibleHeader";
 import { useJournal } from "@/hooks/journal/useJournal";
+import { useIsTall } from "@/hooks/ui/useIsTall";
 
 import { CheckRow } from "./CheckRow";
 import { HealthCard } from "./HealthCard";
@@ -42,19 +43,15 @@ interface JournalTabProps {
 }
 
 export function JournalTab({ plant, savedCheckId, onScroll }: JournalTabProps): ReactElement {
-  const navigation = useNavigation();
-  const listRef = useRef<FlashListRef<JournalItem>>(null);
-  const { checks, status, requestNextPage, reload } = useJournal(plant.id);
+  const isTall = useIsTall();
+  const { checks, status, isRefetchError, requestNextPage, reload } = useJournal(plant.id);
   const items = useMemo(() => listJournalItems(checks), [checks]);
-
-  useEffect(() => {
-    if (savedCheckId === undefined) return;
-    navigation.dispatch(TabActions.jumpTo("Journal"));
-    listRef.current?.scrollToTop({ animated: false });
-  }, [navigation, savedCheckId]);
+  // In a short window, the chart would push the row of a check that was just saved out of view.
+  const isChartCollapsed = savedCheckId !== undefined && !isTall;
 
   const listHeader = (
     <View style={styles.header}>
+      {isRefetchError && <ErrorCard title="Couldn't refresh your checks" onRetry={reload} />}
       <DraftBanner plantId={plant.id} />
       {savedCheckId !== undefined && <NextPlantCard plantId={plant.id} />}
       {plant.syncStatus === "failed" && (
@@ -62,13 +59,15 @@ export function JournalTab({ plant, savedCheckId, onScroll }: JournalTabProps): 
           <SyncRow kind="plant" record={plant} title="Plant not synced" />
         </ListGroup>
       )}
-      <HealthCard checks={checks} />
+      <HealthCard checks={checks} isCollapsed={isChartCollapsed} />
     </View>
   );
   const listFooter = (
     <>
       {status === "pending" && <Skeleton label="Loading checks" heights={[160, 76, 76]} />}
-      {status === "error" && <ErrorState title="Couldn't load your checks" onRetry={reload} />}
+      {status === "error" && !isRefetchError && (
+        <ErrorState title="Couldn't load your checks" onRetry={reload} />
+      )}
       {status === "success" && checks.length === 0 && (
         <EmptyState
           illustration={<LeafEmblem icon="camera" size={112} />}
@@ -81,7 +80,6 @@ export function JournalTab({ plant, savedCheckId, onScroll }: JournalTabProps): 
 
   return (
     <FlashList
-      ref={listRef}
       data={items}
       renderItem={renderItem}
       keyExtractor={({ key }) => key}

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
 import { Button } from "@/components/ui/Button";
+import { ErrorCard } from "@/components/ui/ErrorCard";
 import { FormTextField } from "@/components/ui/FormTextField";
 import { NavigationHeader } from "@/components/ui/NavigationHeader";
 import { ScrollScreen } from "@/components/ui/ScrollScreen";
@@ -17,7 +18,7 @@ interface NoteFormProps {
   placeholder: string;
   characterLimit: number;
   /** Set if the note's plant or check has been deleted, which leaves nothing to save to. */
-  deletionMessage: string | undefined;
+  deletedNoun: "plant" | "check" | undefined;
   children?: ReactNode;
 }
 
@@ -25,7 +26,7 @@ export function NoteForm({
   editForm: { form, isSaving, submitForm },
   title,
   subtitle,
-  deletionMessage,
+  deletedNoun,
   children,
   ...fieldProps
 }: NoteFormProps): ReactElement {
@@ -36,17 +37,22 @@ export function NoteForm({
         <Button
           label="Save"
           isLoading={isSaving}
-          isDisabled={deletionMessage !== undefined}
+          isDisabled={deletedNoun !== undefined}
           onPress={submitForm}
         />
       }
     >
+      {deletedNoun !== undefined && (
+        <ErrorCard
+          title={`This ${deletedNoun} was deleted on another phone`}
+          message="This note can't be saved. Copy what you need."
+        />
+      )}
       <FormTextField
         control={form.control}
         name="text"
         multiline
         autoFocus
-        hint={deletionMessage}
         style={styles.input}
         {...fieldProps}
       />

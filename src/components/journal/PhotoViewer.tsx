@@ -75,9 +75,11 @@ function PagerControls({ pager }: { pager: PhotoPager }): ReactElement {
         isDisabled={settledScale === MIN_SCALE}
         onPress={() => zoomTo(settledScale - 1)}
       />
-      <AppText variant="label" aria-live="polite" isCentered style={styles.scale}>
-        {settledScale.toLocaleString(undefined, { maximumFractionDigits: 1 })}×
-      </AppText>
+      <View aria-live="polite">
+        <AppText variant="label" isCentered style={styles.scale}>
+          {settledScale.toLocaleString(undefined, { maximumFractionDigits: 1 })}×
+        </AppText>
+      </View>
       <IconButton
         icon="add"
         label="Zoom in"

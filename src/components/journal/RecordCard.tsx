@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from "react";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/ui/AppText";
 import { PressableCard } from "@/components/ui/Card";
@@ -10,6 +10,7 @@ import { useTheme } from "@/contexts/ThemeContext";
 import type { SyncStatus } from "@/domain/records";
 import type { RecordKind } from "@/domain/syncSummary";
 import { useRetryRecord } from "@/hooks/journal/useRetryRecord";
+import { useFontScale } from "@/hooks/ui/useFontScale";
 
 import { SYNC_STATES } from "./syncStates";
 
@@ -33,7 +34,7 @@ interface RecordCardProps {
 export function RecordCard(props: RecordCardProps): ReactElement {
   const { record, thumbnail } = props;
   const { colors } = useTheme();
-  const retryWidth = RETRY_TEXT_WIDTH * useWindowDimensions().fontScale;
+  const retryWidth = RETRY_TEXT_WIDTH * useFontScale();
   const { label, icon } = SYNC_STATES[record.syncStatus];
   const hasFailed = record.syncStatus === "failed";
   const color = hasFailed ? "error" : "textSecondary";

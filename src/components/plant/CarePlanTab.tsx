@@ -5,6 +5,7 @@ import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
+import { ErrorCard } from "@/components/ui/ErrorCard";
 import { Footnote } from "@/components/ui/Footnote";
 import { ListGroup, ListRow } from "@/components/ui/ListRow";
 import { Skeleton } from "@/components/ui/Skeleton";
@@ -44,22 +45,16 @@ export function CarePlanTab({ plant, onScroll }: CarePlanTabProps): ReactElement
           onPress={() => navigation.navigate("CareNoteForm", { plantId: plant.id })}
         />
       </View>
+      {status === "error" && (
+        <View style={styles.error}>
+          <ErrorCard title="Couldn't load your notes" onRetry={() => void refetch()} />
+        </View>
+      )}
     </View>
   );
   const emptyContent = {
     pending: <Skeleton label="Loading care notes" heights={[68, 68]} />,
-    error: (
-      <ListGroup>
-        <ListRow
-          icon="alert-circle-outline"
-          title="Couldn't load your notes"
-          isError
-          accessory={
-            <Button label="Retry" variant="secondary" size="small" onPress={() => void refetch()} />
-          }
-        />
-      </ListGroup>
-    ),
+    error: null,
     success: (
       <ListGroup>
         <ListRow
@@ -88,6 +83,7 @@ export function CarePlanTab({ plant, onScroll }: CarePlanTabProps): ReactElement
 const styles = StyleSheet.create({
   content: { paddingHorizontal: GUTTER, paddingVertical: SPACING.md },
   header: { gap: SPACING.md },
+  error: { marginTop: -SPACING.md, marginBottom: 10 },
   notesHeading: {
     flexDirection: "row",
     flexWrap: "wrap",

@@ -1,17 +1,17 @@
 import type { ReactElement } from "react";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/ui/AppText";
 import { Card } from "@/components/ui/Card";
 import { LeafEmblem } from "@/components/ui/LeafEmblem";
 import { RADII, SPACING } from "@/constants/layout";
-import { MAX_FONT_SCALE } from "@/constants/typography";
 import { useTheme } from "@/contexts/ThemeContext";
 import { useToday } from "@/contexts/TodayContext";
 import { CARE_GUIDANCE } from "@/domain/carePlan";
 import { formatDate } from "@/domain/dates";
 import type { Check } from "@/domain/records";
 import { preventLineBreaks } from "@/domain/text";
+import { useFontScale } from "@/hooks/ui/useFontScale";
 
 import { NextCheckBanner } from "./NextCheckBanner";
 
@@ -24,7 +24,7 @@ export function GuidanceCard({
 }): ReactElement {
   const today = useToday();
   const { container, text } = useTheme().severityColors[check.status];
-  const size = STEP_NUMBER_SIZE * Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  const size = STEP_NUMBER_SIZE * useFontScale();
   const { title, steps } = CARE_GUIDANCE[check.status];
   return (
     <Card style={styles.card}>

@@ -2,7 +2,7 @@ import { useIsFocused } from "@react-navigation/native";
 import { LinearGradient } from "expo-linear-gradient";
 import { StatusBar } from "expo-status-bar";
 import type { ReactElement } from "react";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import Animated, { useAnimatedStyle, withTiming } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
@@ -12,11 +12,11 @@ import { OVERLAY_COLORS } from "@/constants/colors";
 import { GUTTER, SPACING, TRANSITION_DURATION_MS } from "@/constants/layout";
 import type { GardenPlant } from "@/domain/records";
 import type { CollapsibleHeader } from "@/hooks/journal/useCollapsibleHeader";
+import { useIsTall } from "@/hooks/ui/useIsTall";
 
 import { PlantBackdrop } from "./PlantBackdrop";
 import { PlantToolbar } from "./PlantToolbar";
 
-const MIN_TALL_WINDOW_HEIGHT = 700;
 const MAX_TITLE_LENGTH = 20;
 const TIMING = { duration: TRANSITION_DURATION_MS };
 const { control, shade, transparent } = OVERLAY_COLORS;
@@ -29,10 +29,9 @@ interface PlantHeaderProps {
 /** A short window or large text leaves out the space for the photo. Scrolling leaves the toolbar. */
 export function PlantHeader({ plant, header }: PlantHeaderProps): ReactElement {
   const { top } = useSafeAreaInsets();
-  const { height, fontScale } = useWindowDimensions();
   const isFocused = useIsFocused();
   const { isCollapsed, collapsibleHeight, setCollapsibleHeight } = header;
-  const isTall = height / fontScale >= MIN_TALL_WINDOW_HEIGHT;
+  const isTall = useIsTall();
   const collapseStyle = useAnimatedStyle(() => ({
     marginTop: withTiming(isCollapsed ? -collapsibleHeight : 0, TIMING),
     opacity: withTiming(isCollapsed ? 0 : 1, TIMING),

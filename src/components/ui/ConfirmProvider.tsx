@@ -1,5 +1,5 @@
-import { useCallback, useState, type ReactElement, type ReactNode } from "react";
-import { Keyboard, ScrollView, StyleSheet, View } from "react-native";
+import { useCallback, useEffect, useState, type ReactElement, type ReactNode } from "react";
+import { ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { SHADOWS } from "@/constants/colors";
@@ -22,12 +22,15 @@ interface DialogState extends Confirmation {
 export function ConfirmProvider({ children }: { children: ReactNode }): ReactElement {
   const [dialog, setDialog] = useState<DialogState | null>(null);
 
-  const requestConfirmation = useCallback((confirmation: Confirmation) => {
-    Keyboard.dismiss();
-    return new Promise<boolean>((resolve) => {
-      setDialog({ ...confirmation, isVisible: true, resolve });
-    });
-  }, []);
+  const requestConfirmation = useCallback(
+    (confirmation: Confirmation) =>
+      new Promise<boolean>((resolve) => setDialog({ ...confirmation, isVisible: true, resolve })),
+    [],
+  );
+
+  // A request that is replaced before its answer counts as declined, so no caller waits forever.
+  const resolveRequest = dialog?.resolve;
+  useEffect(() => () => resolveRequest?.(false), [resolveRequest]);
 
   return (
     <ConfirmContext value={requestConfirmation}>

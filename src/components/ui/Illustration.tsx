@@ -1,4 +1,4 @@
-import { useId, type ReactElement } from "react";
+import { memo, useId, type ReactElement } from "react";
 import { View } from "react-native";
 import { SvgXml } from "react-native-svg";
 
@@ -27,7 +27,7 @@ interface DrawingProps {
   height: number;
 }
 
-function Drawing({ markup, width, height }: DrawingProps): ReactElement {
+const Drawing = memo(function Drawing({ markup, width, height }: DrawingProps): ReactElement {
   // Clip path ids must be unique among all mounted copies of a drawing.
   const instanceId = useId();
   const xml = markup.replace(/(?:id="|url\(#)\w+/g, `$&${instanceId}`);
@@ -36,7 +36,7 @@ function Drawing({ markup, width, height }: DrawingProps): ReactElement {
       <SvgXml xml={xml} width={width} height={height} />
     </View>
   );
-}
+});
 
 interface IllustrationProps {
   name: keyof typeof ILLUSTRATIONS;

@@ -1,5 +1,13 @@
-import type { ReactElement, ReactNode } from "react";
-import { Modal, Pressable, StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
+import { useEffect, type ReactElement, type ReactNode } from "react";
+import {
+  Keyboard,
+  Modal,
+  Pressable,
+  StyleSheet,
+  View,
+  type StyleProp,
+  type ViewStyle,
+} from "react-native";
 
 import { useTheme } from "@/contexts/ThemeContext";
 
@@ -18,6 +26,10 @@ export function ModalBackdrop({
   children,
 }: ModalBackdropProps): ReactElement {
   const backgroundColor = useTheme().colors.scrim;
+  useEffect(() => {
+    if (isVisible) Keyboard.dismiss();
+  }, [isVisible]);
+
   return (
     <Modal
       visible={isVisible}

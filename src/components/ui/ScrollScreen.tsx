@@ -8,6 +8,9 @@ import { GUTTER, SPACING } from "@/constants/layout";
 import { Footer } from "./Footer";
 import { Screen } from "./Screen";
 
+/** Keeps an error message or a row of suggestions visible below the focused field. */
+const SPACE_BELOW_FIELD = 64;
+
 interface ScrollScreenProps {
   /** Stays fixed above the content. */
   header?: ReactNode;
@@ -21,11 +24,13 @@ export function ScrollScreen({ header, footer, children }: ScrollScreenProps): R
   const { bottom } = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
   const paddingBottom = SPACING.lg + (footer ? 0 : bottom);
+  // The keyboard covers the part of the footer that clears the home bar.
+  const raisedFooterHeight = footer ? footerHeight - bottom : 0;
   return (
     <Screen>
       {header}
       <KeyboardAwareScrollView
-        bottomOffset={footerHeight + SPACING.xxl}
+        bottomOffset={raisedFooterHeight + SPACE_BELOW_FIELD}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[styles.content, { paddingBottom }]}
       >

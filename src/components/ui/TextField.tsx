@@ -1,11 +1,11 @@
-import { useState, type ReactElement, type Ref } from "react";
-import { StyleSheet, TextInput, View, type TextInputProps } from "react-native";
+import { useEffect, useState, type ReactElement, type Ref } from "react";
+import { AccessibilityInfo, StyleSheet, TextInput, View, type TextInputProps } from "react-native";
 
 import { PRIMARY_BUTTON_HEIGHT, RADII, SPACING } from "@/constants/layout";
 import type { Theme } from "@/constants/theme";
 import { FONT_FAMILIES, MAX_FONT_SCALE } from "@/constants/typography";
 import { useTheme, useThemedStyles } from "@/contexts/ThemeContext";
-import { cleanMultilineText, countCharacters } from "@/domain/text";
+import { cleanMultilineText, cleanSingleLineText, countCharacters } from "@/domain/text";
 
 import { AppText } from "./AppText";
 
@@ -37,7 +37,13 @@ export function TextField({
   const { colors, scheme } = useTheme();
   const styles = useThemedStyles(createStyles);
   const [isFocused, setIsFocused] = useState(false);
-  const characterCount = countCharacters(cleanMultilineText(value));
+  const cleanText = inputProps.multiline ? cleanMultilineText : cleanSingleLineText;
+  const characterCount = countCharacters(cleanText(value));
+
+  // iOS has no live regions, and neither platform announces a new element with the alert role.
+  useEffect(() => {
+    if (error !== undefined) AccessibilityInfo.announceForAccessibility(error);
+  }, [error]);
 
   return (
     <View style={styles.field}>
@@ -60,6 +66,7 @@ export function TextField({
       <View style={styles.inputRow}>
         <TextInput
           aria-label={label}
+          accessibilityHint={error ?? hint}
           value={value}
           keyboardAppearance={scheme}
           maxFontSizeMultiplier={MAX_FONT_SCALE}
@@ -82,7 +89,7 @@ export function TextField({
         {accessory}
       </View>
       {error !== undefined && (
-        <AppText variant="caption" color="error" role="alert" aria-live="polite">
+        <AppText variant="caption" color="error" role="alert">
           {error}
         </AppText>
       )}

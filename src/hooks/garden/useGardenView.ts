@@ -2,9 +2,9 @@ import { useMemo, useState } from "react";
 
 import { useToday } from "@/contexts/TodayContext";
 import {
+  createPlantSearch,
   filterPlants,
   listLocationLabels,
-  searchPlants,
   sortPlants,
   summarizeGarden,
   type GardenFilter,
@@ -13,6 +13,7 @@ import {
 import type { GardenPlant } from "@/domain/records";
 
 import { useSetting } from "../app/useSettings";
+import { useBackButton } from "../device/useBackButton";
 
 const ALL_PLANTS: GardenFilter = { type: "all" };
 
@@ -32,7 +33,7 @@ export interface GardenView {
 export function useGardenView(plants: readonly GardenPlant[]): GardenView {
   const today = useToday();
   const sortOrder = useSetting("gardenSortOrder");
-  const [selectedFilter, setFilter] = useState<GardenFilter>(ALL_PLANTS);
+  const [filter, setFilter] = useState<GardenFilter>(ALL_PLANTS);
   const [query, setQuery] = useState<string | null>(null);
 
   const summary = useMemo(() => summarizeGarden(plants, today), [plants, today]);
@@ -43,13 +44,14 @@ export function useGardenView(plants: readonly GardenPlant[]): GardenView {
   );
 
   // A chip disappears with the last plant that has its label.
-  const isFilterStale =
-    selectedFilter.type === "location" && !locationLabels.includes(selectedFilter.label);
-  const filter = isFilterStale ? ALL_PLANTS : selectedFilter;
-  const visiblePlants = useMemo(
-    () => searchPlants(filterPlants(sortedPlants, filter, today), query ?? ""),
-    [sortedPlants, filter, today, query],
+  if (filter.type === "location" && !locationLabels.includes(filter.label)) setFilter(ALL_PLANTS);
+
+  const searchPlants = useMemo(
+    () => createPlantSearch(filterPlants(sortedPlants, filter, today)),
+    [sortedPlants, filter, today],
   );
+  const visiblePlants = useMemo(() => searchPlants(query ?? ""), [searchPlants, query]);
+  useBackButton(query !== null, () => setQuery(null));
 
   function showAllPlants(): void {
     setFilter(ALL_PLANTS);

@@ -11,18 +11,20 @@ interface PlantForm extends EditForm<PlantFormValues> {
   deletePlant: (plant: Plant) => void;
 }
 
-/** Edits `plant`, or a new plant if it is null. */
-export function usePlantForm(plant: Plant | null): PlantForm {
+/** Edits `plant`, or a new plant if it is null. `isDeleted`: sync deleted it during editing. */
+export function usePlantForm(plant: Plant | null, isDeleted: boolean): PlantForm {
   const navigation = useNavigation();
   const defaultValues = {
     name: plant?.name ?? "",
     species: plant?.species ?? "",
     locationLabel: plant?.locationLabel ?? "",
   };
-  const editForm = useEditForm(defaultValues, useSavePlant(plant?.id));
+  const showGarden = (): void => navigation.navigate("Tabs", undefined, { pop: true });
+  const saveMutation = useSavePlant(plant?.id);
+  const editForm = useEditForm(defaultValues, saveMutation, isDeleted ? showGarden : undefined);
   const deleteMutation = useDeletePlant(() => {
     editForm.disableDiscardGuard();
-    navigation.navigate("Tabs", undefined, { pop: true });
+    showGarden();
   });
   return { ...editForm, deletePlant: deleteMutation.mutate };
 }

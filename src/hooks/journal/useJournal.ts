@@ -11,6 +11,8 @@ interface Journal {
   /** The loaded pages, newest first. */
   checks: CheckWithPhotos[];
   status: QueryStatus;
+  /** True if `checks` may be out of date, because reading them again failed. */
+  isRefetchError: boolean;
   requestNextPage: () => void;
   reload: () => void;
 }
@@ -30,6 +32,7 @@ export function useJournal(plantId: string): Journal {
   return {
     checks,
     status,
+    isRefetchError: query.isRefetchError,
     requestNextPage: () => setRequestedCount(checks.length + 1),
     reload: () => void query.refetch(),
   };

@@ -10,15 +10,19 @@ export interface EditForm<Values extends Record<string, string>> {
   isSaving: boolean;
   /** Validates the fields, saves them and closes the form. */
   submitForm: () => void;
-  /** Goes back without asking about unsaved text. */
+  /** Leaves the screen without asking about unsaved text. */
   closeForm: () => void;
   disableDiscardGuard: () => void;
 }
 
-/** The state of a screen that edits one record and asks before it drops unsaved text. */
+/**
+ * The state of a screen that edits one record and asks before it drops unsaved text.
+ * `leaveScreen` replaces going back after a save.
+ */
 export function useEditForm<Values extends Record<string, string>>(
   defaultValues: DefaultValues<Values>,
   saveMutation: JournalMutation<Values>,
+  leaveScreen?: () => void,
 ): EditForm<Values> {
   const navigation = useNavigation();
   const form = useForm<Values>({ mode: "onChange", defaultValues });
@@ -30,7 +34,8 @@ export function useEditForm<Values extends Record<string, string>>(
 
   function closeForm(): void {
     disableDiscardGuard();
-    navigation.goBack();
+    if (leaveScreen) leaveScreen();
+    else navigation.goBack();
   }
 
   const submitForm = form.handleSubmit((validValues) =>

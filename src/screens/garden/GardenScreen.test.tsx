@@ -3,14 +3,16 @@ import { addDays } from "date-fns/addDays";
 import { subDays } from "date-fns/subDays";
 
 import { Severity } from "@/domain/severity";
+import * as gardenQuery from "@/services/database/gardenQuery";
 import { createCareNote, createCheck, createPlant } from "@test/factories";
+import type { FakePlatform } from "@test/fakes/fakePlatform";
 import { createPhone, enterText, pressControl, renderApp } from "@test/renderApp";
 
 const { Healthy, Critical } = Severity;
 
 /** Rose is due; Basil is not. */
-async function renderGarden() {
-  const phone = await createPhone();
+async function renderGarden(overrides: Partial<FakePlatform> = {}) {
+  const phone = await createPhone(overrides);
   const { services } = phone;
   const basilId = await createPlant(services, { name: "Basil", locationLabel: "Balcón" });
   const roseId = await createPlant(services, { name: "Rose", species: "Rosa canina" });
@@ -118,4 +120,37 @@ test("the offline banner shows without a connection", async () => {
   await renderGarden();
 
   expect(screen.getByText("Offline. Your checks are safe on this phone.")).toBeOnTheScreen();
+});
+
+test("Android's Back closes the search", async () => {
+  const interceptBackButton = jest.fn((_listener: () => void) => () => {});
+  await renderGarden({ interceptBackButton });
+  await pressControl("Search");
+  act(() => interceptBackButton.mock.lastCall?.[0]());
+
+  expect(screen.queryByLabelText("Search plants")).not.toBeOnTheScreen();
+});
+
+test("a plant added while a chip is selected shows in the list", async () => {
+  await renderGarden();
+  await pressControl("Due", "radio");
+  await pressControl("Add plant");
+  await enterText("Name", "Fig");
+  await pressControl("Save");
+
+  expect(await screen.findByRole("button", { name: /^Fig, Not checked yet/ })).toBeOnTheScreen();
+});
+
+test("a failed refresh is reported, and Retry shows the change", async () => {
+  const selectSpy = jest.spyOn(gardenQuery, "selectGardenPlants");
+  await renderGarden();
+  await pressControl("Add plant");
+  await enterText("Name", "Fig");
+  selectSpy.mockRejectedValue(new Error("SQLITE_IOERR"));
+  await pressControl("Save");
+  await screen.findByText("Couldn't refresh your garden");
+  selectSpy.mockRestore();
+  await pressControl("Retry");
+
+  expect(await screen.findByText("3 plants")).toBeOnTheScreen();
 });

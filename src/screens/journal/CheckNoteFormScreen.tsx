@@ -23,9 +23,7 @@ export function CheckNoteFormScreen({ route }: RootScreenProps<"CheckNoteForm">)
       label="Field note"
       placeholder="What did you notice?"
       characterLimit={MAX_LENGTHS.checkNote}
-      deletionMessage={
-        check ? undefined : "This check was deleted on another phone. Copy what you need."
-      }
+      deletedNoun={check ? undefined : "check"}
     />
   );
 }

@@ -28,9 +28,7 @@ export function CareNoteFormScreen({ route }: RootScreenProps<"CareNoteForm">): 
       label="Care note"
       placeholder="Watered, fed, moved, pruned…"
       characterLimit={MAX_LENGTHS.careNote}
-      deletionMessage={
-        plant === null ? "This plant was deleted on another phone. Copy what you need." : undefined
-      }
+      deletedNoun={plant === null ? "plant" : undefined}
     >
       {careNote && (
         <Button

@@ -1,4 +1,5 @@
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { AccessibilityInfo } from "react-native";
 
 import { createCareNote, createCheck, createPlant } from "@test/factories";
 import { createPhone, enterText, pressControl, renderApp, type TestPhone } from "@test/renderApp";
@@ -47,6 +48,21 @@ test("a missing name is reported beside its field", async () => {
   await pressControl("Save");
 
   expect(await screen.findByRole("alert")).toHaveTextContent("Give your plant a name.");
+});
+
+test("an error is announced to screen readers", async () => {
+  const announceSpy = jest.spyOn(AccessibilityInfo, "announceForAccessibility").mockClear();
+  await openNewPlantForm(await createPhone());
+  await pressControl("Save");
+
+  await waitFor(() => expect(announceSpy).toHaveBeenCalledWith("Give your plant a name."));
+});
+
+test("the counter counts a run of spaces as the one space that is saved", async () => {
+  await openNewPlantForm(await createPhone());
+  await enterText("Name", "Thai    basil");
+
+  expect(await screen.findByLabelText("10 of 60 characters")).toBeOnTheScreen();
 });
 
 test("a failed save keeps the form and says so", async () => {
@@ -100,4 +116,17 @@ test("deleting the last plant returns to the empty garden", async () => {
   await pressControl("Delete");
 
   expect(await screen.findByText("No plants yet")).toBeOnTheScreen();
+});
+
+test("Delete plant works again after another question replaced its confirmation", async () => {
+  await openBasilForm();
+  await enterText("Name", "Holy basil");
+  const closeButton = screen.getByRole("button", { name: "Close" });
+  await pressControl("Delete plant");
+  await screen.findByText("Delete Basil?");
+  fireEvent.press(closeButton);
+  await pressControl("Keep editing");
+  await pressControl("Delete plant");
+
+  expect(await screen.findByText("Delete Basil?")).toBeOnTheScreen();
 });

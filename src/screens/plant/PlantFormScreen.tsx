@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 
 import { LocationSuggestions } from "@/components/garden/LocationSuggestions";
 import { Button } from "@/components/ui/Button";
+import { ErrorCard } from "@/components/ui/ErrorCard";
 import { FormTextField } from "@/components/ui/FormTextField";
 import { NavigationHeader } from "@/components/ui/NavigationHeader";
 import { ScrollScreen } from "@/components/ui/ScrollScreen";
@@ -17,22 +18,36 @@ import type { RootScreenProps } from "@/navigation/paramLists";
 export function PlantFormScreen({ route }: RootScreenProps<"PlantForm">): ReactElement {
   const plant = usePlant(route.params?.plantId).data ?? null;
   const isNew = route.params === undefined;
-  const { form, isSaving, submitForm, deletePlant } = usePlantForm(plant);
+  const isDeleted = !isNew && plant === null;
+  const { form, isSaving, submitForm, deletePlant } = usePlantForm(plant, isDeleted);
   const { control, setFocus, setValue } = form;
   const locationLabel = useWatch({ control, name: "locationLabel" });
 
   return (
     <ScrollScreen
       header={<NavigationHeader title={isNew ? "New plant" : "Edit plant"} leadingButton="close" />}
-      footer={<Button label="Save" isLoading={isSaving} onPress={submitForm} />}
-    >
-      <View style={styles.thumbnail}>
-        <Thumbnail
-          path={plant?.latestPhotoPath ?? null}
-          severity={plant?.latestCheck?.status ?? null}
-          size={104}
+      footer={
+        <Button
+          label={isDeleted ? "Add as a new plant" : "Save"}
+          isLoading={isSaving}
+          onPress={submitForm}
         />
-      </View>
+      }
+    >
+      {isDeleted ? (
+        <ErrorCard
+          title="This plant was deleted on another phone"
+          message="You can add it again, without its checks and notes."
+        />
+      ) : (
+        <View style={styles.thumbnail}>
+          <Thumbnail
+            path={plant?.latestPhotoPath ?? null}
+            severity={plant?.latestCheck?.status ?? null}
+            size={104}
+          />
+        </View>
+      )}
       <View style={styles.fields}>
         <FormTextField
           control={control}

@@ -2,6 +2,8 @@ import { setStringAsync } from "expo-clipboard";
 import { randomUUID } from "expo-crypto";
 import { openSettings } from "expo-linking";
 
+import { setNativeAppearance } from "./appearance";
+import { interceptBackButton } from "./backButton";
 import { expoFileSharing, type FileSharing } from "./fileSharing";
 import { foregroundMonitor } from "./foreground";
 import { expoHaptics, type Haptics } from "./haptics";
@@ -34,6 +36,8 @@ export interface PlatformServices {
   photoFiles: PhotoFiles;
   fileSharing: FileSharing;
   haptics: Haptics;
+  interceptBackButton: typeof interceptBackButton;
+  setNativeAppearance: typeof setNativeAppearance;
   copyText: (text: string) => Promise<unknown>;
 }
 
@@ -56,6 +60,8 @@ export function createPlatformServices(apiUrl: string): PlatformServices {
     photoFiles: expoPhotoFiles,
     fileSharing: expoFileSharing,
     haptics: expoHaptics,
+    interceptBackButton,
+    setNativeAppearance,
     copyText: setStringAsync,
   };
 }
