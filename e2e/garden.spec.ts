@@ -1,5 +1,5 @@
-import { addPlant } from "./support/gardenSteps";
 import { pressButton } from "./support/checkSteps";
+import { addPlant } from "./support/gardenSteps";
 import { openPlant, scrollList } from "./support/journalSteps";
 import { prepareRemoteDeletion } from "./support/remoteDeletion";
 import { expect, test } from "./support/test";

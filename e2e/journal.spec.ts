@@ -68,7 +68,7 @@ test("a note being typed stays on screen when another phone deletes its check", 
   await noteField.fill("Aphids");
   await deleteCheck();
 
-  await expect(page.getByText("This check was deleted on another phone")).toBeVisible();
+  await expect(page.getByText("Deleted on another phone")).toBeVisible();
   await expect(noteField).toHaveValue("Aphids");
 });
 

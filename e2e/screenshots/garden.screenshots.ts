@@ -1,3 +1,4 @@
+import { addPlant } from "../support/gardenSteps";
 import { expect, test } from "../support/screenshotTest";
 
 const LONG_NAME = "Grandmother's extraordinarily vigorous heirloom climbing bean";
@@ -63,4 +64,28 @@ test("database failure", async ({ page, launchApp, capture }) => {
   });
   await expect(page.getByText("Couldn't open your journal")).toBeVisible();
   await capture("startup-failure");
+});
+
+test("failed refresh", async ({ page, launchApp, capture }) => {
+  await launchApp({
+    garden: [{ name: "Basil", checks: [{ daysAgo: 3, leaves: [0, 0, 0] }] }],
+    overrideServices: (services) => ({
+      openConnection: async () => {
+        const connection = await services.openConnection();
+        let hasSavedFig = false;
+        return {
+          ...connection,
+          executeStatement: (sql, parameters) => {
+            hasSavedFig ||= parameters.includes("Fig");
+            return hasSavedFig && sql.includes("latest_check")
+              ? Promise.reject(new Error("SQLITE_IOERR"))
+              : connection.executeStatement(sql, parameters);
+          },
+        };
+      },
+    }),
+  });
+  await addPlant(page, "Fig");
+  await expect(page.getByText("Couldn't refresh your garden")).toBeVisible();
+  await capture("garden-refresh-error");
 });

@@ -9,7 +9,7 @@ test("plant deleted on another phone", async ({ page, launchApp, capture }) => {
   await openPlant(page, "Basil");
   await pressButton(page, "Edit plant");
   await deletePlant();
-  await expect(page.getByText("This plant was deleted on another phone")).toBeVisible();
+  await expect(page.getByText("Deleted on another phone")).toBeVisible();
   await capture("plant-form-deleted");
 
   await pressButton(page, "Close");
@@ -26,7 +26,7 @@ test("check deleted on another phone", async ({ page, launchApp, capture }) => {
   await openLatestCheck(page);
   await pressButton(page, "Edit note");
   await deleteCheck();
-  await expect(page.getByText("This check was deleted on another phone")).toBeVisible();
+  await expect(page.getByText("Deleted on another phone")).toBeVisible();
   await capture("check-note-deleted");
 
   await pressButton(page, "Close");

@@ -19,7 +19,7 @@ export type RootStackParamList = {
 
   PlantForm: { plantId: string } | undefined;
 
-  /** `savedCheckId` is set when a check has just been saved: the Journal tab opens on it. */
+  /** `savedCheckId` is set when a check has just been saved, and the Journal offers the next plant. */
   PlantDetail: { plantId: string; savedCheckId?: string };
   CareNoteForm: { plantId: string; careNoteId?: string };
   CheckDetail: { checkId: string };

@@ -44,8 +44,8 @@ export function NoteForm({
     >
       {deletedNoun !== undefined && (
         <ErrorCard
-          title={`This ${deletedNoun} was deleted on another phone`}
-          message="This note can't be saved. Copy what you need."
+          title="Deleted on another phone"
+          message={`The ${deletedNoun} is gone. Copy what you need.`}
         />
       )}
       <FormTextField

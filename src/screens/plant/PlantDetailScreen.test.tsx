@@ -5,6 +5,7 @@ import { DISCLAIMER } from "@/domain/carePlan";
 import * as journal from "@/domain/journal";
 import { Severity } from "@/domain/severity";
 import * as transport from "@/services/api/transport";
+import * as checkQueries from "@/services/database/checkQueries";
 import { createCareNote, createCheck, createPlant } from "@test/factories";
 import { createFakePlatform } from "@test/fakes/fakePlatform";
 import { enterText, pressControl, renderApp } from "@test/renderApp";
@@ -112,6 +113,16 @@ describe("journal", () => {
     await pressControl(/^Retry syncing the check/);
 
     expect(await screen.findByText("Pending")).toBeOnTheScreen();
+  });
+
+  test("a failed refresh is reported above the rows that were loaded", async () => {
+    await createPastCheck(1);
+    await openPlant();
+    jest.spyOn(checkQueries, "selectChecksWithPhotos").mockRejectedValue(new Error("SQLITE_IOERR"));
+    goOnline();
+
+    expect(await screen.findByText("Couldn't refresh your checks")).toBeOnTheScreen();
+    expect(screen.getByRole("button", { name: /^Yesterday/ })).toBeOnTheScreen();
   });
 
   test("a plant that sync deletes says so", async () => {

@@ -36,8 +36,8 @@ export function PlantFormScreen({ route }: RootScreenProps<"PlantForm">): ReactE
     >
       {isDeleted ? (
         <ErrorCard
-          title="This plant was deleted on another phone"
-          message="You can add it again, without its checks and notes."
+          title="Deleted on another phone"
+          message="You can add it again, without its history."
         />
       ) : (
         <View style={styles.thumbnail}>
