@@ -26,6 +26,10 @@ def test_health_is_ok_with_a_database(client):
     assert client.get("/health").json() == {"status": "ok"}
 
 
+def test_journal_page_is_not_cacheable(device):
+    assert device.send("GET", "/sync/changes").headers["Cache-Control"] == "no-store"
+
+
 def test_cors_is_closed_by_default(client):
     response = client.options("/sync/batch", headers=PREFLIGHT_HEADERS)
 

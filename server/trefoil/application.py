@@ -11,6 +11,7 @@ from starlette.middleware.body_limit import RequestBodyLimitMiddleware
 
 from trefoil import health
 from trefoil.auth import routes as auth_routes
+from trefoil.cache_control import NoStoreMiddleware
 from trefoil.config import Settings
 from trefoil.database import create_request_engine
 from trefoil.errors import DatabaseUnavailableError, describe_errors, handle_validation_error
@@ -54,6 +55,7 @@ def create_app(settings: Settings) -> FastAPI:
     app = create_api()
     app.state.settings = settings
     app.add_middleware(RequestBodyLimitMiddleware, max_body_size=settings.max_body_bytes)
+    app.add_middleware(NoStoreMiddleware)
     app.add_middleware(
         CORSMiddleware,
         allow_origins=settings.cors_origins,
