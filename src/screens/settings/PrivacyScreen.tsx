@@ -54,7 +54,7 @@ const SECTIONS: FactSection[] = [
         icon: "server",
         title: "Your journal, until you erase it",
         subtitle:
-          "Deleted entries and their text stay there too, marked as deleted. Erase all data removes the whole journal, though older backups of the server may still hold it.",
+          "A deleted entry loses its text and location there, and keeps its dates and ratings. Erase all data removes the whole journal, though older backups of the server may still hold it.",
       },
       {
         icon: "hourglass",

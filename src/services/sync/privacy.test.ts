@@ -1,4 +1,4 @@
-import { createCheck, createPlant } from "@test/factories";
+import { createCareNote, createCheck, createPlant } from "@test/factories";
 import {
   createTestPhone,
   loseRequest,
@@ -36,6 +36,23 @@ test("with default settings, traffic holds no coordinate, geohash or photo", asy
   expect(JSON.stringify(phone.network.requests)).not.toMatch(
     /"lat"|"lon"|57\.6491|10\.4074|geohash|u4p|photo|jpg/i,
   );
+});
+
+test("deleting a plant removes its text, and its children's, from the server", async () => {
+  const text = "user text";
+  await phone.plants.updatePlant(plantId, { name: text, species: text, locationLabel: text });
+  await createCheck(phone, plantId, { note: text });
+  await createCareNote(phone, plantId, text);
+  await phone.runSync();
+
+  await phone.plants.deletePlant(plantId);
+  await phone.runSync();
+
+  expect(await readServerRecords(phone)).toMatchObject({
+    plants: [{ name: "Deleted", species: null, locationLabel: null }],
+    checks: [{ note: null }],
+    careNotes: [{ text: "Deleted" }],
+  });
 });
 
 describe("with sharing on", () => {

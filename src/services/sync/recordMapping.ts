@@ -6,6 +6,9 @@ import { SYNCED } from "@/services/database/syncedRows";
 
 // Outgoing fields are listed one by one, so that a new local column is never uploaded by accident.
 
+/** The server keeps tombstones, so they omit the user's text. This fills the required fields. */
+const TOMBSTONE_TEXT = "Deleted";
+
 interface Version<Time> {
   id: string;
   updatedAt: Time;
@@ -35,7 +38,13 @@ function parseVersion(record: Version<string>): Version<Timestamp> & typeof SYNC
 
 export function formatPlant(row: typeof plants.$inferSelect): PlantRecord {
   const { name, species, locationLabel, createdAt } = row;
-  return { ...formatVersion(row), name, species, locationLabel, createdAt: formatTime(createdAt) };
+  return {
+    ...formatVersion(row),
+    ...(row.deletedAt === null
+      ? { name, species, locationLabel }
+      : { name: TOMBSTONE_TEXT, species: null, locationLabel: null }),
+    createdAt: formatTime(createdAt),
+  };
 }
 
 export function formatCheck(row: typeof checks.$inferSelect, backUpLocations: boolean): CheckInput {
@@ -48,7 +57,7 @@ export function formatCheck(row: typeof checks.$inferSelect, backUpLocations: bo
     leaf3,
     status,
     confidence,
-    note,
+    note: row.deletedAt === null ? note : null,
     checkedAt: formatTime(row.checkedAt),
     ...(backUpLocations && lat !== null && { lat, lon }),
   };
@@ -56,7 +65,12 @@ export function formatCheck(row: typeof checks.$inferSelect, backUpLocations: bo
 
 export function formatCareNote(row: typeof careNotes.$inferSelect): CareNoteRecord {
   const { plantId, text, createdAt } = row;
-  return { ...formatVersion(row), plantId, text, createdAt: formatTime(createdAt) };
+  return {
+    ...formatVersion(row),
+    plantId,
+    text: row.deletedAt === null ? text : TOMBSTONE_TEXT,
+    createdAt: formatTime(createdAt),
+  };
 }
 
 export function parsePlant(record: PlantRecord): typeof plants.$inferSelect {
