@@ -11,7 +11,7 @@ export const FAILURE_MESSAGES: Record<FailureCause | "storage", string> = {
   unreachable: "Couldn't reach the server",
   serverError: "The server had a problem",
   rejected: "Refused by the server",
-  storage: "Couldn't save. Free up some storage",
+  storage: "Couldn't use the phone's storage. It may be full",
 };
 
 const RECORD_NOUNS: Record<RecordKind, string> = {

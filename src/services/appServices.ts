@@ -42,7 +42,7 @@ export async function createAppServices(
 ): Promise<AppServices> {
   const settings = await loadSettings(platform.keyValueStore);
   const database = await openDatabase(await platform.openConnection());
-  const authenticator = createAuthenticator(platform, transport);
+  const authenticator = createAuthenticator(platform, clock, transport);
   const context = { ...platform, database, clock, settings, transport, authenticator };
   const regionCache = createRegionCache(platform.keyValueStore);
   const sync = createSyncEngine({ ...context, regionCache });

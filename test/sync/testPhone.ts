@@ -133,11 +133,12 @@ export async function pairPhone(phone: TestPhone): Promise<TestPhone> {
 
 /** Calls the server as the device of `phone`, without its interceptors and without changing it. */
 function callServer<Result>(
-  { platform, server }: TestPhone,
+  { platform, clock, server }: TestPhone,
   request: (endpoints: Endpoints) => Promise<Result>,
 ): Promise<Result> {
   const secureStore = { ...platform.secureStore, setItem: async () => {} };
-  return createAuthenticator({ ...platform, secureStore }, server).authorize(({ accessToken }) =>
+  const authenticator = createAuthenticator({ ...platform, secureStore }, clock, server);
+  return authenticator.authorize(({ accessToken }) =>
     request(createEndpoints(server, { accessToken })),
   );
 }

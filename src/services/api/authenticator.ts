@@ -1,17 +1,13 @@
 import { Mutex } from "async-mutex";
-import { object, string } from "yup";
 
+import type { Clock } from "@/services/clock";
 import type { PlatformServices } from "@/services/platform/platformServices";
 
 import { hasStatus } from "./apiError";
 import type { DeviceSession } from "./apiTypes";
+import { createCredentialStore, type Credentials } from "./credentialStore";
 import { createEndpoints } from "./endpoints";
 import type { Transport } from "./transport";
-
-interface Credentials {
-  deviceId: string;
-  session: DeviceSession | null;
-}
 
 export interface Authenticator {
   getDeviceId: () => Promise<string>;
@@ -20,33 +16,17 @@ export interface Authenticator {
   replaceCredentials: (credentials: Credentials) => Promise<void>;
 }
 
-const CREDENTIALS_KEY = "credentials";
-
-const credentialsSchema = object({
-  deviceId: string().required(),
-  session: object({ accessToken: string().required(), syncEpoch: string().required() }).nullable(),
-});
-
 export function createAuthenticator(
   { secureStore, createId }: Pick<PlatformServices, "secureStore" | "createId">,
+  clock: Clock,
   transport: Transport,
 ): Authenticator {
+  const { readCredentials, writeCredentials } = createCredentialStore(secureStore, clock);
   const mutex = new Mutex();
   let credentials: Credentials | null = null;
 
-  async function readCredentials(): Promise<Credentials | null> {
-    try {
-      const item = await secureStore.getItem(CREDENTIALS_KEY);
-      return item === null ? null : credentialsSchema.validateSync(JSON.parse(item));
-    } catch {
-      // A system backup can restore the item without its key. The phone then gets a new identity,
-      // and the new epoch makes sync upload the whole journal again.
-      return null;
-    }
-  }
-
   async function saveCredentials(newCredentials: Credentials): Promise<Credentials> {
-    await secureStore.setItem(CREDENTIALS_KEY, JSON.stringify(newCredentials));
+    await writeCredentials(newCredentials);
     credentials = newCredentials;
     return newCredentials;
   }

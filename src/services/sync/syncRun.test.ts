@@ -77,13 +77,29 @@ test("a server reset in mid-run does not fail a child for its missing plant", as
   expect((await readServerRecords(phone)).checks).toMatchObject([{ id: checkId }]);
 });
 
-test("a journal whose secure store is unreadable opens and syncs again", async () => {
+test("a secure store that is unreadable for under a minute keeps its device id", async () => {
   const recoveryCode = await phone.sync.getRecoveryCode();
-  jest.spyOn(phone.secureStore, "getItem").mockRejectedValueOnce(new Error("cannot decrypt"));
+  const getItem = jest.spyOn(phone.secureStore, "getItem").mockRejectedValue(new Error("busy"));
+  phone = await restartApp(phone);
+  await phone.runSync();
+  await phone.advanceTime(59_999);
+  await phone.runSync();
 
+  getItem.mockRestore();
+
+  expect(await phone.sync.getRecoveryCode()).toBe(recoveryCode);
+});
+
+test("a journal whose secure store stays unreadable syncs again under a new device id", async () => {
+  const recoveryCode = await phone.sync.getRecoveryCode();
+  const getItem = jest.spyOn(phone.secureStore, "getItem").mockRejectedValue(new Error("no key"));
   phone = await restartApp(phone);
   await phone.runSync();
 
+  await phone.advanceTime(60_000);
+  await phone.runSync();
+
+  getItem.mockRestore();
   expect(await phone.sync.getRecoveryCode()).not.toBe(recoveryCode);
   expect((await readServerRecords(phone)).plants).toMatchObject([{ id: plantId }]);
 });
