@@ -9,9 +9,11 @@ const SEVERITY_RULES = SEVERITIES.map((severity) => {
   return `.severity-${severity} { --fill: ${fill}; --text: ${text}; --container: ${container}; }`;
 }).join("\n");
 
+// Only iOS supports -webkit-touch-callout. It takes its margins as a print option, so the @page rule
+// is hidden from it: a WebKit that implements the rule could apply both.
 export const REPORT_STYLES = `
 ${SEVERITY_RULES}
-@page { margin: ${PAGE_MARGIN}pt; @bottom-right { content: counter(page) " / " counter(pages); font: 10px sans-serif; color: ${colors.textSecondary}; } }
+@supports not (-webkit-touch-callout: none) { @page { margin: ${PAGE_MARGIN}pt; @bottom-right { content: counter(page) " / " counter(pages); font: 10px sans-serif; color: ${colors.textSecondary}; } } }
 * { box-sizing: border-box; margin: 0; -webkit-print-color-adjust: exact; print-color-adjust: exact; }
 body { font: 12px/1.45 -apple-system, Roboto, sans-serif; color: ${colors.text}; overflow-wrap: anywhere; }
 body > * + * { margin-top: 14px; }
