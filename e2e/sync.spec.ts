@@ -1,5 +1,6 @@
 import type { Page } from "@playwright/test";
 
+import { formatRecoveryCode } from "@/domain/recoveryCode";
 import type { PlantSeed } from "@dev/demo/plantSeed";
 
 import { pressButton, runCheck } from "./support/checkSteps";
@@ -180,4 +181,24 @@ test("the recovery code of an erased journal is unknown", async ({ page, launchA
   await submitRecoveryCode(page, code);
 
   await expect(page.getByText("No journal has this code.")).toBeVisible();
+});
+
+test("a restore that gets a 503 says that nothing has changed", async ({ page, launchApp }) => {
+  await page.route("**/auth/restore", (route) => route.fulfill({ status: 503, json: {} }));
+  await launchApp();
+  await pressButton(page, "I have a recovery code");
+
+  await submitRecoveryCode(page, formatRecoveryCode("3f2b8c1e-5a47-4d09-9c6e-71b0d2a4e8f5"));
+
+  await expect(page.getByText("The server had a problem. Nothing has changed.")).toBeVisible();
+});
+
+test("an erase that gets a 503 says that nothing was erased", async ({ page, launchApp }) => {
+  await launchApp({ garden: [BASIL] });
+  await waitUntilSynced(page);
+  await page.route("**/auth/device", (route) => route.fulfill({ status: 503, json: {} }));
+
+  await eraseAllData(page);
+
+  await expect(page.getByText("The server had a problem. Nothing was erased.")).toBeVisible();
 });

@@ -160,6 +160,47 @@ test.each([
   expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
 });
 
+test("restoring the phone's own code says that its journal is already here", async () => {
+  const phone = await createPhone();
+  const code = await phone.services.sync.getRecoveryCode();
+  await renderApp(phone);
+  await pressControl("I have a recovery code");
+
+  await enterText("Recovery code", code);
+  await pressControl("Restore journal");
+
+  expect(await screen.findByText(/^That's this phone's own code/)).toBeOnTheScreen();
+});
+
+test("Retry loads a recovery code that could not be read", async () => {
+  const phone = await createPhone();
+  await openSettings(phone);
+  jest.spyOn(phone.platform.secureStore, "getItem").mockRejectedValueOnce(new Error("busy"));
+  await pressControl(/^Recovery code/);
+  await screen.findByText("Couldn't read your code");
+
+  await pressControl("Retry");
+
+  expect(await screen.findByLabelText("Your code is hidden")).toBeOnTheScreen();
+});
+
+test("Retry loads a sync status that could not be read", async () => {
+  const { platform } = await createPhone();
+  const connection = await platform.openConnection();
+  platform.openConnection = async () => connection;
+  await renderApp({ platform });
+  await screen.findByText("No plants yet");
+  const statementSpy = jest.spyOn(connection, "executeStatement");
+  statementSpy.mockRejectedValue(new Error("disk I/O error"));
+  await pressControl("Settings", "tab");
+  await screen.findByText("Couldn't load the sync status");
+
+  statementSpy.mockRestore();
+  await pressControl("Retry");
+
+  expect(await screen.findByText("No changes waiting")).toBeOnTheScreen();
+});
+
 test("About leads to the font's licence, without its fixed line breaks", async () => {
   await openSettings(await createPhone());
 

@@ -38,6 +38,14 @@ test("erasing deletes the records, signals and photos on the phone", async () =>
   expect(await phone.photoFiles.listPaths()).toEqual([]);
 });
 
+test("erasing deletes the captures left in the cache", async () => {
+  phone.platform.temporaryUris.add("file:///cache/capture.jpg");
+
+  await phone.sync.eraseAllData();
+
+  expect(await phone.photoFiles.listTemporaryUris()).toEqual([]);
+});
+
 test("erasing resets the caches and the settings", async () => {
   await phone.keyValueStore.setItem("regionCache", "[]");
   await phone.keyValueStore.setItem("signalsArea", "u4pr");
