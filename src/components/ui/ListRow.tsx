@@ -3,12 +3,16 @@ import { StyleSheet, View } from "react-native";
 
 import { SPACING } from "@/constants/layout";
 import { useTheme } from "@/contexts/ThemeContext";
+import { useFontScale } from "@/hooks/ui/useFontScale";
 
 import { AppText } from "./AppText";
 import { Card } from "./Card";
 import { Icon, type IconName } from "./Icon";
 import { IconTile } from "./IconTile";
 import { Touchable } from "./Touchable";
+
+/** The accessory wraps below the text if it would leave the text less width than this. */
+const MIN_TEXT_WIDTH = 130;
 
 interface ListRowProps {
   icon: IconName;
@@ -32,11 +36,12 @@ export function ListRow({
   onPress,
 }: ListRowProps): ReactElement {
   const { colors } = useTheme();
+  const flexBasis = MIN_TEXT_WIDTH * useFontScale();
   const content = (
     <>
       <IconTile name={icon} isError={isError} />
       <View style={styles.body}>
-        <View style={styles.text}>
+        <View style={[styles.text, { flexBasis }]}>
           <AppText variant="label">{title}</AppText>
           {subtitle !== undefined && (
             <AppText variant="caption" color="textSecondary">
@@ -91,7 +96,6 @@ const styles = StyleSheet.create({
     minHeight: 60,
     paddingVertical: 10,
   },
-  // The accessory wraps below the text where both do not fit.
   body: { flex: 1, flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: SPACING.sm },
-  text: { flexGrow: 1, flexBasis: 130, gap: 1 },
+  text: { flexGrow: 1, flexShrink: 1, gap: 1 },
 });

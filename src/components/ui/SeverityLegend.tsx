@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 
 import { SPACING } from "@/constants/layout";
 import { SEVERITIES, SEVERITY_LABELS, type Severity, type SeverityCounts } from "@/domain/severity";
+import { useFontScale } from "@/hooks/ui/useFontScale";
 import { useIsCompact } from "@/hooks/ui/useIsCompact";
 
 import { AppText } from "./AppText";
@@ -17,10 +18,11 @@ interface SeverityLegendProps {
 export function SeverityLegend({ counts, fills, textColor }: SeverityLegendProps): ReactElement {
   const textStyle = textColor !== undefined && { color: textColor };
   const isCompact = useIsCompact();
+  const gap = SPACING.xs * useFontScale();
   return (
     <View style={styles.legend}>
       {SEVERITIES.map((severity) => (
-        <View key={severity} style={[styles.entry, isCompact && styles.compactEntry]}>
+        <View key={severity} style={[styles.entry, { gap }, isCompact && styles.compactEntry]}>
           <SeverityMark severity={severity} size={10} color={fills?.[severity]} />
           <AppText variant="captionStrong" style={textStyle}>
             {counts[severity].toLocaleString()}
@@ -41,6 +43,6 @@ const styles = StyleSheet.create({
     justifyContent: "space-between",
     rowGap: SPACING.xs,
   },
-  entry: { flexDirection: "row", alignItems: "center", gap: SPACING.xs },
+  entry: { flexDirection: "row", alignItems: "center" },
   compactEntry: { minWidth: "48%" },
 });
