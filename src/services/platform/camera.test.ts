@@ -1,7 +1,7 @@
 import type { CameraCapturedPicture } from "expo-camera";
-import { CodedError } from "expo-modules-core";
 
 import { createDeferred } from "@test/deferred";
+import { createNativeError } from "@test/nativeError";
 
 import { capturePhoto, type Camera } from "./camera";
 
@@ -11,7 +11,7 @@ const PICTURE = {
   height: 4032,
   format: "jpg",
 } as const;
-const NOT_READY_ERROR = new CodedError("ERR_CAMERA_NOT_READY", "Camera is not ready yet");
+const NOT_READY_ERROR = createNativeError("ERR_CAMERA_NOT_READY", "Camera is not ready yet");
 
 const takePictureAsync = jest.fn<ReturnType<Camera["takePictureAsync"]>, [object]>();
 const onLateCapture = jest.fn<Promise<void>, [string]>();
@@ -49,7 +49,7 @@ test.each([
   ["ERR_IMAGE_CAPTURE_FAILED", "Failed to capture image"],
   ["ERR_WRITE_IMAGE", "Writing image has failed: ENOSPC"],
 ])("%s rejects at once", async (code, message) => {
-  takePictureAsync.mockRejectedValue(new CodedError(code, message));
+  takePictureAsync.mockRejectedValue(createNativeError(code, message));
 
   expect(await captureWithin(0)).toMatchObject({ status: "rejected", reason: { code } });
 });

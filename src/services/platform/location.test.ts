@@ -1,4 +1,4 @@
-import { CodedError } from "expo-modules-core";
+import { createNativeError } from "@test/nativeError";
 
 import { findExpoLocation } from "./location";
 
@@ -78,7 +78,7 @@ test.each([
   ["ERR_LOCATION_REQUEST_REJECTED", "Location request has been rejected"],
   ["ERR_LOCATION_UNAUTHORIZED", "Not authorized to use location services"],
 ])("%s is no fix", async (code, message) => {
-  getCurrentPositionAsync.mockRejectedValue(new CodedError(code, message));
+  getCurrentPositionAsync.mockRejectedValue(createNativeError(code, message));
 
   expect(await findExpoLocation()).toEqual({ type: "noFix" });
 });
