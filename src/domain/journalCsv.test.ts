@@ -60,7 +60,7 @@ test("a check's row has its local time, its result and a precision-5 area", () =
     "Leaf 1": "Healthy",
     "Leaf 2": "Treat",
     "Leaf 3": "Watch",
-    "Area (geohash)": "u4pru",
+    Area: "Geohash u4pru",
     Note: "Spots",
   });
 });

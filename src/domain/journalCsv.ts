@@ -24,7 +24,7 @@ const COLUMNS = [
   "Leaf 1",
   "Leaf 2",
   "Leaf 3",
-  "Area (geohash)",
+  "Area",
   "Note",
 ] as const;
 
@@ -55,7 +55,8 @@ function getCheckCells(check: Check): Cells {
     "Leaf 1": SEVERITY_LABELS[check.leaf1],
     "Leaf 2": SEVERITY_LABELS[check.leaf2],
     "Leaf 3": SEVERITY_LABELS[check.leaf3],
-    "Area (geohash)": check.geohash && getRegionGeohash(check.geohash),
+    // A spreadsheet would read a bare geohash such as 6e312 or 9dec1 as a number or a date.
+    Area: check.geohash && `Geohash ${getRegionGeohash(check.geohash)}`,
     Note: check.note,
   };
 }

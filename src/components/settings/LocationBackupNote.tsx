@@ -10,6 +10,6 @@ export function LocationBackupNote(): ReactElement | null {
   const hasEnabledLocationBackup = useSyncState("hasEnabledLocationBackup");
   if (!backUpLocations || !hasEnabledLocationBackup) return null;
   return (
-    <Footnote text="The journal you restored had exact locations, so their backup was turned on." />
+    <Footnote text="The journal you restored had exact locations, so their backup was turned on. It covers the checks already on this phone too." />
   );
 }
