@@ -121,6 +121,7 @@ test("a check stores three JPEG photos of at most 1280 px", async ({ page, launc
 
   await runCheck(page, ["Healthy", "Healthy", "Healthy"]);
 
+  await expect.poll(() => listStoredPhotos(page)).toHaveLength(3);
   const photos = await listStoredPhotos(page);
   expect(photos.map(({ type }) => type)).toEqual(["image/jpeg", "image/jpeg", "image/jpeg"]);
   expect(Math.max(...photos.map(({ longerEdge }) => longerEdge))).toBeLessThanOrEqual(1280);

@@ -193,3 +193,38 @@ test("sharing with an approximate location", async ({ page, context, launchApp, 
   await expect(page.getByText("Check saved")).toBeVisible();
   await capture("check-saved");
 });
+
+test("database failures and a deleted plant", async ({ page, launchApp, capture }) => {
+  const executeSql = (sql: string) =>
+    page.evaluate((detail) => dispatchEvent(new CustomEvent("sql", { detail })), sql);
+  await launchApp({
+    garden,
+    overrideServices: (services) => ({
+      openConnection: async () => {
+        const connection = await services.openConnection();
+        addEventListener("sql", (event) => {
+          if (event instanceof CustomEvent) void connection.executeScript(String(event.detail));
+        });
+        return connection;
+      },
+    }),
+  });
+  await openPlant(page, "Roma tomato");
+  await executeSql("ALTER TABLE drafts RENAME TO unreadable_drafts");
+  await pressButton(page, "Start check");
+  await expect(page.getByText("Couldn't start the check")).toBeVisible();
+  await capture("check-start-failed");
+
+  await executeSql("ALTER TABLE unreadable_drafts RENAME TO drafts; PRAGMA query_only = ON");
+  await pressButton(page, "Retry");
+  await rateLeaves(page, ["Healthy", "Treat", "Watch"]);
+  await expect(page.getByText("Your progress can't be stored")).toBeVisible();
+  await capture("check-review-draft-not-stored");
+
+  await page.getByLabel("Field note").fill("Brown rings on the middle leaves, after rain.");
+  await executeSql("PRAGMA query_only = OFF; UPDATE plants SET deleted_at = updated_at");
+  await pressButton(page, "Cancel");
+  await pressButton(page, "Keep it");
+  await expect(page.getByText("This plant was deleted")).toBeVisible();
+  await capture("check-plant-deleted");
+});

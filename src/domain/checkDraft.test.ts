@@ -20,6 +20,7 @@ test("the first rating sets the time of the check, and later ones keep it", () =
 test.each([
   ["a skipped photo", updateLeaf(EMPTY_DRAFT, 1), false],
   ["a photo", updateLeaf(EMPTY_DRAFT, 1, { photoPath: "a.jpg" }), true],
+  ["a capture", updateLeaf(EMPTY_DRAFT, 1, { captureUri: "file:///a.jpg" }), true],
   ["a Healthy rating", RATED_DRAFT, true],
 ])("hasDraftInput with only %s", (_input, draft, expected) => {
   expect(hasDraftInput(draft)).toBe(expected);

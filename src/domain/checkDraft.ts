@@ -8,6 +8,8 @@ export type CheckStep = LeafIndex | "review";
 export interface DraftLeaf {
   severity: Severity | null;
   photoPath: string | null;
+  /** The camera's temporary file, until its compressed copy replaces `photoPath`. */
+  captureUri?: string;
   /** True once the leaf has been photographed, skipped or rated. */
   isCaptureDone: boolean;
 }
@@ -63,7 +65,7 @@ export function resumeDraft(draft: CheckDraft): CheckDraft {
 export function updateLeaf(
   draft: CheckDraft,
   leafIndex: LeafIndex,
-  changes: Partial<Pick<DraftLeaf, "severity" | "photoPath">> = {},
+  changes: Partial<Omit<DraftLeaf, "isCaptureDone">> = {},
 ): CheckDraft {
   const leaf = { ...draft.leaves[leafIndex], ...changes, isCaptureDone: true };
   return { ...draft, leaves: { ...draft.leaves, [leafIndex]: leaf } };
@@ -102,9 +104,14 @@ export function listDraftPhotoPaths(draft: CheckDraft): string[] {
   return listDraftPhotos(draft).map((photo) => photo.path);
 }
 
+export function listDraftCaptureUris({ leaves }: CheckDraft): string[] {
+  return LEAF_INDEXES.flatMap((leafIndex) => leaves[leafIndex].captureUri ?? []);
+}
+
 /** Returns whether discarding `draft` would lose a rating or a photo. */
 export function hasDraftInput(draft: CheckDraft): boolean {
-  return countRatedLeaves(draft) > 0 || listDraftPhotos(draft).length > 0;
+  const photoCount = listDraftPhotos(draft).length + listDraftCaptureUris(draft).length;
+  return countRatedLeaves(draft) > 0 || photoCount > 0;
 }
 
 export function getNextStep(leafIndex: LeafIndex): CheckStep {

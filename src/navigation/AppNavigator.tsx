@@ -32,6 +32,8 @@ declare module "@react-navigation/native" {
 // The iOS back swipe would compete with the swipe between photos.
 const PHOTO_VIEWER_OPTIONS = { animation: "fade", gestureEnabled: false } as const;
 const SLIDE_UP_OPTIONS = { animation: "slide_from_bottom" } as const;
+// On iOS 26 the back swipe starts anywhere, and a guarded screen acts on it as soon as it starts.
+const CHECK_OPTIONS = { ...SLIDE_UP_OPTIONS, fullScreenGestureEnabled: false } as const;
 
 /**
  * Every screen is pushed as a card. On iOS, a screen presented as a native modal would cover the
@@ -61,7 +63,7 @@ export function AppNavigator(): ReactElement {
           component={CheckNoteFormScreen}
           options={SLIDE_UP_OPTIONS}
         />
-        <Stack.Screen name="Check" component={CheckScreen} options={SLIDE_UP_OPTIONS} />
+        <Stack.Screen name="Check" component={CheckScreen} options={CHECK_OPTIONS} />
         <Stack.Screen name="PlantForm" component={PlantFormScreen} options={SLIDE_UP_OPTIONS} />
         <Stack.Screen name="RecoveryCode" component={RecoveryCodeScreen} />
         <Stack.Screen name="RestoreJournal" component={RestoreJournalScreen} />

@@ -51,15 +51,14 @@ export function CameraOverlay({
   return (
     <View style={styles.screen}>
       <StatusBar style="light" />
-      {preview}
       <LinearGradient
         colors={[shade, control, transparent]}
         locations={[0, 0.75, 1]}
-        style={{ paddingTop: top, paddingBottom: SPACING.lg }}
+        style={[styles.top, { paddingTop: top }]}
       >
         <StepHeader {...step} variant="overlay" />
       </LinearGradient>
-      <FramingGuide>
+      <FramingGuide preview={preview}>
         {status === "starting" && <ActivityIndicator color={OVERLAY_COLORS.text} aria-hidden />}
         {status === "paused" && <Icon name="pause" color={OVERLAY_COLORS.text} size={28} />}
         {(status === "starting" || status === "paused") && (
@@ -99,6 +98,8 @@ export function CameraOverlay({
 
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: OVERLAY_COLORS.background },
+  // On a short screen, the preview extends under the header.
+  top: { zIndex: 1, paddingBottom: SPACING.lg },
   bottom: { gap: SPACING.xl, paddingTop: SPACING.xxxl, paddingHorizontal: GUTTER },
   prompt: { gap: SPACING.xs },
   title: { color: OVERLAY_COLORS.text },

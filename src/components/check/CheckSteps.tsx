@@ -2,11 +2,10 @@ import { useEffect, type ReactElement } from "react";
 import { AccessibilityInfo } from "react-native";
 import { useStore } from "zustand";
 
-import { formatStepTitle, type CheckDraft } from "@/domain/checkDraft";
-import type { Plant } from "@/domain/records";
+import { formatStepTitle } from "@/domain/checkDraft";
+import type { CheckFlow } from "@/hooks/check/checkFlow";
 import { selectIsCameraOpen } from "@/hooks/check/checkStore";
 import { useCheckExit } from "@/hooks/check/useCheckExit";
-import { useCheckFlow } from "@/hooks/check/useCheckFlow";
 import { useCheckLocation } from "@/hooks/check/useCheckLocation";
 
 import { CaptureStep } from "./CaptureStep";
@@ -15,14 +14,12 @@ import { RatingStep } from "./RatingStep";
 import { ReviewStep } from "./ReviewStep";
 
 interface CheckStepsProps {
-  plant: Plant;
-  /** The draft to resume, or null for a new check. */
-  storedDraft: CheckDraft | null;
+  flow: CheckFlow;
+  plantName: string;
 }
 
 /** Renders one step at a time, so at most one camera is mounted. */
-export function CheckSteps({ plant, storedDraft }: CheckStepsProps): ReactElement {
-  const flow = useCheckFlow(plant.id, storedDraft);
+export function CheckSteps({ flow, plantName }: CheckStepsProps): ReactElement {
   const exit = useCheckExit(flow);
   const location = useCheckLocation(flow);
   const step = useStore(flow.store, (state) => state.draft.step);
@@ -30,13 +27,13 @@ export function CheckSteps({ plant, storedDraft }: CheckStepsProps): ReactElemen
 
   useEffect(() => AccessibilityInfo.announceForAccessibility(formatStepTitle(step)), [step]);
 
-  if (location.shouldAsk) return <LocationPrompt plantName={plant.name} location={location} />;
+  if (location.shouldAsk) return <LocationPrompt plantName={plantName} location={location} />;
   if (step === "review") {
     return (
       <ReviewStep
         flow={flow}
         exit={exit}
-        plantName={plant.name}
+        plantName={plantName}
         onAddLocation={location.addLocation}
       />
     );
@@ -47,7 +44,7 @@ export function CheckSteps({ plant, storedDraft }: CheckStepsProps): ReactElemen
       key={step}
       flow={flow}
       leafIndex={step}
-      plantName={plant.name}
+      plantName={plantName}
       onCancel={exit.cancelCheck}
     />
   );

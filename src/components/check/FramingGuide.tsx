@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { OVERLAY_COLORS } from "@/constants/colors";
 import { RADII, SPACING } from "@/constants/layout";
@@ -11,11 +11,25 @@ const CORNERS = [
   { bottom: 0, left: 0, transform: [{ rotate: "270deg" }] },
 ];
 
-/** Four corners in the free space of the camera screen, with `children` between them. */
-export function FramingGuide({ children }: { children: ReactNode }): ReactElement {
+// iOS crops a photo to its preview and Android does not. In the sensor's shape, the two agree.
+const PREVIEW_HEIGHT_RATIO = 4 / 3;
+// Below 1, so that a square thumbnail of the photo contains the whole frame.
+const MAX_FRAME_HEIGHT_RATIO = 0.92;
+
+interface FramingGuideProps {
+  preview: ReactElement | undefined;
+  /** Shown between the corners. */
+  children: ReactNode;
+}
+
+/** Four corners in the free space of the camera screen, with `preview` centred behind them. */
+export function FramingGuide({ preview, children }: FramingGuideProps): ReactElement {
+  const { width } = useWindowDimensions();
+  const height = width * PREVIEW_HEIGHT_RATIO;
   return (
     <View style={styles.area}>
-      <View style={styles.frame}>
+      <View style={[styles.preview, { width, height, marginTop: -height / 2 }]}>{preview}</View>
+      <View style={[styles.frame, { maxHeight: width * MAX_FRAME_HEIGHT_RATIO }]}>
         {CORNERS.map((position, index) => (
           <View key={index} style={[styles.corner, position]} />
         ))}
@@ -26,10 +40,11 @@ export function FramingGuide({ children }: { children: ReactNode }): ReactElemen
 }
 
 const styles = StyleSheet.create({
-  area: { flex: 1, justifyContent: "center", paddingHorizontal: "12%" },
+  area: { flex: 1, justifyContent: "center" },
+  preview: { position: "absolute", top: "50%" },
   frame: {
     flex: 1,
-    maxHeight: 400,
+    marginHorizontal: "12%",
     alignItems: "center",
     justifyContent: "center",
     gap: SPACING.md,

@@ -27,7 +27,8 @@ interface LeafTilesProps {
 /** Three tiles side by side, or three rows where the badges would not fit. */
 export function LeafTiles({ leaves, actionLabel, onSelect }: LeafTilesProps): ReactElement {
   const { fontScale } = useWindowDimensions();
-  const isStacked = useIsCompact() && fontScale > 1;
+  const isCompact = useIsCompact();
+  const isStacked = isCompact && fontScale > 1;
   return (
     <View style={[styles.tiles, !isStacked && styles.row]}>
       {leaves.map(({ leafIndex, severity, photoUri }) => (
@@ -46,7 +47,7 @@ export function LeafTiles({ leaves, actionLabel, onSelect }: LeafTilesProps): Re
             <AppText variant="caption" color="textSecondary">
               Leaf {leafIndex}
             </AppText>
-            <SeverityBadge severity={severity} />
+            <SeverityBadge severity={severity} isDense={isCompact && !isStacked} />
           </View>
         </PressableCard>
       ))}

@@ -15,10 +15,16 @@ const SEVERITY_ICONS: Record<Severity, IconName> = {
   [Severity.Critical]: "warning",
 };
 
-export function SeverityBadge({ severity }: { severity: Severity }): ReactElement {
+interface SeverityBadgeProps {
+  severity: Severity;
+  /** Reduces the padding, for a narrow container. */
+  isDense?: boolean;
+}
+
+export function SeverityBadge({ severity, isDense = false }: SeverityBadgeProps): ReactElement {
   const { container, text } = useTheme().severityColors[severity];
   return (
-    <View style={[styles.badge, { backgroundColor: container }]}>
+    <View style={[styles.badge, isDense && styles.denseBadge, { backgroundColor: container }]}>
       <Icon name={SEVERITY_ICONS[severity]} color={text} size={14} />
       <AppText variant="captionStrong" numberOfLines={1} style={{ color: text }}>
         {SEVERITY_LABELS[severity]}
@@ -36,4 +42,5 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.xs,
     borderRadius: RADII.pill,
   },
+  denseBadge: { gap: 2, paddingLeft: 5, paddingRight: 6 },
 });

@@ -1,4 +1,9 @@
-import { getDraftSeverities, listDraftPhotos, type CheckDraft } from "@/domain/checkDraft";
+import {
+  getDraftSeverities,
+  listDraftCaptureUris,
+  listDraftPhotos,
+  type CheckDraft,
+} from "@/domain/checkDraft";
 import type { AppServices } from "@/services/appServices";
 
 import { createCheckStore, type CheckStore } from "./checkStore";
@@ -7,11 +12,18 @@ import { createLocationActions, type LocationActions } from "./locationActions";
 import { createPhotoActions, type PhotoActions } from "./photoActions";
 import { createStepActions, type StepActions } from "./stepActions";
 
+export interface SaveResult {
+  /** True if a photo was still being compressed, which `attachPendingPhotos` then adds. */
+  hasPendingPhotos: boolean;
+}
+
 /** One check in progress. It shares no state with another, so no late result can cross over. */
 export interface CheckFlow extends StepActions, PhotoActions, LocationActions {
   store: CheckStore;
-  /** Waits for photos that are being compressed, but never for the location. */
-  saveCheck: () => Promise<void>;
+  /** Waits for neither photos nor the location. */
+  saveCheck: () => Promise<SaveResult>;
+  /** Adds the photos to the saved check once their compression ends. */
+  attachPendingPhotos: () => Promise<void>;
   discardCheck: () => Promise<void>;
 }
 
@@ -26,7 +38,6 @@ export function createCheckFlow(services: AppServices, initialDraft: CheckDraft)
     ...photoActions,
 
     saveCheck: async () => {
-      await photoActions.waitForPhotos();
       const { draft } = store.getState();
       await services.checks.saveCheck({
         id: draft.checkId,
@@ -37,7 +48,14 @@ export function createCheckFlow(services: AppServices, initialDraft: CheckDraft)
         note: draft.note,
         photos: listDraftPhotos(draft),
       });
-      store.setState({ isClosed: true });
+      store.setState({ isClosed: true, isSaved: true });
+      return { hasPendingPhotos: listDraftCaptureUris(draft).length > 0 };
+    },
+
+    attachPendingPhotos: async () => {
+      await photoActions.waitForPhotos();
+      const { draft } = store.getState();
+      await services.checks.attachPhotos(draft.checkId, listDraftPhotos(draft));
     },
 
     discardCheck: () => {

@@ -6,21 +6,19 @@ import type { DraftRepository } from "@/services/database/draftRepository";
 
 export type PhotoFailure = "storageFull" | "writeFailed";
 
-/** The state of a leaf's latest capture while it is not in the draft. */
-export type Capture =
-  { type: "compressing"; uri: string } | { type: "failed"; failure: PhotoFailure };
-
 export interface CheckState {
   draft: CheckDraft;
-  captures: Record<LeafIndex, Capture | null>;
+  /** Why each leaf's latest capture could not be stored. */
+  photoFailures: Record<LeafIndex, PhotoFailure | null>;
   /** The camera was opened from a leaf's rating, to which Back returns. */
   isRetaking: boolean;
   /** The leaf was opened from the review, to which Back and Next return. */
   isEditingLeaf: boolean;
   isTorchOn: boolean;
   hasDraftWriteFailed: boolean;
-  /** The check was saved, discarded or left. Nothing is written any more. */
+  /** The check was saved, discarded or left. The draft is not written any more. */
   isClosed: boolean;
+  isSaved: boolean;
 }
 
 export type CheckStore = StoreApi<CheckState>;
@@ -29,12 +27,13 @@ export type CheckStore = StoreApi<CheckState>;
 export function createCheckStore(drafts: DraftRepository, initialDraft: CheckDraft): CheckStore {
   const store = createStore<CheckState>(() => ({
     draft: initialDraft,
-    captures: { 1: null, 2: null, 3: null },
+    photoFailures: { 1: null, 2: null, 3: null },
     isRetaking: false,
     isEditingLeaf: false,
     isTorchOn: false,
     hasDraftWriteFailed: false,
     isClosed: false,
+    isSaved: false,
   }));
 
   store.subscribe(({ draft, isClosed }, { draft: previousDraft }) => {
@@ -60,13 +59,6 @@ export function selectIsCameraOpen({ draft, isRetaking }: CheckState): boolean {
   return isRetaking || (draft.usesCamera && !draft.leaves[draft.step].isCaptureDone);
 }
 
-export function selectHasInput({ draft, captures }: CheckState): boolean {
-  return (
-    hasDraftInput(draft) ||
-    Object.values(captures).some((capture) => capture?.type === "compressing")
-  );
-}
-
-export function selectPhotoFailure({ captures }: CheckState): PhotoFailure | null {
-  return Object.values(captures).find((capture) => capture?.type === "failed")?.failure ?? null;
+export function selectPhotoFailure({ photoFailures }: CheckState): PhotoFailure | null {
+  return Object.values(photoFailures).find((failure) => failure !== null) ?? null;
 }

@@ -1,8 +1,10 @@
 import { Severity } from "@/domain/severity";
 import type { AppServices } from "@/services/appServices";
+import { deleteOrphanedPhotos } from "@/services/orphanedPhotos";
 import { startCheckFlow } from "@test/checkFlow";
 import { createDeferred } from "@test/deferred";
 
+import { createCheckFlow } from "./checkFlow";
 import { selectPhotoFailure } from "./checkStore";
 
 /** Holds the next compression until the returned function is called. */
@@ -36,10 +38,12 @@ test("each photo stays with its leaf when compressions end out of order", async 
   flow.completeLeaf(1);
   capturePhoto(2, "middle");
   flow.completeLeaf(2);
-  setImmediate(finishFirst);
+  await new Promise(setImmediate);
+
+  finishFirst();
+  await flow.waitForPhotos();
 
   const photos = (await rateAndSave())?.photos ?? [];
-
   expect(
     await Promise.all(
       photos.map(async ({ leafIndex, path }) => [leafIndex, await readPhoto(services, path)]),
@@ -126,14 +130,83 @@ test.each([
   expect(await listFiles(services)).toEqual([]);
 });
 
-test("a compression that never ends does not prevent saving", async () => {
-  const { services, capturePhoto, rateAndSave } = await startCheckFlow();
+test("a compression that never ends is reported as a failure", async () => {
+  const { services, flow, capturePhoto } = await startCheckFlow();
   jest.useFakeTimers();
   delayCompression(services);
   capturePhoto(1, "first");
 
-  const savedCheck = rateAndSave();
   await jest.advanceTimersByTimeAsync(15_000);
 
-  expect(await savedCheck).toMatchObject({ status: Severity.Watch, photos: [] });
+  expect(selectPhotoFailure(flow.store.getState())).toBe("writeFailed");
+});
+
+describe("when the check is saved during a retake's compression", () => {
+  async function saveDuringCompression() {
+    const { services, flow, capturePhoto, rateAndSave } = await startCheckFlow();
+    capturePhoto(1, "first");
+    await flow.waitForPhotos();
+    const finishCompression = delayCompression(services);
+    capturePhoto(1, "second");
+    await rateAndSave();
+    return { services, flow, finishCompression };
+  }
+
+  test("the new photo replaces the old one in the saved check", async () => {
+    const { services, flow, finishCompression } = await saveDuringCompression();
+
+    finishCompression();
+    await flow.attachPendingPhotos();
+
+    const paths = await services.leafPhotos.listAllPaths();
+    expect(await Promise.all(paths.map((path) => readPhoto(services, path)))).toEqual([
+      "second.compressed",
+    ]);
+  });
+
+  test("deleting the check before the compression ends leaves no file", async () => {
+    const { services, flow, finishCompression } = await saveDuringCompression();
+    await services.checks.deleteCheck("check");
+
+    finishCompression();
+    await flow.attachPendingPhotos();
+
+    expect(await listFiles(services)).toEqual([]);
+  });
+});
+
+describe("after the app is killed during a compression", () => {
+  async function relaunchWithCapture() {
+    const { services, plantId, capturePhoto } = await startCheckFlow();
+    jest.useFakeTimers();
+    delayCompression(services);
+    capturePhoto(1, "file:///cache/Camera/1.jpg");
+    await deleteOrphanedPhotos(services);
+    const draft = await services.drafts.getDraft(plantId);
+    if (draft === null) throw new Error(`No draft is stored for plantId ${plantId}`);
+    return { services, flow: createCheckFlow(services, draft) };
+  }
+
+  test("the clean-up at launch keeps the capture", async () => {
+    const { services } = await relaunchWithCapture();
+
+    expect(await listFiles(services)).toEqual(["file:///cache/Camera/1.jpg"]);
+  });
+
+  test("resuming stores the capture", async () => {
+    const { services, flow } = await relaunchWithCapture();
+
+    flow.resumeCaptures();
+    await flow.waitForPhotos();
+
+    expect(await listFiles(services)).toEqual(["file:///cache/Camera/1.jpg.compressed"]);
+  });
+
+  test("discarding deletes the capture", async () => {
+    const { services, flow } = await relaunchWithCapture();
+
+    await flow.discardCheck();
+
+    expect(await listFiles(services)).toEqual([]);
+  });
 });

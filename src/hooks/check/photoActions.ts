@@ -1,14 +1,16 @@
-import { updateLeaf } from "@/domain/checkDraft";
-import type { LeafIndex } from "@/domain/checkResult";
+import { updateLeaf, type DraftLeaf } from "@/domain/checkDraft";
+import { LEAF_INDEXES, type LeafIndex } from "@/domain/checkResult";
 import type { AppServices } from "@/services/appServices";
 import { raceWithTimeout } from "@/services/timeout";
 
-import { updateDraft, type Capture, type CheckStore } from "./checkStore";
+import { type CheckStore, type PhotoFailure } from "./checkStore";
 
 export interface PhotoActions {
   /** Shows the temporary file at `uri` at once, and stores it in the background. */
   addPhoto: (leafIndex: LeafIndex, uri: string) => void;
   skipPhoto: (leafIndex: LeafIndex) => void;
+  /** Stores the captures whose compression the end of the app interrupted. */
+  resumeCaptures: () => void;
   /** Resolves once every capture has been stored or has failed. */
   waitForPhotos: () => Promise<void>;
 }
@@ -27,14 +29,24 @@ export function createPhotoActions(services: AppServices, store: CheckStore): Ph
     jobs.add(settledJob);
   }
 
-  function setCapture(leafIndex: LeafIndex, capture: Capture | null): void {
-    store.setState(({ captures }) => ({ captures: { ...captures, [leafIndex]: capture } }));
+  function getLeaf(leafIndex: LeafIndex): DraftLeaf {
+    return store.getState().draft.leaves[leafIndex];
+  }
+
+  function updateCapture(
+    leafIndex: LeafIndex,
+    changes: Partial<DraftLeaf>,
+    failure: PhotoFailure | null = null,
+  ): void {
+    store.setState(({ draft, photoFailures }) => ({
+      draft: updateLeaf(draft, leafIndex, changes),
+      photoFailures: { ...photoFailures, [leafIndex]: failure },
+    }));
   }
 
   function replacePhoto(leafIndex: LeafIndex, photoPath: string | null): void {
-    const previousPath = store.getState().draft.leaves[leafIndex].photoPath;
-    updateDraft(store, (draft) => updateLeaf(draft, leafIndex, { photoPath }));
-    setCapture(leafIndex, null);
+    const previousPath = getLeaf(leafIndex).photoPath;
+    updateCapture(leafIndex, { photoPath, captureUri: undefined });
     if (previousPath !== null) trackJob(photoFiles.deleteFiles([previousPath]));
   }
 
@@ -48,30 +60,33 @@ export function createPhotoActions(services: AppServices, store: CheckStore): Ph
   }
 
   async function storeCapture(leafIndex: LeafIndex, uri: string): Promise<void> {
-    const capture: Capture = { type: "compressing", uri };
-    setCapture(leafIndex, capture);
     const path = `${services.createId()}.jpg`;
     const [result] = await Promise.allSettled([writePhoto(uri, path)]);
 
-    const { captures, isClosed } = store.getState();
-    const isCurrent = !isClosed && captures[leafIndex] === capture;
+    const { isClosed, isSaved } = store.getState();
+    const isCurrent = (isSaved || !isClosed) && getLeaf(leafIndex).captureUri === uri;
     if (isCurrent && result.status === "fulfilled") replacePhoto(leafIndex, path);
     else trackJob(photoFiles.deleteFiles([path]));
 
     if (isCurrent && result.status === "rejected") {
       const failure = photoFiles.isStorageFull() ? "storageFull" : "writeFailed";
-      setCapture(leafIndex, { type: "failed", failure });
+      updateCapture(leafIndex, { captureUri: undefined }, failure);
     }
     await photoFiles.deleteTemporaryFile(uri);
   }
 
   return {
     addPhoto: (leafIndex, uri) => {
+      updateCapture(leafIndex, { captureUri: uri });
+      store.setState(({ draft }) => ({ draft: { ...draft, usesCamera: true }, isRetaking: false }));
       trackJob(storeCapture(leafIndex, uri));
-      store.setState(({ draft }) => ({
-        draft: updateLeaf({ ...draft, usesCamera: true }, leafIndex),
-        isRetaking: false,
-      }));
+    },
+
+    resumeCaptures: () => {
+      for (const leafIndex of LEAF_INDEXES) {
+        const { captureUri } = getLeaf(leafIndex);
+        if (captureUri !== undefined) trackJob(storeCapture(leafIndex, captureUri));
+      }
     },
 
     skipPhoto: (leafIndex) => {

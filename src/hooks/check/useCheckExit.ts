@@ -2,9 +2,10 @@ import { CommonActions, useNavigation, usePreventRemove } from "@react-navigatio
 import { useStore } from "zustand";
 
 import { useConfirm } from "@/contexts/ConfirmContext";
+import { hasDraftInput } from "@/domain/checkDraft";
 
-import type { CheckFlow } from "./checkFlow";
-import { selectHasInput, selectPhotoFailure } from "./checkStore";
+import type { CheckFlow, SaveResult } from "./checkFlow";
+import { selectPhotoFailure } from "./checkStore";
 import { DISCARD_CONFIRMATION, DISCARD_ERROR_MESSAGE } from "./draftQueries";
 import { useJournalMutation } from "../app/journalQueries";
 import { useHaptics } from "../device/useHaptics";
@@ -29,14 +30,26 @@ export function useCheckExit(flow: CheckFlow): CheckExit {
   const haptics = useHaptics();
   const { store } = flow;
 
-  function showSavedCheck(): void {
-    const state = store.getState();
-    const photoFailure = selectPhotoFailure(state);
-    haptics.playSuccess();
-    if (photoFailure === null) showSuccessToast("Check saved");
-    else showErrorToast(SAVED_WITHOUT_PHOTO_MESSAGES[photoFailure]);
+  /** Returns whether there was a failure to show. */
+  function showPhotoFailure(): boolean {
+    const photoFailure = selectPhotoFailure(store.getState());
+    if (photoFailure !== null) showErrorToast(SAVED_WITHOUT_PHOTO_MESSAGES[photoFailure]);
+    return photoFailure !== null;
+  }
 
-    const params = { plantId: state.draft.plantId, savedCheckId: state.draft.checkId };
+  // This mutation outlives the screen.
+  const attachMutation = useJournalMutation(async () => {
+    await flow.attachPendingPhotos();
+    showPhotoFailure();
+  }, SAVED_WITHOUT_PHOTO_MESSAGES.writeFailed);
+
+  function showSavedCheck({ hasPendingPhotos }: SaveResult): void {
+    const { draft } = store.getState();
+    haptics.playSuccess();
+    if (!showPhotoFailure()) showSuccessToast("Check saved");
+    if (hasPendingPhotos) attachMutation.mutate();
+
+    const params = { plantId: draft.plantId, savedCheckId: draft.checkId };
     navigation.dispatch(({ routes, ...stack }) =>
       CommonActions.reset({
         ...stack,
@@ -52,7 +65,7 @@ export function useCheckExit(flow: CheckFlow): CheckExit {
   );
 
   const cancelMutation = useJournalMutation(async () => {
-    const hasInput = selectHasInput(store.getState());
+    const hasInput = hasDraftInput(store.getState().draft);
     if (hasInput && !(await requestConfirmation(DISCARD_CONFIRMATION))) return;
     try {
       await flow.discardCheck();
@@ -65,7 +78,7 @@ export function useCheckExit(flow: CheckFlow): CheckExit {
     if (!saveMutation.isPending) cancelMutation.mutate();
   }
 
-  const isGuarded = useStore(store, (state) => selectHasInput(state) || state.isRetaking);
+  const isGuarded = useStore(store, (state) => hasDraftInput(state.draft) || state.isRetaking);
   usePreventRemove(isGuarded, ({ data }) => {
     if (store.getState().isClosed) navigation.dispatch(data.action);
     else if (!saveMutation.isPending && !flow.showPreviousStep()) cancelCheck();

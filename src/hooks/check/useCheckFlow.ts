@@ -10,7 +10,11 @@ import { createCheckFlow, type CheckFlow } from "./checkFlow";
 import { DRAFTS_KEY } from "./draftQueries";
 
 /** Creates the flow of the calling screen, from `storedDraft` or else from a new draft. */
-export function useCheckFlow(plantId: string, storedDraft: CheckDraft | null): CheckFlow {
+export function useCheckFlow(
+  plantId: string,
+  storedDraft: CheckDraft | null,
+  isPlantDeleted: boolean,
+): CheckFlow {
   const services = useServices();
   const queryClient = useQueryClient();
   const [flow] = useState(() =>
@@ -23,12 +27,14 @@ export function useCheckFlow(plantId: string, storedDraft: CheckDraft | null): C
   );
 
   useEffect(() => {
-    flow.store.setState({ isClosed: false });
+    flow.store.setState({ isClosed: isPlantDeleted });
     return () => {
       flow.store.setState({ isClosed: true });
       void queryClient.invalidateQueries({ queryKey: DRAFTS_KEY });
     };
-  }, [flow, queryClient]);
+  }, [flow, isPlantDeleted, queryClient]);
+
+  useEffect(() => flow.resumeCaptures(), [flow]);
 
   return flow;
 }
@@ -36,12 +42,10 @@ export function useCheckFlow(plantId: string, storedDraft: CheckDraft | null): C
 /** Returns a getter for the photo to show: the capture during compression, then the stored file. */
 export function useLeafPhotoUris(flow: CheckFlow): (leafIndex: LeafIndex) => string | null {
   const { photoFiles } = useServices();
-  const captures = useStore(flow.store, (state) => state.captures);
   const leaves = useStore(flow.store, (state) => state.draft.leaves);
   return (leafIndex) => {
-    const capture = captures[leafIndex];
-    if (capture?.type === "compressing") return capture.uri;
-    const { photoPath } = leaves[leafIndex];
+    const { captureUri, photoPath } = leaves[leafIndex];
+    if (captureUri !== undefined) return captureUri;
     return photoPath === null ? null : photoFiles.getUri(photoPath);
   };
 }

@@ -1,47 +1,41 @@
 import { useState, type ReactElement } from "react";
 
 import { CheckSteps } from "@/components/check/CheckSteps";
-import { PromptLayout } from "@/components/check/PromptLayout";
+import { DeletedPlantPrompt } from "@/components/check/DeletedPlantPrompt";
 import { ResumePrompt } from "@/components/check/ResumePrompt";
-import { Button } from "@/components/ui/Button";
 import { ErrorState } from "@/components/ui/ErrorState";
 import { NavigationHeader } from "@/components/ui/NavigationHeader";
 import { ScrollScreen } from "@/components/ui/ScrollScreen";
+import type { CheckDraft } from "@/domain/checkDraft";
+import type { Plant } from "@/domain/records";
 import { useInitialDraft } from "@/hooks/check/draftQueries";
+import { useCheckFlow } from "@/hooks/check/useCheckFlow";
 import { usePermission } from "@/hooks/device/usePermission";
 import { usePlant } from "@/hooks/garden/plantQueries";
 import type { RootScreenProps } from "@/navigation/paramLists";
 
-export function CheckScreen({ route, navigation }: RootScreenProps<"Check">): ReactElement {
+export function CheckScreen({ route }: RootScreenProps<"Check">): ReactElement {
   const { plantId, isResuming = false } = route.params;
-  const { data: plant } = usePlant(plantId);
-  const { data: draft, isError, refetch } = useInitialDraft(plantId);
+  const plantQuery = usePlant(plantId);
+  const draftQuery = useInitialDraft(plantId);
   const [choice, setChoice] = useState<"resume" | "discard" | null>(isResuming ? "resume" : null);
   // Reading these while the draft loads lets the first step appear in its final state.
   usePermission("cameraPermission");
   usePermission("locationPermission");
 
-  const header = <NavigationHeader title="New check" />;
-  if (plant === null) {
-    return (
-      <PromptLayout
-        header={header}
-        icon="trash"
-        title="This plant was deleted"
-        message="It was deleted on another phone, so this check can't be saved."
-      >
-        <Button label="Back to my garden" onPress={() => navigation.popToTop()} />
-      </PromptLayout>
-    );
-  }
+  const plant = plantQuery.data;
+  const draft = draftQuery.data;
   if (plant === undefined || draft === undefined) {
+    const failedQuery = [plantQuery, draftQuery].find((query) => query.isError);
     return (
-      <ScrollScreen header={header}>
-        {isError && <ErrorState title="Couldn't start the check" onRetry={() => void refetch()} />}
+      <ScrollScreen header={<NavigationHeader title="New check" />}>
+        {failedQuery && (
+          <ErrorState title="Couldn't start the check" onRetry={() => void failedQuery.refetch()} />
+        )}
       </ScrollScreen>
     );
   }
-  if (draft !== null && choice === null) {
+  if (plant !== null && draft !== null && choice === null) {
     return (
       <ResumePrompt
         plantName={plant.name}
@@ -51,5 +45,25 @@ export function CheckScreen({ route, navigation }: RootScreenProps<"Check">): Re
       />
     );
   }
-  return <CheckSteps plant={plant} storedDraft={choice === "resume" ? draft : null} />;
+  return (
+    <ActiveCheck
+      plantId={plantId}
+      plant={plant}
+      storedDraft={choice === "discard" ? null : draft}
+    />
+  );
+}
+
+interface ActiveCheckProps {
+  plantId: string;
+  /** Null once sync has deleted the plant. */
+  plant: Plant | null;
+  /** The draft to resume, or null for a new check. */
+  storedDraft: CheckDraft | null;
+}
+
+function ActiveCheck({ plantId, plant, storedDraft }: ActiveCheckProps): ReactElement {
+  const flow = useCheckFlow(plantId, storedDraft, plant === null);
+  if (plant === null) return <DeletedPlantPrompt flow={flow} />;
+  return <CheckSteps flow={flow} plantName={plant.name} />;
 }

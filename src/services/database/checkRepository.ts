@@ -12,6 +12,7 @@ import {
   selectChecksWithPhotos,
   type CheckCursor,
 } from "./checkQueries";
+import type { Session } from "./database";
 import { deleteChecks } from "./deletion";
 import type { RepositoryContext } from "./repositoryContext";
 import { checks, drafts, leafPhotos, plants, signals } from "./schema";
@@ -37,6 +38,8 @@ export interface CheckPage {
 export interface CheckRepository {
   /** Stores the check, its photo rows and its signal, and deletes the draft, atomically. */
   saveCheck: (check: NewCheck) => Promise<void>;
+  /** Replaces a saved check's photo rows. If the check was deleted, deletes their files. */
+  attachPhotos: (id: string, photos: NewCheck["photos"]) => Promise<void>;
   updateCheckNote: (id: string, note: string) => Promise<void>;
   deleteCheck: (id: string) => Promise<void>;
   getCheck: (id: string) => Promise<CheckWithPhotos | null>;
@@ -73,6 +76,20 @@ export function toCheckRow(check: NewCheck, updatedAt: Timestamp): Omit<Check, "
   };
 }
 
+async function insertPhotos(
+  session: Session,
+  check: Check,
+  photos: NewCheck["photos"],
+): Promise<void> {
+  const { id: checkId, plantId, checkedAt } = check;
+  for (const { leafIndex, path } of photos) {
+    const severity = check[`leaf${leafIndex}`];
+    await session
+      .insert(leafPhotos)
+      .values({ checkId, leafIndex, path, plantId, checkedAt, severity });
+  }
+}
+
 export function createCheckRepository(context: RepositoryContext): CheckRepository {
   const { database, clock, createId, photoFiles, settings } = context;
 
@@ -94,18 +111,24 @@ export function createCheckRepository(context: RepositoryContext): CheckReposito
           .returning();
         if (!row) return;
 
-        for (const { leafIndex, path } of check.photos) {
-          const severity = row[`leaf${leafIndex}`];
-          await session
-            .insert(leafPhotos)
-            .values({ checkId, leafIndex, path, plantId, checkedAt, severity });
-        }
+        await insertPhotos(session, row, check.photos);
         if (settings.getState().shareSignals && row.geohash !== null) {
           const signal = createSignal(createId(), row.geohash, row.status, checkedAt);
           await session.insert(signals).values({ ...signal, checkId });
         }
         await session.delete(drafts).where(eq(drafts.plantId, plantId));
       }),
+
+    attachPhotos: async (id, photos) => {
+      const isAttached = await database.write(async (session) => {
+        const [check] = await selectChecks(session, eq(checks.id, id));
+        if (!check) return false;
+        await session.delete(leafPhotos).where(eq(leafPhotos.checkId, id));
+        await insertPhotos(session, check, photos);
+        return true;
+      });
+      if (!isAttached) await photoFiles.deleteFiles(photos.map((photo) => photo.path));
+    },
 
     updateCheckNote: (id, note) =>
       database.write(async (session) => {
