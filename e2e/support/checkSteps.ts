@@ -14,6 +14,8 @@ export function selectSeverity(page: Page, label: SeverityLabel): Promise<void> 
 /** From the first leaf's camera to the review. */
 export async function rateLeaves(page: Page, labels: LeafLabels): Promise<void> {
   for (const label of labels) {
+    // Chromium's fake camera is ready before its first frame, which would give a black photo.
+    await page.waitForFunction(() => (document.querySelector("video")?.currentTime ?? 0) > 0);
     await pressButton(page, "Take photo");
     await selectSeverity(page, label);
     await pressButton(page, "Next");

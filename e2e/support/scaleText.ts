@@ -48,7 +48,7 @@ export function scaleText(fontScale: number): () => void {
   }
 
   const observer = new MutationObserver(scaleElements);
-  observer.observe(document.body, { childList: true, subtree: true });
+  observer.observe(document.body, { attributeFilter: ["style"], childList: true, subtree: true });
   scaleElements();
   reportFontScale(fontScale);
 
