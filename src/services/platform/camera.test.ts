@@ -40,7 +40,11 @@ test("a capture asks for neither EXIF data nor skipProcessing, which breaks orie
 
   await captureWithin(0);
 
-  expect(takePictureAsync).toHaveBeenCalledWith({ quality: 0.9, shutterSound: false });
+  expect(takePictureAsync).toHaveBeenCalledWith({
+    imageType: "jpg",
+    quality: 0.9,
+    shutterSound: false,
+  });
 });
 
 test.each([

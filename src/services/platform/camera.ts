@@ -7,6 +7,7 @@ export interface Camera {
   takePictureAsync: (options: CameraPictureOptions) => Promise<CameraCapturedPicture | undefined>;
 }
 
+const PICTURE_OPTIONS = { imageType: "jpg", quality: 0.9, shutterSound: false } as const;
 const CAPTURE_TIMEOUT_MS = 8000;
 const NOT_READY_RETRY_DELAY_MS = 100;
 const MAX_NOT_READY_RETRIES = 20;
@@ -18,7 +19,7 @@ function isNotReadyError(error: unknown): boolean {
 /** `onCameraReady` can precede the first frame, so an early capture is repeated. */
 async function takePicture(camera: Camera, retryCount = 0): Promise<string> {
   try {
-    const picture = await camera.takePictureAsync({ quality: 0.9, shutterSound: false });
+    const picture = await camera.takePictureAsync(PICTURE_OPTIONS);
     if (picture === undefined) throw new Error("The camera was unmounted before the capture");
     return picture.uri;
   } catch (error) {
