@@ -1,11 +1,17 @@
 """The base class and field types that the API's schemas share."""
 
 from datetime import UTC, datetime, timedelta
-from typing import Annotated, Any, TypeVar
+from typing import Annotated
 
-from pydantic import BaseModel, BeforeValidator, ConfigDict, Field, PlainSerializer, WithJsonSchema
+from pydantic import (
+    BaseModel,
+    BeforeValidator,
+    ConfigDict,
+    Field,
+    PlainSerializer,
+    WithJsonSchema,
+)
 from pydantic.alias_generators import to_camel
-from sqlalchemy import Result
 from typing_extensions import TypeAliasType
 
 MIN_TIMESTAMP = datetime(1970, 1, 1, tzinfo=UTC)
@@ -14,15 +20,6 @@ MAX_TIMESTAMP = datetime(9000, 12, 31, 23, 59, 59, 999_999, tzinfo=UTC)
 
 class ApiSchema(BaseModel):
     model_config = ConfigDict(alias_generator=to_camel, validate_by_name=True)
-
-
-SchemaT = TypeVar("SchemaT", bound=ApiSchema)
-
-
-def validate_rows(schema: type[SchemaT], result: Result[Any]) -> list[SchemaT]:
-    """Convert each row to `schema`, matching columns to fields by name."""
-    names = list(result.keys())
-    return [schema.model_validate(dict(zip(names, row, strict=True))) for row in result.all()]
 
 
 def parse_timestamp(value: object) -> datetime:

@@ -1,6 +1,7 @@
 import hashlib
 from uuid import UUID, uuid4
 
+from sqlalchemy import bindparam
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncConnection
 from sqlmodel import col, delete, func, select, update
@@ -39,8 +40,12 @@ async def create_device(connection: AsyncConnection, credential: UUID) -> Device
     return DeviceIdentity(*result.one())
 
 
+# Every request runs this query, and building it takes as long as running it.
+SYNC_EPOCH_QUERY = select(Device.sync_epoch).where(Device.id == bindparam("device_id"))
+
+
 async def get_sync_epoch(connection: AsyncConnection, device_id: int) -> UUID | None:
-    result = await connection.execute(select(Device.sync_epoch).where(Device.id == device_id))
+    result = await connection.execute(SYNC_EPOCH_QUERY, {"device_id": device_id})
     return result.scalar_one_or_none()
 
 

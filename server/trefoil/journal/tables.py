@@ -2,10 +2,12 @@
 
 from collections.abc import Collection, Sequence
 from operator import attrgetter
-from typing import Generic, TypeVar
+from types import GenericAlias
+from typing import Any, Generic, TypeVar
 from uuid import UUID
 
-from sqlalchemy import ARRAY, BigInteger, Uuid, any_, bindparam, select
+from pydantic import TypeAdapter
+from sqlalchemy import ARRAY, BigInteger, Result, Uuid, any_, bindparam, select
 from sqlalchemy.dialects.postgresql import Insert, insert
 from sqlalchemy.exc import IntegrityError
 from sqlalchemy.ext.asyncio import AsyncConnection
@@ -17,7 +19,6 @@ from trefoil.database import get_sqlstate
 from trefoil.errors import UnknownPlantError
 from trefoil.journal.models import CareNote, Check, JournalRow, Plant
 from trefoil.journal.schemas import CareNoteRecord, CheckRecord, JournalRecord, PlantRecord
-from trefoil.schemas import validate_rows
 
 FOREIGN_KEY_VIOLATION = "23503"
 
@@ -42,7 +43,7 @@ class JournalTable(Generic[RecordT]):
     def __init__(
         self, model: type[JournalRow], schema: type[RecordT], retained_fields: Sequence[str] = ()
     ) -> None:
-        self.schema = schema
+        self.adapter: TypeAdapter[list[RecordT]] = TypeAdapter(GenericAlias(list, schema))
         self.field_names = list(schema.model_fields)
         self.columns = class_mapper(model).columns
         # Building a statement is a large part of a small request, so each is built once.
@@ -107,7 +108,7 @@ class JournalTable(Generic[RecordT]):
         if not ids:
             return []
         result = await connection.execute(self.id_query, {"owner_id": device_id, "ids": list(ids)})
-        return validate_rows(self.schema, result)
+        return self.validate_rows(result)
 
     async def find_by_revisions(
         self, connection: AsyncConnection, device_id: int, first: int, last: int
@@ -115,7 +116,12 @@ class JournalTable(Generic[RecordT]):
         result = await connection.execute(
             self.revision_query, {"owner_id": device_id, "first": first, "last": last}
         )
-        return validate_rows(self.schema, result)
+        return self.validate_rows(result)
+
+    def validate_rows(self, result: Result[Any]) -> list[RecordT]:
+        """Convert all rows in one call to pydantic, which is faster than one call a row."""
+        rows = [dict(zip(self.field_names, row, strict=True)) for row in result.all()]
+        return self.adapter.validate_python(rows, by_alias=False, by_name=True)
 
 
 plant_table = JournalTable(Plant, PlantRecord)

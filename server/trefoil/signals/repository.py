@@ -1,15 +1,14 @@
 from collections.abc import Sequence
 from datetime import date, datetime, timedelta
 
-from sqlalchemy import ARRAY, Select, Text, bindparam, select, true
-from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy import ARRAY, Select, Text, bindparam, cast, select, true
+from sqlalchemy.dialects.postgresql import aggregate_order_by, insert
 from sqlalchemy.ext.asyncio import AsyncConnection
 from sqlalchemy.orm import class_mapper
 from sqlmodel import col, delete, func
 
-from trefoil.schemas import validate_rows
 from trefoil.signals.models import COUNT_COLUMN_NAMES, Signal, SignalCount
-from trefoil.signals.schemas import RegionCounts, SignalRecord
+from trefoil.signals.schemas import SignalRecord
 
 WINDOW_DAYS = 30
 
@@ -40,7 +39,7 @@ async def increment_count(connection: AsyncConnection, signal: SignalRecord) -> 
     )
 
 
-def build_region_query() -> Select[tuple[str, int, int, int, int]]:
+def build_region_query() -> Select[tuple[str]]:
     """Scan one index range for each prefix. DISTINCT drops the cells that two prefixes share."""
     geohash5 = count_columns.geohash5
     prefixes = (
@@ -60,21 +59,26 @@ def build_region_query() -> Select[tuple[str, int, int, int, int]]:
         .group_by(geohash5)
         .lateral()
     )
-    return select(cells).join_from(prefixes, cells, true()).distinct().order_by(cells.c.geohash5)
+    regions = select(cells).join_from(prefixes, cells, true()).distinct().subquery()
+    json_array = func.json_agg(aggregate_order_by(regions.table_valued(), regions.c.geohash5))
+    return select(func.coalesce(cast(json_array, Text), "[]"))
 
 
 REGION_QUERY = build_region_query()
 
 
-async def count_by_region(
+async def read_region_counts_json(
     connection: AsyncConnection, prefixes: Sequence[str], today: date
-) -> list[RegionCounts]:
-    """Sum the window's daily counts for each cell that starts with one of `prefixes`."""
+) -> str:
+    """Sum the window's daily counts for each cell that starts with one of `prefixes`.
+
+    PostgreSQL writes the JSON array of `RegionCounts`, which saves building a model for each cell.
+    """
     result = await connection.execute(
         REGION_QUERY,
         {"prefixes": prefixes, "first_day": get_window_start(today), "last_day": today},
     )
-    return validate_rows(RegionCounts, result)
+    return result.scalar_one()
 
 
 async def delete_expired_signals(connection: AsyncConnection, now: datetime) -> None:

@@ -1,7 +1,7 @@
 from datetime import timedelta
 from typing import Annotated
 
-from fastapi import APIRouter, Depends, Query, status
+from fastapi import APIRouter, Depends, Query, Response, status
 
 from trefoil.auth.dependencies import CurrentDeviceId, authenticate_request
 from trefoil.database import open_connection, open_transaction
@@ -42,14 +42,19 @@ async def share_signal(
             await publish_region_change(connection, signal.geohash5)
 
 
-@router.get("/signals/regions", dependencies=[Depends(authenticate_request)])
+@router.get(
+    "/signals/regions",
+    response_model=list[RegionCounts],
+    dependencies=[Depends(authenticate_request)],
+)
 async def get_regions(
     prefixes: Annotated[
         list[GeohashPrefix], Query(alias="prefix", min_length=1, max_length=MAX_PREFIX_COUNT)
     ],
     engine: Engine,
     now: CurrentTime,
-) -> list[RegionCounts]:
+) -> Response:
     """Return exact counts for today and the 29 days before it, for each cell under a prefix."""
     async with open_connection(engine) as connection:
-        return await repository.count_by_region(connection, prefixes, now.date())
+        content = await repository.read_region_counts_json(connection, prefixes, now.date())
+    return Response(content, media_type="application/json")

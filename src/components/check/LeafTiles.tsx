@@ -40,6 +40,7 @@ export function LeafTiles({ leaves, actionLabel, onSelect }: LeafTilesProps): Re
         >
           <Photo
             uri={photoUri}
+            recyclingKey={`leaf${leafIndex}`}
             placeholder={<LeafDiagram severity={severity} height={64} />}
             style={isStacked ? styles.stackedPhoto : styles.photo}
           />

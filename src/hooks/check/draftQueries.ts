@@ -14,7 +14,7 @@ export const DISCARD_ERROR_MESSAGE = "Couldn't discard the check. Try again.";
 
 export const DISCARD_CONFIRMATION: Confirmation = {
   title: "Discard this check?",
-  message: "Its photos and ratings will be deleted.",
+  message: "Its photos, ratings and note will be deleted.",
   confirmLabel: "Discard check",
   cancelLabel: "Keep it",
   isDestructive: true,
