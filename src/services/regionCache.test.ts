@@ -1,4 +1,5 @@
 import { createFakePlatform } from "@test/fakes/fakePlatform";
+import storedValues from "@test/fixtures/signals-1.0.0.json";
 
 import { createRegionCache } from "./regionCache";
 
@@ -78,3 +79,27 @@ test.each(['[{"geohash', "null", "{}", '[{"geohashPrefix":"u4pr","fetchedAt":1,"
     expect(await cache.getArea()).toBeNull();
   },
 );
+
+describe("the values that 1.0.0 stored", () => {
+  async function openStoredCache() {
+    const { cache, keyValueStore } = createCache();
+    for (const [key, json] of Object.entries(storedValues)) await keyValueStore.setItem(key, json);
+    return cache;
+  }
+
+  test("keep the chosen area", async () => {
+    const cache = await openStoredCache();
+
+    expect(await cache.getArea()).toEqual({ source: "typed", geohash: "u4pru" });
+  });
+
+  test("keep each response with its time", async () => {
+    const cache = await openStoredCache();
+
+    expect(await cache.getSnapshot("gcp")).toEqual({
+      geohashPrefix: "gcp",
+      fetchedAt: Date.parse("2027-01-02T10:00:00Z"),
+      groups: [{ geohash5: "gcpvj", healthy: 4, watch: 0, treat: 0, critical: 0 }],
+    });
+  });
+});
