@@ -2,7 +2,7 @@ import { screen } from "@testing-library/react-native";
 
 import { createPlant } from "./factories";
 import type { FakePlatform } from "./fakes/fakePlatform";
-import { createPhone, pressControl, renderApp, type TestPhone } from "./renderApp";
+import { createPhone, pressControl, renderApp, type PhoneFixture } from "./renderApp";
 
 export async function createPhoneWithBasil(overrides?: Partial<FakePlatform>) {
   const phone = await createPhone(overrides);
@@ -10,7 +10,7 @@ export async function createPhoneWithBasil(overrides?: Partial<FakePlatform>) {
 }
 
 /** Launches the app and starts a check from the garden's summary card. */
-export async function startCheck(phone: TestPhone): Promise<void> {
+export async function startCheck(phone: PhoneFixture): Promise<void> {
   await renderApp(phone);
   await pressControl(/first check/);
 }
@@ -27,13 +27,13 @@ export async function photographAndRate(...labels: string[]): Promise<void> {
   }
 }
 
-export async function openReview(phone: TestPhone): Promise<void> {
+export async function openReview(phone: PhoneFixture): Promise<void> {
   await startCheck(phone);
   await photographAndRate("Healthy", "Treat", "Watch");
 }
 
 /** Presses Save, waits for the Journal and returns the check at its top. */
-export async function saveCheck({ services, plantId }: TestPhone & { plantId: string }) {
+export async function saveCheck({ services, plantId }: PhoneFixture & { plantId: string }) {
   await pressControl("Save");
   await screen.findByRole("button", { name: /confidence, leaves/ });
   return (await services.checks.listChecks(plantId)).checks[0];

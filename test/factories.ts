@@ -29,6 +29,8 @@ export async function createCheck(
     leaves: [Severity.Healthy, Severity.Healthy, Severity.Healthy],
     checkedAt: Date.now(),
     coordinates: null,
+    accuracyMeters: null,
+    symptoms: [],
     note: "",
     photos: [],
     ...overrides,

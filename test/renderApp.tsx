@@ -5,19 +5,19 @@ import { createAppServices, type AppServices } from "@/services/appServices";
 
 import { createFakePlatform, type FakePlatform } from "./fakes/fakePlatform";
 
-export interface TestPhone {
+export interface PhoneFixture {
   platform: FakePlatform;
   /** A second set of repositories on the app's database, for seeding and assertions. */
   services: AppServices;
 }
 
-export async function createPhone(overrides: Partial<FakePlatform> = {}): Promise<TestPhone> {
+export async function createPhone(overrides: Partial<FakePlatform> = {}): Promise<PhoneFixture> {
   const platform = { ...createFakePlatform(), ...overrides };
   return { platform, services: await createAppServices(platform) };
 }
 
 /** Launches the whole app. To simulate a restart, call `screen.unmount()` and launch it again. */
-export async function renderApp({ platform }: Pick<TestPhone, "platform">): Promise<void> {
+export async function renderApp({ platform }: Pick<PhoneFixture, "platform">): Promise<void> {
   render(<App services={platform} />);
   await screen.findByRole("tab", { name: "Garden" });
 }

@@ -69,7 +69,13 @@ export async function createLargeGarden(
       });
       await session
         .insert(careNotes)
-        .values({ id: createId(), plantId, text: "Water in the morning.", ...times });
+        .values({
+          id: createId(),
+          plantId,
+          text: "Water in the morning.",
+          performedAt: createdAt,
+          ...times,
+        });
       await session.insert(checks).values(checkRows);
       if (hasPhotoRows) await session.insert(leafPhotos).values(photoRows);
     });

@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 
-import type { DeviceSession } from "@/services/api/apiTypes";
+import type { DeviceToken } from "@/services/api/apiTypes";
 
 import { HttpError } from "./httpError";
 import { Journal } from "./journal";
@@ -15,14 +15,14 @@ export class DeviceStore {
   private readonly devicesById = new Map<string, Device>();
   private readonly devicesByToken = new Map<string, Device>();
 
-  registerDevice(id: string): DeviceSession {
+  registerDevice(id: string): DeviceToken {
     if (!this.devicesById.has(id)) {
       this.devicesById.set(id, { id, syncEpoch: randomUUID(), journal: new Journal() });
     }
     return this.restoreDevice(id);
   }
 
-  restoreDevice(id: string): DeviceSession {
+  restoreDevice(id: string): DeviceToken {
     const device = this.devicesById.get(id);
     if (!device) throw new HttpError(404, "deviceId does not name a device");
     const accessToken = randomUUID();

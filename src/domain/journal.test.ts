@@ -15,6 +15,8 @@ function buildCheck(overrides: Partial<CheckWithPhotos>): CheckWithPhotos {
     lat: null,
     lon: null,
     geohash: null,
+    accuracyMeters: null,
+    symptoms: [],
     note: null,
     updatedAt: 0,
     syncStatus: "synced",

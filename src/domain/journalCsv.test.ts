@@ -13,6 +13,9 @@ const BASIL: Plant = {
   name: "Basil",
   species: "Ocimum basilicum",
   locationLabel: "Balcony",
+  archivedAt: null,
+  archiveReason: null,
+  coverPhotoPath: null,
   createdAt: getTime(1),
 };
 
@@ -29,11 +32,21 @@ const CHECK: Check = {
   lat: 57.64911,
   lon: 10.40744,
   geohash: "u4pruyd",
+  accuracyMeters: null,
+  symptoms: [],
   note: "Spots",
 };
 
 function createCareNote(text: string): CareNote {
-  return { ...SYNC_FIELDS, id: "note", plantId: "basil", text, createdAt: getTime(10) };
+  return {
+    ...SYNC_FIELDS,
+    id: "note",
+    plantId: "basil",
+    text,
+    kind: null,
+    performedAt: getTime(10),
+    createdAt: getTime(10),
+  };
 }
 
 function parseRows(csv: string, delimiter = ",") {

@@ -1,16 +1,29 @@
 import type { LeafIndex } from "./checkResult";
 import type { Severity } from "./severity";
+import type { Symptom } from "./symptoms";
 
 /** Milliseconds since the Unix epoch. */
 export type Timestamp = number;
 
 export type SyncStatus = "pending" | "synced" | "failed";
 
+export const ARCHIVE_REASONS = ["died", "harvested", "removed"] as const;
+export type ArchiveReason = (typeof ARCHIVE_REASONS)[number];
+
+/** Only sync creates a `conflict` note. It holds the text that lost to another phone's edit. */
+export const CARE_NOTE_KINDS = ["treatment", "pruning", "feeding", "watering", "conflict"] as const;
+export type CareNoteKind = (typeof CARE_NOTE_KINDS)[number];
+
 export interface Plant {
   id: string;
   name: string;
   species: string | null;
   locationLabel: string | null;
+  /** Null exactly when `archiveReason` is. */
+  archivedAt: Timestamp | null;
+  archiveReason: ArchiveReason | null;
+  /** Relative to the photo directory. Not synced. */
+  coverPhotoPath: string | null;
   createdAt: Timestamp;
   updatedAt: Timestamp;
   syncStatus: SyncStatus;
@@ -28,6 +41,10 @@ export interface Check {
   lat: number | null;
   lon: number | null;
   geohash: string | null;
+  /** The radius of uncertainty of `lat` and `lon`, if known. Not synced. */
+  accuracyMeters: number | null;
+  /** Without duplicates. */
+  symptoms: Symptom[];
   note: string | null;
   updatedAt: Timestamp;
   syncStatus: SyncStatus;
@@ -44,6 +61,9 @@ export interface CareNote {
   id: string;
   plantId: string;
   text: string;
+  kind: CareNoteKind | null;
+  /** When the care was given. Defaults to `createdAt`. */
+  performedAt: Timestamp;
   createdAt: Timestamp;
   updatedAt: Timestamp;
   syncStatus: SyncStatus;

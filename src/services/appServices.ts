@@ -11,7 +11,6 @@ import {
   type LeafPhotoRepository,
 } from "./database/leafPhotoRepository";
 import { createPlantRepository, type PlantRepository } from "./database/plantRepository";
-import { createSignalRepository, type SignalRepository } from "./database/signalRepository";
 import type { PlatformServices } from "./platform/platformServices";
 import { createRegionCache, type RegionCache } from "./regionCache";
 import { loadSettings, type SettingsStore } from "./settings";
@@ -25,7 +24,6 @@ export interface AppServices extends PlatformServices {
   leafPhotos: LeafPhotoRepository;
   careNotes: CareNoteRepository;
   drafts: DraftRepository;
-  signals: SignalRepository;
   regionCache: RegionCache;
   settings: SettingsStore;
   privacy: Privacy;
@@ -54,7 +52,6 @@ export async function createAppServices(
     leafPhotos: createLeafPhotoRepository(context),
     careNotes: createCareNoteRepository(context),
     drafts: createDraftRepository(context),
-    signals: createSignalRepository(context),
     regionCache,
     settings,
     privacy: createPrivacy(context, sync.requestSync),

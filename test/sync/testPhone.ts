@@ -4,6 +4,7 @@ import { createAuthenticator } from "@/services/api/authenticator";
 import { createEndpoints, type Endpoints } from "@/services/api/endpoints";
 import type { HttpRequest, HttpResponse, Transport } from "@/services/api/transport";
 import { createAppServices, type AppServices } from "@/services/appServices";
+import { signals } from "@/services/database/schema";
 import { FakeApi } from "@dev/fake-server/fakeApi";
 
 import { createTestClock, type TestClock } from "./testClock";
@@ -129,6 +130,10 @@ export async function pairPhone(phone: TestPhone): Promise<TestPhone> {
   if (type !== "restored") throw new Error(`restoreJournal returned ${type}`);
   await secondPhone.sync.waitUntilIdle();
   return secondPhone;
+}
+
+export function countUnsentSignals({ database }: Pick<AppServices, "database">): Promise<number> {
+  return database.read(async (session) => session.$count(signals));
 }
 
 /** Calls the server as the device of `phone`, without its interceptors and without changing it. */

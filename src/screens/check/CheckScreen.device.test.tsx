@@ -14,9 +14,9 @@ import {
 } from "@test/checkSteps";
 import { fakeCamera, resetFakeCamera } from "@test/fakes/fakeCamera";
 import { createFakePermission } from "@test/fakes/fakePlatform";
-import { pressControl, type TestPhone } from "@test/renderApp";
+import { pressControl, type PhoneFixture } from "@test/renderApp";
 
-async function setForeground({ platform }: TestPhone, isInForeground: boolean) {
+async function setForeground({ platform }: PhoneFixture, isInForeground: boolean) {
   await act(async () => platform.isInForeground.setValue(isInForeground));
 }
 

@@ -5,7 +5,7 @@ import { DISCLAIMER } from "@/domain/carePlan";
 import * as journal from "@/domain/journal";
 import { Severity } from "@/domain/severity";
 import * as transport from "@/services/api/transport";
-import * as checkQueries from "@/services/database/checkQueries";
+import * as checkSelection from "@/services/database/checkSelection";
 import { createCareNote, createCheck, createPlant } from "@test/factories";
 import { createFakePlatform } from "@test/fakes/fakePlatform";
 import { enterText, pressControl, renderApp } from "@test/renderApp";
@@ -118,7 +118,9 @@ describe("journal", () => {
   test("a failed refresh is reported above the rows that were loaded", async () => {
     await createPastCheck(1);
     await openPlant();
-    jest.spyOn(checkQueries, "selectChecksWithPhotos").mockRejectedValue(new Error("SQLITE_IOERR"));
+    jest
+      .spyOn(checkSelection, "selectChecksWithPhotos")
+      .mockRejectedValue(new Error("SQLITE_IOERR"));
     goOnline();
 
     expect(await screen.findByText("Couldn't refresh your checks")).toBeOnTheScreen();

@@ -2,9 +2,15 @@ import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { AccessibilityInfo } from "react-native";
 
 import { createCareNote, createCheck, createPlant } from "@test/factories";
-import { createPhone, enterText, pressControl, renderApp, type TestPhone } from "@test/renderApp";
+import {
+  createPhone,
+  enterText,
+  pressControl,
+  renderApp,
+  type PhoneFixture,
+} from "@test/renderApp";
 
-async function openNewPlantForm(phone: TestPhone) {
+async function openNewPlantForm(phone: PhoneFixture) {
   await renderApp(phone);
   await pressControl("Add plant");
   return phone;

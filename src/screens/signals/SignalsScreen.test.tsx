@@ -14,7 +14,13 @@ import {
   createFakePlatform,
   type FakePlatform,
 } from "@test/fakes/fakePlatform";
-import { createPhone, enterText, pressControl, renderApp, type TestPhone } from "@test/renderApp";
+import {
+  createPhone,
+  enterText,
+  pressControl,
+  renderApp,
+  type PhoneFixture,
+} from "@test/renderApp";
 import { createFakeTransport } from "@test/sync/testPhone";
 
 const AREA_FIELD = "Or enter an area code (geohash)";
@@ -57,7 +63,7 @@ async function createOnlinePhone(overrides: Partial<FakePlatform> = {}) {
   return { ...phone, addSignal };
 }
 
-function rejectWrites({ platform: { keyValueStore } }: TestPhone, rejectedKey: string) {
+function rejectWrites({ platform: { keyValueStore } }: PhoneFixture, rejectedKey: string) {
   const { setItem } = keyValueStore;
   keyValueStore.setItem = (key, value) =>
     key === rejectedKey ? Promise.reject(new Error("disk full")) : setItem(key, value);
@@ -67,7 +73,7 @@ async function pullToRefresh() {
   await act(async () => fireEvent(screen.UNSAFE_getByType(RefreshControl), "refresh"));
 }
 
-async function openSignals(phone: TestPhone) {
+async function openSignals(phone: PhoneFixture) {
   await renderApp(phone);
   await pressControl("Signals", "tab");
 }

@@ -9,6 +9,6 @@ export type CareNoteRecord = Schemas["CareNoteRecord"];
 export type RecordBatchInput = Schemas["RecordBatchInput"];
 export type RecordBatch = Schemas["RecordBatch"];
 export type ChangePage = Schemas["ChangePage"];
-export type DeviceSession = Schemas["DeviceSession"];
+export type DeviceToken = Schemas["DeviceSession"];
 export type SignalRecord = Schemas["SignalRecord"];
 export type RegionCounts = Schemas["RegionCounts"];

@@ -4,7 +4,7 @@ import type { Clock } from "@/services/clock";
 import type { PlatformServices } from "@/services/platform/platformServices";
 
 import { hasStatus } from "./apiError";
-import type { DeviceSession } from "./apiTypes";
+import type { DeviceToken } from "./apiTypes";
 import { createCredentialStore, type Credentials } from "./credentialStore";
 import { createEndpoints } from "./endpoints";
 import type { Transport } from "./transport";
@@ -12,7 +12,7 @@ import type { Transport } from "./transport";
 export interface Authenticator {
   getDeviceId: () => Promise<string>;
   /** Calls `request` signed in. After a 401, signs in again and calls it once more. */
-  authorize: <Result>(request: (session: DeviceSession) => Promise<Result>) => Promise<Result>;
+  authorize: <Result>(request: (token: DeviceToken) => Promise<Result>) => Promise<Result>;
   replaceCredentials: (credentials: Credentials) => Promise<void>;
 }
 
@@ -33,17 +33,17 @@ export function createAuthenticator(
 
   async function loadCredentials(): Promise<Credentials> {
     credentials ??= await readCredentials();
-    return credentials ?? saveCredentials({ deviceId: createId(), session: null });
+    return credentials ?? saveCredentials({ deviceId: createId(), token: null });
   }
 
-  /** A caller whose `rejectedSession` another caller has already replaced gets the replacement. */
-  function getSession(rejectedSession?: DeviceSession): Promise<DeviceSession> {
+  /** A caller whose `rejectedToken` another caller has already replaced gets the replacement. */
+  function getToken(rejectedToken?: DeviceToken): Promise<DeviceToken> {
     return mutex.runExclusive(async () => {
-      const { deviceId, session } = await loadCredentials();
-      if (session && session !== rejectedSession) return session;
-      const newSession = await createEndpoints(transport).registerDevice(deviceId);
-      await saveCredentials({ deviceId, session: newSession });
-      return newSession;
+      const { deviceId, token } = await loadCredentials();
+      if (token && token !== rejectedToken) return token;
+      const newToken = await createEndpoints(transport).registerDevice(deviceId);
+      await saveCredentials({ deviceId, token: newToken });
+      return newToken;
     });
   }
 
@@ -51,12 +51,12 @@ export function createAuthenticator(
     getDeviceId: async () => (credentials ?? (await mutex.runExclusive(loadCredentials))).deviceId,
 
     authorize: async (request) => {
-      const session = await getSession();
+      const token = await getToken();
       try {
-        return await request(session);
+        return await request(token);
       } catch (error) {
         if (!hasStatus(error, 401)) throw error;
-        return request(await getSession(session));
+        return request(await getToken(token));
       }
     },
 

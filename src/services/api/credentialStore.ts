@@ -4,11 +4,11 @@ import { object, string } from "yup";
 import type { Clock } from "@/services/clock";
 import type { KeyValueStore } from "@/services/platform/keyValueStore";
 
-import type { DeviceSession } from "./apiTypes";
+import type { DeviceToken } from "./apiTypes";
 
 export interface Credentials {
   deviceId: string;
-  session: DeviceSession | null;
+  token: DeviceToken | null;
 }
 
 export interface CredentialStore {
@@ -22,7 +22,10 @@ const UNREADABLE_TIMEOUT_MS = millisecondsInMinute;
 
 const credentialsSchema = object({
   deviceId: string().required(),
-  session: object({ accessToken: string().required(), syncEpoch: string().required() }).nullable(),
+  // An item without a token only needs another sign-in.
+  token: object({ accessToken: string().required(), syncEpoch: string().required() })
+    .nullable()
+    .default(null),
 });
 
 export function createCredentialStore(secureStore: KeyValueStore, clock: Clock): CredentialStore {

@@ -4,7 +4,7 @@ import type {
   ChangePage,
   CheckInput,
   CheckRecord,
-  DeviceSession,
+  DeviceToken,
   PlantRecord,
   RecordBatch,
   RecordBatchInput,
@@ -15,7 +15,7 @@ import {
   isCareNoteRecord,
   isChangePage,
   isCheckRecord,
-  isDeviceSession,
+  isDeviceToken,
   isPlantRecord,
   isRecordBatch,
   isRegionList,
@@ -25,8 +25,8 @@ import type { HttpRequest, HttpResponse, Transport } from "./transport";
 
 /** One function a route. Each rejects with an `ApiError` unless the response has the right shape. */
 export interface Endpoints {
-  registerDevice: (deviceId: string) => Promise<DeviceSession>;
-  restoreDevice: (deviceId: string) => Promise<DeviceSession>;
+  registerDevice: (deviceId: string) => Promise<DeviceToken>;
+  restoreDevice: (deviceId: string) => Promise<DeviceToken>;
   deleteDevice: () => Promise<void>;
   putPlant: (plant: PlantRecord) => Promise<PlantRecord>;
   putCheck: (check: CheckInput) => Promise<CheckRecord>;
@@ -65,9 +65,9 @@ export function createEndpoints(
 
   return {
     registerDevice: (deviceId) =>
-      requestBody(isDeviceSession, { method: "POST", url: "/auth/device", body: { deviceId } }),
+      requestBody(isDeviceToken, { method: "POST", url: "/auth/device", body: { deviceId } }),
     restoreDevice: (deviceId) =>
-      requestBody(isDeviceSession, { method: "POST", url: "/auth/restore", body: { deviceId } }),
+      requestBody(isDeviceToken, { method: "POST", url: "/auth/restore", body: { deviceId } }),
     deleteDevice: () => requestNoContent({ method: "DELETE", url: "/auth/device" }),
     putPlant: (body) =>
       requestBody(isPlantRecord, { method: "PUT", url: `/plants/${body.id}`, body }),

@@ -1,7 +1,7 @@
 import type { Clock } from "@/services/clock";
 
 import { ApiError } from "./apiError";
-import type { DeviceSession } from "./apiTypes";
+import type { DeviceToken } from "./apiTypes";
 import type { Authenticator } from "./authenticator";
 
 export interface RegionListeners {
@@ -32,7 +32,7 @@ export function subscribeToRegions(
   let releaseResource = (): void => {};
 
   /** Settles when the socket closes. */
-  function holdSocket({ accessToken }: DeviceSession): Promise<void> {
+  function holdSocket({ accessToken }: DeviceToken): Promise<void> {
     return new Promise((resolve, reject) => {
       if (!isSubscribed) return resolve();
       const socket = new WebSocket(`${apiUrl.replace(/^http/, "ws")}/signals/live`);

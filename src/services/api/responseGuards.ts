@@ -4,7 +4,7 @@ import type {
   CareNoteRecord,
   ChangePage,
   CheckRecord,
-  DeviceSession,
+  DeviceToken,
   PlantRecord,
   RecordBatch,
   RegionCounts,
@@ -85,7 +85,7 @@ export const isChangePage = createObjectGuard<ChangePage>({
   hasMore: isBoolean,
 });
 
-export const isDeviceSession = createObjectGuard<DeviceSession>({
+export const isDeviceToken = createObjectGuard<DeviceToken>({
   accessToken: isString,
   syncEpoch: isString,
 });

@@ -35,6 +35,7 @@ export function createCareNoteRepository(context: RepositoryContext): CareNoteRe
           id,
           plantId,
           text: careNoteSchema.validateSync(text),
+          performedAt: time,
           createdAt: time,
           updatedAt: time,
         });
@@ -68,6 +69,8 @@ export function createCareNoteRepository(context: RepositoryContext): CareNoteRe
             id: careNotes.id,
             plantId: careNotes.plantId,
             text: careNotes.text,
+            kind: careNotes.kind,
+            performedAt: careNotes.performedAt,
             createdAt: careNotes.createdAt,
             updatedAt: careNotes.updatedAt,
             syncStatus: selectSyncStatus(careNotes),
@@ -75,7 +78,7 @@ export function createCareNoteRepository(context: RepositoryContext): CareNoteRe
           .from(careNotes)
           .innerJoin(plants, matchLivePlant(careNotes))
           .where(plantId === undefined ? undefined : eq(careNotes.plantId, plantId))
-          .orderBy(desc(careNotes.createdAt), desc(careNotes.id)),
+          .orderBy(desc(careNotes.performedAt), desc(careNotes.id)),
       ),
   };
 }

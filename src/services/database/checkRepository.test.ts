@@ -1,6 +1,6 @@
 import { createDraft } from "@/domain/checkDraft";
 import { createCheck, createPlant } from "@test/factories";
-import { createTestPhone, type TestPhone } from "@test/sync/testPhone";
+import { countUnsentSignals, createTestPhone, type TestPhone } from "@test/sync/testPhone";
 
 let phone: TestPhone;
 let plantId: string;
@@ -29,7 +29,7 @@ test("saving one id twice stores one check and one signal", async () => {
   await Promise.all([createCheck(phone, plantId, check), createCheck(phone, plantId, check)]);
 
   expect(await phone.checks.listAllChecks()).toHaveLength(1);
-  expect(await phone.signals.countUnsentSignals()).toBe(1);
+  expect(await countUnsentSignals(phone)).toBe(1);
 });
 
 test("saving deletes the plant's draft", async () => {

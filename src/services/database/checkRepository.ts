@@ -4,6 +4,7 @@ import { calculateConfidence, calculateStatus, type LeafSeverities } from "@/dom
 import { encodeGeohash, type Coordinates } from "@/domain/geohash";
 import type { Check, CheckWithPhotos, LeafPhoto, Timestamp } from "@/domain/records";
 import { createSignal } from "@/domain/signal";
+import type { Symptom } from "@/domain/symptoms";
 import { checkNoteSchema } from "@/domain/validation";
 
 import {
@@ -11,7 +12,7 @@ import {
   selectChecks,
   selectChecksWithPhotos,
   type CheckCursor,
-} from "./checkQueries";
+} from "./checkSelection";
 import type { Session } from "./database";
 import { deleteChecks } from "./deletion";
 import type { RepositoryContext } from "./repositoryContext";
@@ -25,6 +26,8 @@ export interface NewCheck {
   leaves: LeafSeverities;
   checkedAt: Timestamp;
   coordinates: Coordinates | null;
+  accuracyMeters?: number | null;
+  symptoms?: Symptom[];
   note: string;
   photos: Pick<LeafPhoto, "leafIndex" | "path">[];
 }
@@ -71,6 +74,8 @@ export function toCheckRow(check: NewCheck, updatedAt: Timestamp): Omit<Check, "
     lat: coordinates?.lat ?? null,
     lon: coordinates?.lon ?? null,
     geohash: coordinates && encodeGeohash(coordinates),
+    accuracyMeters: check.accuracyMeters ?? null,
+    symptoms: check.symptoms ?? [],
     note: parseNote(check.note),
     updatedAt,
   };

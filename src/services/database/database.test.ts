@@ -62,7 +62,14 @@ test("a connection that cannot be migrated is closed", async () => {
 
 test("foreign keys are enforced", async () => {
   const database = await openDatabase(openConnection());
-  const note = { id: "note", plantId: "unknown", text: "Repot", createdAt: 0, updatedAt: 0 };
+  const note = {
+    id: "note",
+    plantId: "unknown",
+    text: "Repot",
+    performedAt: 0,
+    createdAt: 0,
+    updatedAt: 0,
+  };
 
   await expect(database.write((session) => session.insert(careNotes).values(note))).rejects.toThrow(
     "Failed query",

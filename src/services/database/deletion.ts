@@ -31,7 +31,13 @@ export async function deleteChecks(
   const photoPaths = await deleteCheckAttachments(session, condition);
   await session
     .update(checks)
-    .set({ ...getTombstoneValues(checks, time), lat: null, lon: null, geohash: null })
+    .set({
+      ...getTombstoneValues(checks, time),
+      lat: null,
+      lon: null,
+      geohash: null,
+      accuracyMeters: null,
+    })
     .where(and(condition, isNull(checks.deletedAt)));
   return photoPaths;
 }

@@ -11,6 +11,9 @@ export const PLANT_COLUMNS = {
   name: plants.name,
   species: plants.species,
   locationLabel: plants.locationLabel,
+  archivedAt: plants.archivedAt,
+  archiveReason: plants.archiveReason,
+  coverPhotoPath: plants.coverPhotoPath,
   createdAt: plants.createdAt,
   updatedAt: plants.updatedAt,
   syncStatus: plants.syncStatus,
@@ -47,7 +50,7 @@ export function selectGardenPlants(session: Session): Promise<GardenPlant[]> {
     .select({ text: careNotes.text })
     .from(careNotes)
     .where(and(eq(careNotes.plantId, plants.id), isNull(careNotes.deletedAt)))
-    .orderBy(desc(careNotes.createdAt), desc(careNotes.id))
+    .orderBy(desc(careNotes.performedAt), desc(careNotes.id))
     .limit(1);
 
   return session

@@ -1,4 +1,4 @@
-import { eq, type SQL } from "drizzle-orm";
+import type { SQL } from "drizzle-orm";
 
 import type { LeafPhoto } from "@/domain/records";
 
@@ -7,8 +7,6 @@ import type { RepositoryContext } from "./repositoryContext";
 import { leafPhotos } from "./schema";
 
 export interface LeafPhotoRepository {
-  /** In leaf order. */
-  listCheckPhotos: (checkId: string) => Promise<LeafPhoto[]>;
   /** The files of every saved check. Drafts' files are not included. */
   listAllPaths: () => Promise<string[]>;
 }
@@ -23,9 +21,6 @@ export function selectLeafPhotos(session: Session, condition?: SQL): Promise<Lea
 
 export function createLeafPhotoRepository({ database }: RepositoryContext): LeafPhotoRepository {
   return {
-    listCheckPhotos: (checkId) =>
-      database.read((session) => selectLeafPhotos(session, eq(leafPhotos.checkId, checkId))),
-
     listAllPaths: async () => {
       const photos = await database.read(selectLeafPhotos);
       return photos.map((photo) => photo.path);

@@ -5,6 +5,7 @@ import { join } from "node:path";
 import { createFakePlatform } from "@test/fakes/fakePlatform";
 import { openNodeConnection } from "@test/fakes/nodeConnection";
 import {
+  countUnsentSignals,
   createFakeTransport,
   createTestPhone,
   readServerRecords,
@@ -63,7 +64,7 @@ describe("a database from version 1.0.0", () => {
       pendingCheckCount: 1,
       failures: [{ kind: "careNote", cause: "rejected" }],
     });
-    expect(await phone.signals.countUnsentSignals()).toBe(1);
+    expect(await countUnsentSignals(phone)).toBe(1);
   });
 
   test("syncs all its records, the deleted plant included", async () => {

@@ -1,9 +1,10 @@
 import type { SqlConnection } from "@/services/platform/sqlite";
 
 import createTables from "./generated/0000_create_tables.sql";
+import addJournalFields from "./generated/0001_add_journal_fields.sql";
 
 /** Append only. `PRAGMA user_version` is the number of scripts that a database has applied. */
-export const MIGRATIONS: readonly string[] = [createTables];
+export const MIGRATIONS: readonly string[] = [createTables, addJournalFields];
 
 export class NewerDatabaseError extends Error {}
 

@@ -2,8 +2,9 @@ import { index, integer, primaryKey, real, sqliteTable, text } from "drizzle-orm
 
 import type { CheckDraft } from "@/domain/checkDraft";
 import type { LeafIndex } from "@/domain/checkResult";
-import type { SyncStatus } from "@/domain/records";
+import type { ArchiveReason, CareNoteKind, SyncStatus } from "@/domain/records";
 import type { Severity } from "@/domain/severity";
+import type { Symptom } from "@/domain/symptoms";
 import type { FailureCause } from "@/domain/syncSummary";
 
 const defineSeverity = () => integer().$type<Severity>().notNull();
@@ -38,6 +39,9 @@ export const plants = sqliteTable(
     name: text().notNull(),
     species: text(),
     locationLabel: text(),
+    archivedAt: integer(),
+    archiveReason: text().$type<ArchiveReason>(),
+    coverPhotoPath: text(),
     createdAt: integer().notNull(),
     ...defineSyncColumns(),
   },
@@ -58,6 +62,8 @@ export const checks = sqliteTable(
     lat: real(),
     lon: real(),
     geohash: text(),
+    accuracyMeters: real(),
+    symptoms: text({ mode: "json" }).$type<Symptom[]>().notNull().default([]),
     note: text(),
     ...defineSyncColumns(),
   },
@@ -73,11 +79,13 @@ export const careNotes = sqliteTable(
     id: text().primaryKey(),
     plantId: definePlantId(),
     text: text().notNull(),
+    kind: text().$type<CareNoteKind>(),
+    performedAt: integer().notNull(),
     createdAt: integer().notNull(),
     ...defineSyncColumns(),
   },
   (table) => [
-    index("care_notes_by_plant").on(table.plantId, table.deletedAt, table.createdAt, table.id),
+    index("care_notes_by_plant").on(table.plantId, table.deletedAt, table.performedAt, table.id),
     index("care_notes_by_sync_status").on(table.syncStatus, table.plantId),
   ],
 );

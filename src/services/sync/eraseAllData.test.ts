@@ -1,6 +1,7 @@
 import { DEFAULT_SETTINGS } from "@/services/settings";
 import { createCareNote, createCheck, createPlant } from "@test/factories";
 import {
+  countUnsentSignals,
   createTestPhone,
   pairPhone,
   respondWith,
@@ -34,7 +35,7 @@ test("erasing deletes the records, signals and photos on the phone", async () =>
   expect(await phone.sync.eraseAllData()).toEqual({ type: "erased" });
 
   expect(await phone.plants.listGardenPlants()).toEqual([]);
-  expect(await phone.signals.countUnsentSignals()).toBe(0);
+  expect(await countUnsentSignals(phone)).toBe(0);
   expect(await phone.photoFiles.listPaths()).toEqual([]);
 });
 

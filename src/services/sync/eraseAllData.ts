@@ -33,7 +33,7 @@ export async function eraseAllData(context: SyncContext): Promise<EraseOutcome> 
   }
 
   await eraseDatabase(context);
-  await authenticator.replaceCredentials({ deviceId: context.createId(), session: null });
+  await authenticator.replaceCredentials({ deviceId: context.createId(), token: null });
   await photoFiles.deleteFiles(await photoFiles.listPaths());
   await Promise.all((await photoFiles.listTemporaryUris()).map(photoFiles.deleteTemporaryFile));
   await context.fileSharing.deleteFiles();

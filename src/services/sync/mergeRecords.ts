@@ -25,6 +25,8 @@ interface MergedRow {
 /** "push" means that the records are the server's answer to rows just marked synced. */
 type Source = "pull" | "push";
 
+const UNSYNCED_COLUMNS: Column[] = [plants.coverPhotoPath, checks.accuracyMeters, checks.symptoms];
+
 function getIncomingValue(column: Column): SQL {
   return sql.raw(`excluded.${toSnakeCase(column.name)}`);
 }
@@ -53,7 +55,7 @@ async function upsertRows<Table extends SyncedTable>(
   if (rows.length === 0) return [];
   const columns = Object.values<Column>(getTableColumns(table));
   const updates = columns
-    .filter((column) => !column.primary)
+    .filter((column) => !column.primary && !UNSYNCED_COLUMNS.includes(column))
     .map((column) => [column.name, getIncomingValue(column)] as const);
   // On equal times the server keeps its version, so a row that was just sent adopts that version.
   const isReplaced = sql`excluded.updated_at > ${table.updatedAt}`.append(

@@ -1,5 +1,6 @@
 import { createCareNote, createCheck, createPlant } from "@test/factories";
 import {
+  countUnsentSignals,
   createTestPhone,
   loseRequest,
   loseResponse,
@@ -75,7 +76,7 @@ describe("with sharing on", () => {
   test("a check without a location makes no signal", async () => {
     await createCheck(phone, plantId);
 
-    expect(await phone.signals.countUnsentSignals()).toBe(0);
+    expect(await countUnsentSignals(phone)).toBe(0);
   });
 
   test("a signal whose response was lost is counted once", async () => {
@@ -114,7 +115,7 @@ describe("with sharing on", () => {
 
     await phone.runSync();
 
-    expect(await phone.signals.countUnsentSignals()).toBe(0);
+    expect(await countUnsentSignals(phone)).toBe(0);
   });
 
   test("a signal older than the window is not sent", async () => {
@@ -133,7 +134,7 @@ describe("with sharing on", () => {
   ])("$action drops an unsent signal", async ({ run }) => {
     await run(await createLocatedCheck());
 
-    expect(await phone.signals.countUnsentSignals()).toBe(0);
+    expect(await countUnsentSignals(phone)).toBe(0);
   });
 
   test("turning sharing off in mid-run stops the remaining signals", async () => {

@@ -74,7 +74,14 @@ export function formatCareNote(row: typeof careNotes.$inferSelect): CareNoteReco
 }
 
 export function parsePlant(record: PlantRecord): typeof plants.$inferSelect {
-  return { ...record, ...parseVersion(record), createdAt: Date.parse(record.createdAt) };
+  return {
+    ...record,
+    ...parseVersion(record),
+    createdAt: Date.parse(record.createdAt),
+    archivedAt: null,
+    archiveReason: null,
+    coverPhotoPath: null,
+  };
 }
 
 export function parseCheck(record: CheckRecord): typeof checks.$inferSelect {
@@ -83,10 +90,13 @@ export function parseCheck(record: CheckRecord): typeof checks.$inferSelect {
     ...record,
     ...parseVersion(record),
     checkedAt: Date.parse(record.checkedAt),
+    accuracyMeters: null,
+    symptoms: [],
     geohash: lat === null || lon === null ? null : encodeGeohash({ lat, lon }),
   };
 }
 
 export function parseCareNote(record: CareNoteRecord): typeof careNotes.$inferSelect {
-  return { ...record, ...parseVersion(record), createdAt: Date.parse(record.createdAt) };
+  const createdAt = Date.parse(record.createdAt);
+  return { ...record, ...parseVersion(record), createdAt, kind: null, performedAt: createdAt };
 }

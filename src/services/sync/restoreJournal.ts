@@ -1,7 +1,7 @@
 import { parseRecoveryCode } from "@/domain/recoveryCode";
 import type { RestoreOutcome } from "@/domain/syncSummary";
 import { ApiError, hasStatus } from "@/services/api/apiError";
-import type { DeviceSession } from "@/services/api/apiTypes";
+import type { DeviceToken } from "@/services/api/apiTypes";
 import { createEndpoints } from "@/services/api/endpoints";
 import { coordinateDeletions } from "@/services/database/schema";
 
@@ -20,16 +20,12 @@ function closePreviousJournal(run: SyncRun): Promise<void> {
   });
 }
 
-async function switchJournal(
-  run: SyncRun,
-  deviceId: string,
-  session: DeviceSession,
-): Promise<void> {
-  await run.authenticator.replaceCredentials({ deviceId, session });
-  await run.write(async (databaseSession) => {
-    await resetCheckpoint(databaseSession, { syncEpoch: session.syncEpoch, isRestoring: true });
+async function switchJournal(run: SyncRun, deviceId: string, token: DeviceToken): Promise<void> {
+  await run.authenticator.replaceCredentials({ deviceId, token });
+  await run.write(async (session) => {
+    await resetCheckpoint(session, { syncEpoch: token.syncEpoch, isRestoring: true });
     // A queued deletion was meant for the previous journal.
-    await databaseSession.delete(coordinateDeletions);
+    await session.delete(coordinateDeletions);
   });
   run.state.setState({ progress: null, hasEnabledLocationBackup: false });
   run.notifyChange();
@@ -47,14 +43,14 @@ async function downloadJournal(run: SyncRun): Promise<RestoreOutcome> {
 }
 
 async function restoreDevice(run: SyncRun, deviceId: string): Promise<RestoreOutcome> {
-  let session: DeviceSession;
+  let token: DeviceToken;
   try {
-    session = await createEndpoints(run.transport).restoreDevice(deviceId);
+    token = await createEndpoints(run.transport).restoreDevice(deviceId);
     await closePreviousJournal(run);
   } catch (error) {
     return hasStatus(error, 404) ? { type: "unknownCode" } : getFailureOutcome(error);
   }
-  await switchJournal(run, deviceId, session);
+  await switchJournal(run, deviceId, token);
   return downloadJournal(run);
 }
 

@@ -22,6 +22,8 @@ const CHECK_COLUMNS = {
   lat: checks.lat,
   lon: checks.lon,
   geohash: checks.geohash,
+  accuracyMeters: checks.accuracyMeters,
+  symptoms: checks.symptoms,
   note: checks.note,
   updatedAt: checks.updatedAt,
   syncStatus: selectSyncStatus(checks),
