@@ -1,0 +1,8 @@
+import type { Plant } from "./records";
+
+export type NamedPlant = Pick<Plant, "name" | "locationLabel">;
+
+/** Returns "Tomato (Bed 1)". Plants can share a name, so an action names its plant this way. */
+export function formatPlantLabel({ name, locationLabel }: NamedPlant): string {
+  return locationLabel === null ? name : `${name} (${locationLabel})`;
+}
