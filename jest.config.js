@@ -8,17 +8,18 @@ const sharedOptions = {
   modulePathIgnorePatterns: ["<rootDir>/server/"],
 };
 
-const SCREEN_TESTS = "<rootDir>/src/**/*.test.tsx";
 // Jest does not expand <rootDir> in a negated pattern.
+const SCREEN_TESTS = "**/src/**/*.test.tsx";
+const ANDROID_SCREEN_TESTS = "**/src/**/*.android.test.tsx";
 const PLATFORM_TESTS = "**/src/services/platform/**/*.test.ts";
 
-function createPhoneProject(platform) {
+function createPhoneProject(platform, screenTests) {
   return {
     ...sharedOptions,
     displayName: platform,
     preset: `jest-expo/${platform}`,
     resolver: "react-native-worklets/jest/resolver.js",
-    testMatch: [SCREEN_TESTS, PLATFORM_TESTS],
+    testMatch: [PLATFORM_TESTS, ...screenTests],
     setupFilesAfterEnv: ["<rootDir>/test/setupPhone.ts"],
     transformIgnorePatterns: [
       "/node_modules/(?!(@?react-native|@?expo|@react-navigation|standard-navigation|@shopify/flash-list|react-error-boundary))",
@@ -39,7 +40,8 @@ module.exports = {
       sandboxInjectedGlobals: ["Array", "Object", "Promise", "Symbol"],
       testMatch: ["<rootDir>/{src,dev}/**/*.test.ts", `!${PLATFORM_TESTS}`],
     },
-    createPhoneProject("ios"),
-    createPhoneProject("android"),
+    // Screens have no platform branches, so one preset runs them all.
+    createPhoneProject("ios", [SCREEN_TESTS, `!${ANDROID_SCREEN_TESTS}`]),
+    createPhoneProject("android", [ANDROID_SCREEN_TESTS]),
   ],
 };

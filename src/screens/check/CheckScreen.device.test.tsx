@@ -1,5 +1,4 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
-import { DeviceEventEmitter, Platform } from "react-native";
 import { State } from "react-native-gesture-handler";
 import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
 
@@ -22,15 +21,14 @@ async function setForeground({ platform }: PhoneFixture, isInForeground: boolean
 
 afterEach(resetFakeCamera);
 
-test("Android's Back button and the iOS swipe go back one leaf", async () => {
+test("the iOS swipe goes back one leaf", async () => {
   await startCheck(await createPhoneWithBasil());
   await photographAndRate("Treat");
   const heading = await findHeading("Leaf 2 of 3");
 
-  await act(async () => {
-    if (Platform.OS === "android") DeviceEventEmitter.emit("hardwareBackPress", {});
-    else fireEvent(heading, "nativeDismissCancelled", { nativeEvent: { dismissCount: 1 } });
-  });
+  await act(async () =>
+    fireEvent(heading, "nativeDismissCancelled", { nativeEvent: { dismissCount: 1 } }),
+  );
 
   expect(await findHeading("Leaf 1 of 3")).toBeOnTheScreen();
 });

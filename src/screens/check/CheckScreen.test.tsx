@@ -120,13 +120,21 @@ test("Back from the saved check's Journal leads to the garden", async () => {
   expect(await findHeading("My garden")).toBeOnTheScreen();
 });
 
-test("a note over 500 characters is kept on screen and not saved", async () => {
-  const phone = await createPhoneWithBasil();
-  await openReview(phone);
+test("a note over 500 characters says how much too long it is", async () => {
+  await openReview(await createPhoneWithBasil());
 
   await enterText("Field note", "🌿".repeat(502));
-  await pressControl("Save");
 
   expect(await screen.findByText("This is 2 characters too long.")).toBeOnTheScreen();
-  expect(screen.getByRole("button", { name: "Save" })).not.toBeBusy();
+});
+
+test("a note over 500 characters is not saved", async () => {
+  const phone = await createPhoneWithBasil();
+  await openReview(phone);
+  await enterText("Field note", "🌿".repeat(502));
+
+  await pressControl("Save");
+
+  await screen.findByRole("button", { name: "Save", busy: false });
+  expect(await phone.services.checks.listAllChecks()).toEqual([]);
 });
