@@ -76,6 +76,7 @@ module.exports = defineConfig([
     ignores: TEST_FILES,
     rules: { "@typescript-eslint/explicit-module-boundary-types": "error", "no-console": "error" },
   },
+  { files: ["src/services/platform/errorLog.ts"], rules: { "no-console": "off" } },
   {
     // Playwright reads a fixture's dependencies from its first parameter, even if there are none.
     files: ["e2e/**/*.ts"],

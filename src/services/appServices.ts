@@ -1,7 +1,7 @@
 import { createApi, type Api } from "./api/api";
 import { createAuthenticator } from "./api/authenticator";
 import { createHttpTransport } from "./api/transport";
-import { systemClock } from "./clock";
+import { systemClock, type Clock } from "./clock";
 import { createCareNoteRepository, type CareNoteRepository } from "./database/careNoteRepository";
 import { createCheckRepository, type CheckRepository } from "./database/checkRepository";
 import { openDatabase, type Database } from "./database/database";
@@ -18,6 +18,7 @@ import { createPrivacy, type Privacy } from "./sync/privacy";
 import { createSyncEngine, type SyncEngine } from "./sync/syncEngine";
 
 export interface AppServices extends PlatformServices {
+  clock: Clock;
   database: Database;
   plants: PlantRepository;
   checks: CheckRepository;
@@ -38,7 +39,7 @@ export async function createAppServices(
   clock = systemClock,
   transport = createHttpTransport(platform.apiUrl),
 ): Promise<AppServices> {
-  const settings = await loadSettings(platform.keyValueStore);
+  const settings = await loadSettings(platform);
   const database = await openDatabase(await platform.openConnection());
   const authenticator = createAuthenticator(platform, clock, transport);
   const context = { ...platform, database, clock, settings, transport, authenticator };
@@ -46,6 +47,7 @@ export async function createAppServices(
   const sync = createSyncEngine({ ...context, regionCache });
   return {
     ...platform,
+    clock,
     database,
     plants: createPlantRepository(context),
     checks: createCheckRepository(context),

@@ -1,10 +1,11 @@
+import { boolean, number, string, type Schema } from "yup";
 import { createJSONStorage, persist } from "zustand/middleware";
 import { createStore, type Mutate, type StoreApi } from "zustand/vanilla";
 
 import type { GardenSortOrder } from "@/domain/garden";
 import type { Timestamp } from "@/domain/records";
 
-import type { KeyValueStore } from "./platform/keyValueStore";
+import type { PlatformServices } from "./platform/platformServices";
 
 export interface Settings {
   /** Changed through `privacy.setShareSignals`, which has side effects. */
@@ -17,7 +18,7 @@ export interface Settings {
   lastSyncAt: Timestamp | null;
 }
 
-/** Its `setState` returns the promise of the write to storage. */
+/** Its `setState` returns the promise of the write to storage: use `saveSettings`. */
 export type SettingsStore = Mutate<StoreApi<Settings>, [["zustand/persist", unknown]]>;
 
 export const DEFAULT_SETTINGS: Settings = {
@@ -29,13 +30,38 @@ export const DEFAULT_SETTINGS: Settings = {
   lastSyncAt: null,
 };
 
+const SETTING_SCHEMAS: { [Key in keyof Settings]: Schema<Settings[Key]> } = {
+  shareSignals: boolean().required(),
+  backUpLocations: boolean().required(),
+  appearance: string().oneOf(["system", "light", "dark"]).required(),
+  gardenSortOrder: string().oneOf(["priority", "name", "lastCheck"]).required(),
+  hasAskedForLocation: boolean().required(),
+  lastSyncAt: number().nullable().defined(),
+};
+
+/** A setting that is missing or invalid takes its default, and the others are kept. */
+function parseSettings(storedSettings: unknown): Settings {
+  const storedValues = new Map<string, unknown>(Object.entries(storedSettings ?? {}));
+  const validEntries = Object.entries(SETTING_SCHEMAS)
+    .filter(([key, schema]) => schema.isValidSync(storedValues.get(key), { strict: true }))
+    .map(([key]) => [key, storedValues.get(key)] as const);
+  return { ...DEFAULT_SETTINGS, ...Object.fromEntries(validEntries) };
+}
+
 /** An unreadable stored value yields `DEFAULT_SETTINGS`, in which nothing is shared. */
-export async function loadSettings(keyValueStore: KeyValueStore): Promise<SettingsStore> {
+export async function loadSettings({
+  keyValueStore,
+  reportError,
+}: Pick<PlatformServices, "keyValueStore" | "reportError">): Promise<SettingsStore> {
   const store = createStore<Settings>()(
     persist(() => DEFAULT_SETTINGS, {
       name: "settings",
       storage: createJSONStorage(() => keyValueStore),
       skipHydration: true,
+      merge: parseSettings,
+      onRehydrateStorage: () => (_settings, error) => {
+        if (error !== undefined) reportError("loadSettings", error);
+      },
     }),
   );
   await store.persist.rehydrate();
@@ -47,11 +73,11 @@ export async function saveSettings(
   store: SettingsStore,
   changes: Partial<Settings>,
 ): Promise<void> {
-  const previousSettings = store.getState();
+  const previousEntries = Object.entries(store.getState()).filter(([key]) => key in changes);
   try {
     await store.setState(changes);
   } catch (error) {
-    await store.setState(previousSettings);
+    await store.setState(Object.fromEntries(previousEntries));
     throw error;
   }
 }

@@ -94,6 +94,8 @@ function createFakeFileSharing(): FakeFileSharing {
 export interface FakePlatform extends PlatformServices {
   /** The files in the cache directories of the camera and the compressor. */
   temporaryUris: Set<string>;
+  /** The arguments of each call to `reportError`. */
+  reportedErrors: { operation: string; error: unknown }[];
   fileSharing: FakeFileSharing;
   isOnline: ReturnType<typeof createFakeObservable>;
   isInForeground: ReturnType<typeof createFakeObservable>;
@@ -103,8 +105,11 @@ export interface FakePlatform extends PlatformServices {
 export function createFakePlatform(): FakePlatform {
   const connection = openNodeConnection();
   const temporaryUris = new Set<string>();
+  const reportedErrors: FakePlatform["reportedErrors"] = [];
   return {
     temporaryUris,
+    reportedErrors,
+    reportError: (operation, error) => void reportedErrors.push({ operation, error }),
     apiUrl: "http://127.0.0.1:0",
     createId: randomUUID,
     openConnection: async () => ({ ...connection, close: async () => {} }),

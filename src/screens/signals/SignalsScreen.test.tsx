@@ -160,7 +160,7 @@ test("declining the invitation leaves sharing off", async () => {
 
   await pressControl("Not now");
 
-  expect((await loadSettings(phone.platform.keyValueStore)).getState().shareSignals).toBe(false);
+  expect((await loadSettings(phone.platform)).getState().shareSignals).toBe(false);
 });
 
 test("pulling down loads the current counts", async () => {

@@ -4,6 +4,7 @@ import { openSettings } from "expo-linking";
 
 import { setNativeAppearance } from "./appearance";
 import { interceptBackButton } from "./backButton";
+import { reportErrorToDeviceLog, type ReportError } from "./errorLog";
 import { expoFileSharing, type FileSharing } from "./fileSharing";
 import { foregroundMonitor } from "./foreground";
 import { expoHaptics, type Haptics } from "./haptics";
@@ -21,6 +22,7 @@ import { openExpoConnection, type SqlConnection } from "./sqlite";
 export interface PlatformServices {
   apiUrl: string;
   createId: () => string;
+  reportError: ReportError;
   openConnection: () => Promise<SqlConnection>;
   keyValueStore: KeyValueStore;
   secureStore: KeyValueStore;
@@ -45,6 +47,7 @@ export function createPlatformServices(apiUrl: string): PlatformServices {
   return {
     apiUrl,
     createId: randomUUID,
+    reportError: reportErrorToDeviceLog,
     openConnection: openExpoConnection,
     keyValueStore: asyncKeyValueStore,
     secureStore: expoSecureStore,
