@@ -4,15 +4,16 @@ from datetime import UTC, datetime, timedelta
 from tests.support.databases import count_rows, execute_sql
 from tests.support.devices import DeviceClient
 from tests.support.factories import build_signal
-from trefoil.database import create_maintenance_engine, open_transaction
+from trefoil.database import create_maintenance_engine, open_session
 from trefoil.jobs import create_scheduler, run_job
 from trefoil.rate_limits import delete_expired_counters
 from trefoil.signals.repository import delete_expired_signals
 
 
 async def run_job_at(database_url, job, timestamp):
-    async with open_transaction(create_maintenance_engine(database_url)) as connection:
-        await job(connection, datetime.fromisoformat(timestamp))
+    async with open_session(create_maintenance_engine(database_url)) as session:
+        await job(session, datetime.fromisoformat(timestamp))
+        await session.commit()
 
 
 def test_signals_and_counts_before_the_window_are_deleted(client, device, database_url, set_time):
@@ -53,7 +54,7 @@ def test_job_is_skipped_while_another_worker_runs_it(database_url):
     engine = create_maintenance_engine(database_url)
     run_count = 0
 
-    async def start_same_job(_connection, _now):
+    async def start_same_job(_session, _now):
         nonlocal run_count
         run_count += 1
         if run_count == 1:

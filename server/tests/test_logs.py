@@ -42,7 +42,7 @@ def test_log_has_no_personal_data(server, server_device, wait_for_log):
     log = wait_for_log("/signals/regions")
 
     values = ["Basil", "67.64911", "u4pr", "127.0.0.1", plant["id"]]
-    values += [server_device.access_token, server_device.device_id]
+    values += [server_device.access_token, server_device.credential]
     assert [value for value in values if value in log] == []
 
 

@@ -78,7 +78,7 @@ def test_routes_answer_503_only_while_the_database_is_down(cluster, device):
     def get_statuses():
         responses = [
             device.send("GET", "/health"),
-            device.send("POST", "/auth/device", {"deviceId": device.device_id}),
+            device.send("POST", "/auth/device", {"deviceId": device.credential}),
             device.put_record("plants", build_plant()),
             device.get_regions("u4pr"),
         ]

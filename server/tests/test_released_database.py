@@ -11,7 +11,7 @@ from tests.support.devices import DeviceClient
 from tests.support.factories import LATER, build_care_note, build_check, build_plant
 
 DUMP_PATH = Path(__file__).parent / "dumps" / "1.0.0.sql"
-DEVICE_ID = "7b0d1c52-6f0e-4c5a-9d43-2a8e5f1b9c60"
+CREDENTIAL = "7b0d1c52-6f0e-4c5a-9d43-2a8e5f1b9c60"
 ID_PREFIX = "00000000-0000-4000-8000-00000000000"
 
 
@@ -31,7 +31,7 @@ def restored_database_url():
 
 @pytest.fixture
 def device(create_client, restored_database_url):
-    return DeviceClient(create_client(url=restored_database_url), DEVICE_ID)
+    return DeviceClient(create_client(url=restored_database_url), CREDENTIAL)
 
 
 def test_journal_is_read_back(device):

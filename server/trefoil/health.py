@@ -5,8 +5,7 @@ from typing import Literal
 from fastapi import APIRouter
 from sqlmodel import select
 
-from trefoil.database import open_connection
-from trefoil.dependencies import Engine
+from trefoil.dependencies import DatabaseSession
 from trefoil.schemas import ApiSchema
 
 router = APIRouter(tags=["health"])
@@ -17,8 +16,7 @@ class Health(ApiSchema):
 
 
 @router.get("/health")
-async def get_health(engine: Engine) -> Health:
+async def get_health(session: DatabaseSession) -> Health:
     """Confirm that the database answers a query."""
-    async with open_connection(engine) as connection:
-        await connection.execute(select(1))
+    await session.exec(select(1))
     return Health(status="ok")

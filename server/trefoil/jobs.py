@@ -5,15 +5,16 @@ from datetime import UTC, datetime
 
 import structlog
 from apscheduler.schedulers.asyncio import AsyncIOScheduler
-from sqlalchemy.ext.asyncio import AsyncConnection, AsyncEngine
+from sqlalchemy.ext.asyncio import AsyncEngine
 from sqlmodel import func, select
+from sqlmodel.ext.asyncio.session import AsyncSession
 
-from trefoil.database import create_maintenance_engine, open_transaction
+from trefoil.database import create_maintenance_engine, open_session
 from trefoil.errors import DatabaseUnavailableError
 from trefoil.rate_limits import delete_expired_counters
 from trefoil.signals.repository import delete_expired_signals
 
-Job = Callable[[AsyncConnection, datetime], Awaitable[None]]
+Job = Callable[[AsyncSession, datetime], Awaitable[None]]
 
 logger = structlog.get_logger()
 
@@ -21,10 +22,11 @@ logger = structlog.get_logger()
 async def run_job(engine: AsyncEngine, job: Job) -> None:
     """Run `job` in a transaction, unless another worker holds its advisory lock."""
     try:
-        async with open_transaction(engine) as connection:
+        async with open_session(engine) as session:
             lock = func.pg_try_advisory_xact_lock(func.hashtext(job.__name__))
-            if await connection.scalar(select(lock)):
-                await job(connection, datetime.now(UTC))
+            if await session.scalar(select(lock)):
+                await job(session, datetime.now(UTC))
+                await session.commit()
     except DatabaseUnavailableError:
         logger.warning("job_skipped", job=job.__name__)
 

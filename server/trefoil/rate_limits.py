@@ -8,8 +8,8 @@ from datetime import UTC, datetime, timedelta
 from pydantic import SecretStr
 from sqlalchemy import DateTime
 from sqlalchemy.dialects.postgresql import insert
-from sqlalchemy.ext.asyncio import AsyncConnection
 from sqlmodel import Field, col, delete
+from sqlmodel.ext.asyncio.session import AsyncSession
 
 from trefoil.database import TableModel
 from trefoil.errors import RateLimitError
@@ -32,13 +32,13 @@ class RateLimit:
     window: timedelta
     secret: SecretStr
 
-    async def count_request(self, connection: AsyncConnection, subject: str, now: datetime) -> None:
+    async def count_request(self, session: AsyncSession, subject: str, now: datetime) -> None:
         """Count one request of `subject`, and raise `RateLimitError` above `max_count`."""
         expires_at = now - (now - UNIX_EPOCH) % self.window + self.window
         # The window is part of the key, so that a subject's counters cannot be linked.
         key = f"{self.name} {subject} {expires_at.isoformat()}"
         key_hash = hmac.digest(self.secret.get_secret_value().encode(), key.encode(), "sha256")
-        result = await connection.execute(
+        result = await session.exec(
             insert(RateLimitCounter)
             .values(key_hash=key_hash, request_count=1, expires_at=expires_at)
             .on_conflict_do_update(
@@ -51,7 +51,5 @@ class RateLimit:
             raise RateLimitError(math.ceil((expires_at - now).total_seconds()))
 
 
-async def delete_expired_counters(connection: AsyncConnection, now: datetime) -> None:
-    await connection.execute(
-        delete(RateLimitCounter).where(col(RateLimitCounter.expires_at) <= now)
-    )
+async def delete_expired_counters(session: AsyncSession, now: datetime) -> None:
+    await session.exec(delete(RateLimitCounter).where(col(RateLimitCounter.expires_at) <= now))

@@ -5,14 +5,15 @@ import sys
 
 from trefoil.auth.repository import rotate_sync_epochs
 from trefoil.config import DatabaseSettings, load_settings
-from trefoil.database import create_maintenance_engine, open_transaction
+from trefoil.database import create_maintenance_engine, open_session
 from trefoil.errors import DatabaseUnavailableError
 
 
 async def main() -> None:
     engine = create_maintenance_engine(load_settings(DatabaseSettings).database_url)
-    async with open_transaction(engine) as connection:
-        device_count = await rotate_sync_epochs(connection)
+    async with open_session(engine) as session:
+        device_count = await rotate_sync_epochs(session)
+        await session.commit()
     print(f"Sync epochs rotated: {device_count}")
 
 

@@ -8,36 +8,38 @@ from tests.support.factories import build_care_note, build_check, build_plant, g
 from tests.support.processes import run_module
 
 
-def test_same_device_id_reaches_the_same_rows(client, device, plant):
-    assert DeviceClient(client, device.device_id).get_changes()["plants"] == [plant]
+def test_same_credential_reaches_the_same_rows(client, device, plant):
+    assert DeviceClient(client, device.credential).get_changes()["plants"] == [plant]
 
 
-def test_same_device_id_keeps_its_sync_epoch(client, device):
-    assert DeviceClient(client, device.device_id).sync_epoch == device.sync_epoch
+def test_same_credential_keeps_its_sync_epoch(client, device):
+    assert DeviceClient(client, device.credential).sync_epoch == device.sync_epoch
 
 
-def test_only_a_hash_of_the_device_id_is_stored(device, database_url):
+def test_only_a_hash_of_the_credential_is_stored(device, database_url):
     [row] = execute_sql(database_url, "SELECT * FROM devices")
 
     assert set(row) == {"id", "credential_hash", "sync_epoch", "revision"}
-    assert row["credential_hash"] == hashlib.sha256(UUID(device.device_id).bytes).digest()
+    assert row["credential_hash"] == hashlib.sha256(UUID(device.credential).bytes).digest()
 
 
-def test_device_id_must_be_a_uuid(client):
+def test_credential_must_be_a_uuid(client):
     assert client.post("/auth/device", json={"deviceId": "basil"}).status_code == 422
 
 
 def test_concurrent_registrations_of_one_id_share_one_device(server_device):
-    device_id = generate_id()
+    credential = generate_id()
 
     with ThreadPoolExecutor(16) as pool:
-        devices = list(pool.map(lambda _: DeviceClient(server_device.client, device_id), range(16)))
+        devices = list(
+            pool.map(lambda _: DeviceClient(server_device.client, credential), range(16))
+        )
 
     assert len({device.sync_epoch for device in devices}) == 1
 
 
 def test_restore_signs_in_to_an_existing_journal(client, device, plant):
-    session = client.post("/auth/restore", json={"deviceId": device.device_id}).json()
+    session = client.post("/auth/restore", json={"deviceId": device.credential}).json()
 
     headers = {"Authorization": f"Bearer {session['accessToken']}"}
     assert client.get("/sync/changes", headers=headers).json()["plants"] == [plant]
@@ -63,7 +65,7 @@ def test_deleting_a_device_deletes_all_its_rows(device, plant, database_url):
 def test_device_that_registers_after_its_deletion_gets_a_new_epoch(client, device):
     device.send("DELETE", "/auth/device")
 
-    assert DeviceClient(client, device.device_id).sync_epoch != device.sync_epoch
+    assert DeviceClient(client, device.credential).sync_epoch != device.sync_epoch
 
 
 def test_writes_that_race_with_the_deletion_leave_no_rows(server_device, database_url):
@@ -82,4 +84,4 @@ def test_rotation_command_revokes_tokens_and_keeps_the_journal(client, device, p
 
     assert result.stdout == "Sync epochs rotated: 1\n"
     assert device.send("GET", "/sync/changes").status_code == 401
-    assert DeviceClient(client, device.device_id).get_changes()["plants"] == [plant]
+    assert DeviceClient(client, device.credential).get_changes()["plants"] == [plant]

@@ -6,8 +6,8 @@ from tests.support.databases import execute_sql
 from tests.support.factories import generate_id
 
 
-def register_device(client, device_id=None):
-    return client.post("/auth/device", json={"deviceId": device_id or generate_id()})
+def register_device(client, credential=None):
+    return client.post("/auth/device", json={"deviceId": credential or generate_id()})
 
 
 @pytest.fixture
@@ -39,10 +39,10 @@ def test_limit_resets_on_the_hour(create_limited_client, set_time):
 
 
 def test_known_device_signs_in_above_the_limit(create_limited_client):
-    client, device_id = create_limited_client(), generate_id()
-    register_device(client, device_id)
+    client, credential = create_limited_client(), generate_id()
+    register_device(client, credential)
 
-    assert register_device(client, device_id).status_code == 200
+    assert register_device(client, credential).status_code == 200
 
 
 @pytest.mark.parametrize(

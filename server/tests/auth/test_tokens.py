@@ -63,4 +63,4 @@ def test_token_carries_the_epoch_and_not_the_device_id(device):
     claims = read_claims(device.access_token)
 
     assert claims["epoch"] == device.sync_epoch
-    assert device.device_id not in claims.values()
+    assert device.credential not in claims.values()

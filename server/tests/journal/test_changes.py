@@ -4,7 +4,7 @@ import pytest
 
 from tests.support.databases import execute_sql
 from tests.support.factories import LATER, build_care_note, build_check, build_plant
-from trefoil.journal.tables import check_table
+from trefoil.journal import repository
 
 
 def test_new_device_has_no_changes(device):
@@ -75,13 +75,13 @@ def test_page_carries_the_plant_of_each_child_outside_the_limit(device):
 
 def test_page_is_read_from_one_snapshot(device, plant, database_url, monkeypatch):
     check = device.put_record("checks", build_check(plant)).json()
-    find_by_revisions = check_table.find_by_revisions
+    list_revisions = repository.list_revisions
 
-    async def edit_then_find(*arguments):
+    async def edit_then_list(*arguments):
         await asyncio.to_thread(execute_sql, database_url, "UPDATE checks SET note = 'Edited'")
-        return await find_by_revisions(*arguments)
+        return await list_revisions(*arguments)
 
-    monkeypatch.setattr(check_table, "find_by_revisions", edit_then_find)
+    monkeypatch.setattr(repository, "list_revisions", edit_then_list)
 
     assert device.get_changes()["checks"] == [check]
 

@@ -9,10 +9,10 @@ from tests.support.factories import JsonObject, generate_id
 
 
 class DeviceClient:
-    def __init__(self, client: httpx2.Client, device_id: str | None = None) -> None:
+    def __init__(self, client: httpx2.Client, credential: str | None = None) -> None:
         self.client = client
-        self.device_id = device_id or generate_id()
-        response = client.post("/auth/device", json={"deviceId": self.device_id})
+        self.credential = credential or generate_id()
+        response = client.post("/auth/device", json={"deviceId": self.credential})
         session = response.raise_for_status().json()
         self.access_token = session["accessToken"]
         self.sync_epoch = session["syncEpoch"]

@@ -3,36 +3,36 @@ from typing import Annotated
 
 from fastapi import Depends, Request
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
-from sqlalchemy.ext.asyncio import AsyncEngine
 
-from trefoil.auth.repository import get_sync_epoch
-from trefoil.auth.tokens import decode_token
-from trefoil.config import Settings
-from trefoil.database import open_connection
-from trefoil.dependencies import AppSettings, Engine
+from trefoil.auth import repository
+from trefoil.auth.models import Device
+from trefoil.auth.tokens import DeviceIdentity, decode_token
+from trefoil.dependencies import AppSettings, DatabaseSession
 from trefoil.errors import InvalidTokenError
 
 bearer_scheme = HTTPBearer(bearerFormat="JWT", auto_error=False)
 
 
-async def authenticate_token(token: str, settings: Settings, engine: AsyncEngine) -> int:
-    """Return the token's device id, provided that the device exists with the token's epoch."""
-    identity = decode_token(token, settings)
-    async with open_connection(engine) as connection:
-        sync_epoch = await get_sync_epoch(connection, identity.device_id)
-    if sync_epoch != identity.sync_epoch:
-        raise InvalidTokenError
-    return identity.device_id
-
-
-async def authenticate_request(
-    credentials: Annotated[HTTPAuthorizationCredentials | None, Depends(bearer_scheme)],
+async def get_identity(
+    authorization: Annotated[HTTPAuthorizationCredentials | None, Depends(bearer_scheme)],
     settings: AppSettings,
-    engine: Engine,
-) -> int:
-    if credentials is None:
+) -> DeviceIdentity:
+    """Verify the token's signature and expiry, which needs no query."""
+    if authorization is None:
         raise InvalidTokenError
-    return await authenticate_token(credentials.credentials, settings, engine)
+    return decode_token(authorization.credentials, settings)
+
+
+CurrentIdentity = Annotated[DeviceIdentity, Depends(get_identity)]
+
+
+async def get_current_device(identity: CurrentIdentity, session: DatabaseSession) -> Device:
+    return await repository.get_device(session, identity)
+
+
+async def lock_current_device(identity: CurrentIdentity, session: DatabaseSession) -> Device:
+    """The row lock makes a device's writes commit in revision order, so a cursor skips none."""
+    return await repository.get_device(session, identity, for_update=True)
 
 
 async def get_client_network(request: Request) -> str:
@@ -48,5 +48,6 @@ async def get_client_network(request: Request) -> str:
     return str(address)
 
 
-CurrentDeviceId = Annotated[int, Depends(authenticate_request)]
+CurrentDevice = Annotated[Device, Depends(get_current_device)]
+LockedDevice = Annotated[Device, Depends(lock_current_device)]
 ClientNetwork = Annotated[str, Depends(get_client_network)]

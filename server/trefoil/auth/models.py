@@ -12,7 +12,8 @@ class Device(TableModel, table=True):
     __tablename__ = "devices"
 
     id: int = Field(primary_key=True, sa_type=BigInteger)
-    # The client's `deviceId` is a credential, so only its SHA-256 hash is stored.
+    # The SHA-256 hash of the secret that the API names `deviceId`. In the server's code that secret
+    # is always `credential`, and `device_id` is always this row's `id`.
     credential_hash: bytes = Field(unique=True)
     sync_epoch: UUID
     # The last revision that was allocated to a record of this device.

@@ -1,10 +1,9 @@
 import hashlib
 from uuid import UUID, uuid4
 
-from sqlalchemy import bindparam
 from sqlalchemy.dialects.postgresql import insert
-from sqlalchemy.ext.asyncio import AsyncConnection
-from sqlmodel import col, delete, func, select, update
+from sqlmodel import func, select, update
+from sqlmodel.ext.asyncio.session import AsyncSession
 
 from trefoil.auth.models import Device
 from trefoil.auth.tokens import DeviceIdentity
@@ -16,62 +15,37 @@ def hash_credential(credential: UUID) -> bytes:
     return hashlib.sha256(credential.bytes).digest()
 
 
-async def find_device(connection: AsyncConnection, credential: UUID) -> DeviceIdentity | None:
-    result = await connection.execute(
-        select(Device.id, Device.sync_epoch).where(
-            Device.credential_hash == hash_credential(credential)
-        )
-    )
-    row = result.one_or_none()
-    return DeviceIdentity(*row) if row else None
+async def find_device(session: AsyncSession, credential: UUID) -> Device | None:
+    query = select(Device).where(Device.credential_hash == hash_credential(credential))
+    return (await session.exec(query)).one_or_none()
 
 
-async def create_device(connection: AsyncConnection, credential: UUID) -> DeviceIdentity:
+async def create_device(session: AsyncSession, credential: UUID) -> Device:
     """Create the device, or return the row that a concurrent request created."""
-    result = await connection.execute(
+    result = await session.exec(
         insert(Device)
         .values(credential_hash=hash_credential(credential), sync_epoch=uuid4(), revision=0)
         # DO NOTHING would return no row.
         .on_conflict_do_update(
             index_elements=["credential_hash"], set_={"revision": Device.revision}
         )
-        .returning(col(Device.id), col(Device.sync_epoch))
+        .returning(Device)
     )
-    return DeviceIdentity(*result.one())
+    device: Device = result.scalar_one()
+    return device
 
 
-# Every request runs this query, and building it takes as long as running it.
-SYNC_EPOCH_QUERY = select(Device.sync_epoch).where(Device.id == bindparam("device_id"))
-
-
-async def get_sync_epoch(connection: AsyncConnection, device_id: int) -> UUID | None:
-    result = await connection.execute(SYNC_EPOCH_QUERY, {"device_id": device_id})
-    return result.scalar_one_or_none()
-
-
-async def allocate_revisions(connection: AsyncConnection, device_id: int, count: int) -> range:
-    """Reserve the next `count` revisions, and lock the device row until the transaction ends.
-
-    The lock makes a device's writes commit in revision order, so a cursor never skips one.
-    """
-    last_revision = await connection.scalar(
-        update(Device)
-        .where(col(Device.id) == device_id)
-        .values(revision=Device.revision + count)
-        .returning(col(Device.revision))
-    )
-    if last_revision is None:
-        # The device was deleted after its token was verified.
+async def get_device(
+    session: AsyncSession, identity: DeviceIdentity, *, for_update: bool = False
+) -> Device:
+    """Return a token's device. Deleting the device or changing its epoch revokes the token."""
+    device = await session.get(Device, identity.device_id, with_for_update=for_update)
+    if device is None or device.sync_epoch != identity.sync_epoch:
         raise InvalidTokenError
-    return range(last_revision - count + 1, last_revision + 1)
+    return device
 
 
-async def delete_device(connection: AsyncConnection, device_id: int) -> None:
-    """Delete the device. Foreign keys cascade to its plants, checks and care notes."""
-    await connection.execute(delete(Device).where(col(Device.id) == device_id))
-
-
-async def rotate_sync_epochs(connection: AsyncConnection) -> int:
+async def rotate_sync_epochs(session: AsyncSession) -> int:
     """Give every device a new epoch, and return the number of devices."""
-    result = await connection.execute(update(Device).values(sync_epoch=func.gen_random_uuid()))
+    result = await session.exec(update(Device).values(sync_epoch=func.gen_random_uuid()))
     return result.rowcount

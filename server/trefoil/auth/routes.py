@@ -3,54 +3,52 @@ from datetime import datetime, timedelta
 from fastapi import APIRouter, status
 
 from trefoil.auth import repository
-from trefoil.auth.dependencies import ClientNetwork, CurrentDeviceId
+from trefoil.auth.dependencies import ClientNetwork, LockedDevice
+from trefoil.auth.models import Device
 from trefoil.auth.schemas import DeviceCredentials, DeviceSession
 from trefoil.auth.tokens import DeviceIdentity, encode_token
 from trefoil.config import Settings
-from trefoil.database import open_connection, open_transaction
-from trefoil.dependencies import AppSettings, CurrentTime, Engine
+from trefoil.dependencies import AppSettings, CurrentTime, DatabaseSession
 from trefoil.errors import InvalidTokenError, RateLimitError, UnknownDeviceError, describe_errors
 from trefoil.rate_limits import RateLimit
 
 router = APIRouter(tags=["auth"])
 
 
-def create_session(identity: DeviceIdentity, settings: Settings, now: datetime) -> DeviceSession:
-    return DeviceSession(
-        access_token=encode_token(identity, settings, now), sync_epoch=identity.sync_epoch
-    )
+def issue_token(device: Device, settings: Settings, now: datetime) -> DeviceSession:
+    access_token = encode_token(DeviceIdentity(device.id, device.sync_epoch), settings, now)
+    return DeviceSession(access_token=access_token, sync_epoch=device.sync_epoch)
 
 
 @router.post("/auth/device", responses=describe_errors(RateLimitError))
 async def register_device(
-    credentials: DeviceCredentials,
+    body: DeviceCredentials,
     client_network: ClientNetwork,
     settings: AppSettings,
-    engine: Engine,
+    session: DatabaseSession,
     now: CurrentTime,
 ) -> DeviceSession:
     """Sign in, creating the device if it is new. Only new devices count toward the rate limit."""
     limit = RateLimit(
         "new_devices", settings.max_new_devices_per_hour, timedelta(hours=1), settings.jwt_secret
     )
-    async with open_transaction(engine) as connection:
-        identity = await repository.find_device(connection, credentials.device_id)
-        if identity is None:
-            await limit.count_request(connection, client_network, now)
-            identity = await repository.create_device(connection, credentials.device_id)
-    return create_session(identity, settings, now)
+    device = await repository.find_device(session, body.credential)
+    if device is None:
+        await limit.count_request(session, client_network, now)
+        device = await repository.create_device(session, body.credential)
+        await session.commit()
+    return issue_token(device, settings, now)
 
 
 @router.post("/auth/restore", responses=describe_errors(UnknownDeviceError))
 async def restore_device(
-    credentials: DeviceCredentials, settings: AppSettings, engine: Engine, now: CurrentTime
+    body: DeviceCredentials, settings: AppSettings, session: DatabaseSession, now: CurrentTime
 ) -> DeviceSession:
     """Sign in as an existing device. Nothing is created."""
-    async with open_connection(engine) as connection:
-        identity = await repository.find_device(connection, credentials.device_id)
-    if identity is None:
+    device = await repository.find_device(session, body.credential)
+    if device is None:
         raise UnknownDeviceError
-    return create_session(identity, settings, now)
+    return issue_token(device, settings, now)
 
 
 @router.delete(
@@ -58,7 +56,7 @@ async def restore_device(
     status_code=status.HTTP_204_NO_CONTENT,
     responses=describe_errors(InvalidTokenError),
 )
-async def delete_device(device_id: CurrentDeviceId, engine: Engine) -> None:
+async def delete_device(device: LockedDevice, session: DatabaseSession) -> None:
     """Delete the device with all its plants, checks and care notes."""
-    async with open_transaction(engine) as connection:
-        await repository.delete_device(connection, device_id)
+    await session.delete(device)
+    await session.commit()

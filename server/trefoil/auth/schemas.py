@@ -6,7 +6,9 @@ from trefoil.schemas import ApiSchema
 
 
 class DeviceCredentials(ApiSchema):
-    device_id: UUID = Field(description="A random UUID. Whoever knows it can read the journal.")
+    credential: UUID = Field(
+        alias="deviceId", description="A random UUID. Whoever knows it can read the journal."
+    )
 
 
 class DeviceSession(ApiSchema):

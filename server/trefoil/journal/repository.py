@@ -1,42 +1,48 @@
-from sqlalchemy import BigInteger, CompoundSelect, Integer, bindparam
-from sqlalchemy.ext.asyncio import AsyncConnection
+"""The journal's queries. Each is scoped to one device."""
+
+from collections.abc import Collection, Sequence
+from typing import Any, TypeVar
+from uuid import UUID
+
+from sqlalchemy.dialects.postgresql import insert
 from sqlmodel import col, select, union_all, update
+from sqlmodel.ext.asyncio.session import AsyncSession
 
-from trefoil.auth.repository import allocate_revisions
-from trefoil.journal.models import CareNote, Check, Plant
-from trefoil.journal.schemas import ChangePage, RecordBatch, RecordBatchInput
-from trefoil.journal.tables import care_note_table, check_table, plant_table
+from trefoil.journal.models import CareNote, Check, JournalRow, Plant
+
+RowT = TypeVar("RowT", bound=JournalRow)
 
 
-async def store_batch(
-    connection: AsyncConnection, device_id: int, batch: RecordBatchInput
-) -> RecordBatch:
-    """Store plants before their children, and return the stored records that were not replaced."""
-    return RecordBatch(
-        plants=await plant_table.upsert_records(connection, device_id, batch.plants),
-        checks=await check_table.upsert_records(connection, device_id, batch.checks),
-        care_notes=await care_note_table.upsert_records(connection, device_id, batch.care_notes),
+async def list_rows_by_id(
+    session: AsyncSession, model: type[RowT], device_id: int, ids: Collection[UUID]
+) -> Sequence[RowT]:
+    if not ids:
+        return []
+    result = await session.exec(
+        select(model)
+        .where(model.device_id == device_id, col(model.id).in_(ids))
+        .order_by(col(model.revision))
+        # An upsert does not refresh the rows that the session has loaded.
+        .execution_options(populate_existing=True)
     )
+    return result.all()
 
 
-async def clear_coordinates(connection: AsyncConnection, device_id: int) -> None:
-    # This only locks the device. The checks keep their revisions, because a phone never clears a
-    # location on a pull, and would download them all again for nothing.
-    await allocate_revisions(connection, device_id, 0)
-    await connection.execute(
-        update(Check)
-        .where(col(Check.device_id) == device_id, col(Check.lat).is_not(None))
-        .values(lat=None, lon=None)
+async def list_rows_by_revision(
+    session: AsyncSession, model: type[RowT], device_id: int, first: int, last: int
+) -> Sequence[RowT]:
+    result = await session.exec(
+        select(model)
+        .where(model.device_id == device_id, col(model.revision).between(first, last))
+        .order_by(col(model.revision))
     )
+    return result.all()
 
 
-def build_revision_query() -> CompoundSelect[tuple[int]]:
-    """Select the device's first `limit` revisions after `cursor`, across the three tables."""
-    device_id, cursor = (
-        bindparam("device_id", type_=BigInteger),
-        bindparam("cursor", type_=BigInteger),
-    )
-    limit = bindparam("limit", type_=Integer)
+async def list_revisions(
+    session: AsyncSession, device_id: int, cursor: int, limit: int
+) -> Sequence[int]:
+    """Return the first `limit` revisions after `cursor`, across the three tables."""
     queries = [
         select(model.revision)
         .where(model.device_id == device_id, model.revision > cursor)
@@ -44,35 +50,34 @@ def build_revision_query() -> CompoundSelect[tuple[int]]:
         .limit(limit)
         for model in (Plant, Check, CareNote)
     ]
-    return union_all(*queries).order_by("revision").limit(limit)
+    revision = union_all(*queries).subquery().c.revision
+    result = await session.exec(select(revision).order_by(revision).limit(limit))
+    return result.all()
 
 
-REVISION_QUERY = build_revision_query()
+async def upsert_newer_rows(
+    session: AsyncSession, model: type[JournalRow], rows: Sequence[dict[str, Any]]
+) -> set[UUID]:
+    """Write each row that is new or has a later `updated_at`, and return the written ids."""
+    if not rows:
+        return set()
+    statement = insert(model)
+    statement = statement.on_conflict_do_update(
+        index_elements=["device_id", "id"],
+        set_={column.name: column for column in statement.excluded if not column.primary_key},
+        where=statement.excluded.updated_at > model.updated_at,
+    )
+    # Without `render_nulls`, rows that have nulls in different columns are separate statements.
+    result = await session.exec(
+        statement.returning(col(model.id)), params=rows, execution_options={"render_nulls": True}
+    )
+    return set(result.scalars())
 
 
-async def read_change_page(
-    connection: AsyncConnection, device_id: int, cursor: int, limit: int
-) -> ChangePage:
-    # One revision beyond `limit` shows whether another page follows.
-    parameters = {"device_id": device_id, "cursor": cursor, "limit": limit + 1}
-    revisions = (await connection.scalars(REVISION_QUERY, parameters)).all()
-    if not revisions:
-        return ChangePage(plants=[], checks=[], care_notes=[], cursor=cursor, has_more=False)
-
-    first, last = revisions[0], revisions[:limit][-1]
-    plants = await plant_table.find_by_revisions(connection, device_id, first, last)
-    checks = await check_table.find_by_revisions(connection, device_id, first, last)
-    care_notes = await care_note_table.find_by_revisions(connection, device_id, first, last)
-
-    # An edit moves a plant to a later revision than its children, and the phone needs it first.
-    parent_ids = {check.plant_id for check in checks} | {note.plant_id for note in care_notes}
-    missing_ids = parent_ids - {plant.id for plant in plants}
-    plants += await plant_table.find_by_ids(connection, device_id, missing_ids)
-
-    return ChangePage(
-        plants=plants,
-        checks=checks,
-        care_notes=care_notes,
-        cursor=last,
-        has_more=len(revisions) > limit,
+async def clear_coordinates(session: AsyncSession, device_id: int) -> None:
+    """Keep the revisions: a phone never clears a location on a pull, so it needs no download."""
+    await session.exec(
+        update(Check)
+        .where(col(Check.device_id) == device_id, col(Check.lat).is_not(None))
+        .values(lat=None, lon=None)
     )

@@ -1,7 +1,7 @@
 from typing import Annotated, Self
 from uuid import UUID
 
-from pydantic import Field, model_validator
+from pydantic import ConfigDict, Field, model_validator
 
 from trefoil.schemas import ApiSchema, Severity, Timestamp
 
@@ -15,6 +15,8 @@ Longitude = Annotated[float, Field(ge=-180, le=180, strict=True, allow_inf_nan=F
 
 
 class JournalRecord(ApiSchema):
+    model_config = ConfigDict(from_attributes=True)
+
     id: UUID
     updated_at: Timestamp
     deleted_at: Timestamp | None

@@ -6,8 +6,10 @@ from fastapi import APIRouter, WebSocket, WebSocketDisconnect, WebSocketExceptio
 from pydantic import ValidationError
 from sqlalchemy.ext.asyncio import AsyncEngine
 
-from trefoil.auth.dependencies import authenticate_token
+from trefoil.auth.repository import get_device
+from trefoil.auth.tokens import decode_token
 from trefoil.config import Settings
+from trefoil.database import open_session
 from trefoil.dependencies import AppSettings, Engine
 from trefoil.errors import DatabaseUnavailableError, InvalidTokenError
 from trefoil.signals.notifications import RegionNotifier
@@ -31,7 +33,8 @@ async def receive_subscription(
     try:
         async with asyncio.timeout(settings.live_auth_timeout_seconds):
             subscription = LiveSubscription.model_validate_json(await receive_message(websocket))
-        await authenticate_token(subscription.access_token, settings, engine)
+        async with open_session(engine) as session:
+            await get_device(session, decode_token(subscription.access_token, settings))
     except TimeoutError:
         raise WebSocketException(status.WS_1008_POLICY_VIOLATION, "Subscription timeout") from None
     except ValidationError:

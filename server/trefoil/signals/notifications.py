@@ -8,8 +8,8 @@ from typing import Self
 
 import asyncpg
 import structlog
-from sqlalchemy.ext.asyncio import AsyncConnection
 from sqlmodel import func, select
+from sqlmodel.ext.asyncio.session import AsyncSession
 
 from trefoil.database import CONNECT_TIMEOUT_SECONDS, QUERY_TIMEOUT_SECONDS
 
@@ -20,9 +20,9 @@ RECONNECT_DELAY_SECONDS = 1
 logger = structlog.get_logger()
 
 
-async def publish_region_change(connection: AsyncConnection, geohash5: str) -> None:
-    """Notify the listeners when the transaction of `connection` commits."""
-    await connection.execute(select(func.pg_notify(CHANNEL, geohash5)))
+async def publish_region_change(session: AsyncSession, geohash5: str) -> None:
+    """Notify the listeners when the transaction of `session` commits."""
+    await session.exec(select(func.pg_notify(CHANNEL, geohash5)))
 
 
 class RegionNotifier:

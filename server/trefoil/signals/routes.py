@@ -1,11 +1,10 @@
 from datetime import timedelta
 from typing import Annotated
 
-from fastapi import APIRouter, Depends, Query, Response, status
+from fastapi import APIRouter, Depends, Query, status
 
-from trefoil.auth.dependencies import CurrentDeviceId, authenticate_request
-from trefoil.database import open_connection, open_transaction
-from trefoil.dependencies import AppSettings, CurrentTime, Engine
+from trefoil.auth.dependencies import CurrentDevice, get_current_device
+from trefoil.dependencies import AppSettings, CurrentTime, DatabaseSession
 from trefoil.errors import InvalidFieldError, InvalidTokenError, RateLimitError, describe_errors
 from trefoil.rate_limits import RateLimit
 from trefoil.signals import repository
@@ -20,9 +19,9 @@ router = APIRouter(tags=["signals"], responses=describe_errors(InvalidTokenError
 )
 async def share_signal(
     signal: SignalRecord,
-    device_id: CurrentDeviceId,
+    device: CurrentDevice,
     settings: AppSettings,
-    engine: Engine,
+    session: DatabaseSession,
     now: CurrentTime,
 ) -> None:
     """Count the signal. A repeated id or a day before the 30-day window is accepted and ignored."""
@@ -35,26 +34,20 @@ async def share_signal(
     limit = RateLimit(
         "signals", settings.max_signals_per_day, timedelta(days=1), settings.jwt_secret
     )
-    async with open_transaction(engine) as connection:
-        if await repository.insert_signal(connection, signal):
-            await limit.count_request(connection, str(device_id), now)
-            await repository.increment_count(connection, signal)
-            await publish_region_change(connection, signal.geohash5)
+    if await repository.insert_signal(session, signal):
+        await limit.count_request(session, str(device.id), now)
+        await repository.increment_count(session, signal)
+        await publish_region_change(session, signal.geohash5)
+        await session.commit()
 
 
-@router.get(
-    "/signals/regions",
-    response_model=list[RegionCounts],
-    dependencies=[Depends(authenticate_request)],
-)
+@router.get("/signals/regions", dependencies=[Depends(get_current_device)])
 async def get_regions(
     prefixes: Annotated[
         list[GeohashPrefix], Query(alias="prefix", min_length=1, max_length=MAX_PREFIX_COUNT)
     ],
-    engine: Engine,
+    session: DatabaseSession,
     now: CurrentTime,
-) -> Response:
+) -> list[RegionCounts]:
     """Return exact counts for today and the 29 days before it, for each cell under a prefix."""
-    async with open_connection(engine) as connection:
-        content = await repository.read_region_counts_json(connection, prefixes, now.date())
-    return Response(content, media_type="application/json")
+    return await repository.list_region_counts(session, prefixes, now.date())
