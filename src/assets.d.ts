@@ -17,3 +17,8 @@ declare module "*.ttf" {
   const assetId: number;
   export default assetId;
 }
+
+declare module "*.db" {
+  const assetId: number;
+  export default assetId;
+}

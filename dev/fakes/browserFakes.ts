@@ -5,6 +5,7 @@ import { installFontScale } from "./fontScale";
 import { installFreshGeolocation } from "./geolocation";
 import { openBrowserPhotoFiles } from "./photoFiles";
 import { browserSecureStore } from "./secureStore";
+import { loadBrowserTownAsset } from "./townAsset";
 
 /** Returns replacements for the services that a browser lacks. */
 export async function createBrowserFakes(): Promise<Partial<PlatformServices>> {
@@ -13,6 +14,7 @@ export async function createBrowserFakes(): Promise<Partial<PlatformServices>> {
   return {
     secureStore: browserSecureStore,
     photoFiles: await openBrowserPhotoFiles(),
+    openTownConnection: await loadBrowserTownAsset(),
     fileSharing: browserFileSharing,
     interceptBackButton: () => () => {},
     setNativeAppearance: () => {},

@@ -16,6 +16,7 @@ import { createRegionCache, type RegionCache } from "./regionCache";
 import { loadSettings, type SettingsStore } from "./settings";
 import { createPrivacy, type Privacy } from "./sync/privacy";
 import { createSyncEngine, type SyncEngine } from "./sync/syncEngine";
+import { createTownLookup, type TownLookup } from "./towns/townLookup";
 
 export interface AppServices extends PlatformServices {
   clock: Clock;
@@ -26,6 +27,7 @@ export interface AppServices extends PlatformServices {
   careNotes: CareNoteRepository;
   drafts: DraftRepository;
   regionCache: RegionCache;
+  towns: TownLookup;
   settings: SettingsStore;
   privacy: Privacy;
   api: Api;
@@ -55,6 +57,7 @@ export async function createAppServices(
     careNotes: createCareNoteRepository(context),
     drafts: createDraftRepository(context),
     regionCache,
+    towns: createTownLookup(platform.openTownConnection),
     settings,
     privacy: createPrivacy(context, sync.requestSync),
     api: createApi(context),

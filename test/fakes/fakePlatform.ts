@@ -8,6 +8,7 @@ import type { PhotoFiles } from "@/services/platform/photoFiles";
 import type { PlatformServices } from "@/services/platform/platformServices";
 
 import { openNodeConnection } from "./nodeConnection";
+import { openTestTownConnection } from "./testTowns";
 
 function createFakeObservable(initialValue: boolean) {
   const store = createStore(() => initialValue);
@@ -113,6 +114,7 @@ export function createFakePlatform(): FakePlatform {
     apiUrl: "http://127.0.0.1:0",
     createId: randomUUID,
     openConnection: async () => ({ ...connection, close: async () => {} }),
+    openTownConnection: openTestTownConnection,
     keyValueStore: createFakeKeyValueStore(),
     secureStore: createFakeKeyValueStore(),
     isOnline: createFakeObservable(false),

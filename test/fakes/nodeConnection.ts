@@ -12,8 +12,8 @@ function runOperation<Result>(operation: () => Result): Result {
 }
 
 /** Opens real SQLite in Node, behind the interface that expo-sqlite implements on a phone. */
-export function openNodeConnection(filePath = ":memory:"): SqlConnection {
-  const database = new Database(filePath);
+export function openNodeConnection(pathOrBytes: string | Buffer = ":memory:"): SqlConnection {
+  const database = new Database(pathOrBytes);
   return {
     executeScript: async (sql) => void runOperation(() => database.exec(sql)),
     executeStatement: async (sql, parameters) =>

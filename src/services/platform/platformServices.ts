@@ -17,6 +17,7 @@ import { expoCameraPermission, expoLocationPermission, type Permission } from ".
 import { compressExpoPhoto, type CompressPhoto } from "./photoCompressor";
 import { expoPhotoFiles, type PhotoFiles } from "./photoFiles";
 import { openExpoConnection, type SqlConnection } from "./sqlite";
+import { openExpoTownConnection } from "./townAsset";
 
 /** Everything that touches the device. An entry point passes these to `<App>`. */
 export interface PlatformServices {
@@ -24,6 +25,7 @@ export interface PlatformServices {
   createId: () => string;
   reportError: ReportError;
   openConnection: () => Promise<SqlConnection>;
+  openTownConnection: () => Promise<SqlConnection>;
   keyValueStore: KeyValueStore;
   secureStore: KeyValueStore;
   isOnline: Observable<boolean>;
@@ -49,6 +51,7 @@ export function createPlatformServices(apiUrl: string): PlatformServices {
     createId: randomUUID,
     reportError: reportErrorToDeviceLog,
     openConnection: openExpoConnection,
+    openTownConnection: openExpoTownConnection,
     keyValueStore: asyncKeyValueStore,
     secureStore: expoSecureStore,
     isOnline: createOnlineMonitor(),

@@ -1,4 +1,4 @@
-import { openDatabaseAsync } from "expo-sqlite";
+import { deserializeDatabaseAsync, openDatabaseAsync, type SQLiteDatabase } from "expo-sqlite";
 
 export type SqlValue = string | number | null;
 
@@ -12,8 +12,7 @@ export interface SqlConnection {
 
 const DATABASE_NAME = "trefoil.db";
 
-export async function openExpoConnection(): Promise<SqlConnection> {
-  const database = await openDatabaseAsync(DATABASE_NAME);
+function createConnection(database: SQLiteDatabase): SqlConnection {
   return {
     executeScript: (sql) => database.execAsync(sql),
     executeStatement: async (sql, parameters) => {
@@ -28,4 +27,13 @@ export async function openExpoConnection(): Promise<SqlConnection> {
     },
     close: () => database.closeAsync(),
   };
+}
+
+export async function openExpoConnection(): Promise<SqlConnection> {
+  return createConnection(await openDatabaseAsync(DATABASE_NAME));
+}
+
+/** Opens an in-memory database from the `bytes` of a SQLite file. */
+export async function openMemoryConnection(bytes: Uint8Array): Promise<SqlConnection> {
+  return createConnection(await deserializeDatabaseAsync(bytes));
 }

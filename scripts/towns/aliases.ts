@@ -1,0 +1,71 @@
+/** By country code and GeoNames name: large cities whose local and English names differ. */
+export const TOWN_ALIASES: Record<string, Record<string, string>> = {
+  AT: { Vienna: "Wien" },
+  BE: {
+    Antwerpen: "Antwerp Anvers",
+    Brugge: "Bruges",
+    Brussels: "Bruxelles Brussel",
+    Gent: "Ghent",
+  },
+  CH: { Genève: "Geneva Genf", Luzern: "Lucerne" },
+  CN: { Beijing: "Peking" },
+  CU: { Havana: "La Habana" },
+  CZ: { Pilsen: "Plzeň", Prague: "Praha" },
+  DE: { Hannover: "Hanover", Köln: "Cologne", Munich: "München", Nürnberg: "Nuremberg" },
+  DK: { Copenhagen: "København" },
+  ES: { Sevilla: "Seville" },
+  GR: { Athens: "Athina" },
+  IN: { Bengaluru: "Bangalore", Chennai: "Madras", Kolkata: "Calcutta", Mumbai: "Bombay" },
+  IT: {
+    Florence: "Firenze",
+    Genoa: "Genova",
+    Milan: "Milano",
+    Naples: "Napoli",
+    Padova: "Padua",
+    Rome: "Roma",
+    Turin: "Torino",
+    Venice: "Venezia",
+  },
+  MX: { "Mexico City": "Ciudad de México CDMX" },
+  NL: { "The Hague": "Den Haag" },
+  PL: { Warsaw: "Warszawa" },
+  PT: { Lisbon: "Lisboa" },
+  RO: { Bucharest: "București" },
+  RS: { Belgrade: "Beograd" },
+  RU: { Moscow: "Moskva" },
+  SE: { Göteborg: "Gothenburg" },
+  UA: { Kyiv: "Kiev" },
+  US: { "New York City": "NYC" },
+  VN: { "Ho Chi Minh City": "Saigon" },
+};
+
+/** By country code. */
+export const COUNTRY_ALIASES: Record<string, string> = {
+  AE: "UAE",
+  CZ: "Czech Republic",
+  GB: "UK Great Britain",
+  NL: "The Netherlands Holland",
+  TR: "Turkey",
+  US: "USA United States of America",
+};
+
+/** By division name: postal abbreviations that are neither its beginning nor its GeoNames code. */
+export const DIVISION_ALIASES: Record<string, string> = {
+  Alberta: "AB",
+  "Australian Capital Territory": "ACT",
+  "British Columbia": "BC",
+  Manitoba: "MB",
+  "New Brunswick": "NB",
+  "New South Wales": "NSW",
+  "Newfoundland and Labrador": "NL",
+  "Northern Territory": "NT",
+  "Northwest Territories": "NT",
+  "Nova Scotia": "NS",
+  "Prince Edward Island": "PEI",
+  Quebec: "QC",
+  Queensland: "QLD",
+  Saskatchewan: "SK",
+  "South Australia": "SA",
+  "Western Australia": "WA",
+  Yukon: "YT",
+};
