@@ -47,13 +47,16 @@ export function Illustration({ name, size }: IllustrationProps): ReactElement {
   return <Drawing markup={ILLUSTRATIONS[name]} width={size} height={size} />;
 }
 
+/** `markup` has the aspect ratio of the leaf diagrams. */
+export function LeafDrawing({ markup, height }: Omit<DrawingProps, "width">): ReactElement {
+  return <Drawing markup={markup} width={height * LEAF_ASPECT_RATIO} height={height} />;
+}
+
 interface LeafDiagramProps {
   severity: Severity;
   height: number;
 }
 
 export function LeafDiagram({ severity, height }: LeafDiagramProps): ReactElement {
-  return (
-    <Drawing markup={LEAF_DIAGRAMS[severity]} width={height * LEAF_ASPECT_RATIO} height={height} />
-  );
+  return <LeafDrawing markup={LEAF_DIAGRAMS[severity]} height={height} />;
 }

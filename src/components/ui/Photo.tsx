@@ -16,6 +16,8 @@ interface PhotoProps {
   contentFit?: ImageContentFit;
   /** Decodes the photo at its full resolution instead of the size of its frame. */
   isZoomable?: boolean;
+  /** Receives the size of the photo in pixels. */
+  onLoad?: (size: { width: number; height: number }) => void;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -26,6 +28,7 @@ export function Photo({
   recyclingKey,
   contentFit = "cover",
   isZoomable = false,
+  onLoad,
   style,
 }: PhotoProps): ReactElement {
   const backgroundColor = useTheme().colors.primaryContainer;
@@ -45,6 +48,7 @@ export function Photo({
           // A disk cache would keep copies of photos after they are deleted.
           cachePolicy="memory"
           transition={TRANSITION_DURATION_MS}
+          onLoad={({ source: { width, height } }) => onLoad?.({ width, height })}
           onError={() => setFailedUri(uri)}
           style={StyleSheet.absoluteFill}
         />

@@ -8,7 +8,7 @@ import { Severity, SEVERITY_LABELS } from "@/domain/severity";
 import { AppText } from "./AppText";
 import { Icon, type IconName } from "./Icon";
 
-const SEVERITY_ICONS: Record<Severity, IconName> = {
+export const SEVERITY_ICONS: Record<Severity, IconName> = {
   [Severity.Healthy]: "checkmark-circle",
   [Severity.Watch]: "eye",
   [Severity.Treat]: "bandage",
