@@ -1,4 +1,5 @@
-import { Severity } from "./severity";
+import { calculateStatus, countLeavesAtStatus, type LeafSeverities } from "./checkResult";
+import { Severity, SEVERITY_LABELS } from "./severity";
 
 export interface CareGuidance {
   title: string;
@@ -27,6 +28,15 @@ export const CARE_GUIDANCE: Record<Severity, CareGuidance> = {
     steps: ["Consider removing the plant.", "Contact an extension service or a specialist."],
   },
 };
+
+/** Returns null unless a single leaf sets the status, which may then overstate the plant's state. */
+export function formatSingleLeafAdvice(leaves: LeafSeverities): string | null {
+  if (countLeavesAtStatus(leaves) > 1) return null;
+  const status = calculateStatus(leaves);
+  const purpose =
+    status === Severity.Critical ? "before you remove the plant" : "to see if it has spread";
+  return `Only one of the three leaves was rated ${SEVERITY_LABELS[status]}. Look at more leaves ${purpose}.`;
+}
 
 export const DISCLAIMER =
   "Trefoil is a record and planning tool. It does not replace professional agronomy, lab diagnosis, pesticide instructions or local agricultural advice.";

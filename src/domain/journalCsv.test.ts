@@ -33,7 +33,7 @@ const CHECK: Check = {
   lon: 10.40744,
   geohash: "u4pruyd",
   accuracyMeters: null,
-  symptoms: [],
+  symptoms: ["spots", "coating"],
   note: "Spots",
 };
 
@@ -73,6 +73,7 @@ test("a check's row has its local time, its result and a precision-5 area", () =
     "Leaf 1": "Healthy",
     "Leaf 2": "Treat",
     "Leaf 3": "Watch",
+    Symptoms: "Spots, Powder or mould",
     Area: "Geohash u4pru",
     Note: "Spots",
   });

@@ -5,6 +5,7 @@ import { getConfidenceLabel } from "./checkResult";
 import { getRegionGeohash } from "./geohash";
 import type { CareNote, Check, Plant, Timestamp } from "./records";
 import { SEVERITY_LABELS } from "./severity";
+import { formatSymptoms } from "./symptomLabels";
 
 export interface Journal {
   plants: Plant[];
@@ -24,6 +25,7 @@ const COLUMNS = [
   "Leaf 1",
   "Leaf 2",
   "Leaf 3",
+  "Symptoms",
   "Area",
   "Note",
 ] as const;
@@ -55,6 +57,7 @@ function getCheckCells(check: Check): Cells {
     "Leaf 1": SEVERITY_LABELS[check.leaf1],
     "Leaf 2": SEVERITY_LABELS[check.leaf2],
     "Leaf 3": SEVERITY_LABELS[check.leaf3],
+    Symptoms: formatSymptoms(check.symptoms),
     // A spreadsheet would read a bare geohash such as 6e312 or 9dec1 as a number or a date.
     Area: check.geohash && `Geohash ${getRegionGeohash(check.geohash)}`,
     Note: check.note,

@@ -1,5 +1,10 @@
-import { CARE_GUIDANCE } from "@/domain/carePlan";
-import { getConfidenceLabel, LEAF_INDEXES, type LeafIndex } from "@/domain/checkResult";
+import { CARE_GUIDANCE, formatSingleLeafAdvice } from "@/domain/carePlan";
+import {
+  getConfidenceLabel,
+  getLeafSeverities,
+  LEAF_INDEXES,
+  type LeafIndex,
+} from "@/domain/checkResult";
 import { getRegionGeohash } from "@/domain/geohash";
 import { getLeafSeverity } from "@/domain/journal";
 import { calculateNextCheckWindow } from "@/domain/nextCheck";
@@ -57,7 +62,9 @@ function renderPhotos(photos: ReportPhotos): Html {
   `;
 }
 
-function renderCarePlan({ status }: Check): Html {
+function renderCarePlan(check: Check): Html {
+  const { status } = check;
+  const advice = formatSingleLeafAdvice(getLeafSeverities(check));
   const { title, steps } = CARE_GUIDANCE[status];
   return html`
     <section class="card">
@@ -66,6 +73,7 @@ function renderCarePlan({ status }: Check): Html {
         (step, index) =>
           html`<p class="step"><b class="severity-${status}">${index + 1}</b>${step}</p>`,
       )}
+      ${advice === null ? null : html`<p class="advice secondary">${advice}</p>`}
     </section>
   `;
 }

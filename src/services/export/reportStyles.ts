@@ -44,6 +44,7 @@ img, .no-photo { display: block; width: 100%; border-radius: 14px; }
 figcaption { display: flex; justify-content: space-between; align-items: center; padding: 6px 2px 0; font-weight: 600; }
 .step { display: flex; gap: 8px; margin-top: 8px; font-size: 13px; line-height: 20px; }
 .step b { flex: none; width: 20px; height: 20px; border-radius: 10px; font-size: 11px; text-align: center; color: var(--text); background: var(--container); }
+.advice { margin-top: 10px; }
 .disclaimer { padding: 10px 16px; border-radius: 12px; font-size: 11px; background: ${colors.background}; }
 
 .chart { display: block; width: 100%; font-size: 11px; }

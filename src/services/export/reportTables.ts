@@ -2,6 +2,7 @@ import { getConfidenceLabel, getLeafSeverities, LEAF_INDEXES } from "@/domain/ch
 import { formatTime } from "@/domain/dates";
 import type { CareNote, Check, Timestamp } from "@/domain/records";
 import { SEVERITY_LABELS, type Severity } from "@/domain/severity";
+import { formatSymptoms } from "@/domain/symptomLabels";
 import { formatCount } from "@/domain/text";
 
 import { html, type Html } from "./html";
@@ -15,14 +16,15 @@ function renderLeafCell(severity: Severity): Html {
   return html`<td><i class="dot severity-${severity}"></i>${SEVERITY_LABELS[severity]}</td>`;
 }
 
+function renderDetailRow(content: Html): Html {
+  return html`<tr>
+    <td></td>
+    <td class="check-note" colspan="5">${content}</td>
+  </tr>`;
+}
+
 function renderCheck(check: Check): Html {
-  const noteRow =
-    check.note === null
-      ? null
-      : html`<tr>
-          <td></td>
-          <td class="check-note" colspan="5">${renderUserText(check.note)}</td>
-        </tr>`;
+  const { symptoms, note } = check;
   return html`
     <tbody>
       <tr>
@@ -31,7 +33,8 @@ function renderCheck(check: Check): Html {
         ${getLeafSeverities(check).map(renderLeafCell)}
         <td>${getConfidenceLabel(check.confidence)}</td>
       </tr>
-      ${noteRow}
+      ${symptoms.length === 0 ? null : renderDetailRow(html`<b>Seen:</b> ${formatSymptoms(symptoms)}`)}
+      ${note === null ? null : renderDetailRow(renderUserText(note))}
     </tbody>
   `;
 }

@@ -50,6 +50,24 @@ test("a report gives the care plan of the latest check", async () => {
   expect(await exportReport(plantId)).toContain("Consider removing the plant.");
 });
 
+test("a report says when a single leaf set the status", async () => {
+  const plantId = await createPlant(phone);
+  const { Healthy, Critical } = Severity;
+  await createCheck(phone, plantId, { leaves: [Healthy, Healthy, Critical] });
+
+  expect(await exportReport(plantId)).toContain("Only one of the three leaves was rated Critical.");
+});
+
+test.each([
+  ["report", exportReport],
+  ["spreadsheet", exportJournal],
+])("the %s lists a check's symptoms", async (_name, exportFile) => {
+  const plantId = await createPlant(phone);
+  await createCheck(phone, plantId, { symptoms: ["yellowing", "webbing"] });
+
+  expect(await exportFile(plantId)).toContain("Yellowing, Webbing");
+});
+
 test("a report holds the notes of its own plant only", async () => {
   const plantId = await createPlant(phone);
   await createCareNote(phone, plantId, "note-1");
