@@ -1,6 +1,5 @@
 import { createApi, type Api } from "./api/api";
 import { createAuthenticator } from "./api/authenticator";
-import { createHttpTransport } from "./api/transport";
 import { systemClock, type Clock } from "./clock";
 import { createCareNoteRepository, type CareNoteRepository } from "./database/careNoteRepository";
 import { createCheckRepository, type CheckRepository } from "./database/checkRepository";
@@ -39,12 +38,11 @@ export interface AppServices extends PlatformServices {
 export async function createAppServices(
   platform: PlatformServices,
   clock = systemClock,
-  transport = createHttpTransport(platform.apiUrl),
 ): Promise<AppServices> {
   const settings = await loadSettings(platform);
   const database = await openDatabase(await platform.openConnection());
-  const authenticator = createAuthenticator(platform, clock, transport);
-  const context = { ...platform, database, clock, settings, transport, authenticator };
+  const authenticator = createAuthenticator(platform, clock, platform.transport);
+  const context = { ...platform, database, clock, settings, authenticator };
   const regionCache = createRegionCache(platform.keyValueStore);
   const sync = createSyncEngine({ ...context, regionCache });
   return {

@@ -1,6 +1,7 @@
-import { randomUUID } from "node:crypto";
+import { createHash, randomUUID } from "node:crypto";
 import { createStore } from "zustand/vanilla";
 
+import { ApiError } from "@/services/api/apiError";
 import type { FileSharing } from "@/services/platform/fileSharing";
 import type { KeyValueStore } from "@/services/platform/keyValueStore";
 import type { Permission, PermissionStatus } from "@/services/platform/permissions";
@@ -112,6 +113,8 @@ export function createFakePlatform(): FakePlatform {
     reportedErrors,
     reportError: (operation, error) => void reportedErrors.push({ operation, error }),
     apiUrl: "http://127.0.0.1:0",
+    transport: () => Promise.reject(new ApiError("the fake platform has no server")),
+    digestText: async (text) => createHash("sha256").update(text).digest("hex"),
     createId: randomUUID,
     openConnection: async () => ({ ...connection, close: async () => {} }),
     openTownConnection: openTestTownConnection,

@@ -94,7 +94,8 @@ export async function createTestPhone(
 ): Promise<TestPhone> {
   platform.isOnline.setValue(true);
   const network = createNetwork(server);
-  const services = await createAppServices(platform, clock, network.transport);
+  platform.transport = network.transport;
+  const services = await createAppServices(platform, clock);
   return {
     ...services,
     platform,

@@ -4,7 +4,6 @@ import { subDays } from "date-fns/subDays";
 import { DISCLAIMER } from "@/domain/carePlan";
 import * as journal from "@/domain/journal";
 import { Severity } from "@/domain/severity";
-import * as transport from "@/services/api/transport";
 import * as checkSelection from "@/services/database/checkSelection";
 import { createCareNote, createCheck, createPlant } from "@test/factories";
 import { createFakePlatform } from "@test/fakes/fakePlatform";
@@ -29,7 +28,6 @@ beforeEach(async () => {
     createFakePlatform(),
     createTestClock(Date.now()),
   );
-  jest.spyOn(transport, "createHttpTransport").mockReturnValue(phone.network.transport);
   plantId = await createPlant(phone);
 });
 

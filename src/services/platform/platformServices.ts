@@ -1,6 +1,8 @@
 import { setStringAsync } from "expo-clipboard";
-import { randomUUID } from "expo-crypto";
+import { CryptoDigestAlgorithm, digestStringAsync, randomUUID } from "expo-crypto";
 import { openSettings } from "expo-linking";
+
+import { createHttpTransport, type Transport } from "@/services/api/transport";
 
 import { setNativeAppearance } from "./appearance";
 import { interceptBackButton } from "./backButton";
@@ -22,7 +24,10 @@ import { openExpoTownConnection } from "./townAsset";
 /** Everything that touches the device. An entry point passes these to `<App>`. */
 export interface PlatformServices {
   apiUrl: string;
+  transport: Transport;
   createId: () => string;
+  /** Returns the SHA-256 digest in hexadecimal. */
+  digestText: (text: string) => Promise<string>;
   reportError: ReportError;
   openConnection: () => Promise<SqlConnection>;
   openTownConnection: () => Promise<SqlConnection>;
@@ -48,7 +53,9 @@ export interface PlatformServices {
 export function createPlatformServices(apiUrl: string): PlatformServices {
   return {
     apiUrl,
+    transport: createHttpTransport(apiUrl),
     createId: randomUUID,
+    digestText: (text) => digestStringAsync(CryptoDigestAlgorithm.SHA256, text),
     reportError: reportErrorToDeviceLog,
     openConnection: openExpoConnection,
     openTownConnection: openExpoTownConnection,
