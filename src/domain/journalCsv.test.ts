@@ -93,7 +93,7 @@ test("rows go plant by plant, oldest first, and include a plant without checks",
 
 test("an empty journal is a byte order mark and the header", () => {
   expect(formatJournalCsv({ plants: [], checks: [], careNotes: [] }, ";").trimEnd()).toBe(
-    '\uFEFF"Plant";"Species";"Where it grows";"Entry";"Date";"Time";"Status";"Confidence";"Leaf 1";"Leaf 2";"Leaf 3";"Area";"Note"',
+    '\uFEFF"Plant";"Species";"Where it grows";"Entry";"Date";"Time";"Status";"Confidence";"Leaf 1";"Leaf 2";"Leaf 3";"Symptoms";"Area";"Note"',
   );
 });
 
