@@ -67,15 +67,13 @@ export async function createLargeGarden(
         locationLabel: `Bed ${Math.floor(plantIndex / PLANTS_PER_BED) + 1}`,
         ...times,
       });
-      await session
-        .insert(careNotes)
-        .values({
-          id: createId(),
-          plantId,
-          text: "Water in the morning.",
-          performedAt: createdAt,
-          ...times,
-        });
+      await session.insert(careNotes).values({
+        id: createId(),
+        plantId,
+        text: "Water in the morning.",
+        performedAt: createdAt,
+        ...times,
+      });
       await session.insert(checks).values(checkRows);
       if (hasPhotoRows) await session.insert(leafPhotos).values(photoRows);
     });

@@ -6,8 +6,13 @@ const { Healthy, Watch, Treat, Critical } = Severity;
 
 const HEALTHY_INTERVAL_DAYS = 14;
 
-function createCheck(daysAgo: number, leaves: CheckSeed["leaves"], note?: string): CheckSeed {
-  return { daysAgo, leaves, note, hasPhotos: true, hasLocation: true };
+function createCheck(
+  daysAgo: number,
+  leaves: CheckSeed["leaves"],
+  note?: string,
+  symptoms?: CheckSeed["symptoms"],
+): CheckSeed {
+  return { daysAgo, leaves, note, symptoms, hasPhotos: true, hasLocation: true };
 }
 
 /** Returns `count` fortnightly checks, the latest `daysAgo`. Only the latest has photos. */
@@ -25,8 +30,13 @@ export const DEMO_GARDEN: PlantSeed[] = [
     species: "Rosa 'New Dawn'",
     locationLabel: "South bed",
     checks: [
-      createCheck(1, [Critical, Treat, Critical], "Lower canes are almost bare after the rain."),
-      createCheck(4, [Treat, Treat, Watch], "Black spots with yellow rings, moving upwards."),
+      createCheck(1, [Critical, Treat, Critical], "Lower canes are almost bare after the rain.", [
+        "spots",
+        "yellowing",
+      ]),
+      createCheck(4, [Treat, Treat, Watch], "Black spots with yellow rings, moving upwards.", [
+        "spots",
+      ]),
       createCheck(9, [Watch, Healthy, Watch]),
       ...createHealthyChecks(23, 6),
     ],
@@ -40,11 +50,14 @@ export const DEMO_GARDEN: PlantSeed[] = [
     species: "Solanum lycopersicum",
     locationLabel: "Greenhouse",
     checks: [
-      createCheck(2, [Healthy, Treat, Watch], "Brown rings on the lower leaves, door side."),
+      createCheck(2, [Healthy, Treat, Watch], "Brown rings on the lower leaves, door side.", [
+        "spots",
+        "yellowing",
+      ]),
       createCheck(6, [Watch, Watch, Healthy]),
-      createCheck(10, [Watch, Healthy, Healthy], "A few pale specks near the soil."),
+      createCheck(10, [Watch, Healthy, Healthy], "A few pale specks near the soil.", ["spots"]),
       ...createHealthyChecks(24, 2),
-      createCheck(43, [Healthy, Watch, Healthy], "Cold night, one leaf curled."),
+      createCheck(43, [Healthy, Watch, Healthy], "Cold night, one leaf curled.", ["wilting"]),
       ...createHealthyChecks(57, 3),
     ],
     careNotes: [
@@ -66,7 +79,7 @@ export const DEMO_GARDEN: PlantSeed[] = [
     species: "Cucumis sativus",
     locationLabel: "Greenhouse",
     checks: [
-      createCheck(1, [Watch, Healthy, Watch], "Faint white dusting. Mildew?"),
+      createCheck(1, [Watch, Healthy, Watch], "Faint white dusting. Mildew?", ["coating"]),
       ...createHealthyChecks(15, 4),
     ],
   },
@@ -76,7 +89,7 @@ export const DEMO_GARDEN: PlantSeed[] = [
     locationLabel: "South bed",
     checks: [
       createCheck(2, [Healthy, Watch, Healthy], "New growth is clean."),
-      createCheck(5, [Treat, Watch, Watch], "Rust on the old leaves."),
+      createCheck(5, [Treat, Watch, Watch], "Rust on the old leaves.", ["spots", "edges"]),
       ...createHealthyChecks(19, 8),
     ],
     careNotes: [{ daysAgo: 5, text: "Thinned the middle to let the air through." }],
@@ -93,7 +106,7 @@ export const DEMO_GARDEN: PlantSeed[] = [
     locationLabel: "South bed",
     checks: [
       ...createHealthyChecks(5, 3),
-      createCheck(37, [Watch, Watch, Watch], "Purple flecks on the oldest leaves."),
+      createCheck(37, [Watch, Watch, Watch], "Purple flecks on the oldest leaves.", ["spots"]),
       ...createHealthyChecks(51, 4),
     ],
     careNotes: [{ daysAgo: 37, text: "Cut back the old leaves and put down fresh straw." }],

@@ -1,11 +1,15 @@
 import type { Severity } from "@/domain/severity";
+import type { Symptom } from "@/domain/symptoms";
 
 export interface CheckSeed {
   daysAgo: number;
   leaves: [Severity, Severity, Severity];
   note?: string;
+  symptoms?: Symptom[];
   hasPhotos?: boolean;
   hasLocation?: boolean;
+  /** Defaults to that of a good GPS fix. */
+  accuracyMeters?: number;
 }
 
 interface CareNoteSeed {

@@ -12,6 +12,7 @@ import { DEMO_COORDINATES } from "./demoLocation";
 import type { CheckSeed, PlantSeed } from "./plantSeed";
 
 const SEEDED_KEY = "dev.isGardenSeeded";
+const GPS_ACCURACY_METERS = 12;
 
 /** Returns a daytime `daysAgo` days before today, or the current time for 0. */
 function getPastTime(daysAgo: number): Timestamp {
@@ -54,6 +55,8 @@ export async function seedGarden(platform: PlatformServices, garden: PlantSeed[]
         leaves: check.leaves,
         checkedAt: time,
         coordinates: check.hasLocation ? DEMO_COORDINATES : null,
+        accuracyMeters: check.hasLocation ? (check.accuracyMeters ?? GPS_ACCURACY_METERS) : null,
+        symptoms: check.symptoms ?? [],
         note: check.note ?? "",
         photos: check.hasPhotos ? await savePhotos(services, check) : [],
       });
