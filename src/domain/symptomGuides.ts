@@ -65,7 +65,7 @@ export const SYMPTOM_GUIDES: Record<Symptom, SymptomGuide> = {
     causes: [
       {
         name: "Powdery mildew",
-        signs: "White patches like flour, mostly on top. It spreads in dry weather too.",
+        signs: "White patches like flour, on either side. It spreads in dry weather too.",
       },
       {
         name: "Downy mildew",
