@@ -8,6 +8,7 @@ import type { Permission, PermissionStatus } from "@/services/platform/permissio
 import type { PhotoFiles } from "@/services/platform/photoFiles";
 import type { PlatformServices } from "@/services/platform/platformServices";
 
+import { createFakeSockets, type FakeSockets } from "./fakeSocket";
 import { openNodeConnection } from "./nodeConnection";
 import { openTestTownConnection } from "./testTowns";
 
@@ -93,7 +94,7 @@ function createFakeFileSharing(): FakeFileSharing {
   return fileSharing;
 }
 
-export interface FakePlatform extends PlatformServices {
+export interface FakePlatform extends PlatformServices, FakeSockets {
   /** The files in the cache directories of the camera and the compressor. */
   temporaryUris: Set<string>;
   /** The arguments of each call to `reportError`. */
@@ -115,6 +116,7 @@ export function createFakePlatform(): FakePlatform {
     apiUrl: "http://127.0.0.1:0",
     transport: () => Promise.reject(new ApiError("the fake platform has no server")),
     digestText: async (text) => createHash("sha256").update(text).digest("hex"),
+    ...createFakeSockets(),
     createId: randomUUID,
     openConnection: async () => ({ ...connection, close: async () => {} }),
     openTownConnection: openTestTownConnection,

@@ -19,7 +19,7 @@ export function useLiveUpdates(geohashPrefix: string, isEnabled: boolean): boole
     if (!isEnabled) return;
     const unsubscribe = api.subscribeToRegions(getNeighborPrefixes(geohashPrefix), {
       onChange: () => void refetchSnapshot(queryClient, geohashPrefix),
-      onConnectionChange: setIsConnected,
+      onStatusChange: (status) => setIsConnected(status === "live"),
     });
     return () => {
       unsubscribe();

@@ -3,7 +3,6 @@ import { RefreshControl } from "react-native";
 
 import { Severity } from "@/domain/severity";
 import { formatUtcDay } from "@/domain/signal";
-import * as liveRegions from "@/services/api/liveRegions";
 import type { LocationResult } from "@/services/platform/location";
 import { loadSettings } from "@/services/settings";
 import { FakeApi } from "@dev/fake-server/fakeApi";
@@ -48,7 +47,6 @@ async function createCachedPhone(overrides: Partial<FakePlatform> = {}) {
 /** An online phone whose server has three signals in u4pru. Its live socket never connects. */
 async function createOnlinePhone(overrides: Partial<FakePlatform> = {}) {
   const api = new FakeApi();
-  jest.spyOn(liveRegions, "subscribeToRegions").mockReturnValue(() => {});
   const phone = await createPhone({ transport: createFakeTransport(api), ...overrides });
   phone.platform.isOnline.setValue(true);
 

@@ -18,6 +18,7 @@ import type { Observable } from "./observable";
 import { expoCameraPermission, expoLocationPermission, type Permission } from "./permissions";
 import { compressExpoPhoto, type CompressPhoto } from "./photoCompressor";
 import { expoPhotoFiles, type PhotoFiles } from "./photoFiles";
+import { openWebSocket, type OpenSocket } from "./socket";
 import { openExpoConnection, type SqlConnection } from "./sqlite";
 import { openExpoTownConnection } from "./townAsset";
 
@@ -25,6 +26,7 @@ import { openExpoTownConnection } from "./townAsset";
 export interface PlatformServices {
   apiUrl: string;
   transport: Transport;
+  openSocket: OpenSocket;
   createId: () => string;
   /** Returns the SHA-256 digest in hexadecimal. */
   digestText: (text: string) => Promise<string>;
@@ -54,6 +56,7 @@ export function createPlatformServices(apiUrl: string): PlatformServices {
   return {
     apiUrl,
     transport: createHttpTransport(apiUrl),
+    openSocket: openWebSocket,
     createId: randomUUID,
     digestText: (text) => digestStringAsync(CryptoDigestAlgorithm.SHA256, text),
     reportError: reportErrorToDeviceLog,
