@@ -53,6 +53,9 @@ def test_journal_is_read_back(device):
 def test_signal_counts_are_read_back(device, set_time):
     set_time(device.client, "2126-05-02T08:00:00Z")
 
+    counts = {"healthy": 1, "watch": 0, "treat": 2, "critical": 0}
+    weeks = [counts, *[dict.fromkeys(counts, 0)] * 3]
+
     assert device.get_regions("u4pr").json() == [
-        {"geohash5": "u4pru", "healthy": 1, "watch": 0, "treat": 2, "critical": 0}
+        {"geohash5": "u4pru", **counts, "weeks": weeks, "affectedGardenCount": 0}
     ]

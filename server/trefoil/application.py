@@ -21,6 +21,8 @@ from trefoil.logs import RequestLogMiddleware
 from trefoil.signals import live as live_routes
 from trefoil.signals import routes as signal_routes
 from trefoil.signals.notifications import RegionNotifier
+from trefoil.signals.pacing import NotificationPacer
+from trefoil.signals.socket_limit import SocketLimit
 
 
 @asynccontextmanager
@@ -31,7 +33,13 @@ async def manage_resources(app: FastAPI) -> AsyncIterator[dict[str, object]]:
     scheduler = create_scheduler(settings.database_url)
     scheduler.start()
     async with RegionNotifier(settings.database_url) as notifier:
-        yield {"settings": settings, "engine": engine, "notifier": notifier}
+        yield {
+            "settings": settings,
+            "engine": engine,
+            "notifier": notifier,
+            "pacer": NotificationPacer(settings.live_notifications_per_second),
+            "socket_limit": SocketLimit(settings.max_sockets_per_device),
+        }
     scheduler.shutdown()
     await engine.dispose()
 

@@ -6,6 +6,7 @@ from fastapi import APIRouter, WebSocket, WebSocketDisconnect, WebSocketExceptio
 from pydantic import ValidationError
 from sqlalchemy.ext.asyncio import AsyncEngine
 
+from trefoil.auth.models import Device
 from trefoil.auth.repository import get_device
 from trefoil.auth.tokens import decode_token
 from trefoil.config import Settings
@@ -13,7 +14,9 @@ from trefoil.database import open_session
 from trefoil.dependencies import AppSettings, Engine
 from trefoil.errors import DatabaseUnavailableError, InvalidTokenError
 from trefoil.signals.notifications import RegionNotifier
+from trefoil.signals.pacing import NotificationPacer
 from trefoil.signals.schemas import LiveSubscription
+from trefoil.signals.socket_limit import SocketLimit
 
 router = APIRouter()
 
@@ -28,13 +31,13 @@ async def receive_message(websocket: WebSocket) -> str | bytes:
 
 async def receive_subscription(
     websocket: WebSocket, settings: Settings, engine: AsyncEngine
-) -> LiveSubscription:
+) -> tuple[Device, LiveSubscription]:
     """Read and authenticate the first message, or close the socket with the cause."""
     try:
         async with asyncio.timeout(settings.live_auth_timeout_seconds):
             subscription = LiveSubscription.model_validate_json(await receive_message(websocket))
         async with open_session(engine) as session:
-            await get_device(session, decode_token(subscription.access_token, settings))
+            device = await get_device(session, decode_token(subscription.access_token, settings))
     except TimeoutError:
         raise WebSocketException(status.WS_1008_POLICY_VIOLATION, "Subscription timeout") from None
     except ValidationError:
@@ -43,27 +46,44 @@ async def receive_subscription(
         raise WebSocketException(status.WS_1008_POLICY_VIOLATION, "Invalid token") from None
     except DatabaseUnavailableError:
         raise WebSocketException(status.WS_1013_TRY_AGAIN_LATER, "Database unavailable") from None
-    return subscription
+    return device, subscription
 
 
-async def send_changes(websocket: WebSocket, changed: asyncio.Event, interval: float) -> None:
-    """Send at most one message in `interval` seconds. A change meanwhile leaves `changed` set."""
-    while True:
-        await changed.wait()
+async def send_changes(websocket: WebSocket, prefixes: frozenset[str], interval: float) -> None:
+    """Send at most one change per `interval` seconds. A change meanwhile leaves `changed` set."""
+    notifier: RegionNotifier = websocket.state.notifier
+    pacer: NotificationPacer = websocket.state.pacer
+    with notifier.subscribe(prefixes) as changed:
+        # The app also fetches on this message, and after a restart all apps reconnect at once.
+        await pacer.acquire_slot(prefixes)
         changed.clear()
-        await websocket.send_json({"type": "regionsChanged"})
+        await websocket.send_json({"type": "subscribed"})
+        while True:
+            await changed.wait()
+            await pacer.acquire_slot(prefixes)
+            changed.clear()
+            await websocket.send_json({"type": "regionsChanged"})
+            await asyncio.sleep(interval)
+
+
+async def send_heartbeats(websocket: WebSocket, interval: float) -> None:
+    """The WebSocket API hides ping frames, so a client needs messages to detect a dead socket."""
+    while True:
         await asyncio.sleep(interval)
+        await websocket.send_json({"type": "heartbeat"})
 
 
 async def stream_changes(websocket: WebSocket, settings: Settings, engine: AsyncEngine) -> None:
-    subscription = await receive_subscription(websocket, settings, engine)
-    notifier: RegionNotifier = websocket.state.notifier
-    with notifier.subscribe(set(subscription.prefixes)) as changed:
-        await websocket.send_json({"type": "subscribed"})
+    device, subscription = await receive_subscription(websocket, settings, engine)
+    prefixes = frozenset(subscription.prefixes)
+    socket_limit: SocketLimit = websocket.state.socket_limit
+    with socket_limit.count_socket(device.id):
         async with asyncio.TaskGroup() as tasks:
             tasks.create_task(
-                send_changes(websocket, changed, settings.live_update_interval_seconds)
+                send_changes(websocket, prefixes, settings.live_update_interval_seconds)
             )
+            if subscription.heartbeat:
+                tasks.create_task(send_heartbeats(websocket, settings.live_heartbeat_seconds))
             # Later messages are ignored; reading them is how a disconnect is detected.
             while True:
                 await receive_message(websocket)

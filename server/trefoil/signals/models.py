@@ -1,7 +1,7 @@
 from datetime import date
 from uuid import UUID
 
-from sqlalchemy import PrimaryKeyConstraint, SmallInteger, Text
+from sqlalchemy import BigInteger, PrimaryKeyConstraint, SmallInteger, Text
 from sqlmodel import Field
 
 from trefoil.database import TableModel
@@ -27,13 +27,17 @@ class SignalCount(TableModel, table=True):
     __tablename__ = "signal_counts"
     # A cell's rows are scattered over the table, so the index holds their counts too.
     __table_args__ = (
-        PrimaryKeyConstraint("geohash5", "day", postgresql_include=COUNT_COLUMN_NAMES),
+        PrimaryKeyConstraint(
+            "geohash5", "day", postgresql_include=[*COUNT_COLUMN_NAMES, "garden_mask"]
+        ),
     )
 
-    # Byte order makes the cells of a prefix one contiguous range of the primary key.
+    # Byte order keeps the cells of a prefix on adjacent pages of the primary key.
     geohash5: str = Field(primary_key=True, sa_type=Text(collation="C"))
     day: date = Field(primary_key=True)
     healthy: int
     watch: int
     treat: int
     critical: int
+    # One bit per affected garden, and 0 after a week. An `integer` lacks the 32nd positive bit.
+    garden_mask: int = Field(sa_type=BigInteger, sa_column_kwargs={"server_default": "0"})

@@ -41,7 +41,7 @@ class RegionNotifier:
         await asyncio.wait([self.listener_task])
 
     @contextmanager
-    def subscribe(self, prefixes: set[str]) -> Iterator[asyncio.Event]:
+    def subscribe(self, prefixes: frozenset[str]) -> Iterator[asyncio.Event]:
         """Yield an event that is set whenever a cell under one of `prefixes` changes."""
         event = asyncio.Event()
         for prefix in prefixes:

@@ -8,7 +8,9 @@ from trefoil.dependencies import AppSettings, CurrentTime, DatabaseSession
 from trefoil.errors import InvalidFieldError, InvalidTokenError, RateLimitError, describe_errors
 from trefoil.rate_limits import RateLimit
 from trefoil.signals import repository
+from trefoil.signals.garden_mask import compute_garden_mask
 from trefoil.signals.notifications import publish_region_change
+from trefoil.signals.regions import list_region_counts
 from trefoil.signals.schemas import MAX_PREFIX_COUNT, GeohashPrefix, RegionCounts, SignalRecord
 
 router = APIRouter(tags=["signals"], responses=describe_errors(InvalidTokenError))
@@ -36,7 +38,8 @@ async def share_signal(
     )
     if await repository.insert_signal(session, signal):
         await limit.count_request(session, str(device.id), now)
-        await repository.increment_count(session, signal)
+        sender_mask = compute_garden_mask(settings.jwt_secret, device.id, signal.geohash5)
+        await repository.increment_count(session, signal, sender_mask, today)
         await publish_region_change(session, signal.geohash5)
         await session.commit()
 
@@ -50,4 +53,4 @@ async def get_regions(
     now: CurrentTime,
 ) -> list[RegionCounts]:
     """Return exact counts for today and the 29 days before it, for each cell under a prefix."""
-    return await repository.list_region_counts(session, prefixes, now.date())
+    return await list_region_counts(session, prefixes, now.date())

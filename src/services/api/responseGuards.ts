@@ -90,12 +90,16 @@ export const isDeviceToken = createObjectGuard<DeviceToken>({
   syncEpoch: isString,
 });
 
+const WEEK_COUNT = 4;
+const COUNT_FIELDS = { healthy: isNumber, watch: isNumber, treat: isNumber, critical: isNumber };
+
+const isWeekList = createArrayGuard(createObjectGuard<RegionCounts["weeks"][number]>(COUNT_FIELDS));
+
 export const isRegionList = createArrayGuard(
   createObjectGuard<RegionCounts>({
+    ...COUNT_FIELDS,
     geohash5: isString,
-    healthy: isNumber,
-    watch: isNumber,
-    treat: isNumber,
-    critical: isNumber,
+    weeks: (value) => isWeekList(value) && value.length === WEEK_COUNT,
+    affectedGardenCount: isNumber,
   }),
 );

@@ -1,0 +1,72 @@
+import asyncio
+
+import pytest
+
+from trefoil.signals.pacing import NotificationPacer
+
+CITY = frozenset({"gcpv"})
+VILLAGE = frozenset({"u4pr"})
+
+
+@pytest.fixture
+def sleep_durations(monkeypatch):
+    """Replace each sleep by one iteration of the event loop, and record its duration."""
+    durations = []
+    real_sleep = asyncio.sleep
+
+    async def record_sleep(duration):
+        durations.append(duration)
+        await real_sleep(0)
+
+    monkeypatch.setattr(asyncio, "sleep", record_sleep)
+    return durations
+
+
+def run_subscribers(pacer, areas, on_slot):
+    async def acquire_slot(index, area):
+        await pacer.acquire_slot(area)
+        on_slot(index)
+
+    async def acquire_all_slots():
+        await asyncio.gather(*(acquire_slot(index, area) for index, area in enumerate(areas)))
+
+    asyncio.run(acquire_all_slots())
+
+
+def test_slots_are_one_interval_apart_across_areas(sleep_durations):
+    slot_times = []
+
+    run_subscribers(
+        NotificationPacer(4),
+        [CITY, CITY, VILLAGE],
+        on_slot=lambda _index: slot_times.append(sum(sleep_durations)),
+    )
+
+    assert slot_times == [0.25, 0.5, 0.75]
+
+
+@pytest.mark.usefixtures("sleep_durations")
+def test_subscribers_of_one_area_are_served_in_order():
+    indexes = []
+
+    run_subscribers(NotificationPacer(4), [CITY] * 4, on_slot=indexes.append)
+
+    assert indexes == [0, 1, 2, 3]
+
+
+@pytest.mark.usefixtures("sleep_durations")
+def test_crowded_area_delays_another_area_by_one_slot():
+    indexes = []
+
+    run_subscribers(NotificationPacer(4), [CITY] * 400 + [VILLAGE], on_slot=indexes.append)
+
+    assert indexes[:3] == [0, 400, 1]
+
+
+@pytest.mark.usefixtures("sleep_durations")
+def test_lock_of_an_area_without_waiters_is_discarded():
+    pacer = NotificationPacer(4)
+
+    run_subscribers(pacer, [CITY, VILLAGE], on_slot=lambda _index: None)
+
+    assert len(pacer.locks_by_area) == 0
