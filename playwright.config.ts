@@ -1,6 +1,5 @@
 import { defineConfig } from "@playwright/test";
 
-import { DEMO_COORDINATES } from "./dev/demo/demoLocation";
 import { CAMERA_VIDEO_PATH } from "./e2e/support/cameraVideo";
 import { DEFAULT_VARIANT } from "./e2e/support/variants";
 import { getChromiumOptions } from "./scripts/chromium";
@@ -23,7 +22,7 @@ export default defineConfig({
     locale: "en-GB",
     timezoneId: "Europe/Copenhagen",
     permissions: ["camera", "geolocation"],
-    geolocation: { latitude: DEMO_COORDINATES.lat, longitude: DEMO_COORDINATES.lon, accuracy: 10 },
+    geolocation: { latitude: 57.64911, longitude: 10.40744, accuracy: 10 },
     actionTimeout: 15_000,
     screenshot: "only-on-failure",
   },

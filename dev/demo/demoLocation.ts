@@ -1,4 +1,4 @@
 import type { Coordinates } from "@/domain/geohash";
 
-/** In the region u4pru. */
-export const DEMO_COORDINATES: Coordinates = { lat: 57.64911, lon: 10.40744 };
+/** Kidlington, near Oxford, in the region gcpnf. */
+export const DEMO_COORDINATES: Coordinates = { lat: 51.8217, lon: -1.2886 };

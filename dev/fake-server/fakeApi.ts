@@ -63,9 +63,10 @@ export class FakeApi {
         const query = parseValue(schemas.changesQuerySchema, Object.fromEntries(searchParams));
         return journal.readChanges(query.cursor, query.limit);
       }
-      case "POST /signals":
-        getDevice();
-        return signals.addSignal(parseValue(schemas.signalSchema, body));
+      case "POST /signals": {
+        const { id } = getDevice();
+        return signals.addSignal(parseValue(schemas.signalSchema, body), id);
+      }
       case "GET /signals/regions":
         getDevice();
         return signals.countByRegion(

@@ -5,9 +5,12 @@ import { subscriptionSchema } from "./requestSchemas";
 
 const AUTH_TIMEOUT_MS = 5000;
 const UPDATE_INTERVAL_MS = 2000;
+const HEARTBEAT_INTERVAL_MS = 20_000;
+const MAX_SOCKETS_PER_DEVICE = 10;
 const POLICY_VIOLATION = 1008;
+const TRY_AGAIN_LATER = 1013;
 
-function streamChanges(socket: WebSocket, api: FakeApi, prefixes: string[]): void {
+function sendChanges(socket: WebSocket, api: FakeApi, prefixes: string[]): void {
   let timeoutId: ReturnType<typeof setTimeout> | undefined;
   let nextSendTime = 0;
 
@@ -28,17 +31,41 @@ function streamChanges(socket: WebSocket, api: FakeApi, prefixes: string[]): voi
   socket.send(JSON.stringify({ type: "subscribed" }));
 }
 
-export function serveLiveSocket(socket: WebSocket, api: FakeApi): void {
-  const timeoutId = setTimeout(() => socket.close(POLICY_VIOLATION), AUTH_TIMEOUT_MS);
-  socket.on("close", () => clearTimeout(timeoutId));
-  socket.once("message", (message: Buffer) => {
-    clearTimeout(timeoutId);
-    try {
-      const { accessToken, prefixes } = subscriptionSchema.validateSync(message.toString());
-      api.devices.authenticateToken(accessToken);
-      streamChanges(socket, api, prefixes);
-    } catch {
-      socket.close(POLICY_VIOLATION, "Invalid subscription");
+function sendHeartbeats(socket: WebSocket): void {
+  const message = JSON.stringify({ type: "heartbeat" });
+  const intervalId = setInterval(() => socket.send(message), HEARTBEAT_INTERVAL_MS);
+  socket.on("close", () => clearInterval(intervalId));
+}
+
+/** Unlike the real server, it does not pace the notifications of different sockets. */
+export function createLiveSocketHandler(api: FakeApi): (socket: WebSocket) => void {
+  const deviceIdsBySocket = new Map<WebSocket, string>();
+
+  function startSubscription(socket: WebSocket, message: string): void {
+    const { accessToken, prefixes, heartbeat } = subscriptionSchema.validateSync(message);
+    const { id } = api.devices.authenticateToken(accessToken);
+    const socketCount = [...deviceIdsBySocket.values()].filter((value) => value === id).length;
+    if (socketCount >= MAX_SOCKETS_PER_DEVICE) {
+      return socket.close(TRY_AGAIN_LATER, "Too many sockets");
     }
-  });
+    deviceIdsBySocket.set(socket, id);
+    sendChanges(socket, api, prefixes);
+    if (heartbeat) sendHeartbeats(socket);
+  }
+
+  return (socket) => {
+    const timeoutId = setTimeout(() => socket.close(POLICY_VIOLATION), AUTH_TIMEOUT_MS);
+    socket.on("close", () => {
+      clearTimeout(timeoutId);
+      deviceIdsBySocket.delete(socket);
+    });
+    socket.once("message", (message: Buffer) => {
+      clearTimeout(timeoutId);
+      try {
+        startSubscription(socket, message.toString());
+      } catch {
+        socket.close(POLICY_VIOLATION, "Invalid subscription");
+      }
+    });
+  };
 }

@@ -1,4 +1,13 @@
-import { array, mixed, number, object, string, type ObjectSchema, type StringSchema } from "yup";
+import {
+  array,
+  boolean,
+  mixed,
+  number,
+  object,
+  string,
+  type ObjectSchema,
+  type StringSchema,
+} from "yup";
 
 import { calculateConfidence, calculateStatus, getLeafSeverities } from "@/domain/checkResult";
 import { SEVERITIES, type Severity } from "@/domain/severity";
@@ -125,4 +134,5 @@ export const prefixesSchema = array(
 export const subscriptionSchema = object({
   accessToken: string().required(),
   prefixes: prefixesSchema,
+  heartbeat: boolean(),
 }).json();

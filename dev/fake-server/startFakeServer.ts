@@ -9,7 +9,7 @@ import type { HttpRequest } from "@/services/api/transport";
 
 import { FakeApi } from "./fakeApi";
 import { FAULTS_PATH, faultsSchema, type Faults } from "./faults";
-import { serveLiveSocket } from "./liveSocket";
+import { createLiveSocketHandler } from "./liveSocket";
 
 export interface FakeServer {
   url: string;
@@ -53,7 +53,7 @@ export async function startFakeServer({ port = 0, host = "127.0.0.1" } = {}): Pr
   const server = createServer(createApp(api, controls));
   await once(server.listen(port, host), "listening");
   const socketServer = new WebSocketServer({ server, path: "/signals/live" });
-  socketServer.on("connection", (socket) => serveLiveSocket(socket, api));
+  socketServer.on("connection", createLiveSocketHandler(api));
 
   const address = server.address();
   if (address === null || typeof address === "string") throw new Error("server has no TCP port");
