@@ -28,3 +28,8 @@ test.each([
   const check = { status: Severity.Watch, checkedAt: CHECKED_AT };
   expect(calculateDueState(check, getDayInJune(day))).toEqual(expected);
 });
+
+test("a check dated after today is due now", () => {
+  const check = { status: Severity.Healthy, checkedAt: CHECKED_AT };
+  expect(calculateDueState(check, getDayInJune(9))).toEqual({ type: "due" });
+});

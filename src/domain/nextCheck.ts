@@ -1,7 +1,9 @@
 import { addDays } from "date-fns/addDays";
 import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
+import { endOfDay } from "date-fns/endOfDay";
 import { startOfDay } from "date-fns/startOfDay";
 
+import { isDatedInFuture } from "./futureDates";
 import type { Check, Timestamp } from "./records";
 import { Severity } from "./severity";
 import { formatCount } from "./text";
@@ -33,6 +35,8 @@ export function calculateNextCheckWindow({ status, checkedAt }: CheckSummary): N
 }
 
 export function calculateDueState(check: CheckSummary, today: Timestamp): DueState {
+  // Its real date is unknown, so nothing says that the next check can wait.
+  if (isDatedInFuture(check, endOfDay(today).getTime())) return { type: "due" };
   const { firstDay, lastDay } = calculateNextCheckWindow(check);
   const daysUntilDue = differenceInCalendarDays(firstDay, today);
   if (daysUntilDue > 0) return { type: "upcoming", dayCount: daysUntilDue };

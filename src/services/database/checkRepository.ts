@@ -1,4 +1,4 @@
-import { eq, type SQL } from "drizzle-orm";
+import { eq } from "drizzle-orm";
 
 import { calculateConfidence, calculateStatus, type LeafSeverities } from "@/domain/checkResult";
 import { encodeGeohash, type Coordinates } from "@/domain/geohash";
@@ -8,10 +8,10 @@ import type { Symptom } from "@/domain/symptoms";
 import { checkNoteSchema } from "@/domain/validation";
 
 import {
-  matchChecksBefore,
   selectChecks,
   selectChecksWithPhotos,
   type CheckCursor,
+  type CheckFilter,
 } from "./checkSelection";
 import type { Session } from "./database";
 import { deleteChecks } from "./deletion";
@@ -47,9 +47,9 @@ export interface CheckRepository {
   deleteCheck: (id: string) => Promise<void>;
   getCheck: (id: string) => Promise<CheckWithPhotos | null>;
   getPreviousCheck: (check: CheckCursor & { plantId: string }) => Promise<CheckWithPhotos | null>;
-  /** Newest first. */
+  /** Newest first, and then those dated in the future. */
   listChecks: (plantId: string, cursor?: CheckCursor | null, limit?: number) => Promise<CheckPage>;
-  /** Newest first, without photos. Without `plantId`, the checks of every plant. */
+  /** In the same order, without photos. Without `plantId`, the checks of every plant. */
   listAllChecks: (plantId?: string) => Promise<Check[]>;
 }
 
@@ -98,9 +98,13 @@ async function insertPhotos(
 export function createCheckRepository(context: RepositoryContext): CheckRepository {
   const { database, clock, createId, photoFiles, settings } = context;
 
-  const findCheck = (condition: SQL | undefined): Promise<CheckWithPhotos | null> =>
+  const findCheck = (filter: CheckFilter): Promise<CheckWithPhotos | null> =>
     database.read(async (session) => {
-      const [check] = await selectChecksWithPhotos(session, condition, 1);
+      const [check] = await selectChecksWithPhotos(
+        session,
+        { ...filter, limit: 1 },
+        clock.getTime(),
+      );
       return check ?? null;
     });
 
@@ -126,7 +130,7 @@ export function createCheckRepository(context: RepositoryContext): CheckReposito
 
     attachPhotos: async (id, photos) => {
       const isAttached = await database.write(async (session) => {
-        const [check] = await selectChecks(session, eq(checks.id, id));
+        const [check] = await selectChecks(session, { id }, clock.getTime());
         if (!check) return false;
         await session.delete(leafPhotos).where(eq(leafPhotos.checkId, id));
         await insertPhotos(session, check, photos);
@@ -135,12 +139,13 @@ export function createCheckRepository(context: RepositoryContext): CheckReposito
       if (!isAttached) await photoFiles.deleteFiles(photos.map((photo) => photo.path));
     },
 
-    updateCheckNote: (id, note) =>
+    updateCheckNote: (id, input) =>
       database.write(async (session) => {
         await requireLiveRow(session, checks, id);
+        const note = parseNote(input);
         await session
           .update(checks)
-          .set({ note: parseNote(note), ...getEditValues(checks, clock.getTime()) })
+          .set({ note, ...getEditValues(checks, clock.getTime()) })
           .where(eq(checks.id, id));
       }),
 
@@ -151,14 +156,14 @@ export function createCheckRepository(context: RepositoryContext): CheckReposito
       await photoFiles.deleteFiles(photoPaths);
     },
 
-    getCheck: (id) => findCheck(eq(checks.id, id)),
+    getCheck: (id) => findCheck({ id }),
 
-    getPreviousCheck: (check) => findCheck(matchChecksBefore(check.plantId, check)),
+    getPreviousCheck: (check) => findCheck({ plantId: check.plantId, cursor: check }),
 
     listChecks: (plantId, cursor = null, limit = PAGE_SIZE) =>
       database.read(async (session) => {
-        const condition = matchChecksBefore(plantId, cursor);
-        const rows = await selectChecksWithPhotos(session, condition, limit + 1);
+        const filter = { plantId, cursor, limit: limit + 1 };
+        const rows = await selectChecksWithPhotos(session, filter, clock.getTime());
         const lastCheck = rows.length > limit ? rows[limit - 1] : undefined;
         return {
           checks: rows.slice(0, limit),
@@ -167,8 +172,6 @@ export function createCheckRepository(context: RepositoryContext): CheckReposito
       }),
 
     listAllChecks: (plantId) =>
-      database.read((session) =>
-        selectChecks(session, plantId === undefined ? undefined : eq(checks.plantId, plantId)),
-      ),
+      database.read((session) => selectChecks(session, { plantId }, clock.getTime())),
   };
 }

@@ -1,7 +1,19 @@
-import { and, desc, eq, exists, isNull, sql, type SQL } from "drizzle-orm";
+import {
+  and,
+  desc,
+  eq,
+  exists,
+  isNull,
+  lte,
+  sql,
+  type Column,
+  type SQL,
+  type SQLWrapper,
+} from "drizzle-orm";
 import { alias } from "drizzle-orm/sqlite-core";
 
-import type { GardenPlant, SyncStatus } from "@/domain/records";
+import { getMaxPlausibleTime } from "@/domain/futureDates";
+import type { GardenPlant, SyncStatus, Timestamp } from "@/domain/records";
 
 import type { Session } from "./database";
 import { careNotes, checks, leafPhotos, plants } from "./schema";
@@ -31,21 +43,34 @@ function matchAnyRecord(session: Session, syncStatus: SyncStatus): SQL {
   return sql`${eq(plants.syncStatus, syncStatus)} or ${matchChecks} or ${matchNotes}`;
 }
 
-/** Every subquery is one index seek a plant, so the cost does not depend on the check count. */
-export function selectGardenPlants(session: Session): Promise<GardenPlant[]> {
+/** A row dated after `time` is selected only if there is no other, because its date is wrong. */
+function selectLatest(
+  checkedAt: Column,
+  time: Timestamp,
+  buildQuery: (timeRange?: SQL) => SQLWrapper,
+): SQL<string | null> {
+  return sql`coalesce(${buildQuery(lte(checkedAt, getMaxPlausibleTime(time)))}, ${buildQuery()})`;
+}
+
+/** Every subquery is one index seek per plant, so the cost does not depend on the check count. */
+export function selectGardenPlants(session: Session, time: Timestamp): Promise<GardenPlant[]> {
   const latestCheck = alias(checks, "latest_check");
-  const latestCheckId = session
-    .select({ id: checks.id })
-    .from(checks)
-    .where(and(eq(checks.plantId, plants.id), isNull(checks.deletedAt)))
-    .orderBy(desc(checks.checkedAt), desc(checks.id))
-    .limit(1);
-  const latestPhotoPath = session
-    .select({ path: leafPhotos.path })
-    .from(leafPhotos)
-    .where(eq(leafPhotos.plantId, plants.id))
-    .orderBy(desc(leafPhotos.checkedAt), desc(leafPhotos.severity))
-    .limit(1);
+  const latestCheckId = selectLatest(checks.checkedAt, time, (timeRange) =>
+    session
+      .select({ id: checks.id })
+      .from(checks)
+      .where(and(eq(checks.plantId, plants.id), isNull(checks.deletedAt), timeRange))
+      .orderBy(desc(checks.checkedAt), desc(checks.id))
+      .limit(1),
+  );
+  const latestPhotoPath = selectLatest(leafPhotos.checkedAt, time, (timeRange) =>
+    session
+      .select({ path: leafPhotos.path })
+      .from(leafPhotos)
+      .where(and(eq(leafPhotos.plantId, plants.id), timeRange))
+      .orderBy(desc(leafPhotos.checkedAt), desc(leafPhotos.severity))
+      .limit(1),
+  );
   const latestNote = session
     .select({ text: careNotes.text })
     .from(careNotes)
@@ -57,7 +82,7 @@ export function selectGardenPlants(session: Session): Promise<GardenPlant[]> {
     .select({
       ...PLANT_COLUMNS,
       latestCheck: { status: latestCheck.status, checkedAt: latestCheck.checkedAt },
-      latestPhotoPath: sql<string | null>`${latestPhotoPath}`,
+      latestPhotoPath,
       latestNote: sql<string | null>`${latestNote}`,
       overallSyncStatus: sql<SyncStatus>`case
         when ${matchAnyRecord(session, "failed")} then 'failed'

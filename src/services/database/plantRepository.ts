@@ -11,14 +11,15 @@ import {
   getEditValues,
   getTombstoneValues,
   matchLiveRow,
-  requireLiveRow,
+  MissingRowError,
   type ChildTable,
 } from "./syncedRows";
 
 export interface PlantRepository {
   /** Returns the new plant's id. */
   createPlant: (values: PlantFormValues) => Promise<string>;
-  updatePlant: (id: string, values: PlantFormValues) => Promise<void>;
+  /** Writes the fields in `changes` only, so that the others keep what sync stored meanwhile. */
+  updatePlant: (id: string, changes: Partial<PlantFormValues>) => Promise<void>;
   /** Also deletes the plant's checks, care notes, photos, draft and unsent signals. */
   deletePlant: (id: string) => Promise<void>;
   getPlant: (id: string) => Promise<Plant | null>;
@@ -47,9 +48,18 @@ export function createPlantRepository(context: RepositoryContext): PlantReposito
         return id;
       }),
 
-    updatePlant: (id, values) =>
+    updatePlant: (id, changes) =>
       database.write(async (session) => {
-        await requireLiveRow(session, plants, id);
+        const [plant] = await session.select().from(plants).where(matchLiveRow(plants, id));
+        if (!plant) throw new MissingRowError(id);
+        if (Object.keys(changes).length === 0) return;
+        const { name, species, locationLabel } = plant;
+        const values = {
+          name,
+          species: species ?? "",
+          locationLabel: locationLabel ?? "",
+          ...changes,
+        };
         await session
           .update(plants)
           .set({ ...parseFormValues(values), ...getEditValues(plants, clock.getTime()) })
@@ -84,6 +94,7 @@ export function createPlantRepository(context: RepositoryContext): PlantReposito
         return { checkCount: await countRows(checks), careNoteCount: await countRows(careNotes) };
       }),
 
-    listGardenPlants: () => database.read(selectGardenPlants),
+    listGardenPlants: () =>
+      database.read((session) => selectGardenPlants(session, clock.getTime())),
   };
 }

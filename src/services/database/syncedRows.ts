@@ -50,11 +50,17 @@ export async function hasLiveRow(
   return rows.length > 0;
 }
 
-/** Throws if the row is gone, for example because sync deleted it while a form was open. */
+/** The row is gone, for example because sync deleted it while a form was open. */
+export class MissingRowError extends Error {
+  constructor(id: string) {
+    super(`no live row has the id ${id}`);
+  }
+}
+
 export async function requireLiveRow(
   session: Session,
   table: SyncedTable,
   id: string,
 ): Promise<void> {
-  if (!(await hasLiveRow(session, table, id))) throw new Error(`no live row has the id ${id}`);
+  if (!(await hasLiveRow(session, table, id))) throw new MissingRowError(id);
 }
