@@ -2,16 +2,23 @@ import { decode, encode } from "ngeohash";
 
 import { calculateDistanceKm } from "./distance";
 import { REGION_PRECISION, type Coordinates } from "./geohash";
+import type { Bounds, Town } from "./towns";
 
-/** The centre of the regional signals: the device's cell, or a prefix that the user typed. */
+/** The centre of the regional signals: the device's cell, or one that the user chose. */
 export interface Area {
   source: "device" | "typed";
   /** 3 to 5 characters. */
   geohash: string;
+  /** The town that the user chose, which need not be the one nearest to the cell's centre. */
+  town?: Town;
 }
 
 /** The finest precision in a region query: a cell of up to 40 by 20 km. */
 const QUERY_PRECISION = 4;
+
+export function createTownArea(town: Town): Area {
+  return { source: "typed", geohash: encode(town.lat, town.lon, REGION_PRECISION), town };
+}
 
 export function getCellCenter(geohash: string): Coordinates {
   const { latitude, longitude } = decode(geohash);
@@ -24,7 +31,7 @@ export function getCenterCell(geohash: string): string {
   return encode(lat, lon, REGION_PRECISION);
 }
 
-function wrapLongitude(lon: number): number {
+export function wrapLongitude(lon: number): number {
   return ((lon + 540) % 360) - 180;
 }
 
@@ -56,6 +63,26 @@ export function getQueryPrefix(geohash: string): string {
 export function getNeighborPrefixes(geohash: string): string[] {
   if (geohash.length < QUERY_PRECISION) return [geohash];
   return getCellGrid(getQueryPrefix(geohash), 3, 3).flat();
+}
+
+/**
+ * Returns the bounds of `geohash` and of `ringCount` rings of cells around it. They end at a pole,
+ * and their longitudes continue past ±180.
+ */
+export function getCellBounds(geohash: string, ringCount = 0): Bounds {
+  const { latitude, longitude, error } = decode(geohash);
+  const sideCellCount = 1 + 2 * ringCount;
+  return {
+    south: Math.max(latitude - sideCellCount * error.latitude, -90),
+    west: longitude - sideCellCount * error.longitude,
+    north: Math.min(latitude + sideCellCount * error.latitude, 90),
+    east: longitude + sideCellCount * error.longitude,
+  };
+}
+
+/** Returns the bounds of `getNeighborPrefixes(geohashPrefix)`. */
+export function getQueryBounds(geohashPrefix: string): Bounds {
+  return getCellBounds(geohashPrefix, geohashPrefix.length < QUERY_PRECISION ? 0 : 1);
 }
 
 /** A cell's height is the same everywhere, and its width shrinks towards the poles. */

@@ -6,6 +6,9 @@ const EARTH_RADIUS_KM = 6371;
 const KILOMETERS_PER_UNIT: Record<DistanceUnit, number> = { km: 1, mi: 1.609344 };
 const RADIANS_PER_DEGREE = Math.PI / 180;
 
+/** The length of one degree of latitude. */
+export const KILOMETERS_PER_DEGREE = EARTH_RADIUS_KM * RADIANS_PER_DEGREE;
+
 /** Clockwise from north, 45° apart. */
 export const COMPASS_DIRECTIONS = [
   "north",
@@ -43,6 +46,10 @@ export function calculateDirection(origin: Coordinates, target: Coordinates): Co
   const { east, north } = getLocalVector(origin, target);
   const bearingDegrees = Math.atan2(east, north) / RADIANS_PER_DEGREE;
   return COMPASS_DIRECTIONS.at(Math.round(bearingDegrees / 45)) ?? "north";
+}
+
+export function convertToKilometers(distance: number, unit: DistanceUnit): number {
+  return distance * KILOMETERS_PER_UNIT[unit];
 }
 
 /** Returns a whole number of `unit`, or one significant digit of a value under 1. */

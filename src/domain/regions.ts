@@ -1,72 +1,103 @@
 import { getCellCenter } from "./cells";
 import { calculateDirection, calculateDistanceKm, type CompassDirection } from "./distance";
-import type { Timestamp } from "./records";
 import { SEVERITIES, Severity, type SeverityCounts } from "./severity";
 
-export interface RegionCounts {
-  geohash5: string;
+export interface StatusCounts {
   healthy: number;
   watch: number;
   treat: number;
   critical: number;
 }
 
-/** The response for `geohashPrefix` and its neighbours, as the cache stores it. */
-export interface RegionSnapshot {
-  geohashPrefix: string;
-  fetchedAt: Timestamp;
-  groups: RegionCounts[];
+/** One cell's counts of 30 days, as the API returns them. */
+export interface RegionCounts extends StatusCounts {
+  geohash5: string;
 }
 
-interface RegionPosition {
+export interface RegionPosition {
   geohash: string;
   distanceKm: number;
   /** Null for the centre cell. */
   direction: CompassDirection | null;
 }
 
-export interface CountedRegion extends RegionPosition {
+export interface CountedGroup {
   type: "counted";
   counts: SeverityCounts;
   total: number;
 }
 
-/** A "small" region has no counts, so nothing that is derived from it can reveal them. */
-export type Region = CountedRegion | (RegionPosition & { type: "small" | "empty" });
+/** A "small" group has no counts, so nothing that is derived from it can reveal them. */
+export type VisibleGroup = CountedGroup | { type: "small" | "empty" };
+
+export type Region = RegionPosition & VisibleGroup;
+export type CountedRegion = RegionPosition & CountedGroup;
 
 export const MIN_GROUP_SIZE = 3;
 
-const NO_COUNTS = { healthy: 0, watch: 0, treat: 0, critical: 0 };
+export const NO_COUNTS: StatusCounts = { healthy: 0, watch: 0, treat: 0, critical: 0 };
 
-function createRegion(centerCell: string, group: RegionCounts): Region {
-  const { geohash5: geohash, healthy, watch, treat, critical } = group;
+export function countChecks({ healthy, watch, treat, critical }: StatusCounts): number {
+  return healthy + watch + treat + critical;
+}
+
+/** A check is affected if its status is Treat or Critical. */
+export function countAffectedChecks({ treat, critical }: StatusCounts): number {
+  return treat + critical;
+}
+
+export function sumCounts(countsList: StatusCounts[]): StatusCounts {
+  return countsList.reduce(
+    (sum, counts) => ({
+      healthy: sum.healthy + counts.healthy,
+      watch: sum.watch + counts.watch,
+      treat: sum.treat + counts.treat,
+      critical: sum.critical + counts.critical,
+    }),
+    NO_COUNTS,
+  );
+}
+
+export function createVisibleGroup(statusCounts: StatusCounts): VisibleGroup {
+  const total = countChecks(statusCounts);
+  if (total < MIN_GROUP_SIZE) return { type: total === 0 ? "empty" : "small" };
+  const counts = {
+    [Severity.Healthy]: statusCounts.healthy,
+    [Severity.Watch]: statusCounts.watch,
+    [Severity.Treat]: statusCounts.treat,
+    [Severity.Critical]: statusCounts.critical,
+  };
+  return { type: "counted", counts, total };
+}
+
+export function getRegionPosition(centerCell: string, geohash: string): RegionPosition {
   const origin = getCellCenter(centerCell);
   const target = getCellCenter(geohash);
-  const position = {
+  return {
     geohash,
     distanceKm: calculateDistanceKm(origin, target),
     direction: geohash === centerCell ? null : calculateDirection(origin, target),
   };
-  const total = healthy + watch + treat + critical;
-  if (total < MIN_GROUP_SIZE) return { ...position, type: total === 0 ? "empty" : "small" };
-  const counts = {
-    [Severity.Healthy]: healthy,
-    [Severity.Watch]: watch,
-    [Severity.Treat]: treat,
-    [Severity.Critical]: critical,
-  };
-  return { ...position, type: "counted", counts, total };
 }
 
-/** Returns the centre cell, even without signals, and then the other groups by distance. */
+/** Orders by distance, and equal distances by geohash. */
+export function comparePositions(first: RegionPosition, second: RegionPosition): number {
+  return first.distanceKm - second.distanceKm || (first.geohash < second.geohash ? -1 : 1);
+}
+
+/** Returns the centre cell, even without signals, and then the cells with signals by distance. */
 export function listRegions(centerCell: string, groups: RegionCounts[]): Region[] {
-  const hasCenterGroup = groups.some(({ geohash5 }) => geohash5 === centerCell);
-  return (hasCenterGroup ? groups : [{ geohash5: centerCell, ...NO_COUNTS }, ...groups])
-    .map((group) => createRegion(centerCell, group))
-    .sort((a, b) => a.distanceKm - b.distanceKm || (a.geohash < b.geohash ? -1 : 1));
+  const centerGroup = groups.find(({ geohash5 }) => geohash5 === centerCell);
+  const otherGroups = groups.filter((group) => group !== centerGroup && countChecks(group) > 0);
+  return [centerGroup ?? { geohash5: centerCell, ...NO_COUNTS }, ...otherGroups]
+    .map((group) => ({
+      ...getRegionPosition(centerCell, group.geohash5),
+      ...createVisibleGroup(group),
+    }))
+    .sort(comparePositions);
 }
 
-export function countAtOrAbove({ counts }: CountedRegion, minSeverity: Severity): number {
+export function countAtOrAbove({ counts }: CountedGroup, minSeverity: Severity): number {
   return SEVERITIES.filter((severity) => severity >= minSeverity).reduce<number>(
     (sum, severity) => sum + counts[severity],
     0,

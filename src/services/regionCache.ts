@@ -1,16 +1,19 @@
 import { Mutex } from "async-mutex";
-import { array, mixed, number, object, string, type Schema } from "yup";
+import type { Schema } from "yup";
 
 import type { Area } from "@/domain/cells";
-import type { RegionSnapshot } from "@/domain/regions";
+import { isCellCovered, type RegionSnapshot } from "@/domain/regionSnapshot";
 
-import { isRegionList } from "./api/responseGuards";
 import type { KeyValueStore } from "./platform/keyValueStore";
+import { areaListSchema, areaSchema, snapshotListSchema } from "./regionCacheSchemas";
 
 export interface RegionCache {
   getArea: () => Promise<Area | null>;
+  /** An area that the user chose also becomes the first of the recent ones. */
   saveArea: (area: Area, generation?: number) => Promise<void>;
-  getSnapshot: (geohashPrefix: string) => Promise<RegionSnapshot | null>;
+  listRecentAreas: () => Promise<Area[]>;
+  /** Returns the most recently saved response whose query included `cell`. */
+  findSnapshot: (cell: string) => Promise<RegionSnapshot | null>;
   /** Keeps the `MAX_SNAPSHOT_COUNT` most recently saved prefixes. */
   saveSnapshot: (snapshot: RegionSnapshot, generation?: number) => Promise<void>;
   /**
@@ -24,23 +27,8 @@ export interface RegionCache {
 const AREA_KEY = "signalsArea";
 const SNAPSHOTS_KEY = "regionCache";
 const MAX_SNAPSHOT_COUNT = 5;
-
-const areaSchema: Schema<Area> = object({
-  source: string<Area["source"]>().oneOf(["device", "typed"]).required(),
-  geohash: string().required(),
-})
-  .json()
-  .required();
-
-const snapshotsSchema: Schema<RegionSnapshot[]> = array(
-  object({
-    geohashPrefix: string().required(),
-    fetchedAt: number().required(),
-    groups: mixed(isRegionList).required(),
-  }),
-)
-  .json()
-  .required();
+const RECENT_AREAS_KEY = "recentSignalsAreas";
+const MAX_RECENT_AREA_COUNT = 5;
 
 export function createRegionCache(keyValueStore: KeyValueStore): RegionCache {
   const writeMutex = new Mutex();
@@ -53,7 +41,17 @@ export function createRegionCache(keyValueStore: KeyValueStore): RegionCache {
   }
 
   async function listSnapshots(): Promise<RegionSnapshot[]> {
-    return (await readValue(SNAPSHOTS_KEY, snapshotsSchema)) ?? [];
+    return (await readValue(SNAPSHOTS_KEY, snapshotListSchema)) ?? [];
+  }
+
+  async function listRecentAreas(): Promise<Area[]> {
+    return (await readValue(RECENT_AREAS_KEY, areaListSchema)) ?? [];
+  }
+
+  async function addRecentArea(area: Area): Promise<void> {
+    const otherAreas = (await listRecentAreas()).filter(({ geohash }) => geohash !== area.geohash);
+    const areas = [area, ...otherAreas].slice(0, MAX_RECENT_AREA_COUNT);
+    await keyValueStore.setItem(RECENT_AREAS_KEY, JSON.stringify(areas));
   }
 
   function runWrite(generation: number, writeValue: () => Promise<void>): Promise<void> {
@@ -66,10 +64,16 @@ export function createRegionCache(keyValueStore: KeyValueStore): RegionCache {
     getArea: () => readValue(AREA_KEY, areaSchema),
 
     saveArea: (area, generation = currentGeneration) =>
-      runWrite(generation, () => keyValueStore.setItem(AREA_KEY, JSON.stringify(area))),
+      runWrite(generation, async () => {
+        await keyValueStore.setItem(AREA_KEY, JSON.stringify(area));
+        if (area.source === "typed") await addRecentArea(area);
+      }),
 
-    getSnapshot: async (geohashPrefix) =>
-      (await listSnapshots()).find((snapshot) => snapshot.geohashPrefix === geohashPrefix) ?? null,
+    listRecentAreas,
+
+    findSnapshot: async (cell) =>
+      (await listSnapshots()).find(({ geohashPrefix }) => isCellCovered(geohashPrefix, cell)) ??
+      null,
 
     saveSnapshot: (snapshot, generation = currentGeneration) =>
       runWrite(generation, async () => {
@@ -85,6 +89,7 @@ export function createRegionCache(keyValueStore: KeyValueStore): RegionCache {
     clear: () =>
       writeMutex.runExclusive(async () => {
         await keyValueStore.removeItem(AREA_KEY);
+        await keyValueStore.removeItem(RECENT_AREAS_KEY);
         await keyValueStore.removeItem(SNAPSHOTS_KEY);
         currentGeneration += 1;
       }),

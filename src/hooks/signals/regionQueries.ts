@@ -1,8 +1,8 @@
 import { useQuery, type QueryClient, type UseQueryResult } from "@tanstack/react-query";
 
 import { useServices } from "@/contexts/ServicesContext";
-import { getNeighborPrefixes } from "@/domain/cells";
-import type { RegionSnapshot } from "@/domain/regions";
+import { getCenterCell, getNeighborPrefixes } from "@/domain/cells";
+import type { RegionSnapshot } from "@/domain/regionSnapshot";
 
 interface FetchedSnapshot extends RegionSnapshot {
   /** False if the cache could not be written, as on a full disk. */
@@ -17,7 +17,7 @@ export function useCachedSnapshot(geohashPrefix: string): UseQueryResult<RegionS
   const { regionCache } = useServices();
   return useQuery({
     queryKey: ["signals", "cache", geohashPrefix],
-    queryFn: () => regionCache.getSnapshot(geohashPrefix),
+    queryFn: () => regionCache.findSnapshot(getCenterCell(geohashPrefix)),
   });
 }
 
@@ -25,16 +25,19 @@ export function useFetchedSnapshot(
   geohashPrefix: string,
   isEnabled: boolean,
 ): UseQueryResult<FetchedSnapshot> {
-  const { api, regionCache } = useServices();
+  const { api, clock, regionCache, reportError } = useServices();
   return useQuery({
     queryKey: getSnapshotKey(geohashPrefix),
     queryFn: async ({ signal }) => {
       const generation = regionCache.getGeneration();
       const groups = await api.getRegions(getNeighborPrefixes(geohashPrefix), signal);
-      const snapshot = { geohashPrefix, fetchedAt: Date.now(), groups };
+      const snapshot = { geohashPrefix, fetchedAt: clock.getTime(), groups };
       const isCached = await regionCache.saveSnapshot(snapshot, generation).then(
         () => true,
-        () => false,
+        (error: unknown) => {
+          reportError("saveSnapshot", error);
+          return false;
+        },
       );
       return { ...snapshot, isCached };
     },

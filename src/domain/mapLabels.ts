@@ -1,0 +1,127 @@
+import {
+  areOverlapping,
+  createCenteredRectangle,
+  expandRectangle,
+  isInsideCanvas,
+  type Point,
+  type Rectangle,
+  type Size,
+} from "./rectangles";
+
+export interface LabelRequest {
+  text: string;
+  anchor: Point;
+}
+
+export interface MapLabel extends LabelRequest {
+  box: Rectangle;
+}
+
+export interface Obstacle {
+  box: Rectangle;
+  /** Whether a leading label may take its space, if it has no free position. */
+  isCoverable: boolean;
+}
+
+export interface LabelCanvas {
+  size: Size;
+  fontSize: number;
+  obstacles: Obstacle[];
+  /** Lines that a label crosses only if it has no other position. */
+  lines: Rectangle[];
+}
+
+const MAX_LABEL_COUNT = 12;
+/** In a city every cell has a mark, and a map that gave way to all of them would have no names. */
+const LEADING_LABEL_COUNT = 5;
+const LABEL_SPACING = 9;
+const ANCHOR_SIZE = { width: 6, height: 6 };
+const ANCHOR_GAP = 4;
+const EDGE_MARGIN = 6;
+const LINE_HEIGHT_RATIO = 1.1;
+
+/** Upper bounds of the advance widths of Inter SemiBold, in em. SVG text cannot be measured first. */
+const CHARACTER_WIDTHS: [RegExp, number][] = [
+  [/[ijlI .,'’‘]/, 0.3],
+  [/[frt()/-]/, 0.44],
+  [/[mwMWæœÆŒ]/, 0.98],
+  [/\p{Lu}/u, 0.76],
+];
+const DEFAULT_CHARACTER_WIDTH = 0.62;
+
+function estimateTextSize(text: string, fontSize: number): Size {
+  const widthInEm = Array.from(text).reduce(
+    (sum, character) =>
+      sum +
+      (CHARACTER_WIDTHS.find(([pattern]) => pattern.test(character))?.[1] ??
+        DEFAULT_CHARACTER_WIDTH),
+    0,
+  );
+  return { width: widthInEm * fontSize, height: LINE_HEIGHT_RATIO * fontSize };
+}
+
+export function createAnchorBox(anchor: Point): Rectangle {
+  return createCenteredRectangle(anchor, ANCHOR_SIZE);
+}
+
+/** Returns the positions around `anchor`, the most legible first. */
+function listCandidateBoxes({ x, y }: Point, size: Size): Rectangle[] {
+  const dx = size.width / 2 + ANCHOR_GAP;
+  const dy = size.height / 2 + ANCHOR_GAP;
+  const cornerDx = size.width / 2 - ANCHOR_GAP;
+  const offsets: [number, number][] = [
+    [0, -dy],
+    [0, dy],
+    [dx, 0],
+    [-dx, 0],
+    [cornerDx, -dy],
+    [-cornerDx, -dy],
+    [cornerDx, dy],
+    [-cornerDx, dy],
+    [0, -dy - 2 * ANCHOR_GAP],
+    [0, dy + 2 * ANCHOR_GAP],
+  ];
+  return offsets.map(([offsetX, offsetY]) =>
+    createCenteredRectangle({ x: x + offsetX, y: y + offsetY }, size),
+  );
+}
+
+function findLabelBox(
+  { text, anchor }: LabelRequest,
+  placedLabels: MapLabel[],
+  { size, fontSize, obstacles, lines }: LabelCanvas,
+): Rectangle | undefined {
+  const isLeading = placedLabels.length < LEADING_LABEL_COUNT;
+  const reservedBoxes = placedLabels
+    .flatMap((label) => [label.box, createAnchorBox(label.anchor)])
+    .map((box) => expandRectangle(box, LABEL_SPACING));
+  const anchorBox = createAnchorBox(anchor);
+  if (!isInsideCanvas(expandRectangle(anchorBox, ANCHOR_GAP), size)) return undefined;
+  if (reservedBoxes.some((box) => areOverlapping(box, anchorBox))) return undefined;
+
+  const [best] = listCandidateBoxes(anchor, estimateTextSize(text, fontSize))
+    .filter((box) => isInsideCanvas(expandRectangle(box, EDGE_MARGIN), size))
+    .filter((box) => !reservedBoxes.some((reservedBox) => areOverlapping(box, reservedBox)))
+    .map((box) => ({
+      box,
+      covered: obstacles.filter((obstacle) => areOverlapping(box, obstacle.box)),
+      crossingCount: lines.filter((line) => areOverlapping(box, line)).length,
+    }))
+    .filter(({ covered }) => covered.every(({ isCoverable }) => isLeading && isCoverable))
+    .sort(
+      (first, second) =>
+        first.covered.length - second.covered.length || first.crossingCount - second.crossingCount,
+    );
+  return best?.box;
+}
+
+/** Places `requests` greedily, in their order, and leaves out those that have no room. */
+export function placeLabels(requests: LabelRequest[], canvas: LabelCanvas): MapLabel[] {
+  const labels: MapLabel[] = [];
+  for (const request of requests) {
+    const box = findLabelBox(request, labels, canvas);
+    if (box) labels.push({ ...request, box });
+    if (labels.length === MAX_LABEL_COUNT) break;
+  }
+  return labels;
+}

@@ -1,0 +1,157 @@
+import {
+  getCellBounds,
+  getCellCenter,
+  getCenterCell,
+  getQueryBounds,
+  getQueryPrefix,
+} from "./cells";
+import { createAnchorBox, placeLabels, type MapLabel } from "./mapLabels";
+import { projectBounds, projectPoint, type MapProjection } from "./mapProjection";
+import {
+  areOverlapping,
+  calculateDistanceToRectangle,
+  containsRectangle,
+  createCenteredRectangle,
+  expandRectangle,
+  getRectangleCenter,
+  isInsideCanvas,
+  type Point,
+  type Rectangle,
+} from "./rectangles";
+import { listOutlinedBlocks, type RegionAlert } from "./regionAlert";
+import { calculateMedianSeverity, type Region } from "./regions";
+import { Severity } from "./severity";
+import type { Bounds, Town } from "./towns";
+
+export interface MapContent {
+  centerCell: string;
+  /** What the response covers. Nothing is known outside it. */
+  queryBounds: Bounds;
+  regions: Region[];
+  alert: RegionAlert | null;
+}
+
+export type MapZoom = "near" | "wide";
+
+export interface MapCell {
+  region: Region;
+  box: Rectangle;
+}
+
+export interface MapMark {
+  severity: Severity;
+  box: Rectangle;
+}
+
+export interface MapLayout {
+  queryBox: Rectangle;
+  /** Whether more than a thin margin of the map lies outside `queryBox`. */
+  hasOutside: boolean;
+  centerBox: Rectangle;
+  alertBoxes: Rectangle[];
+  cells: MapCell[];
+  marks: MapMark[];
+  labels: MapLabel[];
+  townDots: Point[];
+}
+
+const MAX_MARK_SIZE = 21;
+/** A mark grows with the logarithm of its total, up to this one. */
+const FULL_SIZE_TOTAL = 30;
+/** Half of the smallest target size, since a cell can be narrower than a finger. */
+const MAX_TAP_DISTANCE = 22;
+
+export function createBlankMapContent(geohash: string): MapContent {
+  const queryBounds = getQueryBounds(getQueryPrefix(geohash));
+  return { centerCell: getCenterCell(geohash), queryBounds, regions: [], alert: null };
+}
+
+/** Returns "wide" if the near view would miss the alert, or all of the largest kind of group. */
+export function selectInitialZoom(
+  { regions, alert }: MapContent,
+  nearProjection: MapProjection,
+): MapZoom {
+  function isInNearView({ geohash }: { geohash: string }): boolean {
+    const point = projectPoint(nearProjection, getCellCenter(geohash));
+    const markSize = { width: MAX_MARK_SIZE, height: MAX_MARK_SIZE };
+    return isInsideCanvas(createCenteredRectangle(point, markSize), nearProjection.size);
+  }
+
+  if (alert) return isInNearView(alert.position) ? "near" : "wide";
+  const countedRegions = regions.filter(({ type }) => type === "counted");
+  const smallRegions = regions.filter(({ type }) => type === "small");
+  const leadingRegions = countedRegions.length > 0 ? countedRegions : smallRegions;
+  return leadingRegions.length === 0 || leadingRegions.some(isInNearView) ? "near" : "wide";
+}
+
+function listMarks(cells: MapCell[]): MapMark[] {
+  return cells.flatMap(({ region, box }) => {
+    if (region.type !== "counted") return [];
+    const growth = Math.min(Math.log(region.total) / Math.log(FULL_SIZE_TOTAL), 1);
+    const maxSize = Math.min(0.7 * box.width, MAX_MARK_SIZE);
+    const size = maxSize * (0.55 + 0.45 * growth);
+    return {
+      severity: calculateMedianSeverity(region),
+      box: createCenteredRectangle(getRectangleCenter(box), { width: size, height: size }),
+    };
+  });
+}
+
+function listEdges(box: Rectangle): Rectangle[] {
+  return [
+    { ...box, width: 0 },
+    { ...box, height: 0 },
+    { ...box, x: box.x + box.width, width: 0 },
+    { ...box, y: box.y + box.height, height: 0 },
+  ];
+}
+
+/** `towns` is in the order of importance. A name never covers a Treat or Critical mark. */
+export function calculateMapLayout(
+  { centerCell, queryBounds, regions, alert }: MapContent,
+  projection: MapProjection,
+  towns: Town[],
+  fontSize: number,
+): MapLayout {
+  const { size } = projection;
+  const canvas = { x: 0, y: 0, ...size };
+  const centerBox = projectBounds(projection, getCellBounds(centerCell));
+  const alertBoxes = (alert ? listOutlinedBlocks(alert) : []).map(({ geohash, ringCount }) =>
+    projectBounds(projection, getCellBounds(geohash, ringCount)),
+  );
+  const cells = regions
+    .map((region) => ({ region, box: projectBounds(projection, getCellBounds(region.geohash)) }))
+    .filter(({ box }) => areOverlapping(box, canvas));
+  const allMarks = listMarks(cells);
+
+  const labels = placeLabels(
+    towns.map((town) => ({ text: town.name, anchor: projectPoint(projection, town) })),
+    {
+      size,
+      fontSize,
+      obstacles: allMarks.map(({ box, severity }) => ({
+        box,
+        isCoverable: severity < Severity.Treat,
+      })),
+      lines: [centerBox, ...alertBoxes].flatMap(listEdges),
+    },
+  );
+  const marks = allMarks.filter((mark) => !labels.some(({ box }) => areOverlapping(box, mark.box)));
+  // A dot would distort the shape of a mark, which then stands for the town's position.
+  const townDots = labels
+    .map(({ anchor }) => anchor)
+    .filter((anchor) => !marks.some(({ box }) => areOverlapping(box, createAnchorBox(anchor))));
+
+  const queryBox = projectBounds(projection, queryBounds);
+  const hasOutside = !containsRectangle(expandRectangle(queryBox, MAX_MARK_SIZE), canvas);
+  return { queryBox, hasOutside, centerBox, alertBoxes, cells, marks, labels, townDots };
+}
+
+/** Returns the cell under `point`, or else the nearest one within a finger's radius. */
+export function findTappedCell(cells: MapCell[], point: Point): MapCell | null {
+  const [nearest] = cells
+    .map((cell) => ({ cell, distance: calculateDistanceToRectangle(point, cell.box) }))
+    .filter(({ distance }) => distance <= MAX_TAP_DISTANCE)
+    .sort((first, second) => first.distance - second.distance);
+  return nearest?.cell ?? null;
+}
