@@ -45,6 +45,8 @@ export default function createConfig(): ExpoConfig {
       ],
     },
     plugins: [
+      // An app built with the iOS 27 SDK does not launch without a scene manifest.
+      ["expo-build-properties", { ios: { enableSceneSupport: true } }],
       [
         "expo-camera",
         {
@@ -52,6 +54,7 @@ export default function createConfig(): ExpoConfig {
             "Trefoil uses the camera to photograph the leaves you check. Photos are never uploaded.",
           microphonePermission: false,
           recordAudioAndroid: false,
+          // On Android this applies only because package.json builds expo-camera from source.
           barcodeScannerEnabled: false,
         },
       ],
@@ -62,7 +65,9 @@ export default function createConfig(): ExpoConfig {
             "Trefoil notes where you made each check and shows plant signals for your area.",
           locationAlwaysAndWhenInUsePermission: false,
           locationAlwaysPermission: false,
-          motionUsagePermission: false,
+          // expo-location links Core Motion, so App Store Connect requires a purpose string.
+          motionUsagePermission:
+            "Trefoil does not use motion data. Its location library includes this feature, but Trefoil never turns it on.",
         },
       ],
       ["expo-secure-store", { faceIDPermission: false }],

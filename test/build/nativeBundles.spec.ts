@@ -4,6 +4,7 @@ import { exportRelease, getBundleName, readJson, readOutput } from "../../script
 
 const API_URL = "https://api.trefoil.example";
 const HERMES_MAGIC_NUMBER = "c61fbc03c103191f";
+const MAX_BUNDLE_BYTES = 5_000_000;
 
 type AssetMap = Record<string, { name: string; type: string }>;
 
@@ -19,6 +20,10 @@ test.describe("a release build", () => {
   for (const platform of ["ios", "android"] as const) {
     test(`for ${platform} is Hermes bytecode`, () => {
       expect(readOutput(getBundleName(platform)).toString("hex", 0, 8)).toBe(HERMES_MAGIC_NUMBER);
+    });
+
+    test(`for ${platform} is under 5 MB`, () => {
+      expect(readOutput(getBundleName(platform)).length).toBeLessThan(MAX_BUNDLE_BYTES);
     });
 
     test(`for ${platform} holds the API address`, () => {

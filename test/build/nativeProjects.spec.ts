@@ -1,5 +1,6 @@
 import { expect, test } from "@playwright/test";
 import { AndroidConfig } from "expo/config-plugins";
+import { execFileSync } from "node:child_process";
 import { existsSync } from "node:fs";
 import { cp, mkdtemp, readFile, rm, symlink } from "node:fs/promises";
 import { tmpdir } from "node:os";
@@ -10,6 +11,7 @@ import { ROOT_DIRECTORY } from "../../scripts/paths";
 import { runExpo } from "../../scripts/runExpo";
 
 const MODULE_DIRECTORY = path.join(ROOT_DIRECTORY, "node_modules");
+const AUTOLINKING_PATH = path.join(MODULE_DIRECTORY, "expo/bin/autolinking");
 
 let projectDirectory: string;
 
@@ -68,12 +70,14 @@ test("Android asks only for the camera, foreground location, network and vibrati
   ]);
 });
 
-test("iOS asks only for the camera, foreground location and, in debug builds, the local network", async () => {
+test("iOS has purpose strings only for the camera, foreground location, motion and the local network", async () => {
   expect(await readUsageDescriptions()).toEqual({
     NSCameraUsageDescription:
       "Trefoil uses the camera to photograph the leaves you check. Photos are never uploaded.",
     NSLocationWhenInUseUsageDescription:
       "Trefoil notes where you made each check and shows plant signals for your area.",
+    NSMotionUsageDescription:
+      "Trefoil does not use motion data. Its location library includes this feature, but Trefoil never turns it on.",
     NSLocalNetworkUsageDescription: expect.stringContaining("Expo Dev Launcher"),
   });
 });
@@ -82,4 +86,35 @@ test("an iOS release build deletes the development client's local network permis
   expect(await readIosFile("Trefoil.xcodeproj/project.pbxproj")).toContain(
     "Delete :NSLocalNetworkUsageDescription",
   );
+});
+
+test("iOS declares Expo's scene delegate in a scene manifest", async () => {
+  expect(await readIosFile("Trefoil/Info.plist")).toMatch(
+    /<key>UIApplicationSceneManifest<\/key>.*<string>EXExpoAppSceneDelegate<\/string>/s,
+  );
+});
+
+test("the iOS app delegate gives React Native's factory to the scene delegate", async () => {
+  expect(await readIosFile("Trefoil/AppDelegate.swift")).toContain(
+    "ExpoReactNativeFactoryProvider",
+  );
+});
+
+test("Android turns off expo-camera's barcode scanner, which links ML Kit", async () => {
+  const properties = await readFile(path.join(projectDirectory, "android/gradle.properties"));
+
+  expect(String(properties)).toContain("expo.camera.barcode-scanner-enabled=false");
+});
+
+test("Android builds expo-camera from source, since its precompiled library links ML Kit", () => {
+  // Gradle's settings plugin runs this command.
+  const args = [AUTOLINKING_PATH, "resolve", "--platform", "android", "--json"];
+  const output = execFileSync(process.execPath, args, { cwd: projectDirectory });
+
+  expect(JSON.parse(String(output))).toMatchObject({
+    configuration: { buildFromSource: ["expo-camera"] },
+    modules: expect.arrayContaining([
+      expect.objectContaining({ projects: [expect.objectContaining({ name: "expo-camera" })] }),
+    ]),
+  });
 });
