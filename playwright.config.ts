@@ -8,7 +8,8 @@ export default defineConfig({
   testDir: "e2e",
   globalSetup: "./e2e/support/globalSetup.ts",
   forbidOnly: Boolean(process.env.CI),
-  workers: 1,
+  // Each worker has its own API server and database.
+  workers: 2,
   reporter: "list",
   timeout: 120_000,
   expect: { timeout: 15_000 },

@@ -4,8 +4,6 @@ import { createEndpoints, type Endpoints } from "@/services/api/endpoints";
 import { createHttpTransport, type Transport } from "@/services/api/transport";
 import { startFakeServer } from "@dev/fake-server/startFakeServer";
 
-import { startApiServer } from "../../scripts/startApiServer";
-
 interface ContractServer {
   url: string;
   transport: Transport;
@@ -14,7 +12,11 @@ interface ContractServer {
 }
 
 const SERVERS = [
-  { name: "real server", start: () => startApiServer() },
+  {
+    name: "real server",
+    // All test files share it, so each test uses devices and cells of its own.
+    start: async () => ({ url: String(process.env.SHARED_SERVER_URL), stop: async () => {} }),
+  },
   {
     name: "in-memory server",
     start: async () => {

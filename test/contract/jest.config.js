@@ -7,4 +7,6 @@ module.exports = {
   rootDir: "../..",
   testMatch: ["<rootDir>/test/contract/*.test.ts"],
   testTimeout,
+  globalSetup: "<rootDir>/test/contract/startSharedServer.ts",
+  globalTeardown: "<rootDir>/test/contract/stopSharedServer.ts",
 };

@@ -1,0 +1,3 @@
+export default function stopSharedServer(): Promise<void> {
+  return globalThis.sharedServer.stop();
+}
