@@ -1,20 +1,23 @@
 import { useState } from "react";
 import { Gesture, type PinchGesture } from "react-native-gesture-handler";
 
-// expo-camera takes a fraction of the device's zoom range, whose far end is too blurred to use.
-const MAX_ZOOM = 0.6;
-const ZOOM_PER_DOUBLING = 0.2;
+import { useServices } from "@/contexts/ServicesContext";
+
+// Digital zoom beyond this is too blurred to use.
+const MAX_MAGNIFICATION = 5;
 
 export function usePinchZoom(): { zoom: number; pinchGesture: PinchGesture } {
-  const [zoom, setZoom] = useState(0);
+  const { getCameraZoom } = useServices();
+  const [magnification, setMagnification] = useState(1);
   const [pinchGesture] = useState(() =>
     Gesture.Pinch()
       .withTestId("zoom")
       .runOnJS(true)
       .onChange(({ scaleChange }) => {
-        const zoomChange = Math.log2(scaleChange) * ZOOM_PER_DOUBLING;
-        setZoom((current) => Math.min(MAX_ZOOM, Math.max(0, current + zoomChange)));
+        setMagnification((current) =>
+          Math.min(MAX_MAGNIFICATION, Math.max(1, current * scaleChange)),
+        );
       }),
   );
-  return { zoom, pinchGesture };
+  return { zoom: getCameraZoom(magnification), pinchGesture };
 }
