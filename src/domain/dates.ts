@@ -1,11 +1,9 @@
-import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
-import { isSameYear } from "date-fns/isSameYear";
-
+import { countCalendarDays, isSameYear, toLocalFields } from "./localTime";
 import type { Timestamp } from "./records";
 
 // Every function uses the phone's locale and time zone. `today` is any time in the current day.
 
-const MS_PER_MINUTE = 60_000;
+export type HourCycle = "h12" | "h23";
 
 /**
  * Hermes builds a native formatter on each `toLocaleDateString` call, which is too slow for list
@@ -13,15 +11,29 @@ const MS_PER_MINUTE = 60_000;
  */
 function createFormatter(options: Intl.DateTimeFormatOptions): (time: Timestamp) => string {
   const formatter = new Intl.DateTimeFormat(undefined, { ...options, timeZone: "UTC" });
-  return (time) => formatter.format(time - new Date(time).getTimezoneOffset() * MS_PER_MINUTE);
+  return (time) => formatter.format(toLocalFields(time));
 }
 
 const formatDateWithoutYear = createFormatter({ day: "numeric", month: "long" });
-const formatDateWithYear = createFormatter({ day: "numeric", month: "short", year: "numeric" });
+export const formatDateWithYear = createFormatter({
+  day: "numeric",
+  month: "short",
+  year: "numeric",
+});
 const formatMonthWithoutYear = createFormatter({ month: "long" });
 const formatMonthWithYear = createFormatter({ month: "long", year: "numeric" });
 
-export const formatTime = createFormatter({ hour: "numeric", minute: "2-digit" });
+const TIME_OPTIONS = { hour: "numeric", minute: "2-digit" } as const;
+let formatTimeInHourCycle = createFormatter(TIME_OPTIONS);
+
+/** `Intl` ignores the phone's 24-hour switch. Without `hourCycle`, the locale's own applies. */
+export function setHourCycle(hourCycle?: HourCycle): void {
+  formatTimeInHourCycle = createFormatter({ ...TIME_OPTIONS, hourCycle });
+}
+
+export function formatTime(time: Timestamp): string {
+  return formatTimeInHourCycle(time);
+}
 
 /** Returns "12 June", with the year if it is not the current one. */
 export function formatDate(time: Timestamp, today: Timestamp): string {
@@ -30,7 +42,7 @@ export function formatDate(time: Timestamp, today: Timestamp): string {
 
 /** Returns "today", "yesterday" or the date, for use inside a sentence. */
 export function formatDay(time: Timestamp, today: Timestamp): string {
-  const ageInDays = differenceInCalendarDays(today, time);
+  const ageInDays = countCalendarDays(time, today);
   if (ageInDays === 0) return "today";
   if (ageInDays === 1) return "yesterday";
   return formatDate(time, today);
@@ -43,7 +55,7 @@ export function formatDayAndTime(time: Timestamp, today: Timestamp): string {
 
 /** Like `formatDay`, with "3 days ago" during the first week. */
 export function formatAge(time: Timestamp, today: Timestamp): string {
-  const ageInDays = differenceInCalendarDays(today, time);
+  const ageInDays = countCalendarDays(time, today);
   return ageInDays > 1 && ageInDays < 7 ? `${ageInDays} days ago` : formatDay(time, today);
 }
 

@@ -1,15 +1,10 @@
-import { lightFormat } from "date-fns/lightFormat";
-
+import { formatIsoDate } from "./localTime";
 import type { Timestamp } from "./records";
 
 const UNSAFE_CHARACTERS = /[^\p{L}\p{M}\p{N}]+/gu;
 
 /** In code points of up to 4 bytes each. File systems limit a name to 255 bytes. */
 const MAX_NAME_LENGTH = 40;
-
-function formatIsoDate(time: Timestamp): string {
-  return lightFormat(time, "yyyy-MM-dd");
-}
 
 export function formatReportFileName(plantName: string, time: Timestamp): string {
   const characters = Array.from(plantName.replace(UNSAFE_CHARACTERS, " ").trim());

@@ -1,6 +1,5 @@
-import { isSameMonth } from "date-fns/isSameMonth";
-
 import type { LeafIndex } from "./checkResult";
+import { isSameMonth } from "./localTime";
 import type { Check, CheckWithPhotos, LeafPhoto, Timestamp } from "./records";
 import type { Severity } from "./severity";
 

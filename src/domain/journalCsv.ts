@@ -1,8 +1,8 @@
-import { lightFormat } from "date-fns/lightFormat";
 import { unparse } from "papaparse";
 
 import { getConfidenceLabel } from "./checkResult";
 import { getRegionGeohash } from "./geohash";
+import { formatIsoDate, formatIsoTime } from "./localTime";
 import type { CareNote, Check, Plant, Timestamp } from "./records";
 import { SEVERITY_LABELS } from "./severity";
 import { formatSymptoms } from "./symptomLabels";
@@ -89,8 +89,8 @@ function createRow(plant: Plant, { time, cells }: Entry): Cells {
     Plant: plant.name,
     Species: plant.species,
     "Where it grows": plant.locationLabel,
-    Date: lightFormat(time, "yyyy-MM-dd"),
-    Time: lightFormat(time, "HH:mm"),
+    Date: formatIsoDate(time),
+    Time: formatIsoTime(time),
     ...cells,
   };
 }

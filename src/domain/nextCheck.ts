@@ -1,9 +1,5 @@
-import { addDays } from "date-fns/addDays";
-import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
-import { endOfDay } from "date-fns/endOfDay";
-import { startOfDay } from "date-fns/startOfDay";
-
 import { isDatedInFuture } from "./futureDates";
+import { countCalendarDays, getStartOfDay } from "./localTime";
 import type { Check, Timestamp } from "./records";
 import { Severity } from "./severity";
 import { formatCount } from "./text";
@@ -29,18 +25,18 @@ export type DueState =
 export function calculateNextCheckWindow({ status, checkedAt }: CheckSummary): NextCheckWindow {
   const { first, last } = INTERVALS_IN_DAYS[status];
   return {
-    firstDay: startOfDay(addDays(checkedAt, first)).getTime(),
-    lastDay: startOfDay(addDays(checkedAt, last)).getTime(),
+    firstDay: getStartOfDay(checkedAt, first),
+    lastDay: getStartOfDay(checkedAt, last),
   };
 }
 
 export function calculateDueState(check: CheckSummary, today: Timestamp): DueState {
   // Its real date is unknown, so nothing says that the next check can wait.
-  if (isDatedInFuture(check, endOfDay(today).getTime())) return { type: "due" };
+  if (isDatedInFuture(check, getStartOfDay(today, 1) - 1)) return { type: "due" };
   const { firstDay, lastDay } = calculateNextCheckWindow(check);
-  const daysUntilDue = differenceInCalendarDays(firstDay, today);
+  const daysUntilDue = countCalendarDays(today, firstDay);
   if (daysUntilDue > 0) return { type: "upcoming", dayCount: daysUntilDue };
-  const daysOverdue = differenceInCalendarDays(today, lastDay);
+  const daysOverdue = countCalendarDays(lastDay, today);
   return daysOverdue > 0 ? { type: "overdue", dayCount: daysOverdue } : { type: "due" };
 }
 

@@ -1,9 +1,7 @@
-/** @jest-environment ./test/timeZoneEnvironment.js */
 import { formatDate, formatDayAndTime } from "./dates";
+import { setTimeZone } from "./localTime";
 import { calculateNextCheckWindow, formatDueDate } from "./nextCheck";
 import { Severity } from "./severity";
-
-declare function setTimeZone(timeZone: string): void;
 
 describe("a Critical check at 00:30 on 12 June in Berlin, which is 11 June in UTC", () => {
   const check = { status: Severity.Critical, checkedAt: Date.parse("2027-06-12T00:30+02:00") };

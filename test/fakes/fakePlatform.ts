@@ -134,6 +134,8 @@ export function createFakePlatform(): FakePlatform {
       isApproximate: false,
     }),
     getDistanceUnit: () => "km",
+    getTimeSettings: () => ({}),
+    getCameraZoom: (magnification) => (magnification - 1) / 5,
     compressPhoto: async (sourceUri) => {
       const uri = `${sourceUri}.compressed`;
       temporaryUris.add(uri);

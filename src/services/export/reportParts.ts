@@ -1,3 +1,4 @@
+import { formatDateWithYear } from "@/domain/dates";
 import type { Timestamp } from "@/domain/records";
 import { SEVERITY_LABELS, type Severity } from "@/domain/severity";
 
@@ -5,11 +6,7 @@ import { html, type Html } from "./html";
 
 /** A report is read long after it is made, so every date has its year. */
 export function formatFullDate(time: Timestamp): string {
-  return new Date(time).toLocaleDateString(undefined, {
-    day: "numeric",
-    month: "short",
-    year: "numeric",
-  });
+  return formatDateWithYear(time);
 }
 
 export function renderBadge(severity: Severity): Html {

@@ -6,12 +6,13 @@ import { createHttpTransport, type Transport } from "@/services/api/transport";
 
 import { setNativeAppearance } from "./appearance";
 import { interceptBackButton } from "./backButton";
+import { getCameraZoom } from "./cameraZoom";
 import { reportErrorToDeviceLog, type ReportError } from "./errorLog";
 import { expoFileSharing, type FileSharing } from "./fileSharing";
 import { foregroundMonitor } from "./foreground";
 import { expoHaptics, type Haptics } from "./haptics";
 import { asyncKeyValueStore, expoSecureStore, type KeyValueStore } from "./keyValueStore";
-import { getDistanceUnit } from "./locale";
+import { getDistanceUnit, getTimeSettings } from "./locale";
 import { areExpoLocationServicesEnabled, findExpoLocation, type FindLocation } from "./location";
 import { createOnlineMonitor } from "./network";
 import type { Observable } from "./observable";
@@ -43,6 +44,8 @@ export interface PlatformServices {
   areLocationServicesEnabled: () => Promise<boolean>;
   findLocation: FindLocation;
   getDistanceUnit: typeof getDistanceUnit;
+  getTimeSettings: typeof getTimeSettings;
+  getCameraZoom: typeof getCameraZoom;
   compressPhoto: CompressPhoto;
   photoFiles: PhotoFiles;
   fileSharing: FileSharing;
@@ -72,6 +75,8 @@ export function createPlatformServices(apiUrl: string): PlatformServices {
     areLocationServicesEnabled: areExpoLocationServicesEnabled,
     findLocation: findExpoLocation,
     getDistanceUnit,
+    getTimeSettings,
+    getCameraZoom,
     compressPhoto: compressExpoPhoto,
     photoFiles: expoPhotoFiles,
     fileSharing: expoFileSharing,

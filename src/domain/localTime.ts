@@ -1,0 +1,98 @@
+import { millisecondsInDay } from "date-fns/constants";
+
+import type { Timestamp } from "./records";
+
+// Hermes caches the time zone of its launch, so the local methods of `Date`, and date-fns with
+// them, are wrong after travel. All local time is computed here, from the zone's name.
+
+interface TimeZone {
+  formatter: Intl.DateTimeFormat;
+  /** The offset at the start of each UTC day, cached because `formatter` is slow on Hermes. */
+  offsetsByUtcDay: Map<number, number>;
+}
+
+function createTimeZone(name?: string): TimeZone {
+  const formatter = new Intl.DateTimeFormat("en-US", {
+    timeZone: name,
+    year: "numeric",
+    month: "numeric",
+    day: "numeric",
+    hour: "numeric",
+    minute: "numeric",
+    hourCycle: "h23",
+  });
+  return { formatter, offsetsByUtcDay: new Map() };
+}
+
+let timeZone = createTimeZone();
+
+/** Sets the zone of every function here to the IANA `name`, by default the system's. */
+export function setTimeZone(name?: string): void {
+  timeZone = createTimeZone(name);
+}
+
+function readOffset(time: Timestamp): number {
+  const startOfMinute = new Date(time).setUTCSeconds(0, 0);
+  const fields = timeZone.formatter.format(startOfMinute).split(/\D+/).map(Number);
+  const [month = NaN, day, year = NaN, hour, minute] = fields;
+  return Date.UTC(year, month - 1, day, hour, minute) - startOfMinute;
+}
+
+function getOffsetAtUtcMidnight(utcDay: number): number {
+  const offset = timeZone.offsetsByUtcDay.get(utcDay) ?? readOffset(utcDay * millisecondsInDay);
+  timeZone.offsetsByUtcDay.set(utcDay, offset);
+  return offset;
+}
+
+/** Returns the milliseconds by which local time is ahead of UTC at `time`. */
+function getOffset(time: Timestamp): number {
+  const utcDay = Math.floor(time / millisecondsInDay);
+  const offset = getOffsetAtUtcMidnight(utcDay);
+  return offset === getOffsetAtUtcMidnight(utcDay + 1) ? offset : readOffset(time);
+}
+
+/** Returns a date whose UTC fields are the local date and time at `time`. */
+export function toLocalFields(time: Timestamp): Date {
+  return new Date(time + getOffset(time));
+}
+
+function getLocalDay(time: Timestamp): number {
+  return Math.floor(toLocalFields(time).getTime() / millisecondsInDay);
+}
+
+/** Returns the number of local midnights from `startTime` to `endTime`, negative if reversed. */
+export function countCalendarDays(startTime: Timestamp, endTime: Timestamp): number {
+  return getLocalDay(endTime) - getLocalDay(startTime);
+}
+
+/** Returns the first instant of the local day that is `dayCount` days after the one of `time`. */
+export function getStartOfDay(time: Timestamp, dayCount = 0): Timestamp {
+  const localDay = getLocalDay(time) + dayCount;
+  const midnight = localDay * millisecondsInDay;
+  // A change of offset can skip or repeat midnight, so the offsets on both sides are tried.
+  const candidates = [midnight - millisecondsInDay, midnight + millisecondsInDay]
+    .map((sampleTime) => midnight - getOffset(sampleTime))
+    .filter((candidate) => getLocalDay(candidate) >= localDay);
+  return Math.min(...candidates);
+}
+
+/** Returns the local date as "2027-06-12". */
+export function formatIsoDate(time: Timestamp): string {
+  return toLocalFields(time).toISOString().slice(0, 10);
+}
+
+/** Returns the local time as "09:41". */
+export function formatIsoTime(time: Timestamp): string {
+  return toLocalFields(time).toISOString().slice(11, 16);
+}
+
+export function isSameYear(firstTime: Timestamp, secondTime: Timestamp): boolean {
+  return toLocalFields(firstTime).getUTCFullYear() === toLocalFields(secondTime).getUTCFullYear();
+}
+
+export function isSameMonth(firstTime: Timestamp, secondTime: Timestamp): boolean {
+  return (
+    isSameYear(firstTime, secondTime) &&
+    toLocalFields(firstTime).getUTCMonth() === toLocalFields(secondTime).getUTCMonth()
+  );
+}
