@@ -15,17 +15,21 @@ function parseValue<Value>(schema: Schema<Value>, value: unknown): Value {
 
 /** The API's routes in memory, without a socket. It has no rate limits. */
 export class FakeApi {
-  readonly devices = new DeviceStore();
+  readonly devices: DeviceStore;
   readonly signals = new SignalStore();
+
+  constructor({ maxRecordCount = 200_000 } = {}) {
+    this.devices = new DeviceStore(maxRecordCount);
+  }
 
   handleRequest(request: HttpRequest): HttpResponse {
     try {
       const body = this.routeRequest(request);
       return body === undefined ? { status: 204 } : { status: 200, body };
     } catch (error) {
-      if (!(error instanceof HttpError || error instanceof ValidationError)) throw error;
-      const status = error instanceof HttpError ? error.status : 422;
-      return { status, body: { detail: error.message } };
+      if (error instanceof ValidationError) return { status: 422, body: { detail: error.message } };
+      if (!(error instanceof HttpError)) throw error;
+      return { status: error.status, body: { detail: error.message, code: error.code } };
     }
   }
 

@@ -10,13 +10,15 @@ import {
 } from "yup";
 
 import { calculateConfidence, calculateStatus, getLeafSeverities } from "@/domain/checkResult";
+import { ARCHIVE_REASONS, CARE_NOTE_KINDS } from "@/domain/records";
 import { SEVERITIES, type Severity } from "@/domain/severity";
+import { SYMPTOMS } from "@/domain/symptoms";
 import { countCharacters } from "@/domain/text";
 import { MAX_LENGTHS } from "@/domain/validation";
 import type {
-  CareNoteRecord,
+  CareNoteInput,
   CheckInput,
-  PlantRecord,
+  PlantInput,
   RecordBatchInput,
   SignalRecord,
 } from "@/services/api/apiTypes";
@@ -52,17 +54,28 @@ function createTextSchema(maxLength: number): StringSchema<string> {
     });
 }
 
-const RECORD_FIELDS = { id: uuidSchema, updatedAt: timeSchema, deletedAt: timeSchema.nullable() };
+const RECORD_FIELDS = {
+  id: uuidSchema,
+  updatedAt: timeSchema,
+  deletedAt: timeSchema.nullable(),
+  baseUpdatedAt: timeSchema.notRequired(),
+};
 
 export const credentialsSchema = object({ deviceId: uuidSchema });
 
-export const plantSchema: ObjectSchema<PlantRecord> = object({
+export const plantSchema: ObjectSchema<PlantInput> = object({
   ...RECORD_FIELDS,
   name: createTextSchema(MAX_LENGTHS.plantName).min(1),
   species: createTextSchema(MAX_LENGTHS.species).nullable(),
   locationLabel: createTextSchema(MAX_LENGTHS.locationLabel).nullable(),
   createdAt: timeSchema,
-});
+  archivedAt: timeSchema.notRequired(),
+  archiveReason: string().oneOf(ARCHIVE_REASONS).nullable(),
+}).test(
+  "archive",
+  "archivedAt and archiveReason must be both set, null or omitted",
+  ({ archivedAt, archiveReason }) => typeof archivedAt === typeof archiveReason,
+);
 
 export const checkSchema: ObjectSchema<CheckInput> = object({
   ...RECORD_FIELDS,
@@ -76,6 +89,15 @@ export const checkSchema: ObjectSchema<CheckInput> = object({
   lat: number().strict().min(-90).max(90).nullable(),
   lon: number().strict().min(-180).max(180).nullable(),
   note: createTextSchema(MAX_LENGTHS.checkNote).nullable(),
+  symptoms: array(string().required().oneOf(SYMPTOMS))
+    .strict()
+    .nullable()
+    .test(
+      "unique",
+      "symptoms must not repeat a value",
+      (list) => !list || new Set(list).size === list.length,
+    ),
+  locationGeneration: number().strict().integer().min(0).nullable(),
 })
   .test("result", "status and confidence must agree with the leaves", (check) => {
     const leaves = getLeafSeverities(check);
@@ -89,11 +111,13 @@ export const checkSchema: ObjectSchema<CheckInput> = object({
     ({ lat, lon }) => (typeof lat === "number") === (typeof lon === "number"),
   );
 
-export const careNoteSchema: ObjectSchema<CareNoteRecord> = object({
+export const careNoteSchema: ObjectSchema<CareNoteInput> = object({
   ...RECORD_FIELDS,
   plantId: uuidSchema,
   text: createTextSchema(MAX_LENGTHS.careNote).min(1),
   createdAt: timeSchema,
+  kind: string().oneOf(CARE_NOTE_KINDS).nullable(),
+  performedAt: timeSchema.notRequired(),
 });
 
 export const batchSchema: ObjectSchema<RecordBatchInput> = object({

@@ -7,6 +7,7 @@ from hypothesis import HealthCheck, example, given, settings
 from hypothesis import strategies as st
 
 from tests.support.factories import (
+    DEFAULT_TIME,
     build_care_note,
     build_check,
     build_plant,
@@ -39,8 +40,8 @@ json_values = scalars | st.recursive(
     scalars, lambda values: st.lists(values) | st.dictionaries(texts, values), max_leaves=4
 )
 
-PLANT = build_plant()
-CHECK = build_check(PLANT, lat=57.6, lon=10.4)
+PLANT = build_plant(baseUpdatedAt=DEFAULT_TIME)
+CHECK = build_check(PLANT, lat=57.6, lon=10.4, locationGeneration=0)
 CARE_NOTE = build_care_note(PLANT)
 REQUESTS = {
     "device": ("POST", "/auth/device", {"deviceId": generate_id()}),

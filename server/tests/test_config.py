@@ -17,6 +17,7 @@ def test_default_limits_are_the_documented_ones():
         "database_pool_size": 10,
         "token_lifetime_days": 30,
         "max_body_bytes": 4_194_304,
+        "max_records_per_journal": 200_000,
         "max_signals_per_day": 300,
         "max_new_devices_per_hour": 120,
         "live_auth_timeout_seconds": 5,

@@ -6,7 +6,7 @@ from pathlib import Path
 import asyncpg
 import pytest
 
-from tests.support.databases import create_temporary_database, migrate_database
+from tests.support.databases import create_temporary_database, execute_sql, migrate_database
 from tests.support.devices import DeviceClient
 from tests.support.factories import LATER, build_care_note, build_check, build_plant
 
@@ -47,7 +47,14 @@ def test_journal_is_read_back(device):
         "careNotes": [build_care_note(basil, id=f"{ID_PREFIX}4")],
         "cursor": 4,
         "hasMore": False,
+        "locationGeneration": 0,
     }
+
+
+def test_stored_records_count_toward_the_record_limit(restored_database_url):
+    rows = execute_sql(restored_database_url, "SELECT record_count FROM devices")
+
+    assert rows == [{"record_count": 4}]
 
 
 def test_signal_counts_are_read_back(device, set_time):

@@ -14,7 +14,13 @@ from trefoil.auth import routes as auth_routes
 from trefoil.cache_control import NoStoreMiddleware
 from trefoil.config import Settings
 from trefoil.database import create_request_engine
-from trefoil.errors import DatabaseUnavailableError, describe_errors, handle_validation_error
+from trefoil.errors import (
+    ApiError,
+    DatabaseUnavailableError,
+    describe_errors,
+    handle_api_error,
+    handle_validation_error,
+)
 from trefoil.jobs import create_scheduler
 from trefoil.journal import routes as journal_routes
 from trefoil.logs import RequestLogMiddleware
@@ -50,7 +56,10 @@ def create_api() -> FastAPI:
         title="Trefoil API",
         version="1.0.0",
         lifespan=manage_resources,
-        exception_handlers={RequestValidationError: handle_validation_error},
+        exception_handlers={
+            ApiError: handle_api_error,
+            RequestValidationError: handle_validation_error,
+        },
         responses=describe_errors(DatabaseUnavailableError),
         generate_unique_id_function=lambda route: to_camel(route.name),
     )

@@ -24,6 +24,7 @@ class Settings(DatabaseSettings):
     database_pool_size: PositiveInt = 10
     token_lifetime_days: PositiveInt = 30
     max_body_bytes: PositiveInt = 4 * 1024 * 1024
+    max_records_per_journal: PositiveInt = 200_000
     max_signals_per_day: PositiveInt = 300
     max_new_devices_per_hour: PositiveInt = 120
     live_auth_timeout_seconds: float = Field(default=5, gt=0)

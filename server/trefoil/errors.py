@@ -1,21 +1,33 @@
 """Domain errors and the handlers that turn them into responses."""
 
-from typing import Any, ClassVar
+from typing import Any, ClassVar, Literal
 
 from fastapi import HTTPException, Request, status
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
 from pydantic import BaseModel
 
+ErrorCode = Literal[
+    "body_timeout",
+    "database_unavailable",
+    "invalid_token",
+    "rate_limit",
+    "record_limit",
+    "unknown_device",
+    "unknown_plant",
+]
+
 
 class ErrorResponse(BaseModel):
     detail: str
+    code: ErrorCode
 
 
 class ApiError(HTTPException):
-    """An error with a fixed status and message, sent as an `ErrorResponse`."""
+    """An error with a fixed status, code and message, sent as an `ErrorResponse`."""
 
     http_status: ClassVar[int]
+    code: ClassVar[ErrorCode]
     message: ClassVar[str]
 
     def __init__(self, headers: dict[str, str] | None = None) -> None:
@@ -24,6 +36,7 @@ class ApiError(HTTPException):
 
 class InvalidTokenError(ApiError):
     http_status = status.HTTP_401_UNAUTHORIZED
+    code = "invalid_token"
     message = "The bearer token is missing, malformed, expired or revoked"
 
     def __init__(self) -> None:
@@ -32,16 +45,25 @@ class InvalidTokenError(ApiError):
 
 class UnknownDeviceError(ApiError):
     http_status = status.HTTP_404_NOT_FOUND
+    code = "unknown_device"
     message = "deviceId is not registered"
 
 
 class UnknownPlantError(ApiError):
     http_status = status.HTTP_409_CONFLICT
+    code = "unknown_plant"
     message = "plantId does not reference a stored plant of this device"
+
+
+class RecordLimitError(ApiError):
+    http_status = status.HTTP_403_FORBIDDEN
+    code = "record_limit"
+    message = "The new records would take the journal above its record limit"
 
 
 class RateLimitError(ApiError):
     http_status = status.HTTP_429_TOO_MANY_REQUESTS
+    code = "rate_limit"
     message = "Rate limit exceeded; Retry-After gives the delay in seconds"
 
     def __init__(self, retry_after_seconds: int) -> None:
@@ -50,6 +72,7 @@ class RateLimitError(ApiError):
 
 class DatabaseUnavailableError(ApiError):
     http_status = status.HTTP_503_SERVICE_UNAVAILABLE
+    code = "database_unavailable"
     message = "The database is unavailable"
 
 
@@ -66,6 +89,11 @@ def describe_errors(*error_classes: type[ApiError]) -> dict[int | str, dict[str,
         error_class.http_status: {"model": ErrorResponse, "description": error_class.message}
         for error_class in error_classes
     }
+
+
+async def handle_api_error(_request: Request, error: ApiError) -> JSONResponse:
+    body = ErrorResponse(detail=error.message, code=error.code)
+    return JSONResponse(body.model_dump(), error.status_code, error.headers)
 
 
 async def handle_validation_error(_request: Request, error: RequestValidationError) -> JSONResponse:

@@ -14,6 +14,7 @@ def test_new_device_has_no_changes(device):
         "careNotes": [],
         "cursor": 0,
         "hasMore": False,
+        "locationGeneration": 0,
     }
 
 

@@ -24,6 +24,7 @@ def test_changes_exclude_the_rows_of_another_device(journal, other_device):
         "careNotes": [],
         "cursor": 1,
         "hasMore": False,
+        "locationGeneration": 0,
     }
 
 

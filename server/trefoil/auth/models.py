@@ -18,3 +18,13 @@ class Device(TableModel, table=True):
     sync_epoch: UUID
     # The last revision that was allocated to a record of this device.
     revision: int = Field(sa_type=BigInteger)
+    # The stored plants, checks and care notes, tombstones included.
+    record_count: int = Field(sa_column_kwargs={"server_default": "0"})
+    # Incremented whenever the journal's coordinates are deleted.
+    location_generation: int = Field(sa_column_kwargs={"server_default": "0"})
+
+    def allocate_revisions(self, count: int) -> range:
+        """Reserve the next `count` revisions. The caller must hold this row's lock."""
+        first_revision = self.revision + 1
+        self.revision += count
+        return range(first_revision, first_revision + count)

@@ -5,7 +5,7 @@ from fastapi import APIRouter, status
 from trefoil.auth import repository
 from trefoil.auth.dependencies import ClientNetwork, LockedDevice
 from trefoil.auth.models import Device
-from trefoil.auth.schemas import DeviceCredentials, DeviceSession
+from trefoil.auth.schemas import DeviceCredentials, DeviceToken
 from trefoil.auth.tokens import DeviceIdentity, encode_token
 from trefoil.config import Settings
 from trefoil.dependencies import AppSettings, CurrentTime, DatabaseSession
@@ -15,9 +15,9 @@ from trefoil.rate_limits import RateLimit
 router = APIRouter(tags=["auth"])
 
 
-def issue_token(device: Device, settings: Settings, now: datetime) -> DeviceSession:
+def issue_token(device: Device, settings: Settings, now: datetime) -> DeviceToken:
     access_token = encode_token(DeviceIdentity(device.id, device.sync_epoch), settings, now)
-    return DeviceSession(access_token=access_token, sync_epoch=device.sync_epoch)
+    return DeviceToken(access_token=access_token, sync_epoch=device.sync_epoch)
 
 
 @router.post("/auth/device", responses=describe_errors(RateLimitError))
@@ -27,7 +27,7 @@ async def register_device(
     settings: AppSettings,
     session: DatabaseSession,
     now: CurrentTime,
-) -> DeviceSession:
+) -> DeviceToken:
     """Sign in, creating the device if it is new. Only new devices count toward the rate limit."""
     limit = RateLimit(
         "new_devices", settings.max_new_devices_per_hour, timedelta(hours=1), settings.jwt_secret
@@ -43,7 +43,7 @@ async def register_device(
 @router.post("/auth/restore", responses=describe_errors(UnknownDeviceError))
 async def restore_device(
     body: DeviceCredentials, settings: AppSettings, session: DatabaseSession, now: CurrentTime
-) -> DeviceSession:
+) -> DeviceToken:
     """Sign in as an existing device. Nothing is created."""
     device = await repository.find_device(session, body.credential)
     if device is None:

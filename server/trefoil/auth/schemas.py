@@ -11,7 +11,7 @@ class DeviceCredentials(ApiSchema):
     )
 
 
-class DeviceSession(ApiSchema):
+class DeviceToken(ApiSchema):
     access_token: str
     sync_epoch: UUID = Field(
         description="Identifies the server's copy of the journal. When it changes, upload it all."

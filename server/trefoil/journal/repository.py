@@ -29,11 +29,16 @@ async def list_rows_by_id(
 
 
 async def list_rows_by_revision(
-    session: AsyncSession, model: type[RowT], device_id: int, first: int, last: int
+    session: AsyncSession, model: type[RowT], device_id: int, revisions: Sequence[int]
 ) -> Sequence[RowT]:
+    """Return the rows from the first to the last of the ascending `revisions`."""
+    if not revisions:
+        return []
     result = await session.exec(
         select(model)
-        .where(model.device_id == device_id, col(model.revision).between(first, last))
+        .where(
+            model.device_id == device_id, col(model.revision).between(revisions[0], revisions[-1])
+        )
         .order_by(col(model.revision))
     )
     return result.all()

@@ -1,20 +1,43 @@
-from typing import Annotated, Self
+"""The journal's records as the API returns them. `inputs.py` has them as phones send them."""
+
+from enum import StrEnum
+from typing import Annotated
 from uuid import UUID
 
-from pydantic import ConfigDict, Field, model_validator
+from pydantic import ConfigDict, Field
 
 from trefoil.schemas import ApiSchema, Severity, Timestamp
 
-MAX_BATCH_SIZE = 500
-CONFIDENCE_BY_MATCHING_LEAF_COUNT = {1: 0.33, 2: 0.67, 3: 1.0}
-
 # PostgreSQL cannot store NUL. Pydantic rejects lone surrogates, and counts length in code points.
 UserText = Annotated[str, Field(pattern=r"^[^\u0000]*$")]
-Latitude = Annotated[float, Field(ge=-90, le=90, strict=True, allow_inf_nan=False)]
-Longitude = Annotated[float, Field(ge=-180, le=180, strict=True, allow_inf_nan=False)]
 
 
-class JournalRecord(ApiSchema):
+class ArchiveReason(StrEnum):
+    DIED = "died"
+    HARVESTED = "harvested"
+    REMOVED = "removed"
+
+
+class Symptom(StrEnum):
+    SPOTS = "spots"
+    YELLOWING = "yellowing"
+    COATING = "coating"
+    EDGES = "edges"
+    HOLES = "holes"
+    INSECTS = "insects"
+    WEBBING = "webbing"
+    WILTING = "wilting"
+
+
+class CareNoteKind(StrEnum):
+    TREATMENT = "treatment"
+    PRUNING = "pruning"
+    FEEDING = "feeding"
+    WATERING = "watering"
+    CONFLICT = "conflict"
+
+
+class RecordBase(ApiSchema):
     model_config = ConfigDict(from_attributes=True)
 
     id: UUID
@@ -22,22 +45,14 @@ class JournalRecord(ApiSchema):
     deleted_at: Timestamp | None
 
 
-class PlantRecord(JournalRecord):
+class PlantBase(RecordBase):
     name: Annotated[UserText, Field(min_length=1, max_length=60)]
     species: Annotated[UserText, Field(max_length=80)] | None
     location_label: Annotated[UserText, Field(max_length=60)] | None
     created_at: Timestamp
 
 
-class CareNoteRecord(JournalRecord):
-    plant_id: UUID
-    text: Annotated[UserText, Field(min_length=1, max_length=1000)]
-    created_at: Timestamp
-
-
-class CheckRecord(JournalRecord):
-    """A stored check."""
-
+class CheckBase(RecordBase):
     plant_id: UUID
     leaf1: Severity
     leaf2: Severity
@@ -45,49 +60,29 @@ class CheckRecord(JournalRecord):
     status: Severity
     confidence: float = Field(strict=True, description="0.33, 0.67 or 1")
     checked_at: Timestamp
-    lat: Latitude | None
-    lon: Longitude | None
     note: Annotated[UserText, Field(max_length=500)] | None
 
 
-class CheckInput(CheckRecord):
-    """An uploaded check. Omitted or null coordinates leave the stored ones unchanged."""
-
-    lat: Latitude | None = None
-    lon: Longitude | None = None
-
-    @model_validator(mode="after")
-    def validate_roll_up(self) -> Self:
-        leaves = (self.leaf1, self.leaf2, self.leaf3)
-        if self.status != max(leaves):
-            raise ValueError(f"status must be {max(leaves)}, the highest leaf severity")
-        expected_confidence = CONFIDENCE_BY_MATCHING_LEAF_COUNT[leaves.count(self.status)]
-        if self.confidence != expected_confidence:
-            raise ValueError(f"confidence must be {expected_confidence} for these leaves")
-        return self
-
-    @model_validator(mode="after")
-    def validate_coordinates(self) -> Self:
-        if (self.lat is None) != (self.lon is None):
-            raise ValueError("lat and lon must be sent together")
-        if self.deleted_at is not None:
-            self.lat = self.lon = None
-        return self
+class CareNoteBase(RecordBase):
+    plant_id: UUID
+    text: Annotated[UserText, Field(min_length=1, max_length=1000)]
+    created_at: Timestamp
 
 
-class RecordBatchInput(ApiSchema):
-    """At most 500 records in all."""
+class PlantRecord(PlantBase):
+    archived_at: Timestamp | None
+    archive_reason: ArchiveReason | None
 
-    plants: list[PlantRecord] = Field(max_length=MAX_BATCH_SIZE)
-    checks: list[CheckInput] = Field(max_length=MAX_BATCH_SIZE)
-    care_notes: list[CareNoteRecord] = Field(max_length=MAX_BATCH_SIZE)
 
-    @model_validator(mode="after")
-    def validate_size(self) -> Self:
-        record_count = len(self.plants) + len(self.checks) + len(self.care_notes)
-        if record_count > MAX_BATCH_SIZE:
-            raise ValueError(f"batch has {record_count} records; the limit is {MAX_BATCH_SIZE}")
-        return self
+class CheckRecord(CheckBase):
+    lat: float | None
+    lon: float | None
+    symptoms: list[Symptom]
+
+
+class CareNoteRecord(CareNoteBase):
+    kind: CareNoteKind | None
+    performed_at: Timestamp
 
 
 class RecordBatch(ApiSchema):
@@ -99,3 +94,6 @@ class RecordBatch(ApiSchema):
 class ChangePage(RecordBatch):
     cursor: int = Field(description="The `cursor` of the next request.")
     has_more: bool
+    location_generation: int = Field(
+        description="How many times `DELETE /checks/coordinates` has run for this journal."
+    )

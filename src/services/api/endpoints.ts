@@ -1,10 +1,12 @@
 import { ApiError } from "./apiError";
 import type {
+  CareNoteInput,
   CareNoteRecord,
   ChangePage,
   CheckInput,
   CheckRecord,
   DeviceToken,
+  PlantInput,
   PlantRecord,
   RecordBatch,
   RecordBatchInput,
@@ -28,9 +30,9 @@ export interface Endpoints {
   registerDevice: (deviceId: string) => Promise<DeviceToken>;
   restoreDevice: (deviceId: string) => Promise<DeviceToken>;
   deleteDevice: () => Promise<void>;
-  putPlant: (plant: PlantRecord) => Promise<PlantRecord>;
+  putPlant: (plant: PlantInput) => Promise<PlantRecord>;
   putCheck: (check: CheckInput) => Promise<CheckRecord>;
-  putCareNote: (careNote: CareNoteRecord) => Promise<CareNoteRecord>;
+  putCareNote: (careNote: CareNoteInput) => Promise<CareNoteRecord>;
   deleteCoordinates: () => Promise<void>;
   postBatch: (batch: RecordBatchInput) => Promise<RecordBatch>;
   getChanges: (cursor: number) => Promise<ChangePage>;

@@ -47,6 +47,8 @@ export const isPlantRecord = createObjectGuard<PlantRecord>({
   name: isString,
   species: allowNull(isString),
   locationLabel: allowNull(isString),
+  archivedAt: allowNull(isDateTime),
+  archiveReason: allowNull(isString),
   createdAt: isDateTime,
 });
 
@@ -62,12 +64,15 @@ export const isCheckRecord = createObjectGuard<CheckRecord>({
   lat: allowNull(isNumber),
   lon: allowNull(isNumber),
   note: allowNull(isString),
+  symptoms: Array.isArray,
 });
 
 export const isCareNoteRecord = createObjectGuard<CareNoteRecord>({
   ...RECORD_FIELDS,
   plantId: isString,
   text: isString,
+  kind: allowNull(isString),
+  performedAt: isDateTime,
   createdAt: isDateTime,
 });
 
@@ -83,6 +88,7 @@ export const isChangePage = createObjectGuard<ChangePage>({
   ...BATCH_FIELDS,
   cursor: isNumber,
   hasMore: isBoolean,
+  locationGeneration: isNumber,
 });
 
 export const isDeviceToken = createObjectGuard<DeviceToken>({

@@ -1,6 +1,13 @@
 import { encodeGeohash } from "@/domain/geohash";
 import type { Timestamp } from "@/domain/records";
-import type { CareNoteRecord, CheckInput, CheckRecord, PlantRecord } from "@/services/api/apiTypes";
+import type {
+  CareNoteInput,
+  CareNoteRecord,
+  CheckInput,
+  CheckRecord,
+  PlantInput,
+  PlantRecord,
+} from "@/services/api/apiTypes";
 import type { careNotes, checks, plants } from "@/services/database/schema";
 import { SYNCED } from "@/services/database/syncedRows";
 
@@ -36,7 +43,7 @@ function parseVersion(record: Version<string>): Version<Timestamp> & typeof SYNC
   };
 }
 
-export function formatPlant(row: typeof plants.$inferSelect): PlantRecord {
+export function formatPlant(row: typeof plants.$inferSelect): PlantInput {
   const { name, species, locationLabel, createdAt } = row;
   return {
     ...formatVersion(row),
@@ -63,7 +70,7 @@ export function formatCheck(row: typeof checks.$inferSelect, backUpLocations: bo
   };
 }
 
-export function formatCareNote(row: typeof careNotes.$inferSelect): CareNoteRecord {
+export function formatCareNote(row: typeof careNotes.$inferSelect): CareNoteInput {
   const { plantId, text, createdAt } = row;
   return {
     ...formatVersion(row),
