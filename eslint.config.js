@@ -3,7 +3,8 @@ const expoConfig = require("eslint-config-expo/flat");
 const typescriptEslint = require("typescript-eslint");
 
 const TEST_FILES = ["**/*.test.{ts,tsx}"];
-const UI_LAYERS = ["@/hooks/*", "@/contexts/*", "@/components/*", "@/screens/*", "@/navigation/*"];
+const VIEW_LAYERS = ["@/components/*", "@/screens/*", "@/navigation/*"];
+const UI_LAYERS = ["@/hooks/*", "@/contexts/*", ...VIEW_LAYERS];
 
 /** Forbids `patterns` in `files`, in addition to the imports that no shipped file may have. */
 function restrictImports(files, ...patterns) {
@@ -90,6 +91,14 @@ module.exports = defineConfig([
   restrictImports(["src/services/**/*.ts"], {
     group: UI_LAYERS,
     message: "Services import no hooks or UI.",
+  }),
+  restrictImports(["src/contexts/**/*.{ts,tsx}"], {
+    group: ["@/hooks/*", ...VIEW_LAYERS],
+    message: "Contexts import no hooks or views.",
+  }),
+  restrictImports(["src/hooks/**/*.{ts,tsx}"], {
+    group: VIEW_LAYERS,
+    message: "Hooks import no screens, components or navigators.",
   }),
   restrictImports(["src/{screens,components,navigation}/**/*.{ts,tsx}"], {
     group: ["@/services/*", "@/contexts/ServicesContext"],

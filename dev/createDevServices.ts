@@ -10,6 +10,7 @@ import { API_PORT } from "./apiPort";
 import { DEMO_GARDEN } from "./demo/demoGarden";
 import { seedGarden } from "./demo/seedGarden";
 import { createBrowserFakes } from "./fakes/browserFakes";
+import { inertPressGuard } from "./fakes/pressGuard";
 import type { LaunchOptions } from "./launchOptions";
 
 /** The API runs on the computer that served the bundle. */
@@ -22,6 +23,7 @@ export async function createDevServices(options: LaunchOptions): Promise<Platfor
   const services = {
     ...createPlatformServices(options.apiUrl ?? getDevApiUrl()),
     ...(Platform.OS === "web" ? await createBrowserFakes() : {}),
+    ...(options.skipsTransitions ? { pressGuard: inertPressGuard } : {}),
   };
   if (options.garden) {
     await seedGarden(services, options.garden === "demo" ? DEMO_GARDEN : options.garden);

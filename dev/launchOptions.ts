@@ -6,6 +6,8 @@ export interface LaunchOptions {
   apiUrl?: string;
   /** Stored at the first launch only. */
   garden?: "demo" | PlantSeed[];
+  /** Lets presses through during transitions, so that a test does not wait for each one. */
+  skipsTransitions?: boolean;
   overrideServices?: (services: PlatformServices) => Partial<PlatformServices>;
 }
 

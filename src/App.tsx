@@ -10,10 +10,10 @@ import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-c
 import { ConfirmProvider } from "@/components/ui/ConfirmProvider";
 import { ToastHost } from "@/components/ui/ToastHost";
 import { FONT_ASSETS } from "@/constants/fonts";
-import { ServicesContext } from "@/contexts/ServicesContext";
+import { ServicesContext, useServices } from "@/contexts/ServicesContext";
 import { ThemeProvider } from "@/contexts/ThemeContext";
 import { TodayProvider } from "@/contexts/TodayContext";
-import { createQueryClient } from "@/hooks/app/journalQueries";
+import { createQueryClient } from "@/hooks/app/queryClient";
 import { useAppServices } from "@/hooks/app/useAppServices";
 import { useAppearance } from "@/hooks/app/useAppearance";
 import { useBackgroundSync } from "@/hooks/app/useBackgroundSync";
@@ -25,7 +25,7 @@ import type { PlatformServices } from "@/services/platform/platformServices";
 void SplashScreen.preventAutoHideAsync();
 
 export function App({ services }: { services: PlatformServices }): ReactElement | null {
-  const [queryClient] = useState(createQueryClient);
+  const [queryClient] = useState(() => createQueryClient(services));
   const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
   const startup = useAppServices(services);
   const isLoading = startup.type === "loading" || !(areFontsLoaded || fontError);
@@ -33,6 +33,9 @@ export function App({ services }: { services: PlatformServices }): ReactElement 
   useEffect(() => {
     if (!isLoading) SplashScreen.hide();
   }, [isLoading]);
+  useEffect(() => {
+    if (fontError) services.reportError("loadFonts", fontError);
+  }, [fontError, services]);
 
   if (isLoading) return null;
   return (
@@ -41,7 +44,7 @@ export function App({ services }: { services: PlatformServices }): ReactElement 
         <KeyboardProvider>
           {startup.type === "failed" ? (
             <ThemeProvider appearance="system">
-              <FailureScreen cause="database" onRetry={startup.retry} />
+              <FailureScreen cause={startup.cause} onRetry={startup.retry} />
             </ThemeProvider>
           ) : (
             <ServicesContext value={startup.services}>
@@ -57,12 +60,14 @@ export function App({ services }: { services: PlatformServices }): ReactElement 
 }
 
 function AppContent(): ReactElement {
+  const { reportError } = useServices();
   const appearance = useAppearance();
   useBackgroundSync();
   usePhotoCleanup();
   return (
     <ThemeProvider appearance={appearance}>
       <ErrorBoundary
+        onError={(error) => reportError("render", error)}
         fallbackRender={({ resetErrorBoundary }) => (
           <FailureScreen cause="render" onRetry={resetErrorBoundary} />
         )}

@@ -25,7 +25,7 @@ function pickSeverity(seed: number): Severity {
   return bucket < 22 ? Severity.Treat : Severity.Critical;
 }
 
-/** Inserts pending rows in bulk, one transaction a plant. Returns the plants' ids. */
+/** Inserts pending rows in bulk, one transaction per plant. Returns the plants' ids. */
 export async function createLargeGarden(
   { database, createId }: AppServices,
   options: LargeGardenOptions = { plantCount: 500, checksPerPlant: 100 },

@@ -35,7 +35,7 @@ export const appTest = baseTest.extend<AppFixtures, { previewUrl: string }>({
     await provide(async ({ overrideServices, ...options } = {}, targetPage = page) => {
       targetPage.on("pageerror", (error) => pageErrors.push(error));
       await targetPage.addInitScript(`globalThis.trefoilLaunchOptions = {
-        ...${JSON.stringify({ apiUrl, ...options })},
+        ...${JSON.stringify({ apiUrl, skipsTransitions: true, ...options })},
         overrideServices: ${String(overrideServices)},
       };`);
       await targetPage.goto(previewUrl);

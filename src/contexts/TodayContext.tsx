@@ -10,47 +10,50 @@ import {
 } from "react";
 
 import type { Timestamp } from "@/domain/records";
-import type { Observable } from "@/services/platform/observable";
+import type { AppServices } from "@/services/appServices";
+import type { Clock } from "@/services/clock";
 
 import { useServices } from "./ServicesContext";
 
-function getStartOfToday(): Timestamp {
-  return startOfDay(Date.now()).getTime();
+function getStartOfToday(clock: Clock): Timestamp {
+  return startOfDay(clock.getTime()).getTime();
 }
 
-const TodayContext = createContext(getStartOfToday());
+const TodayContext = createContext<Timestamp | null>(null);
 
 /** Calls `listener` at each local midnight. Timers stop in the background, so each return re-arms. */
 function subscribeToDayChange(
-  isInForeground: Observable<boolean>,
+  { clock, isInForeground }: AppServices,
   listener: () => void,
 ): () => void {
-  let timeoutId: ReturnType<typeof setTimeout> | undefined;
+  let cancelTimer = (): void => {};
   function notifyAndReschedule(): void {
     listener();
-    clearTimeout(timeoutId);
-    const delayMs = addDays(getStartOfToday(), 1).getTime() - Date.now();
-    timeoutId = setTimeout(notifyAndReschedule, delayMs);
+    cancelTimer();
+    const delayMs = addDays(getStartOfToday(clock), 1).getTime() - clock.getTime();
+    cancelTimer = clock.startTimer(notifyAndReschedule, delayMs);
   }
   notifyAndReschedule();
   const unsubscribe = isInForeground.subscribe(notifyAndReschedule);
   return () => {
     unsubscribe();
-    clearTimeout(timeoutId);
+    cancelTimer();
   };
 }
 
 export function TodayProvider({ children }: { children: ReactNode }): ReactElement {
-  const { isInForeground } = useServices();
+  const services = useServices();
   const subscribe = useCallback(
-    (listener: () => void) => subscribeToDayChange(isInForeground, listener),
-    [isInForeground],
+    (listener: () => void) => subscribeToDayChange(services, listener),
+    [services],
   );
-  const today = useSyncExternalStore(subscribe, getStartOfToday);
+  const today = useSyncExternalStore(subscribe, () => getStartOfToday(services.clock));
   return <TodayContext value={today}>{children}</TodayContext>;
 }
 
 /** Returns the start of the current local day. */
 export function useToday(): Timestamp {
-  return use(TodayContext);
+  const today = use(TodayContext);
+  if (today === null) throw new Error("useToday requires a TodayProvider");
+  return today;
 }

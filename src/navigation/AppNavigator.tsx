@@ -17,6 +17,7 @@ import { RecoveryCodeScreen } from "@/screens/settings/RecoveryCodeScreen";
 import { RestoreJournalScreen } from "@/screens/settings/RestoreJournalScreen";
 import { SignalsAreaScreen } from "@/screens/signals/SignalsAreaScreen";
 
+import { StackLayout } from "./StackLayout";
 import { TabNavigator } from "./TabNavigator";
 import type { RootStackParamList } from "./paramLists";
 
@@ -44,7 +45,10 @@ export function AppNavigator(): ReactElement {
   const baseTheme = scheme === "dark" ? DarkTheme : DefaultTheme;
   return (
     <NavigationContainer theme={{ ...baseTheme, colors: { ...baseTheme.colors, ...colors } }}>
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator
+        layout={(props) => <StackLayout {...props} />}
+        screenOptions={{ headerShown: false }}
+      >
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Screen name="PlantDetail" component={PlantDetailScreen} />
         <Stack.Screen name="CheckDetail" component={CheckDetailScreen} />

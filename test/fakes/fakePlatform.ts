@@ -7,6 +7,7 @@ import type { KeyValueStore } from "@/services/platform/keyValueStore";
 import type { Permission, PermissionStatus } from "@/services/platform/permissions";
 import type { PhotoFiles } from "@/services/platform/photoFiles";
 import type { PlatformServices } from "@/services/platform/platformServices";
+import { inertPressGuard } from "@dev/fakes/pressGuard";
 
 import { createFakeSockets, type FakeSockets } from "./fakeSocket";
 import { openNodeConnection } from "./nodeConnection";
@@ -113,6 +114,7 @@ export function createFakePlatform(): FakePlatform {
     temporaryUris,
     reportedErrors,
     reportError: (operation, error) => void reportedErrors.push({ operation, error }),
+    pressGuard: inertPressGuard,
     apiUrl: "http://127.0.0.1:0",
     transport: () => Promise.reject(new ApiError("the fake platform has no server")),
     digestText: async (text) => createHash("sha256").update(text).digest("hex"),

@@ -12,7 +12,7 @@ import type { CameraStatus, CaptureFailure } from "@/hooks/check/useCamera";
 
 import { CameraControls } from "./CameraControls";
 import { FramingGuide } from "./FramingGuide";
-import { Notice } from "./Notice";
+import { ErrorNotice } from "./ErrorNotice";
 import { StepHeader, type LeafStepProps } from "./StepHeader";
 import { LEAF_PROMPTS } from "./leafText";
 
@@ -82,7 +82,7 @@ export function CameraOverlay({
             </AppText>
           </View>
         ) : (
-          <Notice message={FAILURE_MESSAGES[failure]} />
+          <ErrorNotice message={FAILURE_MESSAGES[failure]} />
         )}
         <CameraControls
           isTorchOn={isTorchOn}

@@ -52,7 +52,7 @@ function DraftCard({ draft }: { draft: CheckDraft }): ReactElement | null {
           accessibilityLabel={`Discard the check of ${plant.name}`}
           variant="secondary"
           size="small"
-          onPress={() => discardDraft.mutate(draft)}
+          onPress={() => discardDraft(draft)}
           style={styles.action}
         />
         <Button

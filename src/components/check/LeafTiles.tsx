@@ -8,14 +8,9 @@ import { Photo } from "@/components/ui/Photo";
 import { SeverityBadge } from "@/components/ui/SeverityBadge";
 import { SPACING } from "@/constants/layout";
 import type { LeafIndex } from "@/domain/checkResult";
-import { SEVERITY_LABELS, type Severity } from "@/domain/severity";
+import { SEVERITY_LABELS } from "@/domain/severity";
+import type { LeafTile } from "@/hooks/journal/useLeafTiles";
 import { useIsCompact } from "@/hooks/ui/useIsCompact";
-
-export interface LeafTile {
-  leafIndex: LeafIndex;
-  severity: Severity;
-  photoUri: string | null;
-}
 
 interface LeafTilesProps {
   leaves: LeafTile[];

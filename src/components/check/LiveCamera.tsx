@@ -12,7 +12,7 @@ interface LiveCameraProps extends CameraCallbacks {
   overlayProps: CameraOverlayProps;
 }
 
-/** Takes one photo a mount. */
+/** Takes one photo per mount. */
 export function LiveCamera({ overlayProps, ...callbacks }: LiveCameraProps): ReactElement {
   const cameraRef = useRef<CameraView>(null);
   const { status, markReady, takePhoto } = useCamera(cameraRef, callbacks);

@@ -35,7 +35,7 @@ export function ResumePrompt({
       <Button
         label="Discard and start over"
         variant="secondary"
-        onPress={() => discardDraft.mutate(draft, (isDeleted) => isDeleted && onDiscard())}
+        onPress={() => discardDraft(draft, onDiscard)}
       />
     </PromptLayout>
   );

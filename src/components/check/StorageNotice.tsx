@@ -4,7 +4,7 @@ import { useStore } from "zustand";
 import type { CheckFlow } from "@/hooks/check/checkFlow";
 import { selectPhotoFailure, type PhotoFailure } from "@/hooks/check/checkStore";
 
-import { Notice } from "./Notice";
+import { ErrorNotice } from "./ErrorNotice";
 
 const PHOTO_FAILURE_MESSAGES: Record<PhotoFailure, string> = {
   storageFull: "Storage is full, so a photo wasn't kept. You can save the check without it.",
@@ -16,8 +16,8 @@ export function StorageNotice({ flow }: { flow: CheckFlow }): ReactElement | nul
   const hasDraftWriteFailed = useStore(flow.store, (state) => state.hasDraftWriteFailed);
   if (hasDraftWriteFailed) {
     return (
-      <Notice message="Your progress can't be stored. Free up some storage, and keep Trefoil open until the check is saved." />
+      <ErrorNotice message="Your progress can't be stored. Free up some storage, and keep Trefoil open until the check is saved." />
     );
   }
-  return photoFailure && <Notice message={PHOTO_FAILURE_MESSAGES[photoFailure]} />;
+  return photoFailure && <ErrorNotice message={PHOTO_FAILURE_MESSAGES[photoFailure]} />;
 }

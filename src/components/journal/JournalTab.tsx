@@ -44,14 +44,14 @@ interface JournalTabProps {
 
 export function JournalTab({ plant, savedCheckId, onScroll }: JournalTabProps): ReactElement {
   const isTall = useIsTall();
-  const { checks, status, isRefetchError, requestNextPage, reload } = useJournal(plant.id);
+  const { checks, status, isRefetchError, requestNextPage, refetchChecks } = useJournal(plant.id);
   const items = useMemo(() => listJournalItems(checks), [checks]);
   // In a short window, the chart would push the row of a check that was just saved out of view.
   const isChartCollapsed = savedCheckId !== undefined && !isTall;
 
   const listHeader = (
     <View style={styles.header}>
-      {isRefetchError && <ErrorCard title="Couldn't refresh your checks" onRetry={reload} />}
+      {isRefetchError && <ErrorCard title="Couldn't refresh your checks" onRetry={refetchChecks} />}
       <DraftBanner plantId={plant.id} />
       {savedCheckId !== undefined && <NextPlantCard plantId={plant.id} />}
       {plant.syncStatus === "failed" && (
@@ -66,7 +66,7 @@ export function JournalTab({ plant, savedCheckId, onScroll }: JournalTabProps): 
     <>
       {status === "pending" && <Skeleton label="Loading checks" heights={[160, 76, 76]} />}
       {status === "error" && !isRefetchError && (
-        <ErrorState title="Couldn't load your checks" onRetry={reload} />
+        <ErrorState title="Couldn't load your checks" onRetry={refetchChecks} />
       )}
       {status === "success" && checks.length === 0 && (
         <EmptyState

@@ -19,8 +19,9 @@ import type { CheckWithPhotos } from "@/domain/records";
 import { SEVERITY_LABELS } from "@/domain/severity";
 import { capitalizeText } from "@/domain/text";
 import { usePhotoUri } from "@/hooks/device/usePhotoUri";
+import { useAnnouncement } from "@/hooks/ui/useAnnouncement";
 
-import { TrendLabel } from "./TrendLabel";
+import { TrendLabel, TRENDS } from "./TrendLabel";
 
 interface LeafComparisonProps {
   check: CheckWithPhotos;
@@ -33,6 +34,7 @@ export function LeafComparison({ check, previousCheck }: LeafComparisonProps): R
     getLeafSeverity(previousCheck, leafIndex),
     getLeafSeverity(check, leafIndex),
   );
+  useAnnouncement(TRENDS[trend].label, { isSilentOnMount: true });
   return (
     <Card style={styles.card}>
       <View role="radiogroup" aria-label="Leaf to compare" style={styles.chips}>
@@ -49,7 +51,7 @@ export function LeafComparison({ check, previousCheck }: LeafComparisonProps): R
         <ComparedLeaf title="Previous" check={previousCheck} leafIndex={leafIndex} />
         <ComparedLeaf title="This check" check={check} leafIndex={leafIndex} />
       </View>
-      <View aria-live="polite" style={styles.trend}>
+      <View style={styles.trend}>
         <TrendLabel trend={trend} />
       </View>
     </Card>

@@ -18,6 +18,7 @@ import { MAX_SCALE, MIN_SCALE } from "@/domain/photoZoom";
 import type { CheckWithPhotos } from "@/domain/records";
 import { capitalizeText } from "@/domain/text";
 import { usePhotoPager, type PhotoPager } from "@/hooks/journal/usePhotoPager";
+import { useAnnouncement } from "@/hooks/ui/useAnnouncement";
 
 import { PhotoPages } from "./PhotoPages";
 
@@ -59,6 +60,8 @@ export function PhotoViewer({ check, initialLeafIndex }: PhotoViewerProps): Reac
 
 function PagerControls({ pager }: { pager: PhotoPager }): ReactElement {
   const { pageIndex, settledScale, showPage, zoomTo } = pager;
+  const scaleText = `${settledScale.toLocaleString(undefined, { maximumFractionDigits: 1 })}×`;
+  useAnnouncement(scaleText, { isSilentOnMount: true });
   return (
     <View style={styles.controls}>
       <IconButton
@@ -75,11 +78,9 @@ function PagerControls({ pager }: { pager: PhotoPager }): ReactElement {
         isDisabled={settledScale === MIN_SCALE}
         onPress={() => zoomTo(settledScale - 1)}
       />
-      <View aria-live="polite">
-        <AppText variant="label" isCentered style={styles.scale}>
-          {settledScale.toLocaleString(undefined, { maximumFractionDigits: 1 })}×
-        </AppText>
-      </View>
+      <AppText variant="label" isCentered style={styles.scale}>
+        {scaleText}
+      </AppText>
       <IconButton
         icon="add"
         label="Zoom in"

@@ -1,5 +1,4 @@
 import type { ReactElement } from "react";
-import { View } from "react-native";
 
 import { ListGroup, ListRow } from "@/components/ui/ListRow";
 import { useToday } from "@/contexts/TodayContext";
@@ -8,6 +7,7 @@ import { countUnsyncedChanges, FAILURE_MESSAGES, formatSyncSummary } from "@/dom
 import type { SyncSummary } from "@/domain/syncSummary";
 import { useSetting } from "@/hooks/app/useSettings";
 import { useSyncNow, useSyncState } from "@/hooks/settings/syncQueries";
+import { useAnnouncement } from "@/hooks/ui/useAnnouncement";
 
 import { ButtonRow } from "./ButtonRow";
 import { SyncProgressBar } from "./SyncProgressBar";
@@ -22,6 +22,9 @@ export function SyncCard({ summary }: { summary: SyncSummary }): ReactElement {
   const lastSync =
     lastSyncAt === null ? "Not synced yet" : `Last synced ${formatDayAndTime(lastSyncAt, today)}`;
   const isFailureListed = summary.failures.some(({ cause }) => cause === lastRunFailure);
+  const failureMessage =
+    lastRunFailure && !isSyncing && !isFailureListed ? FAILURE_MESSAGES[lastRunFailure] : null;
+  useAnnouncement(failureMessage);
 
   return (
     <ListGroup>
@@ -36,15 +39,13 @@ export function SyncCard({ summary }: { summary: SyncSummary }): ReactElement {
         }}
       />
       {progress && <SyncProgressBar progress={progress} />}
-      {lastRunFailure && !isSyncing && !isFailureListed && (
-        <View aria-live="polite">
-          <ListRow
-            icon="alert-circle-outline"
-            isError
-            title={FAILURE_MESSAGES[lastRunFailure]}
-            subtitle="Your journal is safe on this phone"
-          />
-        </View>
+      {failureMessage !== null && (
+        <ListRow
+          icon="alert-circle-outline"
+          isError
+          title={failureMessage}
+          subtitle="Your journal is safe on this phone"
+        />
       )}
     </ListGroup>
   );

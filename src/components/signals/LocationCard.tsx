@@ -9,6 +9,7 @@ import { LeafEmblem } from "@/components/ui/LeafEmblem";
 import { SPACING } from "@/constants/layout";
 import type { LocationStatus } from "@/hooks/signals/useSignalsArea";
 import { useIsCompact } from "@/hooks/ui/useIsCompact";
+import { useAnnouncement } from "@/hooks/ui/useAnnouncement";
 
 import { RadarEmblem } from "./RadarEmblem";
 
@@ -62,6 +63,7 @@ export function LocationCard({
   const emblemSize = useIsCompact() ? 88 : 144;
   const { title, message, buttonLabel, faultIcon } = CONTENT_BY_STATUS[status] ?? DEFAULT_CONTENT;
   const isBlocked = status === "blocked";
+  useAnnouncement(`${title}. ${message}`, { isSilentOnMount: true });
   return (
     <Card style={styles.card}>
       <View style={styles.emblem}>
@@ -71,7 +73,7 @@ export function LocationCard({
           <RadarEmblem size={emblemSize} />
         )}
       </View>
-      <View aria-live="polite" style={styles.text}>
+      <View style={styles.text}>
         <AppText variant="heading" role="heading" isCentered>
           {title}
         </AppText>

@@ -43,9 +43,9 @@ export function RegionList({ area, signalsArea }: RegionListProps): ReactElement
     </View>
   );
 
-  function refreshAll(): void {
+  function refreshLocationAndRegions(): void {
     signalsArea.refreshLocation();
-    view.refresh();
+    view.refetchRegions();
   }
 
   return (
@@ -65,7 +65,7 @@ export function RegionList({ area, signalsArea }: RegionListProps): ReactElement
             <RegionPlaceholder
               cause={view.emptyCause}
               area={area}
-              onRetry={view.refresh}
+              onRetry={view.refetchRegions}
               invitation={invitation}
             />
           </View>
@@ -74,7 +74,7 @@ export function RegionList({ area, signalsArea }: RegionListProps): ReactElement
         refreshControl={
           <RefreshControl
             refreshing={view.isRefreshing}
-            onRefresh={refreshAll}
+            onRefresh={refreshLocationAndRegions}
             tintColor={colors.primary}
             colors={[colors.primary]}
             progressBackgroundColor={colors.card}

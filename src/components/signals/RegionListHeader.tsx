@@ -9,7 +9,7 @@ import type { RegionsView } from "@/hooks/signals/useRegions";
 import type { LocationStatus, SignalsArea } from "@/hooks/signals/useSignalsArea";
 
 import { CellMap } from "./CellMap";
-import { Notice } from "./Notice";
+import { StatusNotice } from "./StatusNotice";
 import { SummaryBanner } from "./SummaryBanner";
 
 const LOCATION_FAULTS: Partial<Record<LocationStatus, string>> = {
@@ -40,17 +40,17 @@ export function RegionListHeader({ view, signalsArea }: RegionListHeaderProps): 
         actions={<IconButton icon="search" label="Choose an area" onPress={openAreaPicker} />}
       />
       {fault === "fetchFailed" && (
-        <Notice
+        <StatusNotice
           icon="alert-circle-outline"
           text="Couldn't load signals. These are the last saved ones."
-          action={{ label: "Retry", onPress: view.refresh, isLoading: view.isRefreshing }}
+          action={{ label: "Retry", onPress: view.refetchRegions, isLoading: view.isRefreshing }}
         />
       )}
       {fault === "cacheWriteFailed" && (
-        <Notice icon="save-outline" text="Couldn't save these signals for offline use." />
+        <StatusNotice icon="save-outline" text="Couldn't save these signals for offline use." />
       )}
       {locationFault && (
-        <Notice
+        <StatusNotice
           icon="location-outline"
           text={`${locationFault} Showing your last area.`}
           action={{ label: "Change", onPress: openAreaPicker }}

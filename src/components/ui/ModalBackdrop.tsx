@@ -10,6 +10,9 @@ import {
 } from "react-native";
 
 import { useTheme } from "@/contexts/ThemeContext";
+import { usePressGuard } from "@/hooks/ui/usePressGuard";
+
+import { PressBlocker } from "./PressBlocker";
 
 interface ModalBackdropProps {
   isVisible: boolean;
@@ -26,6 +29,7 @@ export function ModalBackdrop({
   children,
 }: ModalBackdropProps): ReactElement {
   const backgroundColor = useTheme().colors.scrim;
+  usePressGuard(isVisible ? "modal" : null);
   useEffect(() => {
     if (isVisible) Keyboard.dismiss();
   }, [isVisible]);
@@ -43,6 +47,7 @@ export function ModalBackdrop({
         <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
         {children}
       </View>
+      <PressBlocker />
     </Modal>
   );
 }

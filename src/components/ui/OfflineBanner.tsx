@@ -4,18 +4,22 @@ import { StyleSheet, View } from "react-native";
 import { RADII, SPACING } from "@/constants/layout";
 import { useTheme } from "@/contexts/ThemeContext";
 import { useIsOnline } from "@/hooks/device/useDeviceState";
+import { useAnnouncement } from "@/hooks/ui/useAnnouncement";
 
 import { AppText } from "./AppText";
 import { Icon } from "./Icon";
 
+const MESSAGE = "Offline. Your checks are safe on this phone.";
+
 export function OfflineBanner(): ReactElement | null {
   const { colors } = useTheme();
   const isOnline = useIsOnline();
+  useAnnouncement(isOnline ? null : MESSAGE);
   if (isOnline) return null;
   return (
-    <View aria-live="polite" style={[styles.banner, { backgroundColor: colors.neutralContainer }]}>
+    <View style={[styles.banner, { backgroundColor: colors.neutralContainer }]}>
       <Icon name="cloud-offline-outline" color={colors.text} size={18} />
-      <AppText variant="captionStrong">Offline. Your checks are safe on this phone.</AppText>
+      <AppText variant="captionStrong">{MESSAGE}</AppText>
     </View>
   );
 }

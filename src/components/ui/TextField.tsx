@@ -1,11 +1,12 @@
-import { useEffect, useState, type ReactElement, type Ref } from "react";
-import { AccessibilityInfo, StyleSheet, TextInput, View, type TextInputProps } from "react-native";
+import { useState, type ReactElement, type Ref } from "react";
+import { StyleSheet, TextInput, View, type TextInputProps } from "react-native";
 
 import { PRIMARY_BUTTON_HEIGHT, RADII, SPACING } from "@/constants/layout";
 import type { Theme } from "@/constants/theme";
 import { FONT_FAMILIES, MAX_FONT_SCALE } from "@/constants/typography";
 import { useTheme, useThemedStyles } from "@/contexts/ThemeContext";
 import { cleanMultilineText, cleanSingleLineText, countCharacters } from "@/domain/text";
+import { useAnnouncement } from "@/hooks/ui/useAnnouncement";
 
 import { AppText } from "./AppText";
 
@@ -39,11 +40,7 @@ export function TextField({
   const [isFocused, setIsFocused] = useState(false);
   const cleanText = inputProps.multiline ? cleanMultilineText : cleanSingleLineText;
   const characterCount = countCharacters(cleanText(value));
-
-  // iOS has no live regions, and neither platform announces a new element with the alert role.
-  useEffect(() => {
-    if (error !== undefined) AccessibilityInfo.announceForAccessibility(error);
-  }, [error]);
+  useAnnouncement(error ?? null);
 
   return (
     <View style={styles.field}>

@@ -1,69 +1,59 @@
-import { QueryClient, useMutation, useQueryClient } from "@tanstack/react-query";
-import { useId } from "react";
+import { useQueryClient, type QueryClient, type QueryKey } from "@tanstack/react-query";
 
 import { useServices } from "@/contexts/ServicesContext";
-
-import { showErrorToast } from "../ui/toast";
 
 /** The first element of the key of every query on SQLite. */
 export const JOURNAL_KEY = "journal";
 
-export function createQueryClient(): QueryClient {
-  // With the default networkMode, reads and writes on SQLite would pause while offline.
-  const queryClient = new QueryClient({
-    defaultOptions: {
-      queries: { networkMode: "always", retry: false },
-      mutations: { networkMode: "always" },
-    },
-  });
-  // SQLite changes only through mutations and sync, and both invalidate these queries.
-  queryClient.setQueryDefaults([JOURNAL_KEY], { staleTime: Infinity });
-  return queryClient;
-}
+export const GARDEN_KEY = [JOURNAL_KEY, "garden"];
+export const CHECKS_KEY = [JOURNAL_KEY, "checks"];
+export const CARE_NOTES_KEY = [JOURNAL_KEY, "careNotes"];
+export const DRAFTS_KEY = [JOURNAL_KEY, "drafts"];
+export const SYNC_SUMMARY_KEY = [JOURNAL_KEY, "syncSummary"];
 
-export async function invalidateJournal(queryClient: QueryClient): Promise<void> {
+/** The key prefixes of the queries that read each resource. */
+const QUERY_KEYS_BY_RESOURCE = {
+  plants: [GARDEN_KEY, SYNC_SUMMARY_KEY],
+  checks: [CHECKS_KEY, GARDEN_KEY, SYNC_SUMMARY_KEY],
+  careNotes: [CARE_NOTES_KEY, GARDEN_KEY, SYNC_SUMMARY_KEY],
+  drafts: [DRAFTS_KEY],
+  privacy: [SYNC_SUMMARY_KEY],
+};
+
+type Resource = keyof typeof QUERY_KEYS_BY_RESOURCE;
+
+async function invalidateQueries(queryClient: QueryClient, queryKey: QueryKey): Promise<void> {
   // Invalidation does not restart a query's first read, which may predate the change. Wait for it.
   await queryClient.refetchQueries(
-    {
-      queryKey: [JOURNAL_KEY],
-      fetchStatus: "fetching",
-      predicate: ({ state }) => state.data === undefined,
-    },
+    { queryKey, fetchStatus: "fetching", predicate: ({ state }) => state.data === undefined },
     { cancelRefetch: false },
   );
-  await queryClient.invalidateQueries({ queryKey: [JOURNAL_KEY] });
+  await queryClient.invalidateQueries({ queryKey });
 }
 
-export interface JournalMutation<Variables, Result = void> {
-  /** Ignores a call while the previous one is in flight, so a double tap writes once. */
-  mutate: (variables: Variables, onSuccess?: (result: Result) => void) => void;
-  isPending: boolean;
+/** For a change of unknown extent, such as one by sync. */
+export function invalidateJournal(queryClient: QueryClient): Promise<void> {
+  return invalidateQueries(queryClient, [JOURNAL_KEY]);
 }
 
 /**
- * Runs a write on SQLite, refreshes the journal queries and requests a sync.
- * A failed write shows `errorMessage` in a toast.
+ * Refetches the mounted queries on `resources` in the background. The others lose their data, so
+ * that a screen which opens next does not show the state from before the write.
  */
-export function useJournalMutation<Variables = void, Result = void>(
-  mutationFn: (variables: Variables) => Promise<Result>,
-  errorMessage: string,
-): JournalMutation<Variables, Result> {
+export function invalidateResources(queryClient: QueryClient, ...resources: Resource[]): void {
+  const queryKeys = new Set(resources.flatMap((resource) => QUERY_KEYS_BY_RESOURCE[resource]));
+  for (const queryKey of queryKeys) {
+    queryClient.removeQueries({ queryKey, predicate: (query) => query.getObserversCount() === 0 });
+    void invalidateQueries(queryClient, queryKey);
+  }
+}
+
+/** Returns the function to call after a write to synced `resources` has committed. */
+export function usePublishChange(): (...resources: Resource[]) => void {
   const queryClient = useQueryClient();
   const { sync } = useServices();
-  const mutationKey = [useId()];
-  const { mutate, isPending } = useMutation({
-    mutationKey,
-    mutationFn,
-    onSuccess: async () => {
-      await invalidateJournal(queryClient);
-      sync.requestSync();
-    },
-    onError: () => showErrorToast(errorMessage),
-  });
-  return {
-    isPending,
-    mutate: (variables, onSuccess) => {
-      if (queryClient.isMutating({ mutationKey }) === 0) mutate(variables, { onSuccess });
-    },
+  return (...resources) => {
+    invalidateResources(queryClient, ...resources);
+    sync.requestSync();
   };
 }

@@ -6,7 +6,7 @@ import type { PlatformServices } from "@/services/platform/platformServices";
 type Startup =
   | { type: "loading" }
   | { type: "ready"; services: AppServices }
-  | { type: "failed"; retry: () => void };
+  | { type: "failed"; cause: "storageFull" | "database"; retry: () => void };
 
 /** Opens the database and creates the services that depend on it. */
 export function useAppServices(platform: PlatformServices): Startup {
@@ -20,7 +20,11 @@ export function useAppServices(platform: PlatformServices): Startup {
     }
     createAppServices(platform).then(
       (services) => setStartup({ type: "ready", services }),
-      () => setStartup({ type: "failed", retry }),
+      (error) => {
+        platform.reportError("createAppServices", error);
+        const cause = platform.photoFiles.isStorageFull() ? "storageFull" : "database";
+        setStartup({ type: "failed", cause, retry });
+      },
     );
   }, [platform, attemptCount]);
 

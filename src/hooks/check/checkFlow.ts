@@ -33,7 +33,7 @@ export function createCheckFlow(services: AppServices, initialDraft: CheckDraft)
 
   return {
     store,
-    ...createStepActions(store),
+    ...createStepActions(store, services.clock),
     ...createLocationActions(services, store),
     ...photoActions,
 

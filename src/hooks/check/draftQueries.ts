@@ -1,4 +1,4 @@
-import { useQuery, type UseQueryResult } from "@tanstack/react-query";
+import { useQuery, useQueryClient, type UseQueryResult } from "@tanstack/react-query";
 import { useId } from "react";
 
 import { useConfirm, type Confirmation } from "@/contexts/ConfirmContext";
@@ -6,11 +6,10 @@ import { useServices } from "@/contexts/ServicesContext";
 import type { CheckDraft } from "@/domain/checkDraft";
 
 import { deleteDraftWithPhotos } from "./deleteDraftWithPhotos";
-import { JOURNAL_KEY, useJournalMutation, type JournalMutation } from "../app/journalQueries";
+import { DRAFTS_KEY, invalidateResources, JOURNAL_KEY } from "../app/journalQueries";
+import { useExclusiveMutation } from "../app/useExclusiveMutation";
 
-export const DRAFTS_KEY = [JOURNAL_KEY, "drafts"];
-
-export const DISCARD_ERROR_MESSAGE = "Couldn't discard the check. Try again.";
+export const DISCARD_FAILURE_MESSAGE = "Couldn't discard the check.";
 
 export const DISCARD_CONFIRMATION: Confirmation = {
   title: "Discard this check?",
@@ -24,7 +23,7 @@ export function useDrafts(): UseQueryResult<CheckDraft[]> {
   return useQuery({ queryKey: DRAFTS_KEY, queryFn: useServices().drafts.listDrafts });
 }
 
-/** Reads the plant's draft once a mount, so that the check's own writes do not change it. */
+/** Reads the plant's draft once per mount, so that the check's own writes do not change it. */
 export function useInitialDraft(plantId: string): UseQueryResult<CheckDraft | null> {
   const { drafts } = useServices();
   return useQuery({
@@ -35,13 +34,20 @@ export function useInitialDraft(plantId: string): UseQueryResult<CheckDraft | nu
   });
 }
 
-/** Asks for confirmation, then deletes the draft. The result says whether it was deleted. */
-export function useDiscardDraft(): JournalMutation<CheckDraft, boolean> {
+/** Returns a function that asks for confirmation, deletes a draft and calls `onDiscarded`. */
+export function useDiscardDraft(): (draft: CheckDraft, onDiscarded?: () => void) => void {
   const services = useServices();
+  const queryClient = useQueryClient();
   const requestConfirmation = useConfirm();
-  return useJournalMutation(async (draft: CheckDraft) => {
-    const isConfirmed = await requestConfirmation(DISCARD_CONFIRMATION);
-    if (isConfirmed) await deleteDraftWithPhotos(services, draft);
-    return isConfirmed;
-  }, DISCARD_ERROR_MESSAGE);
+  const { mutate } = useExclusiveMutation({
+    mutationKey: ["discardDraft"],
+    mutationFn: (draft: CheckDraft) => deleteDraftWithPhotos(services, draft),
+    onSuccess: () => invalidateResources(queryClient, "drafts"),
+    meta: { failureMessage: DISCARD_FAILURE_MESSAGE },
+  });
+  return (draft, onDiscarded) => {
+    void requestConfirmation(DISCARD_CONFIRMATION).then((isConfirmed) => {
+      if (isConfirmed) mutate(draft, onDiscarded);
+    });
+  };
 }

@@ -1,6 +1,7 @@
 import { getNextStep, getPreviousStep, rateLeaf, type CheckStep } from "@/domain/checkDraft";
 import type { LeafIndex } from "@/domain/checkResult";
 import type { Severity } from "@/domain/severity";
+import type { Clock } from "@/services/clock";
 
 import { updateDraft, type CheckStore } from "./checkStore";
 
@@ -16,14 +17,14 @@ export interface StepActions {
   toggleTorch: () => void;
 }
 
-export function createStepActions(store: CheckStore): StepActions {
+export function createStepActions(store: CheckStore, clock: Clock): StepActions {
   function showStep(step: CheckStep, isEditingLeaf = false): void {
     store.setState(({ draft }) => ({ draft: { ...draft, step }, isEditingLeaf }));
   }
 
   return {
     setSeverity: (leafIndex, severity) =>
-      updateDraft(store, (draft) => rateLeaf(draft, leafIndex, severity, Date.now())),
+      updateDraft(store, (draft) => rateLeaf(draft, leafIndex, severity, clock.getTime())),
 
     setNote: (note) => updateDraft(store, (draft) => ({ ...draft, note })),
 

@@ -6,9 +6,11 @@ import { hasDraftInput } from "@/domain/checkDraft";
 
 import type { CheckFlow, SaveResult } from "./checkFlow";
 import { selectPhotoFailure } from "./checkStore";
-import { DISCARD_CONFIRMATION, DISCARD_ERROR_MESSAGE } from "./draftQueries";
-import { useJournalMutation } from "../app/journalQueries";
+import { DISCARD_CONFIRMATION, DISCARD_FAILURE_MESSAGE } from "./draftQueries";
+import { usePublishChange } from "../app/journalQueries";
+import { useExclusiveMutation } from "../app/useExclusiveMutation";
 import { useHaptics } from "../device/useHaptics";
+import { usePublishNewCheck } from "../journal/checkQueries";
 import { showErrorToast, showSuccessToast } from "../ui/toast";
 
 export interface CheckExit {
@@ -28,7 +30,10 @@ export function useCheckExit(flow: CheckFlow): CheckExit {
   const navigation = useNavigation();
   const requestConfirmation = useConfirm();
   const haptics = useHaptics();
+  const publishChange = usePublishChange();
+  const publishNewCheck = usePublishNewCheck();
   const { store } = flow;
+  const { checkId, plantId } = store.getState().draft;
 
   /** Returns whether there was a failure to show. */
   function showPhotoFailure(): boolean {
@@ -38,18 +43,22 @@ export function useCheckExit(flow: CheckFlow): CheckExit {
   }
 
   // This mutation outlives the screen.
-  const attachMutation = useJournalMutation(async () => {
-    await flow.attachPendingPhotos();
-    showPhotoFailure();
-  }, SAVED_WITHOUT_PHOTO_MESSAGES.writeFailed);
+  const attachMutation = useExclusiveMutation({
+    mutationKey: ["attachPhotos", checkId],
+    mutationFn: flow.attachPendingPhotos,
+    onSuccess: () => {
+      publishChange("checks");
+      showPhotoFailure();
+    },
+    onError: () => showErrorToast(SAVED_WITHOUT_PHOTO_MESSAGES.writeFailed),
+  });
 
   function showSavedCheck({ hasPendingPhotos }: SaveResult): void {
-    const { draft } = store.getState();
     haptics.playSuccess();
     if (!showPhotoFailure()) showSuccessToast("Check saved");
     if (hasPendingPhotos) attachMutation.mutate();
 
-    const params = { plantId: draft.plantId, savedCheckId: draft.checkId };
+    const params = { plantId, savedCheckId: checkId };
     navigation.dispatch(({ routes, ...stack }) =>
       CommonActions.reset({
         ...stack,
@@ -59,23 +68,27 @@ export function useCheckExit(flow: CheckFlow): CheckExit {
     );
   }
 
-  const saveMutation = useJournalMutation(
-    flow.saveCheck,
-    "Couldn't save. Your check is still here: free up some storage and try again.",
-  );
+  const saveMutation = useExclusiveMutation({
+    mutationKey: ["saveCheck"],
+    mutationFn: flow.saveCheck,
+    onSuccess: () => publishNewCheck(plantId),
+    meta: { failureMessage: "Couldn't save. Your check is still here." },
+  });
 
-  const cancelMutation = useJournalMutation(async () => {
+  const discardMutation = useExclusiveMutation({
+    mutationKey: ["discardCheck"],
+    mutationFn: flow.discardCheck,
+    onSettled: () => navigation.goBack(),
+    meta: { failureMessage: DISCARD_FAILURE_MESSAGE },
+  });
+
+  async function confirmDiscard(): Promise<void> {
     const hasInput = hasDraftInput(store.getState().draft);
-    if (hasInput && !(await requestConfirmation(DISCARD_CONFIRMATION))) return;
-    try {
-      await flow.discardCheck();
-    } finally {
-      navigation.goBack();
-    }
-  }, DISCARD_ERROR_MESSAGE);
+    if (!hasInput || (await requestConfirmation(DISCARD_CONFIRMATION))) discardMutation.mutate();
+  }
 
   function cancelCheck(): void {
-    if (!saveMutation.isPending) cancelMutation.mutate();
+    if (!saveMutation.isPending) void confirmDiscard();
   }
 
   const isGuarded = useStore(store, (state) => hasDraftInput(state.draft) || state.isRetaking);

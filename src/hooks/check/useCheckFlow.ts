@@ -7,7 +7,7 @@ import { createDraft, resumeDraft, type CheckDraft } from "@/domain/checkDraft";
 import type { LeafIndex } from "@/domain/checkResult";
 
 import { createCheckFlow, type CheckFlow } from "./checkFlow";
-import { DRAFTS_KEY } from "./draftQueries";
+import { invalidateResources } from "../app/journalQueries";
 
 /** Creates the flow of the calling screen, from `storedDraft` or else from a new draft. */
 export function useCheckFlow(
@@ -22,7 +22,7 @@ export function useCheckFlow(
       services,
       storedDraft
         ? resumeDraft(storedDraft)
-        : createDraft(services.createId(), plantId, Date.now()),
+        : createDraft(services.createId(), plantId, services.clock.getTime()),
     ),
   );
 
@@ -30,7 +30,7 @@ export function useCheckFlow(
     flow.store.setState({ isClosed: isPlantDeleted });
     return () => {
       flow.store.setState({ isClosed: true });
-      void queryClient.invalidateQueries({ queryKey: DRAFTS_KEY });
+      invalidateResources(queryClient, "drafts");
     };
   }, [flow, isPlantDeleted, queryClient]);
 

@@ -1,4 +1,4 @@
-import { useEffect } from "react";
+import { useEffect, useState } from "react";
 import { useStore } from "zustand";
 
 import type { CheckFlow } from "./checkFlow";
@@ -18,9 +18,11 @@ export interface CheckLocation {
 export function useCheckLocation(flow: CheckFlow): CheckLocation {
   const { status, request, openSettings } = usePermission("locationPermission");
   const hasAsked = useSetting("hasAskedForLocation");
+  // The setting is reverted if it cannot be stored, which must not hold the check at the question.
+  const [hasAnswered, setHasAnswered] = useState(false);
   const updatePreferences = useUpdatePreferences();
   const type = useStore(flow.store, (state) => state.draft.location.type);
-  const shouldAsk = status === "undetermined" && !hasAsked && type === "pending";
+  const shouldAsk = status === "undetermined" && !hasAsked && !hasAnswered && type === "pending";
 
   useEffect(() => {
     if (status === undefined || shouldAsk) return;
@@ -31,6 +33,7 @@ export function useCheckLocation(flow: CheckFlow): CheckLocation {
   }, [flow, status, shouldAsk]);
 
   function recordAnswer(): void {
+    setHasAnswered(true);
     updatePreferences({ hasAskedForLocation: true });
   }
 

@@ -1,4 +1,4 @@
-import { useQuery, useQueryClient } from "@tanstack/react-query";
+import { useMutation, useQuery, useQueryClient } from "@tanstack/react-query";
 
 import { useServices } from "@/contexts/ServicesContext";
 import type { PermissionStatus } from "@/services/platform/permissions";
@@ -16,6 +16,11 @@ export function usePermission(name: "cameraPermission" | "locationPermission"): 
   const queryClient = useQueryClient();
   const queryKey = ["permission", name];
   const { data: status } = useQuery({ queryKey, queryFn: services[name].getStatus });
+  const settingsMutation = useMutation({
+    mutationKey: ["openSystemSettings"],
+    mutationFn: () => services.openSystemSettings(),
+    meta: { failureMessage: "Couldn't open your phone's settings." },
+  });
 
   async function request(): Promise<PermissionStatus> {
     const requestedStatus = await services[name].request();
@@ -24,5 +29,5 @@ export function usePermission(name: "cameraPermission" | "locationPermission"): 
     return requestedStatus;
   }
 
-  return { status, request, openSettings: () => void services.openSystemSettings() };
+  return { status, request, openSettings: () => settingsMutation.mutate() };
 }

@@ -1,24 +1,14 @@
-import { useMutation, useQueryClient } from "@tanstack/react-query";
-
-import { showErrorToast } from "../ui/toast";
-
-const EXPORT_KEY = ["export"];
+import { useExclusiveMutation } from "../app/useExclusiveMutation";
 
 /** Ignores a call during any other export: the phone shows one share sheet at a time. */
 export function useExport(
   shareFile: () => Promise<void>,
-  errorMessage: string,
+  failureMessage: string,
 ): { startExport: () => void; isSharing: boolean } {
-  const queryClient = useQueryClient();
-  const { mutate, isPending } = useMutation({
-    mutationKey: EXPORT_KEY,
+  const { mutate, isPending } = useExclusiveMutation({
+    mutationKey: ["export"],
     mutationFn: shareFile,
-    onError: () => showErrorToast(errorMessage),
+    meta: { failureMessage },
   });
-  return {
-    isSharing: isPending,
-    startExport: () => {
-      if (queryClient.isMutating({ mutationKey: EXPORT_KEY }) === 0) mutate();
-    },
-  };
+  return { startExport: () => mutate(), isSharing: isPending };
 }

@@ -7,7 +7,7 @@ export function useShareJournal(): { shareJournal: () => void; isSharing: boolea
   const services = useServices();
   const { startExport, isSharing } = useExport(
     () => shareJournalCsv(services),
-    "Couldn't make the spreadsheet. Free up some storage and try again.",
+    "Couldn't share the spreadsheet.",
   );
   return { shareJournal: startExport, isSharing };
 }

@@ -10,7 +10,7 @@ export function useSharePlantReport(plantId: string): {
   const services = useServices();
   const { startExport, isSharing } = useExport(
     () => sharePlantReport(services, plantId),
-    "Couldn't make the report. Free up some storage and try again.",
+    "Couldn't share the report.",
   );
   return { shareReport: startExport, isSharing };
 }

@@ -4,10 +4,9 @@ import { useServices } from "@/contexts/ServicesContext";
 import type { GardenPlant } from "@/domain/records";
 import type { PlantFormValues } from "@/domain/validation";
 
-import { JOURNAL_KEY, useJournalMutation, type JournalMutation } from "../app/journalQueries";
+import { GARDEN_KEY, usePublishChange } from "../app/journalQueries";
+import { useExclusiveMutation, type ExclusiveMutation } from "../app/useExclusiveMutation";
 import { showSuccessToast } from "../ui/toast";
-
-const GARDEN_KEY = [JOURNAL_KEY, "garden"];
 
 export function useGardenPlants(): UseQueryResult<GardenPlant[]> {
   return useQuery({ queryKey: GARDEN_KEY, queryFn: useServices().plants.listGardenPlants });
@@ -23,11 +22,19 @@ export function usePlant(plantId: string | undefined): UseQueryResult<GardenPlan
 }
 
 /** Updates the plant with `plantId`, or creates one if it is undefined. */
-export function useSavePlant(plantId: string | undefined): JournalMutation<PlantFormValues> {
+export function useSavePlant(plantId: string | undefined): ExclusiveMutation<PlantFormValues> {
   const { plants } = useServices();
-  return useJournalMutation(async (values: PlantFormValues) => {
-    if (plantId !== undefined) return plants.updatePlant(plantId, values);
-    await plants.createPlant(values);
-    showSuccessToast("Added to your garden");
-  }, "Couldn't save the plant. Free up some storage and try again.");
+  const publishChange = usePublishChange();
+  return useExclusiveMutation({
+    mutationKey: ["savePlant"],
+    mutationFn: async (values: PlantFormValues) => {
+      if (plantId === undefined) await plants.createPlant(values);
+      else await plants.updatePlant(plantId, values);
+    },
+    onSuccess: () => {
+      publishChange("plants");
+      if (plantId === undefined) showSuccessToast("Added to your garden");
+    },
+    meta: { failureMessage: "Couldn't save the plant." },
+  });
 }

@@ -1,32 +1,59 @@
-import { useConfirm } from "@/contexts/ConfirmContext";
+import { useConfirm, type Confirmation } from "@/contexts/ConfirmContext";
 import { useServices } from "@/contexts/ServicesContext";
 import type { Plant } from "@/domain/records";
 import { formatCount } from "@/domain/text";
 
-import { useJournalMutation, type JournalMutation } from "../app/journalQueries";
+import { usePublishChange } from "../app/journalQueries";
+import { useExclusiveMutation } from "../app/useExclusiveMutation";
 import { showSuccessToast } from "../ui/toast";
 
-/** Asks for confirmation, then deletes the plant and calls `onDeleted`. */
-export function useDeletePlant(onDeleted: () => void): JournalMutation<Plant> {
+const FAILURE_META = { failureMessage: "Couldn't delete the plant." };
+
+interface RecordCounts {
+  checkCount: number;
+  careNoteCount: number;
+}
+
+function createConfirmation(
+  name: string,
+  { checkCount, careNoteCount }: RecordCounts,
+): Confirmation {
+  const records = `${formatCount(checkCount, "check")} and ${formatCount(careNoteCount, "care note")}`;
+  return {
+    title: `Delete ${name}?`,
+    message:
+      checkCount + careNoteCount === 0
+        ? "It has no checks or notes yet. This can't be undone."
+        : `Its ${records} go with it, photos too. This can't be undone.`,
+    confirmLabel: "Delete",
+    isDestructive: true,
+  };
+}
+
+/** Returns a function that asks for confirmation, deletes a plant and calls `onDeleted`. */
+export function useDeletePlant(onDeleted: () => void): (plant: Plant) => void {
   const { plants } = useServices();
   const requestConfirmation = useConfirm();
+  const publishChange = usePublishChange();
+  const countMutation = useExclusiveMutation({
+    mutationKey: ["countPlantRecords"],
+    mutationFn: (id: string) => plants.countPlantRecords(id),
+    meta: FAILURE_META,
+  });
+  const deleteMutation = useExclusiveMutation({
+    mutationKey: ["deletePlant"],
+    mutationFn: (id: string) => plants.deletePlant(id),
+    onSuccess: () => {
+      publishChange("plants", "checks", "careNotes", "drafts");
+      showSuccessToast("Plant deleted");
+    },
+    meta: FAILURE_META,
+  });
 
-  return useJournalMutation(async ({ id, name }: Plant) => {
-    const { checkCount, careNoteCount } = await plants.countPlantRecords(id);
-    const records = `${formatCount(checkCount, "check")} and ${formatCount(careNoteCount, "care note")}`;
-    const isConfirmed = await requestConfirmation({
-      title: `Delete ${name}?`,
-      message:
-        checkCount + careNoteCount === 0
-          ? "It has no checks or notes yet. This can't be undone."
-          : `Its ${records} go with it, photos too. This can't be undone.`,
-      confirmLabel: "Delete",
-      isDestructive: true,
-    });
-    if (!isConfirmed) return;
+  async function confirmDeletion({ id, name }: Plant, counts: RecordCounts): Promise<void> {
+    const isConfirmed = await requestConfirmation(createConfirmation(name, counts));
+    if (isConfirmed) deleteMutation.mutate(id, onDeleted);
+  }
 
-    await plants.deletePlant(id);
-    showSuccessToast("Plant deleted");
-    onDeleted();
-  }, "Couldn't delete the plant. Try again.");
+  return (plant) => countMutation.mutate(plant.id, (counts) => void confirmDeletion(plant, counts));
 }

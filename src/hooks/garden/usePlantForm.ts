@@ -22,9 +22,9 @@ export function usePlantForm(plant: Plant | null, isDeleted: boolean): PlantForm
   const showGarden = (): void => navigation.navigate("Tabs", undefined, { pop: true });
   const saveMutation = useSavePlant(plant?.id);
   const editForm = useEditForm(defaultValues, saveMutation, isDeleted ? showGarden : undefined);
-  const deleteMutation = useDeletePlant(() => {
+  const deletePlant = useDeletePlant(() => {
     editForm.disableDiscardGuard();
     showGarden();
   });
-  return { ...editForm, deletePlant: deleteMutation.mutate };
+  return { ...editForm, deletePlant };
 }

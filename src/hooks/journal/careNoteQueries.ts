@@ -3,12 +3,13 @@ import { useQuery, type UseQueryResult } from "@tanstack/react-query";
 import { useServices } from "@/contexts/ServicesContext";
 import type { CareNote } from "@/domain/records";
 
-import { JOURNAL_KEY, useJournalMutation, type JournalMutation } from "../app/journalQueries";
+import { CARE_NOTES_KEY, usePublishChange } from "../app/journalQueries";
+import { useExclusiveMutation, type ExclusiveMutation } from "../app/useExclusiveMutation";
 
 export function useCareNotes(plantId: string): UseQueryResult<CareNote[]> {
   const { careNotes } = useServices();
   return useQuery({
-    queryKey: [JOURNAL_KEY, "careNotes", plantId],
+    queryKey: [...CARE_NOTES_KEY, plantId],
     queryFn: () => careNotes.listCareNotes(plantId),
   });
 }
@@ -17,10 +18,16 @@ export function useCareNotes(plantId: string): UseQueryResult<CareNote[]> {
 export function useSaveCareNote(
   plantId: string,
   careNoteId: string | undefined,
-): JournalMutation<{ text: string }> {
+): ExclusiveMutation<{ text: string }> {
   const { careNotes } = useServices();
-  return useJournalMutation(async ({ text }) => {
-    if (careNoteId === undefined) await careNotes.createCareNote(plantId, text);
-    else await careNotes.updateCareNote(careNoteId, text);
-  }, "Couldn't save the note. Free up some storage and try again.");
+  const publishChange = usePublishChange();
+  return useExclusiveMutation({
+    mutationKey: ["saveCareNote"],
+    mutationFn: async ({ text }) => {
+      if (careNoteId === undefined) await careNotes.createCareNote(plantId, text);
+      else await careNotes.updateCareNote(careNoteId, text);
+    },
+    onSuccess: () => publishChange("careNotes"),
+    meta: { failureMessage: "Couldn't save the note." },
+  });
 }

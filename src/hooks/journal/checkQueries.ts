@@ -1,6 +1,7 @@
 import {
   useInfiniteQuery,
   useQuery,
+  useQueryClient,
   type InfiniteData,
   type UseInfiniteQueryResult,
   type UseQueryResult,
@@ -10,7 +11,12 @@ import { useServices } from "@/contexts/ServicesContext";
 import type { Check, CheckWithPhotos } from "@/domain/records";
 import type { CheckPage } from "@/services/database/checkRepository";
 
-import { JOURNAL_KEY, useJournalMutation, type JournalMutation } from "../app/journalQueries";
+import { CHECKS_KEY, DRAFTS_KEY, usePublishChange } from "../app/journalQueries";
+import { useExclusiveMutation, type ExclusiveMutation } from "../app/useExclusiveMutation";
+
+function getPagesKey(plantId: string): string[] {
+  return [...CHECKS_KEY, "pages", plantId];
+}
 
 function flattenPages({ pages }: InfiniteData<CheckPage>): CheckWithPhotos[] {
   return pages.flatMap((page) => page.checks);
@@ -20,7 +26,7 @@ function flattenPages({ pages }: InfiniteData<CheckPage>): CheckWithPhotos[] {
 export function usePagedChecks(plantId: string): UseInfiniteQueryResult<CheckWithPhotos[]> {
   const { checks } = useServices();
   return useInfiniteQuery({
-    queryKey: [JOURNAL_KEY, "checkPages", plantId],
+    queryKey: getPagesKey(plantId),
     queryFn: ({ pageParam }: { pageParam: CheckPage["nextCursor"] }) =>
       checks.listChecks(plantId, pageParam),
     initialPageParam: null,
@@ -38,7 +44,7 @@ export interface CheckDetail {
 export function useCheckDetail(checkId: string): UseQueryResult<CheckDetail | null> {
   const { checks } = useServices();
   return useQuery({
-    queryKey: [JOURNAL_KEY, "checkDetail", checkId],
+    queryKey: [...CHECKS_KEY, "detail", checkId],
     queryFn: async () => {
       const check = await checks.getCheck(checkId);
       return check && { check, previousCheck: await checks.getPreviousCheck(check) };
@@ -46,10 +52,27 @@ export function useCheckDetail(checkId: string): UseQueryResult<CheckDetail | nu
   });
 }
 
-export function useSaveCheckNote(checkId: Check["id"]): JournalMutation<{ text: string }> {
+export function useSaveCheckNote(checkId: Check["id"]): ExclusiveMutation<{ text: string }> {
   const { checks } = useServices();
-  return useJournalMutation(
-    ({ text }) => checks.updateCheckNote(checkId, text),
-    "Couldn't save the note. Free up some storage and try again.",
-  );
+  const publishChange = usePublishChange();
+  return useExclusiveMutation({
+    mutationKey: ["saveCheckNote"],
+    mutationFn: ({ text }) => checks.updateCheckNote(checkId, text),
+    onSuccess: () => publishChange("checks"),
+    meta: { failureMessage: "Couldn't save the note." },
+  });
+}
+
+/**
+ * Returns the function to call after a new check of `plantId` has committed. Its journal opens at
+ * once, so the pages that lack the check and the list that holds its draft are dropped.
+ */
+export function usePublishNewCheck(): (plantId: string) => void {
+  const queryClient = useQueryClient();
+  const publishChange = usePublishChange();
+  return (plantId) => {
+    publishChange("checks");
+    void queryClient.resetQueries({ queryKey: getPagesKey(plantId) });
+    void queryClient.resetQueries({ queryKey: DRAFTS_KEY });
+  };
 }

@@ -1,7 +1,8 @@
 import { useConfirm } from "@/contexts/ConfirmContext";
 import { useServices } from "@/contexts/ServicesContext";
 
-import { useJournalMutation } from "../app/journalQueries";
+import { usePublishChange } from "../app/journalQueries";
+import { useExclusiveMutation } from "../app/useExclusiveMutation";
 import { showSuccessToast } from "../ui/toast";
 
 const DELETION_TEXTS = {
@@ -9,13 +10,13 @@ const DELETION_TEXTS = {
     title: "Delete this check?",
     message: "Its photos and note go with it. This can't be undone.",
     success: "Check deleted",
-    failure: "Couldn't delete the check. Try again.",
+    failure: "Couldn't delete the check.",
   },
   careNote: {
     title: "Delete this note?",
     message: "This can't be undone.",
     success: "Note deleted",
-    failure: "Couldn't delete the note. Try again.",
+    failure: "Couldn't delete the note.",
   },
 };
 
@@ -26,20 +27,24 @@ export function useDeleteRecord(
 ): (id: string) => void {
   const { checks, careNotes } = useServices();
   const requestConfirmation = useConfirm();
+  const publishChange = usePublishChange();
   const deleteRecord = kind === "check" ? checks.deleteCheck : careNotes.deleteCareNote;
   const { title, message, success, failure } = DELETION_TEXTS[kind];
 
-  // The screen closes before the queries refresh, so it never shows its record as missing.
-  const { mutate } = useJournalMutation(async (id: string) => {
-    await deleteRecord(id);
-    showSuccessToast(success);
-    onDeleted();
-  }, failure);
+  const { mutate } = useExclusiveMutation({
+    mutationKey: ["deleteRecord"],
+    mutationFn: (id: string) => deleteRecord(id),
+    onSuccess: () => {
+      publishChange(kind === "check" ? "checks" : "careNotes");
+      showSuccessToast(success);
+    },
+    meta: { failureMessage: failure },
+  });
 
   return (id) => {
     const confirmation = { title, message, confirmLabel: "Delete", isDestructive: true };
     void requestConfirmation(confirmation).then((isConfirmed) => {
-      if (isConfirmed) mutate(id);
+      if (isConfirmed) mutate(id, onDeleted);
     });
   };
 }

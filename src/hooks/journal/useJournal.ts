@@ -14,7 +14,7 @@ interface Journal {
   /** True if `checks` may be out of date, because reading them again failed. */
   isRefetchError: boolean;
   requestNextPage: () => void;
-  reload: () => void;
+  refetchChecks: () => void;
 }
 
 export function useJournal(plantId: string): Journal {
@@ -34,6 +34,6 @@ export function useJournal(plantId: string): Journal {
     status,
     isRefetchError: query.isRefetchError,
     requestNextPage: () => setRequestedCount(checks.length + 1),
-    reload: () => void query.refetch(),
+    refetchChecks: () => void query.refetch(),
   };
 }

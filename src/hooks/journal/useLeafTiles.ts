@@ -1,8 +1,14 @@
-import type { LeafTile } from "@/components/check/LeafTiles";
 import { useServices } from "@/contexts/ServicesContext";
-import { LEAF_INDEXES } from "@/domain/checkResult";
+import { LEAF_INDEXES, type LeafIndex } from "@/domain/checkResult";
 import { getLeafPhotoPath, getLeafSeverity } from "@/domain/journal";
 import type { CheckWithPhotos } from "@/domain/records";
+import type { Severity } from "@/domain/severity";
+
+export interface LeafTile {
+  leafIndex: LeafIndex;
+  severity: Severity;
+  photoUri: string | null;
+}
 
 /** Returns no tiles while `check` is undefined. */
 export function useLeafTiles(check: CheckWithPhotos | undefined): LeafTile[] {

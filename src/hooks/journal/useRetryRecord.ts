@@ -1,14 +1,15 @@
 import { useServices } from "@/contexts/ServicesContext";
 import type { RecordKind } from "@/domain/syncSummary";
 
-import { useJournalMutation } from "../app/journalQueries";
+import { useExclusiveMutation } from "../app/useExclusiveMutation";
 
-/** Returns a function that re-queues the failed record. */
+/** Returns a function that re-queues the failed record. The sync engine publishes the change. */
 export function useRetryRecord(kind: RecordKind, id: string): () => void {
   const { sync } = useServices();
-  const { mutate } = useJournalMutation(
-    () => sync.retryRecord(kind, id),
-    "Couldn't retry. Try again in a moment.",
-  );
+  const { mutate } = useExclusiveMutation({
+    mutationKey: ["retryRecord", kind, id],
+    mutationFn: () => sync.retryRecord(kind, id),
+    meta: { failureMessage: "Couldn't start the sync." },
+  });
   return () => mutate();
 }

@@ -5,8 +5,7 @@ import { useServices } from "@/contexts/ServicesContext";
 import type { SyncSummary } from "@/domain/syncSummary";
 import type { SyncState } from "@/services/sync/syncEngine";
 
-import { JOURNAL_KEY } from "../app/journalQueries";
-import { showErrorToast } from "../ui/toast";
+import { JOURNAL_KEY, SYNC_SUMMARY_KEY } from "../app/journalQueries";
 
 export function useSyncState<Key extends keyof SyncState>(key: Key): SyncState[Key] {
   return useStore(useServices().sync.state, (state) => state[key]);
@@ -14,7 +13,7 @@ export function useSyncState<Key extends keyof SyncState>(key: Key): SyncState[K
 
 export function useSyncSummary(): UseQueryResult<SyncSummary> {
   return useQuery({
-    queryKey: [JOURNAL_KEY, "syncSummary"],
+    queryKey: SYNC_SUMMARY_KEY,
     queryFn: useServices().sync.getSummary,
   });
 }
@@ -29,8 +28,9 @@ export function useRecoveryCode(): UseQueryResult<string> {
 /** Also re-queues every failed record. */
 export function useSyncNow(): { syncNow: () => void; isSyncing: boolean } {
   const { mutate, isPending } = useMutation({
+    mutationKey: ["syncNow"],
     mutationFn: useServices().sync.syncNow,
-    onError: () => showErrorToast("Couldn't start the sync. Free up some storage and try again."),
+    meta: { failureMessage: "Couldn't start the sync." },
   });
   const isRunning = useSyncState("isRunning");
   return { syncNow: () => mutate(), isSyncing: isPending || isRunning };

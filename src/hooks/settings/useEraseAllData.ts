@@ -36,12 +36,11 @@ export function useEraseAllData(): { eraseAllData: () => void; isErasing: boolea
   }
 
   const { mutate, isPending } = useMutation({
+    mutationKey: ["eraseAllData"],
     mutationFn: useServices().sync.eraseAllData,
     onSuccess: handleOutcome,
-    onError: () => {
-      void queryClient.resetQueries();
-      showErrorToast("Couldn't erase everything on this phone. Try again.");
-    },
+    onError: () => void queryClient.resetQueries(),
+    meta: { failureMessage: "Couldn't erase everything on this phone." },
   });
 
   async function confirmErase(): Promise<void> {

@@ -1,8 +1,9 @@
 import { useServices } from "@/contexts/ServicesContext";
 
-import { useJournalMutation } from "../app/journalQueries";
+import { usePublishChange } from "../app/journalQueries";
+import { useExclusiveMutation } from "../app/useExclusiveMutation";
 
-const ERROR_MESSAGE = "Couldn't save the change. Free up some storage and try again.";
+const FAILURE_META = { failureMessage: "Couldn't save the change." };
 
 interface PrivacyControls {
   /** Sharing is enabled only through the consent sheet. */
@@ -12,8 +13,18 @@ interface PrivacyControls {
 
 export function usePrivacyControls(): PrivacyControls {
   const { privacy } = useServices();
-  return {
-    disableSharing: useJournalMutation(() => privacy.setShareSignals(false), ERROR_MESSAGE).mutate,
-    setBackUpLocations: useJournalMutation(privacy.setBackUpLocations, ERROR_MESSAGE).mutate,
-  };
+  const publishChange = usePublishChange();
+  const sharingMutation = useExclusiveMutation({
+    mutationKey: ["disableSharing"],
+    mutationFn: () => privacy.setShareSignals(false),
+    onSuccess: () => publishChange("privacy"),
+    meta: FAILURE_META,
+  });
+  const backupMutation = useExclusiveMutation({
+    mutationKey: ["setBackUpLocations"],
+    mutationFn: (isEnabled: boolean) => privacy.setBackUpLocations(isEnabled),
+    onSuccess: () => publishChange("privacy"),
+    meta: FAILURE_META,
+  });
+  return { disableSharing: sharingMutation.mutate, setBackUpLocations: backupMutation.mutate };
 }

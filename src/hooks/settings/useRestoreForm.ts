@@ -1,10 +1,12 @@
+import { useQueryClient } from "@tanstack/react-query";
 import { useState } from "react";
 import { Keyboard } from "react-native";
 
 import { useServices } from "@/contexts/ServicesContext";
 import type { RestoreOutcome } from "@/domain/syncSummary";
 
-import { useJournalMutation } from "../app/journalQueries";
+import { invalidateJournal } from "../app/journalQueries";
+import { useExclusiveMutation } from "../app/useExclusiveMutation";
 
 /** The outcomes after which this phone uses the entered code's journal. */
 export type AcceptedOutcome = Extract<RestoreOutcome, { type: "restored" | "interrupted" }>;
@@ -27,13 +29,18 @@ interface RestoreForm {
 }
 
 export function useRestoreForm(): RestoreForm {
+  const { sync } = useServices();
+  const queryClient = useQueryClient();
   const [code, setCode] = useState("");
   const [error, setError] = useState<string>();
   const [acceptedOutcome, setAcceptedOutcome] = useState<AcceptedOutcome | null>(null);
-  const { mutate, isPending } = useJournalMutation(
-    useServices().sync.restoreJournal,
-    "Couldn't save the journal on this phone. Free up some storage and try again.",
-  );
+  const { mutate, isPending } = useExclusiveMutation({
+    mutationKey: ["restoreJournal"],
+    mutationFn: (recoveryCode: string) => sync.restoreJournal(recoveryCode),
+    // The result is shown with the restored journal behind it, so this waits for the refetch.
+    onSuccess: () => invalidateJournal(queryClient),
+    meta: { failureMessage: "Couldn't save the journal on this phone." },
+  });
 
   function handleOutcome(outcome: RestoreOutcome): void {
     if (outcome.type === "restored" || outcome.type === "interrupted") setAcceptedOutcome(outcome);

@@ -2,14 +2,15 @@ import { useMutation } from "@tanstack/react-query";
 
 import { useServices } from "@/contexts/ServicesContext";
 
-import { showErrorToast, showSuccessToast } from "../ui/toast";
+import { showSuccessToast } from "../ui/toast";
 
 export function useEnableSharing(): () => void {
   const { privacy } = useServices();
   const { mutate } = useMutation({
+    mutationKey: ["enableSharing"],
     mutationFn: () => privacy.setShareSignals(true),
     onSuccess: () => showSuccessToast("Sharing is on for your next checks"),
-    onError: () => showErrorToast("Couldn't turn sharing on. Try again."),
+    meta: { failureMessage: "Couldn't turn sharing on." },
   });
   return () => mutate();
 }

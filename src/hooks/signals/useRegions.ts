@@ -23,7 +23,7 @@ export interface RegionsView {
   fault: "fetchFailed" | "cacheWriteFailed" | null;
   subtitle: string;
   isRefreshing: boolean;
-  refresh: () => void;
+  refetchRegions: () => void;
 }
 
 /** Lists the regions around `area`, from the server if possible and otherwise from the cache. */
@@ -70,7 +70,7 @@ export function useRegions(area: Area): RegionsView {
     fault: getFault(),
     subtitle: getSubtitle(),
     isRefreshing,
-    refresh: () => {
+    refetchRegions: () => {
       setIsRefreshing(true);
       void serverQuery.refetch().finally(() => setIsRefreshing(false));
     },

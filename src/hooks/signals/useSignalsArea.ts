@@ -31,7 +31,7 @@ const FIX_LIFETIME_MS = 5 * millisecondsInMinute;
 
 /** The area follows the device until the user types one. Coordinates are never kept. */
 export function useSignalsArea(): SignalsArea {
-  const { regionCache, findLocation } = useServices();
+  const { regionCache, findLocation, reportError } = useServices();
   const queryClient = useQueryClient();
   const permission = usePermission("locationPermission");
   const isVisible = useIsScreenVisible();
@@ -43,9 +43,10 @@ export function useSignalsArea(): SignalsArea {
 
   function saveArea(newArea: Area, generation?: number): void {
     queryClient.setQueryData(AREA_KEY, newArea);
-    regionCache
-      .saveArea(newArea, generation)
-      .catch(() => showErrorToast("Couldn't remember this area."));
+    regionCache.saveArea(newArea, generation).catch((error) => {
+      reportError("saveArea", error);
+      showErrorToast("Couldn't remember this area.");
+    });
   }
 
   const isGranted = permission.status === "granted";

@@ -8,6 +8,7 @@ import { showErrorToast, showSuccessToast } from "./toast";
 export function useCopyText(successMessage: string, errorMessage: string): (text: string) => void {
   const { copyText } = useServices();
   return useMutation({
+    mutationKey: ["copyText"],
     mutationFn: (text: string) => copyText(text),
     onSuccess: () => showSuccessToast(successMessage),
     onError: () => showErrorToast(errorMessage),

@@ -3,7 +3,7 @@ import { useForm, useWatch, type DefaultValues, type UseFormReturn } from "react
 import { shallow } from "zustand/shallow";
 
 import { useDiscardGuard } from "./useDiscardGuard";
-import type { JournalMutation } from "../app/journalQueries";
+import type { ExclusiveMutation } from "../app/useExclusiveMutation";
 
 export interface EditForm<Values extends Record<string, string>> {
   form: UseFormReturn<Values>;
@@ -21,7 +21,7 @@ export interface EditForm<Values extends Record<string, string>> {
  */
 export function useEditForm<Values extends Record<string, string>>(
   defaultValues: DefaultValues<Values>,
-  saveMutation: JournalMutation<Values>,
+  saveMutation: ExclusiveMutation<Values>,
   leaveScreen?: () => void,
 ): EditForm<Values> {
   const navigation = useNavigation();

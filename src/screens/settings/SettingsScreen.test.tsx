@@ -104,9 +104,7 @@ test("a failed export says what to do", async () => {
 
   await pressControl("Export as a spreadsheet");
 
-  expect(
-    await screen.findByText("Couldn't make the spreadsheet. Free up some storage and try again."),
-  ).toBeOnTheScreen();
+  expect(await screen.findByText("Couldn't share the spreadsheet. Try again.")).toBeOnTheScreen();
 });
 
 test("erasing while offline needs a connection and erases nothing", async () => {

@@ -4,10 +4,13 @@ import { ErrorState } from "@/components/ui/ErrorState";
 import { ScrollScreen } from "@/components/ui/ScrollScreen";
 
 const FAILURE_TEXTS = {
+  storageFull: {
+    title: "Couldn't open your journal",
+    message: "Nothing has been deleted. Free up some storage on your phone, then try again.",
+  },
   database: {
     title: "Couldn't open your journal",
-    message:
-      "Nothing has been deleted. Make sure your phone has free space and Trefoil is up to date, then try again.",
+    message: "Nothing has been deleted. Make sure Trefoil is up to date, then try again.",
   },
   render: {
     title: "Something went wrong",

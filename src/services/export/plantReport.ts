@@ -53,6 +53,6 @@ export async function readPlantReport(
     checks: await services.checks.listAllChecks(plantId),
     careNotes: await services.careNotes.listCareNotes(plantId),
     photos: await findLatestPhotos(services, plantId),
-    createdAt: Date.now(),
+    createdAt: services.clock.getTime(),
   };
 }

@@ -18,5 +18,5 @@ export async function shareJournalCsv(services: AppServices): Promise<void> {
     careNotes: await services.careNotes.listCareNotes(),
   };
   const csv = formatJournalCsv(journal, getCsvDelimiter());
-  await services.fileSharing.shareCsv(formatJournalFileName(Date.now()), csv);
+  await services.fileSharing.shareCsv(formatJournalFileName(services.clock.getTime()), csv);
 }

@@ -22,6 +22,8 @@ import { expoPhotoFiles, type PhotoFiles } from "./photoFiles";
 import { openWebSocket, type OpenSocket } from "./socket";
 import { openExpoConnection, type SqlConnection } from "./sqlite";
 import { openExpoTownConnection } from "./townAsset";
+import { systemClock } from "../clock";
+import { createPressGuard, type PressGuard } from "../pressGuard";
 
 /** Everything that touches the device. An entry point passes these to `<App>`. */
 export interface PlatformServices {
@@ -32,6 +34,7 @@ export interface PlatformServices {
   /** Returns the SHA-256 digest in hexadecimal. */
   digestText: (text: string) => Promise<string>;
   reportError: ReportError;
+  pressGuard: PressGuard;
   openConnection: () => Promise<SqlConnection>;
   openTownConnection: () => Promise<SqlConnection>;
   keyValueStore: KeyValueStore;
@@ -63,6 +66,7 @@ export function createPlatformServices(apiUrl: string): PlatformServices {
     createId: randomUUID,
     digestText: (text) => digestStringAsync(CryptoDigestAlgorithm.SHA256, text),
     reportError: reportErrorToDeviceLog,
+    pressGuard: createPressGuard(systemClock),
     openConnection: openExpoConnection,
     openTownConnection: openExpoTownConnection,
     keyValueStore: asyncKeyValueStore,

@@ -6,21 +6,23 @@ import { Button } from "@/components/ui/Button";
 import { Icon, type IconName } from "@/components/ui/Icon";
 import { RADII, SPACING } from "@/constants/layout";
 import { useTheme } from "@/contexts/ThemeContext";
+import { useAnnouncement } from "@/hooks/ui/useAnnouncement";
 
 /** The action wraps below the message where less than this width would remain. */
 const MIN_MESSAGE_WIDTH = 160;
 
-interface NoticeProps {
+interface StatusNoticeProps {
   icon: IconName;
   text: string;
   action?: Pick<ComponentProps<typeof Button>, "label" | "onPress" | "isLoading">;
 }
 
-export function Notice({ icon, text, action }: NoticeProps): ReactElement {
+export function StatusNotice({ icon, text, action }: StatusNoticeProps): ReactElement {
   const { colors } = useTheme();
   const { fontScale } = useWindowDimensions();
+  useAnnouncement(text);
   return (
-    <View aria-live="polite" style={[styles.notice, { backgroundColor: colors.neutralContainer }]}>
+    <View style={[styles.notice, { backgroundColor: colors.neutralContainer }]}>
       <View style={[styles.message, { flexBasis: MIN_MESSAGE_WIDTH * fontScale }]}>
         <Icon name={icon} color={colors.text} size={18} />
         <AppText variant="captionStrong">{text}</AppText>

@@ -1,15 +1,16 @@
-import { useEffect, type ReactElement } from "react";
-import { AccessibilityInfo, StyleSheet, View } from "react-native";
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/ui/AppText";
 import { Icon } from "@/components/ui/Icon";
 import { RADII, SPACING } from "@/constants/layout";
 import { useTheme } from "@/contexts/ThemeContext";
+import { useAnnouncement } from "@/hooks/ui/useAnnouncement";
 
 /** A problem that does not stop the check. */
-export function Notice({ message }: { message: string }): ReactElement {
+export function ErrorNotice({ message }: { message: string }): ReactElement {
   const { colors } = useTheme();
-  useEffect(() => AccessibilityInfo.announceForAccessibility(message), [message]);
+  useAnnouncement(message);
   return (
     <View style={[styles.notice, { backgroundColor: colors.errorContainer }]}>
       <Icon name="alert-circle" color={colors.error} />
