@@ -15,6 +15,9 @@ def test_default_limits_are_the_documented_ones():
     assert load_settings(Settings).model_dump(exclude={"database_url", "jwt_secret"}) == {
         "cors_origins": [],
         "database_pool_size": 10,
+        "statement_timeout_seconds": 10,
+        "write_queue_timeout_seconds": 10,
+        "body_timeout_seconds": 20,
         "token_lifetime_days": 30,
         "max_body_bytes": 4_194_304,
         "max_records_per_journal": 200_000,
@@ -49,6 +52,7 @@ def test_jwt_secret_has_no_default(monkeypatch, capsys):
         ("JWT_SECRET", "s" * 31),
         ("JWT_SECRET", " " * 32),
         ("DATABASE_URL", "mysql://trefoil:password@localhost/trefoil"),
+        ("DATABASE_URL", "postgresql://trefoil:pass?word@localhost/trefoil"),
         ("MAX_SIGNALS_PER_DAY", "-17"),
     ],
 )
@@ -61,6 +65,16 @@ def test_invalid_setting_is_reported_by_name_without_its_value(monkeypatch, caps
     message = capsys.readouterr().err
     assert name in message
     assert value not in message
+
+
+@pytest.mark.parametrize("option", ["keepalives", "connect_timeout", "channel_binding", "sslmdoe"])
+def test_unsupported_url_option_stops_the_server_by_name(monkeypatch, capsys, option):
+    monkeypatch.setenv("DATABASE_URL", f"postgresql://localhost/trefoil?sslmode=require&{option}=1")
+
+    with pytest.raises(SystemExit):
+        load_settings(Settings)
+
+    assert f"the option {option} is not supported" in capsys.readouterr().err
 
 
 def test_uvicorn_stops_instead_of_restarting_workers_with_a_short_secret():

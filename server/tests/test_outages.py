@@ -92,11 +92,8 @@ def test_routes_answer_503_only_while_the_database_is_down(cluster, device):
     assert get_statuses() == [200, 200, 200, 200]
 
 
-def test_unresponsive_database_gives_503_after_the_query_timeout(
-    cluster, create_client, monkeypatch
-):
-    monkeypatch.setattr("trefoil.database.QUERY_TIMEOUT_SECONDS", 2)
-    client = create_client(url=cluster.url)
+def test_unresponsive_database_gives_503_after_the_query_timeout(cluster, create_client):
+    client = create_client(url=cluster.url, statement_timeout_seconds=1)
     client.get("/health").raise_for_status()
 
     with ThreadPoolExecutor(1) as pool, cluster.suspend():

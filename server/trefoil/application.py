@@ -6,11 +6,14 @@ from contextlib import asynccontextmanager
 from fastapi import FastAPI
 from fastapi.exceptions import RequestValidationError
 from fastapi.middleware.cors import CORSMiddleware
+from fastapi.middleware.gzip import GZipMiddleware
 from pydantic.alias_generators import to_camel
 from starlette.middleware.body_limit import RequestBodyLimitMiddleware
 
 from trefoil import health
 from trefoil.auth import routes as auth_routes
+from trefoil.auth.write_queue import WriteQueue
+from trefoil.body_timeout import BodyTimeoutMiddleware
 from trefoil.cache_control import NoStoreMiddleware
 from trefoil.config import Settings
 from trefoil.database import create_request_engine
@@ -35,13 +38,14 @@ from trefoil.signals.socket_limit import SocketLimit
 async def manage_resources(app: FastAPI) -> AsyncIterator[dict[str, object]]:
     """Start without waiting for the database: requests get 503 until it is available."""
     settings: Settings = app.state.settings
-    engine = create_request_engine(settings.database_url, settings.database_pool_size)
+    engine = create_request_engine(settings)
     scheduler = create_scheduler(settings.database_url)
     scheduler.start()
     async with RegionNotifier(settings.database_url) as notifier:
         yield {
             "settings": settings,
             "engine": engine,
+            "write_queue": WriteQueue(settings.write_queue_timeout_seconds),
             "notifier": notifier,
             "pacer": NotificationPacer(settings.live_notifications_per_second),
             "socket_limit": SocketLimit(settings.max_sockets_per_device),
@@ -72,6 +76,7 @@ def create_app(settings: Settings) -> FastAPI:
     app = create_api()
     app.state.settings = settings
     app.add_middleware(RequestBodyLimitMiddleware, max_body_size=settings.max_body_bytes)
+    app.add_middleware(GZipMiddleware, compresslevel=5)
     app.add_middleware(NoStoreMiddleware)
     app.add_middleware(
         CORSMiddleware,
@@ -80,5 +85,6 @@ def create_app(settings: Settings) -> FastAPI:
         allow_headers=["Authorization"],
         expose_headers=["Retry-After"],
     )
+    app.add_middleware(BodyTimeoutMiddleware, timeout_seconds=settings.body_timeout_seconds)
     app.add_middleware(RequestLogMiddleware)
     return app

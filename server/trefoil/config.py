@@ -2,12 +2,21 @@
 
 import sys
 from typing import Annotated, TypeVar
+from urllib.parse import urlsplit
 
 from pydantic import Field, PositiveInt, SecretStr, ValidationError, field_validator
 from pydantic_settings import BaseSettings, NoDecode
 from uvicorn.config import STARTUP_FAILURE
 
 MIN_SECRET_LENGTH = 32
+
+# asyncpg sends any other libpq option to PostgreSQL, which then refuses every connection.
+SUPPORTED_URL_OPTIONS = {
+    *("host", "port", "dbname", "user", "password", "passfile", "service"),
+    *("application_name", "options", "target_session_attrs", "krbsrvname", "gsslib"),
+    *("sslmode", "sslnegotiation", "sslcert", "sslkey", "sslpassword", "sslrootcert", "sslcrl"),
+    *("ssl_min_protocol_version", "ssl_max_protocol_version"),
+}
 
 
 class DatabaseSettings(BaseSettings):
@@ -17,11 +26,27 @@ class DatabaseSettings(BaseSettings):
         default="postgresql://localhost/trefoil", pattern=r"^postgres(ql)?://", repr=False
     )
 
+    @field_validator("database_url")
+    @classmethod
+    def validate_url_options(cls, url: str) -> str:
+        query = urlsplit(url).query
+        for option in query.split("&") if query else []:
+            name, separator, _value = option.partition("=")
+            # The text is not quoted, because it can be the end of a password that contains "?".
+            if not (separator and name.isidentifier()):
+                raise ValueError("each option after ? must have the form name=value")
+            if name not in SUPPORTED_URL_OPTIONS:
+                raise ValueError(f"the option {name} is not supported; remove it")
+        return url
+
 
 class Settings(DatabaseSettings):
     jwt_secret: SecretStr
     cors_origins: Annotated[list[str], NoDecode] = []
     database_pool_size: PositiveInt = 10
+    statement_timeout_seconds: PositiveInt = 10
+    write_queue_timeout_seconds: float = Field(default=10, gt=0)
+    body_timeout_seconds: float = Field(default=20, gt=0)
     token_lifetime_days: PositiveInt = 30
     max_body_bytes: PositiveInt = 4 * 1024 * 1024
     max_records_per_journal: PositiveInt = 200_000

@@ -10,6 +10,7 @@ from sqlalchemy.ext.asyncio import AsyncEngine, create_async_engine
 from sqlmodel import SQLModel
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from trefoil.config import Settings
 from trefoil.errors import DatabaseUnavailableError
 
 # asyncpg receives DATABASE_URL as its `dsn`, because SQLAlchemy's URL parser would turn libpq
@@ -44,16 +45,19 @@ def abort_connection(connection: AdaptedConnection, *_event_arguments: object) -
     connection.driver_connection.terminate()
 
 
-def create_request_engine(database_url: str, pool_size: int) -> AsyncEngine:
+def create_request_engine(settings: Settings) -> AsyncEngine:
     """Create a pooled engine whose timeouts let a request fail before the app's 15 s timeout."""
     engine = create_async_engine(
         DIALECT_URL,
         connect_args={
-            "dsn": database_url,
+            "dsn": settings.database_url,
             "timeout": CONNECT_TIMEOUT_SECONDS,
-            "command_timeout": QUERY_TIMEOUT_SECONDS,
+            # PostgreSQL must cancel a statement itself, since one that waits for a lock does not
+            # notice a closed connection. The driver's later timeout is for an unresponsive server.
+            "server_settings": {"statement_timeout": f"{settings.statement_timeout_seconds}s"},
+            "command_timeout": settings.statement_timeout_seconds + 2,
         },
-        pool_size=pool_size,
+        pool_size=settings.database_pool_size,
         max_overflow=0,
         pool_timeout=QUERY_TIMEOUT_SECONDS,
         pool_pre_ping=True,
@@ -73,8 +77,9 @@ def create_maintenance_engine(database_url: str) -> AsyncEngine:
     )
 
 
-def get_sqlstate(error: exc.DBAPIError) -> str:
-    return getattr(error.orig, "sqlstate", None) or ""
+def get_sqlstate(error: Exception) -> str:
+    driver_error = error.orig if isinstance(error, exc.DBAPIError) else error
+    return getattr(driver_error, "sqlstate", None) or ""
 
 
 def is_outage(error: Exception) -> bool:
@@ -94,5 +99,7 @@ async def open_session(engine: AsyncEngine) -> AsyncIterator[AsyncSession]:
     except Exception as error:
         if not is_outage(error):
             raise
-        logger.warning("database_unavailable", error_type=type(error).__name__)
+        logger.warning(
+            "database_unavailable", error_type=type(error).__name__, sqlstate=get_sqlstate(error)
+        )
         raise DatabaseUnavailableError from error

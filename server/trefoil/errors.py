@@ -49,6 +49,15 @@ class UnknownDeviceError(ApiError):
     message = "deviceId is not registered"
 
 
+class BodyTimeoutError(ApiError):
+    http_status = status.HTTP_408_REQUEST_TIMEOUT
+    code = "body_timeout"
+    message = "The rest of the request body did not arrive"
+
+    def __init__(self) -> None:
+        super().__init__({"Connection": "close"})
+
+
 class UnknownPlantError(ApiError):
     http_status = status.HTTP_409_CONFLICT
     code = "unknown_plant"

@@ -59,6 +59,23 @@ def execute_sql(database_url: str, statement: str, *parameters: object) -> list[
     return asyncio.run(fetch_rows())
 
 
+@contextmanager
+def lock_devices(database_url: str) -> Iterator[None]:
+    """Hold the row lock of every existing device, as a stuck transaction would."""
+    with asyncio.Runner() as runner:
+        connection = runner.run(asyncpg.connect(database_url))
+        try:
+            runner.run(connection.execute("BEGIN; SELECT FROM devices FOR UPDATE"))
+            yield
+        finally:
+            runner.run(connection.close())
+
+
+def count_lock_waiters(database_url: str) -> int:
+    condition = "datname = current_database() AND wait_event_type = 'Lock'"
+    return count_rows(database_url, f"pg_stat_activity WHERE {condition}")
+
+
 def count_rows(database_url: str, table_name: str) -> int:
     [row] = execute_sql(database_url, f"SELECT count(*) FROM {table_name}")
     return int(row["count"])

@@ -53,7 +53,8 @@ def run_module(*arguments: str, **environment: str) -> subprocess.CompletedProce
 class ServerProcess:
     """`uvicorn trefoil.main:app` on loopback, in a process group of its own."""
 
-    def __init__(self, database_url: str, worker_count: int = 2) -> None:
+    def __init__(self, database_url: str, worker_count: int = 2, **environment: str) -> None:
+        self.environment = environment
         self.database_url = database_url
         self.worker_count = worker_count
         self.port = find_free_port(SERVER_PORTS)
@@ -76,7 +77,7 @@ class ServerProcess:
             self.process = subprocess.Popen(
                 [sys.executable, "-m", "uvicorn", "trefoil.main:app", *options],
                 cwd=SERVER_DIRECTORY,
-                env=os.environ | settings,
+                env=os.environ | settings | self.environment,
                 stdout=log_file,
                 stderr=log_file,
                 start_new_session=True,

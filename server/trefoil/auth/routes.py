@@ -5,6 +5,7 @@ from fastapi import APIRouter, status
 from trefoil.auth import repository
 from trefoil.auth.dependencies import ClientNetwork, LockedDevice
 from trefoil.auth.models import Device
+from trefoil.auth.route_classes import SignInRoute
 from trefoil.auth.schemas import DeviceCredentials, DeviceToken
 from trefoil.auth.tokens import DeviceIdentity, encode_token
 from trefoil.config import Settings
@@ -12,7 +13,7 @@ from trefoil.dependencies import AppSettings, CurrentTime, DatabaseSession
 from trefoil.errors import InvalidTokenError, RateLimitError, UnknownDeviceError, describe_errors
 from trefoil.rate_limits import RateLimit
 
-router = APIRouter(tags=["auth"])
+router = APIRouter(tags=["auth"], route_class=SignInRoute)
 
 
 def issue_token(device: Device, settings: Settings, now: datetime) -> DeviceToken:
@@ -54,7 +55,7 @@ async def restore_device(
 @router.delete(
     "/auth/device",
     status_code=status.HTTP_204_NO_CONTENT,
-    responses=describe_errors(InvalidTokenError),
+    responses=describe_errors(InvalidTokenError, RateLimitError),
 )
 async def delete_device(device: LockedDevice, session: DatabaseSession) -> None:
     """Delete the device with all its plants, checks and care notes."""

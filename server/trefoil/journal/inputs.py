@@ -70,7 +70,9 @@ class CheckInput(CheckBase, RecordInput):
 
     lat: Latitude | None = None
     lon: Longitude | None = None
-    symptoms: list[Symptom] | None = Field(default=None, validate_default=True)
+    symptoms: list[Symptom] | None = Field(
+        default=None, validate_default=True, max_length=len(Symptom)
+    )
     location_generation: int | None = Field(
         default=None,
         ge=0,

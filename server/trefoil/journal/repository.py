@@ -10,6 +10,9 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from trefoil.journal.models import CareNote, Check, JournalRow, Plant
 
+# One statement for a whole large journal would exceed the statement timeout.
+MAX_ROWS_PER_UPDATE = 10_000
+
 RowT = TypeVar("RowT", bound=JournalRow)
 
 
@@ -79,10 +82,16 @@ async def upsert_newer_rows(
     return set(result.scalars())
 
 
-async def clear_coordinates(session: AsyncSession, device_id: int) -> None:
+async def clear_coordinates(session: AsyncSession, device_id: int, last_revision: int) -> None:
     """Keep the revisions: a phone never clears a location on a pull, so it needs no download."""
-    await session.exec(
-        update(Check)
-        .where(col(Check.device_id) == device_id, col(Check.lat).is_not(None))
-        .values(lat=None, lon=None)
-    )
+    for first_revision in range(1, last_revision + 1, MAX_ROWS_PER_UPDATE):
+        await session.exec(
+            update(Check)
+            .where(
+                col(Check.device_id) == device_id,
+                col(Check.revision) >= first_revision,
+                col(Check.revision) < first_revision + MAX_ROWS_PER_UPDATE,
+                col(Check.lat).is_not(None),
+            )
+            .values(lat=None, lon=None)
+        )

@@ -4,10 +4,13 @@ from uuid import UUID
 from fastapi import APIRouter, Depends, Query, status
 
 from trefoil.auth.dependencies import CurrentDevice, LockedDevice
+from trefoil.auth.route_classes import AuthenticatedRoute
 from trefoil.dependencies import DatabaseSession, begin_snapshot
 from trefoil.errors import (
+    BodyTimeoutError,
     InvalidFieldError,
     InvalidTokenError,
+    RateLimitError,
     RecordLimitError,
     UnknownPlantError,
     describe_errors,
@@ -34,10 +37,12 @@ from trefoil.journal.writer import CurrentWriter
 # JavaScript's Number.MAX_SAFE_INTEGER.
 MAX_CURSOR = 2**53 - 1
 
-PLANT_WRITE_ERRORS = describe_errors(RecordLimitError)
+PLANT_WRITE_ERRORS = describe_errors(RecordLimitError, BodyTimeoutError, RateLimitError)
 CHILD_WRITE_ERRORS = PLANT_WRITE_ERRORS | describe_errors(UnknownPlantError)
 
-router = APIRouter(tags=["journal"], responses=describe_errors(InvalidTokenError))
+router = APIRouter(
+    tags=["journal"], route_class=AuthenticatedRoute, responses=describe_errors(InvalidTokenError)
+)
 
 
 def validate_path_id(path_id: UUID, body_id: UUID) -> None:
@@ -84,11 +89,15 @@ async def put_care_note(
     return stored_note
 
 
-@router.delete("/checks/coordinates", status_code=status.HTTP_204_NO_CONTENT)
+@router.delete(
+    "/checks/coordinates",
+    status_code=status.HTTP_204_NO_CONTENT,
+    responses=describe_errors(RateLimitError),
+)
 async def delete_check_coordinates(device: LockedDevice, session: DatabaseSession) -> None:
     """Remove `lat` and `lon` from every check, and increment `locationGeneration`."""
     device.location_generation += 1
-    await repository.clear_coordinates(session, device.id)
+    await repository.clear_coordinates(session, device.id, device.revision)
     await session.commit()
 
 

@@ -3,7 +3,8 @@ from typing import Annotated
 
 from fastapi import APIRouter, Depends, Query, status
 
-from trefoil.auth.dependencies import CurrentDevice, get_current_device
+from trefoil.auth.dependencies import CurrentDevice, QueuedWrite, get_current_device
+from trefoil.auth.route_classes import AuthenticatedRoute
 from trefoil.dependencies import AppSettings, CurrentTime, DatabaseSession
 from trefoil.errors import InvalidFieldError, InvalidTokenError, RateLimitError, describe_errors
 from trefoil.rate_limits import RateLimit
@@ -13,11 +14,16 @@ from trefoil.signals.notifications import publish_region_change
 from trefoil.signals.regions import list_region_counts
 from trefoil.signals.schemas import MAX_PREFIX_COUNT, GeohashPrefix, RegionCounts, SignalRecord
 
-router = APIRouter(tags=["signals"], responses=describe_errors(InvalidTokenError))
+router = APIRouter(
+    tags=["signals"], route_class=AuthenticatedRoute, responses=describe_errors(InvalidTokenError)
+)
 
 
 @router.post(
-    "/signals", status_code=status.HTTP_204_NO_CONTENT, responses=describe_errors(RateLimitError)
+    "/signals",
+    status_code=status.HTTP_204_NO_CONTENT,
+    dependencies=[QueuedWrite],
+    responses=describe_errors(RateLimitError),
 )
 async def share_signal(
     signal: SignalRecord,
