@@ -12,13 +12,23 @@ import { ModalBackdrop } from "./ModalBackdrop";
 
 interface SheetProps {
   title: string;
+  subtitle?: string;
+  /** A picture before the title. */
+  leading?: ReactElement;
   isVisible: boolean;
   onClose: () => void;
   children: ReactNode;
 }
 
 /** A bottom sheet for explanations and choices. Text input belongs on a screen of its own. */
-export function Sheet({ title, isVisible, onClose, children }: SheetProps): ReactElement {
+export function Sheet({
+  title,
+  subtitle,
+  leading,
+  isVisible,
+  onClose,
+  children,
+}: SheetProps): ReactElement {
   const styles = useThemedStyles(createStyles);
   const { top, bottom } = useSafeAreaInsets();
   return (
@@ -29,9 +39,17 @@ export function Sheet({ title, isVisible, onClose, children }: SheetProps): Reac
     >
       <View style={styles.sheet}>
         <View style={styles.header}>
-          <AppText variant="heading" role="heading" style={styles.title}>
-            {title}
-          </AppText>
+          {leading}
+          <View style={styles.title}>
+            <AppText variant="heading" role="heading">
+              {title}
+            </AppText>
+            {subtitle !== undefined && (
+              <AppText variant="caption" color="textSecondary">
+                {subtitle}
+              </AppText>
+            )}
+          </View>
           <IconButton icon="close" label="Close" onPress={onClose} />
         </View>
         <ScrollView contentContainerStyle={[styles.content, { paddingBottom: bottom + GUTTER }]}>
