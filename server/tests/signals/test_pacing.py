@@ -70,3 +70,41 @@ def test_lock_of_an_area_without_waiters_is_discarded():
     run_subscribers(pacer, [CITY, VILLAGE], on_slot=lambda _index: None)
 
     assert len(pacer.locks_by_area) == 0
+
+
+@pytest.mark.usefixtures("sleep_durations")
+def test_no_slot_is_given_until_fewer_than_two_fetches_are_active():
+    async def list_slot_states():
+        pacer = NotificationPacer(4)
+        pacer.update_fetch_count(+3)
+        slot = asyncio.create_task(pacer.acquire_slot(CITY))
+        states = []
+        for _ in range(2):
+            pacer.update_fetch_count(-1)
+            for _iteration in range(10):
+                await asyncio.sleep(0)
+            states.append(slot.done())
+        return states
+
+    assert asyncio.run(list_slot_states()) == [False, True]
+
+
+def test_fetch_is_active_during_its_query(client, device, monkeypatch):
+    counts = []
+
+    async def record_count(*_arguments):
+        counts.append(client.app_state["pacer"].active_fetch_count)
+        return []
+
+    monkeypatch.setattr("trefoil.signals.routes.list_region_counts", record_count)
+
+    device.get_regions("u4pr")
+
+    assert counts == [1]
+
+
+@pytest.mark.parametrize("prefix", ["u4pr", "invalid"])
+def test_finished_fetch_is_no_longer_active(client, device, prefix):
+    device.get_regions(prefix)
+
+    assert client.app_state["pacer"].active_fetch_count == 0

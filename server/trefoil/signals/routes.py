@@ -11,6 +11,7 @@ from trefoil.rate_limits import RateLimit
 from trefoil.signals import repository
 from trefoil.signals.garden_mask import compute_garden_mask
 from trefoil.signals.notifications import publish_region_change
+from trefoil.signals.pacing import count_active_fetch
 from trefoil.signals.regions import list_region_counts
 from trefoil.signals.schemas import MAX_PREFIX_COUNT, GeohashPrefix, RegionCounts, SignalRecord
 
@@ -50,7 +51,10 @@ async def share_signal(
         await session.commit()
 
 
-@router.get("/signals/regions", dependencies=[Depends(get_current_device)])
+@router.get(
+    "/signals/regions",
+    dependencies=[Depends(count_active_fetch, scope="function"), Depends(get_current_device)],
+)
 async def get_regions(
     prefixes: Annotated[
         list[GeohashPrefix], Query(alias="prefix", min_length=1, max_length=MAX_PREFIX_COUNT)
