@@ -18,8 +18,8 @@ function restrictImports(files, ...patterns) {
       message: "Import other layers through the @/ alias.",
     },
     {
-      regex: "^date-fns$",
-      message: "Import date-fns/<function>: Metro bundles the whole library for its index.",
+      regex: "^date-fns(?!/constants$)",
+      message: "Use domain/localTime: on Hermes, date-fns keeps the time zone of the launch.",
     },
   ];
   return {

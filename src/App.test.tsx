@@ -1,5 +1,12 @@
-import { isHiddenFromAccessibility, render, screen, waitFor } from "@testing-library/react-native";
+import {
+  act,
+  isHiddenFromAccessibility,
+  render,
+  screen,
+  waitFor,
+} from "@testing-library/react-native";
 
+import type { TimeSettings } from "@/services/platform/locale";
 import { createCareNote, createCheck, createPlant } from "@test/factories";
 import { createPhone, pressControl, renderApp } from "@test/renderApp";
 
@@ -40,6 +47,25 @@ test("the Appearance setting is applied to the system's own controls", async () 
   await renderApp(phone);
 
   expect(phone.platform.setNativeAppearance).toHaveBeenLastCalledWith("dark");
+});
+
+test.each<[string, TimeSettings, RegExp]>([
+  ["the 24-hour switch", { timeZone: "UTC", hourCycle: "h12" }, /Jun 12, 2020, 6:30\sPM/],
+  ["a new time zone", { timeZone: "Asia/Tokyo", hourCycle: "h23" }, /Jun 13, 2020, 03:30/],
+])("an open journal follows %s on the return to the app", async (_change, settings, expected) => {
+  const getTimeSettings = jest.fn((): TimeSettings => ({ timeZone: "UTC", hourCycle: "h23" }));
+  const { platform, services } = await createPhone({ getTimeSettings });
+  const checkedAt = Date.parse("2020-06-12T18:30Z");
+  await createCheck(services, await createPlant(services), { checkedAt });
+  await renderApp({ platform });
+  await pressControl(/^Basil/);
+  await screen.findByRole("button", { name: /Jun 12, 2020, 18:30/ });
+
+  await act(async () => platform.isInForeground.setValue(false));
+  getTimeSettings.mockReturnValue(settings);
+  await act(async () => platform.isInForeground.setValue(true));
+
+  expect(await screen.findByRole("button", { name: expected })).toBeOnTheScreen();
 });
 
 /** Lists the native views that a screen reader reaches and that react to a tap or take text. */
