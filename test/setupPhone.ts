@@ -3,14 +3,12 @@ import "react-native-gesture-handler/jestSetup";
 import { timeoutManager } from "@tanstack/react-query";
 import { configure } from "@testing-library/react-native";
 
+import { filterActWarnings } from "./actWarnings";
+
 // The first render of a screen loads its modules, which takes longer than the default second.
 configure({ asyncUtilTimeout: 20_000 });
 
-// Screen tests run the whole app, whose queries and timers update it on their own schedule. They
-// wait for what the user sees, so React must not expect an act() around each update.
-beforeEach(() => {
-  Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
-});
+filterActWarnings();
 
 // The garbage collection timers of react-query would keep Jest alive for five minutes.
 timeoutManager.setTimeoutProvider({
