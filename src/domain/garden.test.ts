@@ -67,14 +67,13 @@ test("last-check order has the most recent check first and unchecked plants last
   ]);
 });
 
-test("name order ignores case and accents and compares numbers by value", () => {
-  const plants = ["Row 10", "row 2", "Épinard", "Fig"].map((name) => buildPlant(name));
-  expect(getNames(sortPlants(plants, "name", TODAY))).toEqual([
-    "Épinard",
-    "Fig",
-    "row 2",
-    "Row 10",
-  ]);
+test.each([
+  ["ignores case", ["fig", "Mint"]],
+  ["ignores accents", ["Épinard", "Fig"]],
+  ["compares numbers by value", ["Row 2", "Row 10"]],
+])("name order %s", (_rule, expectedNames) => {
+  const plants = expectedNames.map((name) => buildPlant(name)).reverse();
+  expect(getNames(sortPlants(plants, "name", TODAY))).toEqual(expectedNames);
 });
 
 test("the due filter keeps due and overdue plants", () => {
@@ -97,18 +96,22 @@ test("search covers the name, the species and the location", () => {
   expect(getNames(createPlantSearch(plants)("ros"))).toEqual(["Rose", "Climber", "Mint"]);
 });
 
-test("location labels are merged by spelling and ordered by use", () => {
-  const plants = ["Balcony", "Greenhouse", "greenhouse", null].map((locationLabel) =>
-    buildPlant("Fig", { locationLabel }),
-  );
-  expect(listLocationLabels(plants)).toEqual(["Greenhouse", "Balcony"]);
+test.each([
+  ["merged by spelling", ["Greenhouse", "greenhouse", null], ["Greenhouse"]],
+  ["ordered by use", ["Balcony", "Greenhouse", "Greenhouse"], ["Greenhouse", "Balcony"]],
+])("location labels are %s", (_rule, labels, expectedLabels) => {
+  const plants = labels.map((locationLabel) => buildPlant("Fig", { locationLabel }));
+  expect(listLocationLabels(plants)).toEqual(expectedLabels);
 });
 
-test("the summary counts plants by status and names the most urgent", () => {
+test("the summary counts plants by status", () => {
   expect(summarizeGarden(PLANTS, TODAY)).toMatchObject({
     statusCounts: { 0: 2, 1: 0, 2: 1, 3: 1 },
     dueCount: 2,
     uncheckedCount: 1,
-    nextPlant: { name: "Rose" },
   });
+});
+
+test("the summary names the most urgent plant", () => {
+  expect(summarizeGarden(PLANTS, TODAY)).toMatchObject({ nextPlant: { name: "Rose" } });
 });

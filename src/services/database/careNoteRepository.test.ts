@@ -12,7 +12,15 @@ beforeEach(async () => {
 const listTexts = async () =>
   (await phone.careNotes.listCareNotes(plantId)).map(({ text }) => text);
 
-test("notes are newest first, and an edit does not reorder them", async () => {
+test("notes are newest first", async () => {
+  await createCareNote(phone, plantId, "First");
+  phone.clock.shift(1);
+  await createCareNote(phone, plantId, "Second");
+
+  expect(await listTexts()).toEqual(["Second", "First"]);
+});
+
+test("an edit does not reorder the notes", async () => {
   const id = await createCareNote(phone, plantId, "First");
   phone.clock.shift(1);
   await createCareNote(phone, plantId, "Second");

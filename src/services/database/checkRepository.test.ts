@@ -68,7 +68,14 @@ test("deleting a check deletes its photos", async () => {
   expect(await phone.photoFiles.listPaths()).toEqual([]);
 });
 
-test("pages are newest first, and equal times are neither skipped nor repeated", async () => {
+test("checks are listed newest first", async () => {
+  await createCheck(phone, plantId, { id: "a", checkedAt: 2 });
+  await createCheck(phone, plantId, { id: "b", checkedAt: 1 });
+
+  expect((await phone.checks.listChecks(plantId)).checks).toMatchObject([{ id: "a" }, { id: "b" }]);
+});
+
+test("checks of equal time across a page boundary are listed once each", async () => {
   for (const [id, checkedAt] of Object.entries({ a: 1, b: 2, c: 2, d: 3 })) {
     await createCheck(phone, plantId, { id, checkedAt });
   }

@@ -12,15 +12,20 @@ beforeEach(async () => {
 
 const getGardenPlant = async () => (await phone.plants.listGardenPlants())[0];
 
-test("text is cleaned, and an empty optional field is stored as null", async () => {
+test("text is cleaned", async () => {
   await phone.plants.updatePlant(plantId, {
     name: " Sweet\nbasil ",
-    species: " ",
+    species: "",
     locationLabel: "",
   });
 
+  expect(await phone.plants.getPlant(plantId)).toMatchObject({ name: "Sweet basil" });
+});
+
+test("an empty optional field is stored as null", async () => {
+  await phone.plants.updatePlant(plantId, { name: "Basil", species: " ", locationLabel: "" });
+
   expect(await phone.plants.getPlant(plantId)).toMatchObject({
-    name: "Sweet basil",
     species: null,
     locationLabel: null,
   });

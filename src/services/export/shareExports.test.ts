@@ -34,11 +34,12 @@ function listEmbeddedPhotos(report: string) {
   return Array.from(report.matchAll(/base64,([^"]+)/g), ([, base64 = ""]) => atob(base64));
 }
 
-test("a report without checks says so, and has the disclaimer", async () => {
-  const report = await exportReport(await createPlant(phone));
+test("a report without checks says so", async () => {
+  expect(await exportReport(await createPlant(phone))).toContain("No checks yet");
+});
 
-  expect(report).toContain("No checks yet");
-  expect(report).toContain(DISCLAIMER);
+test("a report without checks has the disclaimer", async () => {
+  expect(await exportReport(await createPlant(phone))).toContain(DISCLAIMER);
 });
 
 test("a report gives the care plan of the latest check", async () => {

@@ -55,10 +55,13 @@ test("saving rejects when the source file is gone", async () => {
   ).rejects.toThrow();
 });
 
-test("a photo is read as base64, and a missing one as null", async () => {
+test("a photo is read as base64", async () => {
   await savePhoto("leaf.jpg");
 
   expect(await expoPhotoFiles.readBase64("leaf.jpg")).toBe("cGl4ZWxz");
+});
+
+test("a missing photo is read as null", async () => {
   expect(await expoPhotoFiles.readBase64("missing.jpg")).toBeNull();
 });
 
