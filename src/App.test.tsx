@@ -85,7 +85,7 @@ test.each<[string, [name: string | RegExp, role?: string][]]>([
   ["plant", [[/^Basil/], ["Edit plant"], ["Delete plant"], ["Cancel"], ["Close"]]],
   ["care plan", [[/^Basil/], ["Care plan", "tab"], [/^Edit note/]]],
   ["journal", [[/^Basil/], [/^Today/], ["Edit note"], ["Close"], [/^View leaf 1/]]],
-  ["check", [[/^Basil/], ["Start check"], ["Skip photo"]]],
+  ["check", [[/^Basil/], ["Start check"], ["No photos"]]],
   ["signals and settings", [["Signals", "tab"], ["Settings", "tab"], [/^Appearance/]]],
 ])("every control of the %s screens has a role and a label", async (_name, steps) => {
   const phone = await createPhone();

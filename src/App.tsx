@@ -17,7 +17,7 @@ import { createQueryClient } from "@/hooks/app/queryClient";
 import { useAppServices } from "@/hooks/app/useAppServices";
 import { useAppearance } from "@/hooks/app/useAppearance";
 import { useBackgroundSync } from "@/hooks/app/useBackgroundSync";
-import { usePhotoCleanup } from "@/hooks/check/usePhotoCleanup";
+import { usePhotoRecovery } from "@/hooks/check/usePhotoRecovery";
 import { AppNavigator } from "@/navigation/AppNavigator";
 import { FailureScreen } from "@/screens/startup/FailureScreen";
 import type { PlatformServices } from "@/services/platform/platformServices";
@@ -63,7 +63,7 @@ function AppContent(): ReactElement {
   const { reportError } = useServices();
   const appearance = useAppearance();
   useBackgroundSync();
-  usePhotoCleanup();
+  usePhotoRecovery();
   return (
     <ThemeProvider appearance={appearance}>
       <ErrorBoundary

@@ -8,7 +8,7 @@ export const DEMO_LAUNCH_OPTIONS: LaunchOptions = {
     findLocation: async () => ({
       type: "found",
       coordinates: DEMO_COORDINATES,
-      isApproximate: false,
+      accuracyMeters: 12,
     }),
   }),
 };

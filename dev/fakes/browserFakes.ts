@@ -1,8 +1,11 @@
+import { systemClock } from "@/services/clock";
+import { reportErrorToDeviceLog } from "@/services/platform/errorLog";
+import { createLocationFinder } from "@/services/platform/location";
 import type { PlatformServices } from "@/services/platform/platformServices";
 
 import { browserFileSharing } from "./fileSharing";
 import { installFontScale } from "./fontScale";
-import { installFreshGeolocation } from "./geolocation";
+import { browserPositionSource } from "./geolocation";
 import { openBrowserPhotoFiles } from "./photoFiles";
 import { browserSecureStore } from "./secureStore";
 import { loadBrowserTownAsset } from "./townAsset";
@@ -10,8 +13,8 @@ import { loadBrowserTownAsset } from "./townAsset";
 /** Returns replacements for the services that a browser lacks. */
 export async function createBrowserFakes(): Promise<Partial<PlatformServices>> {
   installFontScale();
-  installFreshGeolocation();
   return {
+    findLocation: createLocationFinder(browserPositionSource, systemClock, reportErrorToDeviceLog),
     secureStore: browserSecureStore,
     photoFiles: await openBrowserPhotoFiles(),
     openTownConnection: await loadBrowserTownAsset(),

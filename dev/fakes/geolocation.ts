@@ -1,14 +1,16 @@
+import type { PositionSource } from "@/services/platform/location";
+
 /**
- * In a browser, expo-location accepts a cached position of any age, which the app would refuse as
- * stale. This requests a new position each time and dates it by the page's clock, as a phone does.
+ * In a browser, expo-location files a watch under another id than its callback, and loses its
+ * positions. This also dates each position by the page's clock, as a phone does.
  */
-export function installFreshGeolocation(): void {
-  const { geolocation } = navigator;
-  const getPosition = geolocation.getCurrentPosition.bind(geolocation);
-  geolocation.getCurrentPosition = (onSuccess, onError, options) =>
-    getPosition(
-      (position) => onSuccess(Object.defineProperty(position, "timestamp", { value: Date.now() })),
-      onError,
-      { ...options, maximumAge: 0 },
+export const browserPositionSource: PositionSource = {
+  areServicesEnabled: async () => true,
+  getLastKnownPosition: async () => null,
+  watchPosition: async (onPosition) => {
+    const watchId = navigator.geolocation.watchPosition(({ coords }) =>
+      onPosition({ coords, timestamp: Date.now() }),
     );
-}
+    return { remove: () => navigator.geolocation.clearWatch(watchId) };
+  },
+};

@@ -4,7 +4,8 @@ import { pressButton, rateLeaves, selectSeverity } from "../support/checkSteps";
 import { openPlant } from "../support/journalSteps";
 import { expect, test } from "../support/screenshotTest";
 
-const garden = [{ name: "Roma tomato" }];
+const PLANT = { name: "Roma tomato", locationLabel: "Bed 1" };
+const garden = [PLANT];
 
 async function startCheck(page: Page) {
   await openPlant(page, "Roma tomato");
@@ -16,11 +17,16 @@ async function openReview(page: Page) {
   await rateLeaves(page, ["Healthy", "Treat", "Watch"]);
 }
 
-/** Keeps the rows above the note in view while the variants change the layout. */
-async function showReviewDetails(page: Page) {
+/** Keeps the element with `text` in view while the variants change the layout. */
+async function keepInView(page: Page, text: string | RegExp) {
   await page
-    .getByText("Field note")
-    .evaluate((label) => setInterval(() => label.scrollIntoView({ block: "end" }), 100));
+    .getByText(text)
+    .last()
+    .evaluate((element) => setInterval(() => element.scrollIntoView({ block: "start" }), 100));
+}
+
+function showReviewDetails(page: Page) {
+  return keepInView(page, "Field note");
 }
 
 function setVisibility(page: Page, state: DocumentVisibilityState) {
@@ -31,38 +37,69 @@ function setVisibility(page: Page, state: DocumentVisibilityState) {
 }
 
 test("steps and review", async ({ page, launchApp, capture }) => {
-  await launchApp({ garden });
+  await launchApp({ garden: [{ ...PLANT, checks: [{ daysAgo: 4, leaves: [1, 1, 0] }] }] });
   await startCheck(page);
-  await pressButton(page, "Skip photo");
-  await capture("check-rating-no-photo");
-
-  await pressButton(page, "Guide");
-  await capture("check-guide");
-  await pressButton(page, "Close");
-
-  await selectSeverity(page, "Healthy");
-  await pressButton(page, "Next");
   await expect(page.getByRole("button", { name: "Take photo" })).toBeEnabled();
   await capture("check-camera");
 
   await pressButton(page, "Take photo");
-  await selectSeverity(page, "Treat");
-  await capture("check-rating");
+  await capture("check-rating-first-leaf");
 
+  await pressButton(page, "Retake");
+  await capture("check-camera-retake");
+  await pressButton(page, "Keep photo");
+
+  await pressButton(page, "Enlarge the photo of leaf 1");
+  await capture("check-rating-enlarged");
+  await pressButton(page, "Close photo");
+
+  await selectSeverity(page, "Treat");
   await pressButton(page, "Next");
   await pressButton(page, "Take photo");
   await selectSeverity(page, "Watch");
+  await capture("check-rating");
+
   await pressButton(page, "Next");
-  await page.getByLabel("Field note").fill("Brown rings on the middle leaves, after rain.");
-  await page.getByLabel("Field note").blur();
+  await capture("check-camera-last-leaf");
+  await pressButton(page, "No more photos");
+  await capture("check-rating-no-photo");
+
+  await selectSeverity(page, "Healthy");
+  await pressButton(page, "Next");
+  await page.getByRole("checkbox", { name: "Spots" }).click();
+  await page.getByRole("checkbox", { name: "Yellowing" }).click();
   await capture("check-review");
 
-  await pressButton(page, "Remove location");
-  await page.getByLabel("Field note").fill("Brown rings on the middle leaves. ".repeat(15));
-  await capture("check-review-removed-location-long-note");
+  await keepInView(page, "What did you see?");
+  await capture("check-review-symptoms");
 
   await pressButton(page, "Cancel");
   await capture("check-discard");
+});
+
+test("guide", async ({ page, launchApp, capture }) => {
+  await launchApp({ garden });
+  await startCheck(page);
+  await pressButton(page, "No photos");
+  await pressButton(page, "Guide");
+  await capture("check-guide");
+
+  await keepInView(page, "If it isn't spots");
+  await capture("check-guide-other-signs");
+});
+
+test("a healthy plant with a long name", async ({ page, launchApp, capture }) => {
+  const name = "Grandmother's heirloom Cherokee Purple tomato, grafted in May";
+  await launchApp({ garden: [{ name: name.slice(0, 60), locationLabel: "Greenhouse 2" }] });
+  await openPlant(page, "Grandmother");
+  await pressButton(page, "Start check");
+  await pressButton(page, "All three look healthy");
+  await capture("check-review-healthy");
+
+  await pressButton(page, "Remove location");
+  await page.getByLabel("Field note").fill("Brown rings on the middle leaves. ".repeat(15));
+  await showReviewDetails(page);
+  await capture("check-review-removed-location-long-note");
 });
 
 test("drafts", async ({ page, launchApp, capture }) => {
@@ -81,6 +118,7 @@ test("drafts", async ({ page, launchApp, capture }) => {
   await startCheck(page);
   await capture("check-draft-prompt");
 
+  await page.clock.setFixedTime(Date.now() + 3_600_000);
   await pressButton(page, "Resume");
   await showReviewDetails(page);
   await capture("check-review-resumed");
@@ -134,10 +172,10 @@ test("camera failures", async ({ page, launchApp, capture }) => {
     };
   });
   await pressButton(page, "Take photo");
-  await expect(page.getByText("That photo didn't work.")).toBeVisible();
+  await expect(page.getByText("That photo of leaf 1 didn't work.")).toBeVisible();
   await capture("check-camera-capture-failed");
 
-  await pressButton(page, "Skip photo");
+  await pressButton(page, "No photos");
   await pressButton(page, "Add photo");
   await setVisibility(page, "hidden");
   await capture("check-camera-background");
@@ -174,7 +212,7 @@ test("full storage and location failures", async ({ page, launchApp, capture }) 
   await showReviewDetails(page);
   await capture("check-review-no-fix");
 
-  await pressButton(page, "Change leaf 2, Treat");
+  await pressButton(page, "Change leaf 2, Treat, no photo");
   await capture("check-rating-storage-full");
 });
 

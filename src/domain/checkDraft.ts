@@ -1,87 +1,93 @@
-import { LEAF_INDEXES, type LeafIndex, type LeafSeverities } from "./checkResult";
-import type { Coordinates } from "./geohash";
+import { calculateStatus, LEAF_INDEXES, type LeafIndex, type LeafSeverities } from "./checkResult";
+import type { LocationFix } from "./locationFix";
 import type { LeafPhoto, Timestamp } from "./records";
-import type { Severity } from "./severity";
+import { Severity } from "./severity";
+import type { Symptom } from "./symptoms";
 
-export type CheckStep = LeafIndex | "review";
+/** "retake" is the camera opened from a leaf's rating, to which Back returns. */
+export const LEAF_STEP_TYPES = ["camera", "retake", "rating"] as const;
+
+export interface LeafStep {
+  type: (typeof LEAF_STEP_TYPES)[number];
+  leafIndex: LeafIndex;
+}
+
+export type CheckStep = LeafStep | { type: "review" };
 
 export interface DraftLeaf {
   severity: Severity | null;
+  /** Names an uncompressed capture until the compressed copy is stored. */
   photoPath: string | null;
-  /** The camera's temporary file, until its compressed copy replaces `photoPath`. */
-  captureUri?: string;
-  /** True once the leaf has been photographed, skipped or rated. */
-  isCaptureDone: boolean;
+  /** The photo that the capture at `photoPath` replaces. It returns if the compression fails. */
+  fallbackPhotoPath: string | null;
 }
 
-export type DraftLocation =
-  | { type: "found"; coordinates: Coordinates; isApproximate: boolean }
-  | { type: "pending" }
-  | { type: "noPermission" }
-  | { type: "servicesDisabled" }
-  | { type: "noFix" }
-  | { type: "removed" }
-  /** The draft was resumed without a location, and the phone may have moved since. */
-  | { type: "expired" };
+/** A leaf that was opened from the review. */
+export interface LeafChange {
+  /** Back restores this. */
+  originalLeaf: DraftLeaf;
+  isRated: boolean;
+}
 
-/** An unfinished check, stored as one JSON document a plant. */
+/** "expired": the draft was resumed without a fix, and the phone may have moved since. */
+export const MISSING_LOCATION_TYPES = [
+  "pending",
+  "noPermission",
+  "servicesDisabled",
+  "noFix",
+  "removed",
+  "expired",
+] as const;
+
+export type DraftLocation =
+  ({ type: "found" } & LocationFix) | { type: (typeof MISSING_LOCATION_TYPES)[number] };
+
+/** An unfinished check. Each plant has at most one. */
 export interface CheckDraft {
   checkId: string;
   plantId: string;
   step: CheckStep;
   leaves: Record<LeafIndex, DraftLeaf>;
-  /** False after "Continue without photo", which applies to the whole check. */
+  change: LeafChange | null;
+  /** False once the user has chosen to go without photos, which holds for the whole check. */
   usesCamera: boolean;
-  /** The time of the first rating, or the start of the check until then. */
+  /** The time of the last rating, or the start of the check until the first. */
   checkedAt: Timestamp;
   location: DraftLocation;
+  /** Identifies the request that `location` answers. */
+  locationRequestedAt: Timestamp;
+  symptoms: Symptom[];
   note: string;
 }
 
-const EMPTY_LEAF: DraftLeaf = { severity: null, photoPath: null, isCaptureDone: false };
+const EMPTY_LEAF: DraftLeaf = { severity: null, photoPath: null, fallbackPhotoPath: null };
 
 export function createDraft(checkId: string, plantId: string, time: Timestamp): CheckDraft {
   return {
     checkId,
     plantId,
-    step: 1,
+    step: { type: "camera", leafIndex: 1 },
     leaves: { 1: EMPTY_LEAF, 2: EMPTY_LEAF, 3: EMPTY_LEAF },
+    change: null,
     usesCamera: true,
     checkedAt: time,
     location: { type: "pending" },
+    locationRequestedAt: time,
+    symptoms: [],
     note: "",
   };
-}
-
-/** A rated draft keeps the location of its ratings; an unrated one gets a new fix. */
-export function resumeDraft(draft: CheckDraft): CheckDraft {
-  if (countRatedLeaves(draft) === 0) return { ...draft, location: { type: "pending" } };
-  const { type } = draft.location;
-  return type === "found" || type === "removed"
-    ? draft
-    : { ...draft, location: { type: "expired" } };
 }
 
 export function updateLeaf(
   draft: CheckDraft,
   leafIndex: LeafIndex,
-  changes: Partial<Omit<DraftLeaf, "isCaptureDone">> = {},
+  changes: Partial<DraftLeaf>,
 ): CheckDraft {
-  const leaf = { ...draft.leaves[leafIndex], ...changes, isCaptureDone: true };
+  const leaf = { ...draft.leaves[leafIndex], ...changes };
   return { ...draft, leaves: { ...draft.leaves, [leafIndex]: leaf } };
 }
 
-export function rateLeaf(
-  draft: CheckDraft,
-  leafIndex: LeafIndex,
-  severity: Severity,
-  time: Timestamp,
-): CheckDraft {
-  const checkedAt = countRatedLeaves(draft) === 0 ? time : draft.checkedAt;
-  return updateLeaf({ ...draft, checkedAt }, leafIndex, { severity });
-}
-
-function countRatedLeaves({ leaves }: CheckDraft): number {
+export function countRatedLeaves({ leaves }: CheckDraft): number {
   return LEAF_INDEXES.filter((leafIndex) => leaves[leafIndex].severity !== null).length;
 }
 
@@ -93,6 +99,11 @@ export function getDraftSeverities({ leaves }: CheckDraft): LeafSeverities {
   return [first, second, third];
 }
 
+/** Returns whether the review offers the symptoms, and the check saves them. */
+export function hasAffectedLeaf(draft: CheckDraft): boolean {
+  return calculateStatus(getDraftSeverities(draft)) !== Severity.Healthy;
+}
+
 export function listDraftPhotos({ leaves }: CheckDraft): Pick<LeafPhoto, "leafIndex" | "path">[] {
   return LEAF_INDEXES.flatMap((leafIndex) => {
     const path = leaves[leafIndex].photoPath;
@@ -100,34 +111,21 @@ export function listDraftPhotos({ leaves }: CheckDraft): Pick<LeafPhoto, "leafIn
   });
 }
 
-export function listDraftPhotoPaths(draft: CheckDraft): string[] {
-  return listDraftPhotos(draft).map((photo) => photo.path);
-}
-
-export function listDraftCaptureUris({ leaves }: CheckDraft): string[] {
-  return LEAF_INDEXES.flatMap((leafIndex) => leaves[leafIndex].captureUri ?? []);
+/** Returns every file that `draft` refers to, including the photos that it may return to. */
+export function listDraftPhotoPaths({ leaves, change }: CheckDraft): string[] {
+  const paths = [...Object.values(leaves), change?.originalLeaf ?? EMPTY_LEAF].flatMap((leaf) => [
+    leaf.photoPath,
+    leaf.fallbackPhotoPath,
+  ]);
+  return [...new Set(paths.filter((path) => path !== null))];
 }
 
 /** Returns whether discarding `draft` would lose a rating or a photo. */
 export function hasDraftInput(draft: CheckDraft): boolean {
-  const photoCount = listDraftPhotos(draft).length + listDraftCaptureUris(draft).length;
-  return countRatedLeaves(draft) > 0 || photoCount > 0;
-}
-
-export function getNextStep(leafIndex: LeafIndex): CheckStep {
-  return ({ 1: 2, 2: 3, 3: "review" } as const)[leafIndex];
-}
-
-/** Returns null for the first leaf. */
-export function getPreviousStep(step: CheckStep): LeafIndex | null {
-  return ({ 1: null, 2: 1, 3: 2, review: 3 } as const)[step];
+  return countRatedLeaves(draft) > 0 || listDraftPhotos(draft).length > 0;
 }
 
 /** Returns "2 of 3 leaves rated". */
 export function formatDraftProgress(draft: CheckDraft): string {
   return `${countRatedLeaves(draft)} of ${LEAF_INDEXES.length} leaves rated`;
-}
-
-export function formatStepTitle(step: CheckStep): string {
-  return step === "review" ? "Review check" : `Leaf ${step} of ${LEAF_INDEXES.length}`;
 }

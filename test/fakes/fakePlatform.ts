@@ -133,7 +133,7 @@ export function createFakePlatform(): FakePlatform {
     findLocation: async () => ({
       type: "found",
       coordinates: { lat: 57.64911, lon: 10.40744 },
-      isApproximate: false,
+      accuracyMeters: 12,
     }),
     getDistanceUnit: () => "km",
     getTimeSettings: () => ({}),

@@ -13,7 +13,8 @@ interface CameraControlsProps {
   /** Undefined disables the shutter. */
   onCapture: (() => void) | undefined;
   onToggleTorch: () => void;
-  onSkip: () => void;
+  declineLabel: string;
+  onDecline: () => void;
 }
 
 export function CameraControls({
@@ -21,7 +22,8 @@ export function CameraControls({
   isCapturing,
   onCapture,
   onToggleTorch,
-  onSkip,
+  declineLabel,
+  onDecline,
 }: CameraControlsProps): ReactElement {
   const isDisabled = onCapture === undefined;
   return (
@@ -53,9 +55,9 @@ export function CameraControls({
         </View>
       </Touchable>
       <View style={styles.side}>
-        <Touchable aria-label="Skip photo" onPress={onSkip} style={styles.skip}>
-          <AppText variant="label" isCentered style={styles.skipLabel}>
-            Skip photo
+        <Touchable aria-label={declineLabel} onPress={onDecline} style={styles.decline}>
+          <AppText variant="label" isCentered style={styles.declineLabel}>
+            {declineLabel}
           </AppText>
         </Touchable>
       </View>
@@ -90,6 +92,6 @@ const styles = StyleSheet.create({
     backgroundColor: OVERLAY_COLORS.text,
   },
   disabledDisc: { backgroundColor: OVERLAY_COLORS.track },
-  skip: { alignSelf: "stretch", minHeight: PRIMARY_BUTTON_HEIGHT, justifyContent: "center" },
-  skipLabel: { color: OVERLAY_COLORS.text },
+  decline: { alignSelf: "stretch", minHeight: PRIMARY_BUTTON_HEIGHT, justifyContent: "center" },
+  declineLabel: { color: OVERLAY_COLORS.text },
 });

@@ -1,81 +1,73 @@
 import { useCallback, useState, type ReactElement } from "react";
-import { useStore } from "zustand";
 
-import { Button } from "@/components/ui/Button";
-import type { CheckFlow } from "@/hooks/check/checkFlow";
+import { listDraftPhotos } from "@/domain/checkDraft";
+import { canRateAllHealthy } from "@/domain/draftEdits";
 import type { CaptureFailure } from "@/hooks/check/useCamera";
+import type { CheckFlow } from "@/hooks/check/useCheckFlow";
 import { useIsInForeground } from "@/hooks/device/useDeviceState";
 import { usePermission } from "@/hooks/device/usePermission";
+import { usePressGuard } from "@/hooks/ui/usePressGuard";
 
+import { AllHealthyButton } from "./AllHealthyButton";
 import { CameraOverlay } from "./CameraOverlay";
+import { CameraPrompt } from "./CameraPrompt";
 import { LiveCamera } from "./LiveCamera";
-import { PromptLayout } from "./PromptLayout";
 import { StepHeader, type LeafStepProps } from "./StepHeader";
 
-const PHOTO_EXPLANATION =
-  "Photos help you see how a leaf changes, and they stay on this phone. You can also rate each leaf without one.";
+interface CaptureStepProps extends LeafStepProps {
+  flow: CheckFlow;
+  isTorchOn: boolean;
+  onToggleTorch: () => void;
+}
 
-export function CaptureStep({ flow, ...step }: LeafStepProps & { flow: CheckFlow }): ReactElement {
+export function CaptureStep({
+  flow,
+  isTorchOn,
+  onToggleTorch,
+  ...stepProps
+}: CaptureStepProps): ReactElement {
+  const { draft, step } = stepProps;
   const permission = usePermission("cameraPermission");
   const isInForeground = useIsInForeground();
-  const isTorchOn = useStore(flow.store, (state) => state.isTorchOn);
   const [isUnavailable, setIsUnavailable] = useState(false);
   const [failures, setFailures] = useState<CaptureFailure[]>([]);
   const markUnavailable = useCallback(() => setIsUnavailable(true), []);
-  const requestPermission = () => void permission.request();
+  const declinePhotos = () => flow.editDraft({ type: "photosDeclined" });
+  const hasPhoto = draft.leaves[step.leafIndex].photoPath !== null;
+  const hasShortcut = canRateAllHealthy(draft);
 
-  const promptProps = { header: <StepHeader {...step} />, icon: "camera" } as const;
-  const continueButton = (
-    <Button
-      label="Continue without photo"
-      variant="secondary"
-      onPress={flow.continueWithoutCamera}
-    />
-  );
+  function getDeclineLabel(): string {
+    if (step.type === "retake") return hasPhoto ? "Keep photo" : "No photo";
+    return listDraftPhotos(draft).length > 0 ? "No more photos" : "No photos";
+  }
 
-  if (permission.status === "undetermined") {
+  const obstacle =
+    permission.status === "granted" && isUnavailable ? "unavailable" : permission.status;
+  const isPrompting = obstacle !== "granted" && obstacle !== undefined;
+  usePressGuard(isPrompting ? obstacle : null);
+  if (isPrompting) {
     return (
-      <PromptLayout {...promptProps} title="Photograph each leaf" message={PHOTO_EXPLANATION}>
-        <Button label="Use the camera" onPress={requestPermission} />
-        {continueButton}
-      </PromptLayout>
-    );
-  }
-  if (permission.status === "denied" || permission.status === "blocked") {
-    const askAgainButton = (
-      <Button label="Ask me again" variant="text" size="small" onPress={requestPermission} />
-    );
-    return (
-      <PromptLayout
-        {...promptProps}
-        title="The camera is off for Trefoil"
-        message={PHOTO_EXPLANATION}
-        inlineAction={permission.status === "denied" ? askAgainButton : undefined}
-      >
-        <Button label="Open settings" onPress={permission.openSettings} />
-        {continueButton}
-      </PromptLayout>
-    );
-  }
-  if (isUnavailable) {
-    return (
-      <PromptLayout
-        {...promptProps}
-        title="No camera is available"
-        message="Another app may be using it, or this phone may not have one. You can still rate each leaf."
-      >
-        <Button label="Try again" onPress={() => setIsUnavailable(false)} />
-        {continueButton}
-      </PromptLayout>
+      <CameraPrompt
+        obstacle={obstacle}
+        header={<StepHeader {...stepProps} />}
+        shortcut={hasShortcut && <AllHealthyButton flow={flow} variant="text" />}
+        declineLabel={hasPhoto ? "Keep photo" : "Continue without photo"}
+        permission={permission}
+        onRetry={() => setIsUnavailable(false)}
+        onDecline={declinePhotos}
+      />
     );
   }
 
   const overlayProps = {
-    ...step,
+    header: <StepHeader {...stepProps} variant="overlay" />,
+    shortcut: hasShortcut && <AllHealthyButton flow={flow} />,
+    leafIndex: step.leafIndex,
     failure: failures.at(-1),
     isTorchOn,
-    onToggleTorch: flow.toggleTorch,
-    onSkip: () => flow.skipPhoto(step.leafIndex),
+    onToggleTorch,
+    declineLabel: getDeclineLabel(),
+    onDecline: declinePhotos,
   };
   if (!isInForeground) return <CameraOverlay {...overlayProps} status="paused" />;
   if (permission.status === undefined) return <CameraOverlay {...overlayProps} status="starting" />;
@@ -84,7 +76,7 @@ export function CaptureStep({ flow, ...step }: LeafStepProps & { flow: CheckFlow
       // iOS refuses captures until a stalled one ends, so each failure mounts a new camera.
       key={failures.length}
       overlayProps={overlayProps}
-      onCapture={(uri) => flow.addPhoto(step.leafIndex, uri)}
+      onCapture={(uri) => flow.addCapture(step.leafIndex, uri)}
       onCaptureFailure={(failure) => setFailures([...failures, failure])}
       onUnavailable={markUnavailable}
     />

@@ -1,51 +1,58 @@
-import { useEffect, type ReactElement } from "react";
-import { AccessibilityInfo } from "react-native";
+import { Fragment, useState, type ReactElement } from "react";
 import { useStore } from "zustand";
 
-import { formatStepTitle } from "@/domain/checkDraft";
-import type { CheckFlow } from "@/hooks/check/checkFlow";
-import { selectIsCameraOpen } from "@/hooks/check/checkStore";
-import { useCheckExit } from "@/hooks/check/useCheckExit";
-import { useCheckLocation } from "@/hooks/check/useCheckLocation";
+import type { GardenPlant } from "@/domain/records";
+import { useCancelCheck } from "@/hooks/check/useCancelCheck";
+import type { CheckFlow } from "@/hooks/check/useCheckFlow";
+import { useLocationAccess } from "@/hooks/check/useLocationAccess";
+import { useStepBack } from "@/hooks/check/useStepBack";
+import { useAnnouncement } from "@/hooks/ui/useAnnouncement";
+import { usePressGuard } from "@/hooks/ui/usePressGuard";
 
 import { CaptureStep } from "./CaptureStep";
 import { LocationPrompt } from "./LocationPrompt";
 import { RatingStep } from "./RatingStep";
 import { ReviewStep } from "./ReviewStep";
+import { formatStepTitle } from "./leafText";
 
 interface CheckStepsProps {
   flow: CheckFlow;
-  plantName: string;
+  plant: GardenPlant;
+  onSaved: () => void;
+  onDiscarded: () => void;
 }
 
-/** Renders one step at a time, so at most one camera is mounted. */
-export function CheckSteps({ flow, plantName }: CheckStepsProps): ReactElement {
-  const exit = useCheckExit(flow);
-  const location = useCheckLocation(flow);
-  const step = useStore(flow.store, (state) => state.draft.step);
-  const isCameraOpen = useStore(flow.store, selectIsCameraOpen);
+/** One plant's check, one step at a time. The caller decides where each of its ends leads. */
+export function CheckSteps({ flow, plant, onSaved, onDiscarded }: CheckStepsProps): ReactElement {
+  const draft = useStore(flow.store, (state) => state.draft);
+  const location = useLocationAccess(flow);
+  const cancelCheck = useCancelCheck(flow, onDiscarded);
+  const [isTorchOn, setIsTorchOn] = useState(false);
+  useStepBack(flow, cancelCheck);
 
-  useEffect(() => AccessibilityInfo.announceForAccessibility(formatStepTitle(step)), [step]);
+  const { step } = draft;
+  const title = formatStepTitle(draft);
+  const stepKey = location.shouldAsk ? "locationPrompt" : `${step.type} ${title}`;
+  usePressGuard(stepKey);
+  useAnnouncement(location.shouldAsk ? null : title);
 
-  if (location.shouldAsk) return <LocationPrompt plantName={plantName} location={location} />;
-  if (step === "review") {
+  const stepProps = { flow, draft, plant, onCancel: cancelCheck };
+
+  function renderStep(): ReactElement {
+    if (location.shouldAsk) return <LocationPrompt plant={plant} location={location} />;
+    if (step.type === "review") {
+      return <ReviewStep {...stepProps} onAddLocation={location.addLocation} onSaved={onSaved} />;
+    }
+    if (step.type === "rating") return <RatingStep {...stepProps} step={step} />;
     return (
-      <ReviewStep
-        flow={flow}
-        exit={exit}
-        plantName={plantName}
-        onAddLocation={location.addLocation}
+      <CaptureStep
+        {...stepProps}
+        step={step}
+        isTorchOn={isTorchOn}
+        onToggleTorch={() => setIsTorchOn(!isTorchOn)}
       />
     );
   }
-  const LeafStep = isCameraOpen ? CaptureStep : RatingStep;
-  return (
-    <LeafStep
-      key={step}
-      flow={flow}
-      leafIndex={step}
-      plantName={plantName}
-      onCancel={exit.cancelCheck}
-    />
-  );
+
+  return <Fragment key={stepKey}>{renderStep()}</Fragment>;
 }

@@ -4,7 +4,7 @@ import { useStore } from "zustand";
 
 import { Button } from "@/components/ui/Button";
 import { NavigationHeader } from "@/components/ui/NavigationHeader";
-import type { CheckFlow } from "@/hooks/check/checkFlow";
+import type { CheckFlow } from "@/hooks/check/useCheckFlow";
 import { useCopyText } from "@/hooks/ui/useCopyText";
 
 import { PromptLayout } from "./PromptLayout";

@@ -8,8 +8,9 @@ import { Card } from "@/components/ui/Card";
 import { Thumbnail } from "@/components/ui/Thumbnail";
 import { SPACING } from "@/constants/layout";
 import { useToday } from "@/contexts/TodayContext";
-import { formatDraftProgress, listDraftPhotoPaths, type CheckDraft } from "@/domain/checkDraft";
+import { formatDraftProgress, listDraftPhotos, type CheckDraft } from "@/domain/checkDraft";
 import { formatDayAndTime } from "@/domain/dates";
+import { formatPlantLabel } from "@/domain/plantLabel";
 import { useDiscardDraft, useDrafts } from "@/hooks/check/draftQueries";
 import { usePlant } from "@/hooks/garden/plantQueries";
 
@@ -28,19 +29,18 @@ function DraftCard({ draft }: { draft: CheckDraft }): ReactElement | null {
   const { data: plant } = usePlant(plantId);
   const discardDraft = useDiscardDraft();
   if (!plant) return null;
+  const plantLabel = formatPlantLabel(plant);
 
   return (
     <Card style={styles.card}>
       <View style={styles.summary}>
         <Thumbnail
-          path={listDraftPhotoPaths(draft)[0] ?? null}
+          path={listDraftPhotos(draft)[0]?.path ?? null}
           severity={draft.leaves[1].severity}
           size={48}
         />
         <View style={styles.text}>
-          <AppText variant="label" numberOfLines={3}>
-            Unfinished check of {plant.name}
-          </AppText>
+          <AppText variant="label">Unfinished check of {plantLabel}</AppText>
           <AppText variant="caption" color="textSecondary">
             {formatDraftProgress(draft)} · {formatDayAndTime(draft.checkedAt, today)}
           </AppText>
@@ -49,7 +49,7 @@ function DraftCard({ draft }: { draft: CheckDraft }): ReactElement | null {
       <View style={styles.actions}>
         <Button
           label="Discard"
-          accessibilityLabel={`Discard the check of ${plant.name}`}
+          accessibilityLabel={`Discard the check of ${plantLabel}`}
           variant="secondary"
           size="small"
           onPress={() => discardDraft(draft)}
@@ -57,7 +57,7 @@ function DraftCard({ draft }: { draft: CheckDraft }): ReactElement | null {
         />
         <Button
           label="Resume"
-          accessibilityLabel={`Resume the check of ${plant.name}`}
+          accessibilityLabel={`Resume the check of ${plantLabel}`}
           size="small"
           onPress={() => navigation.navigate("Check", { plantId, isResuming: true })}
           style={styles.action}

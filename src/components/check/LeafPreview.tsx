@@ -1,7 +1,9 @@
-import type { ReactElement } from "react";
+import { useState, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/ui/AppText";
+import { Button } from "@/components/ui/Button";
+import { Card } from "@/components/ui/Card";
 import { Icon } from "@/components/ui/Icon";
 import { LeafDiagram } from "@/components/ui/Illustration";
 import { Photo } from "@/components/ui/Photo";
@@ -10,62 +12,107 @@ import { OVERLAY_COLORS } from "@/constants/colors";
 import { MIN_TARGET_SIZE, RADII, SPACING } from "@/constants/layout";
 import type { LeafIndex } from "@/domain/checkResult";
 import { Severity } from "@/domain/severity";
+import { usePhotoUri } from "@/hooks/device/usePhotoUri";
 import { useIsCompact } from "@/hooks/ui/useIsCompact";
 
+import { EnlargedPhoto } from "./EnlargedPhoto";
 import { LEAF_PROMPTS } from "./leafText";
 
 interface LeafPreviewProps {
   leafIndex: LeafIndex;
-  uri: string | null;
+  path: string | null;
   onRetake: () => void;
 }
 
-/** The leaf's photo, in the height that the severity chips leave free. */
-export function LeafPreview({ leafIndex, uri, onRetake }: LeafPreviewProps): ReactElement {
+/** The leaf's whole photo, in the height that the severity chips leave free. */
+export function LeafPreview({ leafIndex, path, onRetake }: LeafPreviewProps): ReactElement {
   const isCompact = useIsCompact();
-  const actionLabel = uri === null ? "Add photo" : "Retake";
-  const placeholder = (
-    <View style={styles.placeholder}>
-      {!isCompact && <LeafDiagram severity={Severity.Healthy} height={96} />}
-      <AppText variant="label" color="onPrimaryContainer" isCentered>
-        {uri === null ? LEAF_PROMPTS[leafIndex] : "This photo is missing"}
-      </AppText>
-    </View>
-  );
+  const uri = usePhotoUri(path);
+  const [isEnlarged, setIsEnlarged] = useState(false);
+
+  if (uri === null) {
+    return (
+      <Card style={styles.emptyCard}>
+        {!isCompact && <LeafDiagram severity={Severity.Healthy} height={96} />}
+        <View>
+          <AppText variant="subheading" isCentered>
+            {LEAF_PROMPTS[leafIndex]}
+          </AppText>
+          <AppText color="textSecondary" isCentered>
+            This leaf has no photo
+          </AppText>
+        </View>
+        <Button
+          label="Add photo"
+          icon="camera-outline"
+          variant="secondary"
+          size="small"
+          onPress={onRetake}
+        />
+      </Card>
+    );
+  }
+  const placeholder = <AppText style={styles.overlayText}>This photo is missing</AppText>;
   return (
     <View style={styles.container}>
-      <Photo
-        uri={uri}
-        recyclingKey={`leaf${leafIndex}`}
-        label={`Photo of leaf ${leafIndex}`}
-        placeholder={placeholder}
-        style={styles.photo}
-      />
-      <Touchable aria-label={actionLabel} onPress={onRetake} style={styles.action}>
-        <Icon name="camera-outline" color={OVERLAY_COLORS.text} size={18} />
-        <AppText variant="label" style={styles.actionLabel}>
-          {actionLabel}
-        </AppText>
+      <Touchable
+        aria-label={`Enlarge the photo of leaf ${leafIndex}`}
+        onPress={() => setIsEnlarged(true)}
+        style={styles.container}
+      >
+        <Photo
+          uri={uri}
+          recyclingKey={`leaf${leafIndex}`}
+          contentFit="contain"
+          placeholder={placeholder}
+          style={styles.photo}
+        />
+        <View style={[styles.control, styles.enlarge]}>
+          <Icon name="expand-outline" color={OVERLAY_COLORS.text} size={20} />
+        </View>
       </Touchable>
+      <Touchable aria-label="Retake" onPress={onRetake} style={[styles.control, styles.retake]}>
+        <Icon name="camera-outline" color={OVERLAY_COLORS.text} size={20} />
+        {!isCompact && (
+          <AppText variant="label" style={styles.overlayText}>
+            Retake
+          </AppText>
+        )}
+      </Touchable>
+      <EnlargedPhoto
+        leafIndex={leafIndex}
+        path={path}
+        placeholder={placeholder}
+        isVisible={isEnlarged}
+        onClose={() => setIsEnlarged(false)}
+      />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   container: { flexGrow: 1 },
-  photo: { flexGrow: 1, minHeight: 120, borderRadius: RADII.summary },
-  placeholder: { alignItems: "center", gap: SPACING.md, padding: SPACING.lg, paddingBottom: 72 },
-  action: {
+  emptyCard: { flexGrow: 1, alignItems: "center", justifyContent: "center", gap: SPACING.md },
+  photo: {
+    flexGrow: 1,
+    minHeight: 160,
+    borderRadius: RADII.summary,
+    backgroundColor: OVERLAY_COLORS.background,
+  },
+  control: {
     position: "absolute",
-    right: SPACING.md,
-    bottom: SPACING.md,
+    right: SPACING.sm,
     flexDirection: "row",
     alignItems: "center",
     gap: 6,
     minHeight: MIN_TARGET_SIZE,
-    paddingHorizontal: SPACING.lg,
+    paddingHorizontal: SPACING.md,
+    borderWidth: StyleSheet.hairlineWidth,
     borderRadius: RADII.pill,
+    borderColor: OVERLAY_COLORS.track,
     backgroundColor: OVERLAY_COLORS.shade,
   },
-  actionLabel: { color: OVERLAY_COLORS.text },
+  enlarge: { top: SPACING.sm },
+  retake: { bottom: SPACING.sm },
+  overlayText: { color: OVERLAY_COLORS.text },
 });

@@ -7,7 +7,10 @@ import { ListRow } from "@/components/ui/ListRow";
 import { useTheme } from "@/contexts/ThemeContext";
 import type { DraftLocation } from "@/domain/checkDraft";
 import { encodeGeohash, getRegionGeohash } from "@/domain/geohash";
+import { formatAccuracy, type LocationFix } from "@/domain/locationFix";
 import { useSetting } from "@/hooks/app/useSettings";
+import { useDistanceUnit } from "@/hooks/device/useDistanceUnit";
+import { useNearestTown } from "@/hooks/towns/townQueries";
 import { useIsCompact } from "@/hooks/ui/useIsCompact";
 
 type MissingLocationType = Exclude<DraftLocation["type"], "found" | "pending">;
@@ -29,7 +32,6 @@ interface LocationRowProps {
 export function LocationRow({ location, onAdd, onRemove }: LocationRowProps): ReactElement {
   const { colors } = useTheme();
   const isCompact = useIsCompact();
-  const backUpLocations = useSetting("backUpLocations");
 
   if (location.type === "pending") {
     return (
@@ -41,20 +43,7 @@ export function LocationRow({ location, onAdd, onRemove }: LocationRowProps): Re
       />
     );
   }
-  if (location.type === "found") {
-    const region = getRegionGeohash(encodeGeohash(location.coordinates));
-    const storage = backUpLocations ? "is backed up to the server" : "stays on this phone";
-    return (
-      <ListRow
-        icon="location-outline"
-        title={location.isApproximate ? "Location added (approximate)" : "Location added"}
-        subtitle={`Area ${region}\nExact spot ${storage}`}
-        accessory={
-          <IconButton icon="close" label="Remove location" variant="plain" onPress={onRemove} />
-        }
-      />
-    );
-  }
+  if (location.type === "found") return <FixRow fix={location} onRemove={onRemove} />;
   const { reason, action } = MISSING_LOCATION_TEXT[location.type];
   return (
     <ListRow
@@ -69,6 +58,28 @@ export function LocationRow({ location, onAdd, onRemove }: LocationRowProps): Re
           onPress={onAdd}
           style={isCompact && styles.stackedAction}
         />
+      }
+    />
+  );
+}
+
+function FixRow({ fix, onRemove }: { fix: LocationFix; onRemove: () => void }): ReactElement {
+  const backUpLocations = useSetting("backUpLocations");
+  const distanceUnit = useDistanceUnit();
+  const { data: town } = useNearestTown(fix.coordinates);
+  const area = town
+    ? `Near ${town.name}`
+    : `Area ${getRegionGeohash(encodeGeohash(fix.coordinates))}`;
+  const summary = [area, formatAccuracy(fix.accuracyMeters, distanceUnit)]
+    .filter(Boolean)
+    .join(" · ");
+  return (
+    <ListRow
+      icon="location-outline"
+      title="Location added"
+      subtitle={backUpLocations ? `${summary}\nIt will be backed up to the server` : summary}
+      accessory={
+        <IconButton icon="close" label="Remove location" variant="plain" onPress={onRemove} />
       }
     />
   );

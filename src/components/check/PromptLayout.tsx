@@ -11,8 +11,8 @@ interface PromptLayoutProps {
   icon: IconName;
   title: string;
   message: string;
-  /** A lesser action, which scrolls with the message. */
-  inlineAction?: ReactElement;
+  /** Lesser actions, which scroll with the message. */
+  inlineActions?: ReactNode;
   /** The buttons, at the bottom of the screen. */
   children: ReactNode;
 }
@@ -23,7 +23,7 @@ export function PromptLayout({
   icon,
   title,
   message,
-  inlineAction,
+  inlineActions,
   children,
 }: PromptLayoutProps): ReactElement {
   const isCompact = useIsCompact();
@@ -34,7 +34,7 @@ export function PromptLayout({
         title={title}
         message={message}
       >
-        {inlineAction}
+        {inlineActions}
       </EmptyState>
     </ScrollScreen>
   );

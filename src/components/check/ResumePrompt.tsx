@@ -5,19 +5,21 @@ import { NavigationHeader } from "@/components/ui/NavigationHeader";
 import { useToday } from "@/contexts/TodayContext";
 import { formatDraftProgress, type CheckDraft } from "@/domain/checkDraft";
 import { formatDayAndTime } from "@/domain/dates";
+import type { NamedPlant } from "@/domain/plantLabel";
 import { useDiscardDraft } from "@/hooks/check/draftQueries";
 
+import { PlantCaption } from "./PlantCaption";
 import { PromptLayout } from "./PromptLayout";
 
 interface ResumePromptProps {
-  plantName: string;
+  plant: NamedPlant;
   draft: CheckDraft;
   onResume: () => void;
   onDiscard: () => void;
 }
 
 export function ResumePrompt({
-  plantName,
+  plant,
   draft,
   onResume,
   onDiscard,
@@ -26,7 +28,9 @@ export function ResumePrompt({
   const discardDraft = useDiscardDraft();
   return (
     <PromptLayout
-      header={<NavigationHeader title="Unfinished check" subtitle={plantName} />}
+      header={
+        <NavigationHeader title="Unfinished check" subtitle={<PlantCaption plant={plant} />} />
+      }
       icon="time"
       title="Pick up where you left off?"
       message={`You have ${formatDraftProgress(draft)} from ${formatDayAndTime(draft.checkedAt, today)}.`}

@@ -1,93 +1,82 @@
 import { useRef, type ReactElement } from "react";
 import { StyleSheet, View, type TextInput } from "react-native";
-import { useStore } from "zustand";
 
+import { CheckResultCard } from "@/components/journal/CheckResultCard";
 import { Button } from "@/components/ui/Button";
-import { ListGroup, ListRow } from "@/components/ui/ListRow";
 import { NavigationHeader } from "@/components/ui/NavigationHeader";
 import { ScrollScreen } from "@/components/ui/ScrollScreen";
 import { TextField } from "@/components/ui/TextField";
-import { SPACING } from "@/constants/layout";
-import { useToday } from "@/contexts/TodayContext";
-import { formatStepTitle, getDraftSeverities } from "@/domain/checkDraft";
-import { formatDayAndTime } from "@/domain/dates";
-import { capitalizeText } from "@/domain/text";
+import { PRIMARY_BUTTON_HEIGHT, SPACING } from "@/constants/layout";
+import { getDraftSeverities, hasAffectedLeaf, type CheckDraft } from "@/domain/checkDraft";
+import { LEAF_INDEXES } from "@/domain/checkResult";
+import type { GardenPlant } from "@/domain/records";
 import { checkNoteSchema, getValidationMessage, MAX_LENGTHS } from "@/domain/validation";
-import { useSetting } from "@/hooks/app/useSettings";
-import type { CheckFlow } from "@/hooks/check/checkFlow";
-import type { CheckExit } from "@/hooks/check/useCheckExit";
-import { useLeafPhotoUris } from "@/hooks/check/useCheckFlow";
+import type { CheckFlow } from "@/hooks/check/useCheckFlow";
+import { useSaveCheck } from "@/hooks/check/useSaveCheck";
 
-import { LeafTiles } from "./LeafTiles";
-import { LocationRow } from "./LocationRow";
-import { ResultCard } from "./ResultCard";
-import { StorageNotice } from "./StorageNotice";
+import { ReviewTiles } from "./ReviewTiles";
+import { PlantCaption } from "./PlantCaption";
+import { ReviewFacts } from "./ReviewFacts";
+import { StorageNotices } from "./StorageNotices";
+import { SymptomPicker } from "./SymptomPicker";
+import { formatStepTitle } from "./leafText";
 
 interface ReviewStepProps {
   flow: CheckFlow;
-  exit: CheckExit;
-  plantName: string;
+  draft: CheckDraft;
+  plant: GardenPlant;
   onAddLocation: () => void;
+  onCancel: () => void;
+  onSaved: () => void;
 }
 
 export function ReviewStep({
   flow,
-  exit,
-  plantName,
+  draft,
+  plant,
   onAddLocation,
+  onCancel,
+  onSaved,
 }: ReviewStepProps): ReactElement {
-  const today = useToday();
-  const shareSignals = useSetting("shareSignals");
-  const draft = useStore(flow.store, (state) => state.draft);
-  const getPhotoUri = useLeafPhotoUris(flow);
+  const { saveCheck, isSaving } = useSaveCheck(flow, onSaved);
   const noteInput = useRef<TextInput>(null);
   const noteError = getValidationMessage(checkNoteSchema, draft.note);
-  const leaves = getDraftSeverities(draft);
+  const { latestCheck } = plant;
+  const previousCheck = latestCheck && latestCheck.checkedAt < draft.checkedAt ? latestCheck : null;
 
+  const header = (
+    <NavigationHeader title={formatStepTitle(draft)} subtitle={<PlantCaption plant={plant} />} />
+  );
   const footer = (
     <View style={styles.actions}>
-      <Button label="Cancel" variant="secondary" onPress={exit.cancelCheck} style={styles.cancel} />
+      <Button label="Cancel" variant="secondary" onPress={onCancel} style={styles.cancel} />
       <Button
         label="Save"
         icon="checkmark"
-        isLoading={exit.isSaving}
-        onPress={() => (noteError === undefined ? exit.saveCheck() : noteInput.current?.focus())}
+        isLoading={isSaving}
+        onPress={() => (noteError === undefined ? saveCheck() : noteInput.current?.focus())}
         style={styles.save}
       />
     </View>
   );
 
   return (
-    <ScrollScreen header={<NavigationHeader title={formatStepTitle("review")} />} footer={footer}>
-      <StorageNotice flow={flow} />
-      <ResultCard plantName={plantName} leaves={leaves} />
-      <LeafTiles
-        leaves={[
-          { leafIndex: 1, severity: leaves[0], photoUri: getPhotoUri(1) },
-          { leafIndex: 2, severity: leaves[1], photoUri: getPhotoUri(2) },
-          { leafIndex: 3, severity: leaves[2], photoUri: getPhotoUri(3) },
-        ]}
-        actionLabel="Change"
-        onSelect={flow.editLeaf}
+    <ScrollScreen header={header} footer={footer}>
+      <CheckResultCard
+        leaves={getDraftSeverities(draft)}
+        previousStatus={previousCheck?.status ?? null}
       />
-      <ListGroup>
-        <ListRow
-          icon="time-outline"
-          title={capitalizeText(formatDayAndTime(draft.checkedAt, today))}
+      <ReviewTiles
+        leaves={draft.leaves}
+        onSelect={(leafIndex) => flow.editDraft({ type: "leafChangeStarted", leafIndex })}
+      />
+      <StorageNotices flow={flow} leafIndexes={LEAF_INDEXES} />
+      {hasAffectedLeaf(draft) && (
+        <SymptomPicker
+          symptoms={draft.symptoms}
+          onToggle={(symptom) => flow.editDraft({ type: "symptomToggled", symptom })}
         />
-        <LocationRow
-          location={draft.location}
-          onAdd={onAddLocation}
-          onRemove={flow.removeLocation}
-        />
-        {shareSignals && draft.location.type === "found" && (
-          <ListRow
-            icon="radio-outline"
-            title="An anonymous signal will be shared"
-            subtitle="Only the area, the status and the day"
-          />
-        )}
-      </ListGroup>
+      )}
       <TextField
         ref={noteInput}
         label="Field note"
@@ -95,15 +84,22 @@ export function ReviewStep({
         multiline
         placeholder="What did you notice?"
         value={draft.note}
-        onChangeText={flow.setNote}
+        onChangeText={(note) => flow.editDraft({ type: "noteChanged", note })}
         characterLimit={MAX_LENGTHS.checkNote}
         error={noteError}
+        style={draft.note === "" && styles.emptyNote}
+      />
+      <ReviewFacts
+        draft={draft}
+        onAddLocation={onAddLocation}
+        onRemoveLocation={() => flow.editDraft({ type: "locationRemoved" })}
       />
     </ScrollScreen>
   );
 }
 
 const styles = StyleSheet.create({
+  emptyNote: { minHeight: PRIMARY_BUTTON_HEIGHT },
   actions: { flexDirection: "row", gap: 10 },
   cancel: { flexGrow: 1, flexShrink: 1, paddingHorizontal: SPACING.lg },
   save: { flexGrow: 4, paddingHorizontal: SPACING.lg },

@@ -6,12 +6,18 @@ import { NavigationHeader } from "@/components/ui/NavigationHeader";
 import { OVERLAY_COLORS } from "@/constants/colors";
 import { GUTTER, RADII, SPACING } from "@/constants/layout";
 import { useTheme } from "@/contexts/ThemeContext";
-import { formatStepTitle } from "@/domain/checkDraft";
-import { LEAF_INDEXES, type LeafIndex } from "@/domain/checkResult";
+import type { CheckDraft, LeafStep } from "@/domain/checkDraft";
+import { LEAF_INDEXES } from "@/domain/checkResult";
+import { canRevertStep } from "@/domain/draftEdits";
+import type { NamedPlant } from "@/domain/plantLabel";
+
+import { PlantCaption } from "./PlantCaption";
+import { formatStepTitle } from "./leafText";
 
 export interface LeafStepProps {
-  leafIndex: LeafIndex;
-  plantName: string;
+  draft: CheckDraft;
+  step: LeafStep;
+  plant: NamedPlant;
   onCancel: () => void;
 }
 
@@ -19,43 +25,48 @@ interface StepHeaderProps extends LeafStepProps {
   variant?: "card" | "overlay";
 }
 
+/** The first step has only Close, which leads through `useStepBack` to `onCancel`. */
 export function StepHeader({
-  leafIndex,
-  plantName,
+  draft,
+  step,
+  plant,
   onCancel,
   variant = "card",
 }: StepHeaderProps): ReactElement {
   const { colors } = useTheme();
-  const [fillColor, trackColor] =
-    variant === "overlay"
-      ? [OVERLAY_COLORS.text, OVERLAY_COLORS.track]
-      : [colors.primary, colors.neutralContainer];
+  const isOverlay = variant === "overlay";
+  const [fillColor, trackColor] = isOverlay
+    ? [OVERLAY_COLORS.text, OVERLAY_COLORS.track]
+    : [colors.primary, colors.neutralContainer];
+  const hasBack = canRevertStep(draft);
+  // During a change, Back is the way out, and a Close beside it would read as the same.
+  const hasCancel = hasBack && draft.change === null;
   return (
     <View>
       <NavigationHeader
-        title={formatStepTitle(leafIndex)}
-        subtitle={plantName}
+        title={formatStepTitle(draft)}
+        subtitle={<PlantCaption plant={plant} style={isOverlay && styles.overlayText} />}
         variant={variant}
+        leadingButton={hasBack ? "back" : "close"}
         action={
-          <IconButton icon="close" label="Cancel check" variant={variant} onPress={onCancel} />
+          hasCancel ? (
+            <IconButton icon="close" label="Cancel check" variant={variant} onPress={onCancel} />
+          ) : undefined
         }
       />
       <View style={styles.progress}>
-        {LEAF_INDEXES.map((index) => (
-          <View
-            key={index}
-            style={[
-              styles.segment,
-              { backgroundColor: index <= leafIndex ? fillColor : trackColor },
-            ]}
-          />
-        ))}
+        {LEAF_INDEXES.map((index) => {
+          const isFilled = draft.change ? index === step.leafIndex : index <= step.leafIndex;
+          const backgroundColor = isFilled ? fillColor : trackColor;
+          return <View key={index} style={[styles.segment, { backgroundColor }]} />;
+        })}
       </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
+  overlayText: { color: OVERLAY_COLORS.textSecondary },
   progress: {
     flexDirection: "row",
     gap: 6,

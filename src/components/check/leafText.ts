@@ -1,4 +1,5 @@
-import type { LeafIndex } from "@/domain/checkResult";
+import type { CheckDraft } from "@/domain/checkDraft";
+import { LEAF_INDEXES, type LeafIndex } from "@/domain/checkResult";
 import { Severity } from "@/domain/severity";
 
 export const LEAF_PROMPTS: Record<LeafIndex, string> = {
@@ -13,3 +14,10 @@ export const SEVERITY_SUMMARIES: Record<Severity, string> = {
   [Severity.Treat]: "Up to half marked",
   [Severity.Critical]: "Over half, or dying",
 };
+
+export function formatStepTitle({ step, change }: CheckDraft): string {
+  if (step.type === "review") return "Review check";
+  return change === null
+    ? `Leaf ${step.leafIndex} of ${LEAF_INDEXES.length}`
+    : `Change leaf ${step.leafIndex}`;
+}

@@ -15,7 +15,7 @@ const LEADING_BUTTONS = {
 
 interface NavigationHeaderProps {
   title: string;
-  subtitle?: string;
+  subtitle?: string | ReactElement;
   leadingButton?: keyof typeof LEADING_BUTTONS;
   /** One `IconButton` at the trailing end. */
   action?: ReactElement;
@@ -43,7 +43,9 @@ export function NavigationHeader({
         <AppText variant="subheading" role="heading" isCentered numberOfLines={2} style={textStyle}>
           {title}
         </AppText>
-        {subtitle !== undefined && (
+        {typeof subtitle !== "string" ? (
+          subtitle
+        ) : (
           <AppText
             variant="caption"
             color="textSecondary"

@@ -4,8 +4,8 @@ import { useId } from "react";
 import { useConfirm, type Confirmation } from "@/contexts/ConfirmContext";
 import { useServices } from "@/contexts/ServicesContext";
 import type { CheckDraft } from "@/domain/checkDraft";
+import { deleteDraftWithPhotos } from "@/services/check/checkFlow";
 
-import { deleteDraftWithPhotos } from "./deleteDraftWithPhotos";
 import { DRAFTS_KEY, invalidateResources, JOURNAL_KEY } from "../app/journalQueries";
 import { useExclusiveMutation } from "../app/useExclusiveMutation";
 

@@ -8,7 +8,7 @@ export type CameraStatus = "starting" | "ready" | "capturing";
 export type CaptureFailure = "storageFull" | "captureFailed";
 
 export interface CameraCallbacks {
-  onCapture: (uri: string) => void;
+  onCapture: (uri: string) => Promise<void>;
   onCaptureFailure: (failure: CaptureFailure) => void;
   onUnavailable: () => void;
 }
@@ -22,21 +22,20 @@ interface CameraControl {
 /** Android sends neither a ready event nor an error while another app holds the camera. */
 const START_TIMEOUT_MS = 10_000;
 
-/** Drives one mounted `CameraView`. A capture that ends after the unmount is deleted. */
+/** Drives one mounted `CameraView`. */
 export function useCamera(
   cameraRef: RefObject<CameraView | null>,
   { onCapture, onCaptureFailure, onUnavailable }: CameraCallbacks,
 ): CameraControl {
-  const { photoFiles, haptics } = useServices();
+  const { clock, photoFiles, haptics, reportError } = useServices();
   const [status, setStatus] = useState<CameraStatus>("starting");
   // State would let through a second tap that lands before the next render.
   const hasCaptureStarted = useRef(false);
 
   useEffect(() => {
     if (status !== "starting") return;
-    const timeoutId = setTimeout(onUnavailable, START_TIMEOUT_MS);
-    return () => clearTimeout(timeoutId);
-  }, [status, onUnavailable]);
+    return clock.startTimer(onUnavailable, START_TIMEOUT_MS);
+  }, [clock, status, onUnavailable]);
 
   function takePhoto(): void {
     if (cameraRef.current === null || hasCaptureStarted.current) return;
@@ -44,8 +43,9 @@ export function useCamera(
     setStatus("capturing");
     haptics.playImpact();
     void capturePhoto(cameraRef.current, photoFiles.deleteTemporaryFile).then(
-      (uri) => (cameraRef.current ? onCapture(uri) : photoFiles.deleteTemporaryFile(uri)),
-      () => {
+      onCapture,
+      (error: unknown) => {
+        reportError("capturePhoto", error);
         if (cameraRef.current === null) return;
         onCaptureFailure(photoFiles.isStorageFull() ? "storageFull" : "captureFailed");
       },

@@ -1,51 +1,39 @@
 import { useQueryClient } from "@tanstack/react-query";
 import { useEffect, useState } from "react";
-import { useStore } from "zustand";
 
 import { useServices } from "@/contexts/ServicesContext";
-import { createDraft, resumeDraft, type CheckDraft } from "@/domain/checkDraft";
-import type { LeafIndex } from "@/domain/checkResult";
+import { createDraft, type CheckDraft } from "@/domain/checkDraft";
+import { resumeDraft } from "@/domain/draftLocation";
+import { createCheckFlow, type CheckFlow } from "@/services/check/checkFlow";
 
-import { createCheckFlow, type CheckFlow } from "./checkFlow";
 import { invalidateResources } from "../app/journalQueries";
 
-/** Creates the flow of the calling screen, from `storedDraft` or else from a new draft. */
+export type { CheckFlow };
+
+/** Creates one flow per mount, from `storedDraft` or else from a new draft. */
 export function useCheckFlow(
   plantId: string,
   storedDraft: CheckDraft | null,
-  isPlantDeleted: boolean,
+  isActive: boolean,
 ): CheckFlow {
   const services = useServices();
   const queryClient = useQueryClient();
-  const [flow] = useState(() =>
-    createCheckFlow(
-      services,
-      storedDraft
-        ? resumeDraft(storedDraft)
-        : createDraft(services.createId(), plantId, services.clock.getTime()),
-    ),
-  );
+  const [flow] = useState(() => {
+    const time = services.clock.getTime();
+    const draft = storedDraft
+      ? resumeDraft(storedDraft, time)
+      : createDraft(services.createId(), plantId, time);
+    return createCheckFlow(services, draft);
+  });
 
   useEffect(() => {
-    flow.store.setState({ isClosed: isPlantDeleted });
+    if (!isActive) return;
+    flow.activate();
     return () => {
-      flow.store.setState({ isClosed: true });
+      flow.deactivate();
       invalidateResources(queryClient, "drafts");
     };
-  }, [flow, isPlantDeleted, queryClient]);
-
-  useEffect(() => flow.resumeCaptures(), [flow]);
+  }, [flow, isActive, queryClient]);
 
   return flow;
-}
-
-/** Returns a getter for the photo to show: the capture during compression, then the stored file. */
-export function useLeafPhotoUris(flow: CheckFlow): (leafIndex: LeafIndex) => string | null {
-  const { photoFiles } = useServices();
-  const leaves = useStore(flow.store, (state) => state.draft.leaves);
-  return (leafIndex) => {
-    const { captureUri, photoPath } = leaves[leafIndex];
-    if (captureUri !== undefined) return captureUri;
-    return photoPath === null ? null : photoFiles.getUri(photoPath);
-  };
 }

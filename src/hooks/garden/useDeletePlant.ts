@@ -1,5 +1,6 @@
 import { useConfirm, type Confirmation } from "@/contexts/ConfirmContext";
 import { useServices } from "@/contexts/ServicesContext";
+import { formatPlantLabel } from "@/domain/plantLabel";
 import type { Plant } from "@/domain/records";
 import { formatCount } from "@/domain/text";
 
@@ -15,12 +16,12 @@ interface RecordCounts {
 }
 
 function createConfirmation(
-  name: string,
+  plant: Plant,
   { checkCount, careNoteCount }: RecordCounts,
 ): Confirmation {
   const records = `${formatCount(checkCount, "check")} and ${formatCount(careNoteCount, "care note")}`;
   return {
-    title: `Delete ${name}?`,
+    title: `Delete ${formatPlantLabel(plant)}?`,
     message:
       checkCount + careNoteCount === 0
         ? "It has no checks or notes yet. This can't be undone."
@@ -50,9 +51,9 @@ export function useDeletePlant(onDeleted: () => void): (plant: Plant) => void {
     meta: FAILURE_META,
   });
 
-  async function confirmDeletion({ id, name }: Plant, counts: RecordCounts): Promise<void> {
-    const isConfirmed = await requestConfirmation(createConfirmation(name, counts));
-    if (isConfirmed) deleteMutation.mutate(id, onDeleted);
+  async function confirmDeletion(plant: Plant, counts: RecordCounts): Promise<void> {
+    const isConfirmed = await requestConfirmation(createConfirmation(plant, counts));
+    if (isConfirmed) deleteMutation.mutate(plant.id, onDeleted);
   }
 
   return (plant) => countMutation.mutate(plant.id, (counts) => void confirmDeletion(plant, counts));

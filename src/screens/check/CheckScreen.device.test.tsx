@@ -61,6 +61,16 @@ describe("camera", () => {
     expect(await screen.findByTestId("camera")).toBeOnTheScreen();
   });
 
+  test("a permission that cannot be read leaves a way on", async () => {
+    const getStatus = () => Promise.reject(new Error("No permissions module"));
+    const cameraPermission = { ...createFakePermission("granted"), getStatus };
+    await startCheck(await createPhoneWithBasil({ cameraPermission }));
+
+    await pressControl("Continue without photo");
+
+    expect(await findHeading("How does it look?")).toBeOnTheScreen();
+  });
+
   test("a mount error counts although iOS sends the ready event after it", async () => {
     fakeCamera.start = ({ onMountError, onCameraReady }) => {
       onMountError?.({ message: "Camera could not be started" });
@@ -87,11 +97,11 @@ describe("camera", () => {
     await startCheck(await createPhoneWithBasil());
     await pressControl("Take photo");
 
-    await screen.findByText("That photo didn't work. Try again.");
+    await screen.findByText("That photo of leaf 1 didn't work. Try again.");
     resetFakeCamera();
     await pressControl("Take photo");
 
-    expect(await screen.findByLabelText("Photo of leaf 1")).toBeOnTheScreen();
+    expect(await screen.findByLabelText("Enlarge the photo of leaf 1")).toBeOnTheScreen();
   });
 
   test("Review, Back, Retake shows one live camera", async () => {
@@ -148,7 +158,7 @@ describe("location", () => {
     const locationPermission = createFakePermission("undetermined", "granted");
     await startCheck(await createPhoneWithBasil({ locationPermission }));
     await pressControl("Not now");
-    await pressControl("Cancel check");
+    await pressControl("Close");
     await pressControl(/first check/);
     await photographAndRate("Healthy", "Healthy", "Healthy");
     expect(locationPermission.requestCount).toBe(0);
@@ -173,17 +183,17 @@ describe("location", () => {
     const findLocation = jest
       .fn()
       .mockResolvedValueOnce({ type: "noFix" })
-      .mockResolvedValue({ type: "found", coordinates: { lat: 1, lon: 2 }, isApproximate: true });
+      .mockResolvedValue({ type: "found", coordinates: { lat: 1, lon: 2 }, accuracyMeters: 3000 });
     await openReview(await createPhoneWithBasil({ findLocation }));
 
     await pressControl("Try again");
 
-    expect(await screen.findByText("Location added (approximate)")).toBeOnTheScreen();
+    expect(await screen.findByText("Area s01mt · approximate, within 3 km")).toBeOnTheScreen();
   });
 
   test.each([
-    [false, "Area u4pru Exact spot stays on this phone"],
-    [true, "Area u4pru Exact spot is backed up to the server"],
+    [false, "Near Skagen · within 12 m"],
+    [true, "Near Skagen · within 12 m It will be backed up to the server"],
   ])("with backUpLocations %s, the review says %s", async (backUpLocations, expected) => {
     const phone = await createPhoneWithBasil();
     phone.services.settings.setState({ backUpLocations });

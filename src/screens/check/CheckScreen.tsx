@@ -1,3 +1,4 @@
+import { CommonActions, useNavigation } from "@react-navigation/native";
 import { useState, type ReactElement } from "react";
 
 import { CheckSteps } from "@/components/check/CheckSteps";
@@ -7,11 +8,12 @@ import { ErrorState } from "@/components/ui/ErrorState";
 import { NavigationHeader } from "@/components/ui/NavigationHeader";
 import { ScrollScreen } from "@/components/ui/ScrollScreen";
 import type { CheckDraft } from "@/domain/checkDraft";
-import type { Plant } from "@/domain/records";
+import type { GardenPlant } from "@/domain/records";
 import { useInitialDraft } from "@/hooks/check/draftQueries";
 import { useCheckFlow } from "@/hooks/check/useCheckFlow";
 import { usePermission } from "@/hooks/device/usePermission";
 import { usePlant } from "@/hooks/garden/plantQueries";
+import { usePressGuard } from "@/hooks/ui/usePressGuard";
 import type { RootScreenProps } from "@/navigation/paramLists";
 
 export function CheckScreen({ route }: RootScreenProps<"Check">): ReactElement {
@@ -38,7 +40,7 @@ export function CheckScreen({ route }: RootScreenProps<"Check">): ReactElement {
   if (plant !== null && draft !== null && choice === null) {
     return (
       <ResumePrompt
-        plantName={plant.name}
+        plant={plant}
         draft={draft}
         onResume={() => setChoice("resume")}
         onDiscard={() => setChoice("discard")}
@@ -57,13 +59,34 @@ export function CheckScreen({ route }: RootScreenProps<"Check">): ReactElement {
 interface ActiveCheckProps {
   plantId: string;
   /** Null once sync has deleted the plant. */
-  plant: Plant | null;
+  plant: GardenPlant | null;
   /** The draft to resume, or null for a new check. */
   storedDraft: CheckDraft | null;
 }
 
 function ActiveCheck({ plantId, plant, storedDraft }: ActiveCheckProps): ReactElement {
-  const flow = useCheckFlow(plantId, storedDraft, plant === null);
+  const navigation = useNavigation();
+  const flow = useCheckFlow(plantId, storedDraft, plant !== null);
+  usePressGuard(plant === null ? "deletedPlant" : null);
+
+  function showJournal(): void {
+    const params = { plantId, savedCheckId: flow.store.getState().draft.checkId };
+    navigation.dispatch(({ routes, ...stack }) =>
+      CommonActions.reset({
+        ...stack,
+        index: 1,
+        routes: [...routes.slice(0, 1), { key: params.savedCheckId, name: "PlantDetail", params }],
+      }),
+    );
+  }
+
   if (plant === null) return <DeletedPlantPrompt flow={flow} />;
-  return <CheckSteps flow={flow} plantName={plant.name} />;
+  return (
+    <CheckSteps
+      flow={flow}
+      plant={plant}
+      onSaved={showJournal}
+      onDiscarded={() => navigation.goBack()}
+    />
+  );
 }

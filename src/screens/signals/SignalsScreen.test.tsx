@@ -25,7 +25,7 @@ const AREA_FIELD = "Or enter an area code (geohash)";
 const LONDON_FIX: LocationResult = {
   type: "found",
   coordinates: { lat: 51.5, lon: 0 },
-  isApproximate: false,
+  accuracyMeters: 12,
 };
 
 afterEach(() => jest.restoreAllMocks());

@@ -41,8 +41,6 @@ export interface CheckPage {
 export interface CheckRepository {
   /** Stores the check, its photo rows and its signal, and deletes the draft, atomically. */
   saveCheck: (check: NewCheck) => Promise<void>;
-  /** Replaces a saved check's photo rows. If the check was deleted, deletes their files. */
-  attachPhotos: (id: string, photos: NewCheck["photos"]) => Promise<void>;
   updateCheckNote: (id: string, note: string) => Promise<void>;
   deleteCheck: (id: string) => Promise<void>;
   getCheck: (id: string) => Promise<CheckWithPhotos | null>;
@@ -127,17 +125,6 @@ export function createCheckRepository(context: RepositoryContext): CheckReposito
         }
         await session.delete(drafts).where(eq(drafts.plantId, plantId));
       }),
-
-    attachPhotos: async (id, photos) => {
-      const isAttached = await database.write(async (session) => {
-        const [check] = await selectChecks(session, { id }, clock.getTime());
-        if (!check) return false;
-        await session.delete(leafPhotos).where(eq(leafPhotos.checkId, id));
-        await insertPhotos(session, check, photos);
-        return true;
-      });
-      if (!isAttached) await photoFiles.deleteFiles(photos.map((photo) => photo.path));
-    },
 
     updateCheckNote: (id, input) =>
       database.write(async (session) => {

@@ -1,10 +1,10 @@
 import { and, eq, inArray, isNull, type SQL } from "drizzle-orm";
 
-import { listDraftPhotoPaths } from "@/domain/checkDraft";
 import type { Timestamp } from "@/domain/records";
 
 import type { Session } from "./database";
-import { careNotes, checks, drafts, leafPhotos, signals } from "./schema";
+import { deleteDraftRow } from "./draftRepository";
+import { careNotes, checks, leafPhotos, signals } from "./schema";
 import { getTombstoneValues } from "./syncedRows";
 
 // Each function returns the paths of the photo files to delete once its transaction has committed.
@@ -51,9 +51,8 @@ export async function deletePlantChildren(
     .update(careNotes)
     .set(getTombstoneValues(careNotes, time))
     .where(and(eq(careNotes.plantId, plantId), isNull(careNotes.deletedAt)));
-  const deletedDrafts = await session.delete(drafts).where(eq(drafts.plantId, plantId)).returning();
   return [
-    ...deletedDrafts.flatMap((draft) => listDraftPhotoPaths(draft.document)),
+    ...(await deleteDraftRow(session, plantId)),
     ...(await deleteChecks(session, eq(checks.plantId, plantId), time)),
   ];
 }

@@ -2,6 +2,8 @@ import { createDraft } from "@/domain/checkDraft";
 import { createCheck, createPlant } from "@test/factories";
 import { createTestPhone, type TestPhone } from "@test/sync/testPhone";
 
+import { drafts } from "./schema";
+
 let phone: TestPhone;
 let plantId: string;
 
@@ -31,4 +33,22 @@ test("a deleted plant gets no draft", async () => {
   await phone.drafts.saveDraft(createDraft("check", plantId, 0));
 
   expect(await phone.drafts.listDrafts()).toEqual([]);
+});
+
+describe("an invalid document", () => {
+  beforeEach(() =>
+    phone.database.write((session) =>
+      session.insert(drafts).values({ plantId, document: { version: 2, leaves: null } }),
+    ),
+  );
+
+  test("reads as no draft", async () => {
+    expect(await phone.drafts.getDraft(plantId)).toBeNull();
+  });
+
+  test("does not prevent the deletion of its plant", async () => {
+    await phone.plants.deletePlant(plantId);
+
+    expect(await phone.plants.listGardenPlants()).toEqual([]);
+  });
 });

@@ -1,11 +1,14 @@
-import { eq } from "drizzle-orm";
+import { eq, type SQL } from "drizzle-orm";
 
-import type { CheckDraft } from "@/domain/checkDraft";
+import { listDraftPhotoPaths, type CheckDraft } from "@/domain/checkDraft";
+import { parseDraftDocument, toDraftDocument } from "@/domain/draftDocument";
 
+import type { Session } from "./database";
 import type { RepositoryContext } from "./repositoryContext";
 import { checks, drafts, plants } from "./schema";
 import { hasLiveRow } from "./syncedRows";
 
+/** An invalid document is reported and reads as no draft, so that it blocks no new check. */
 export interface DraftRepository {
   /** Replaces the plant's draft. Ignores a late call for a saved check or a deleted plant. */
   saveDraft: (draft: CheckDraft) => Promise<void>;
@@ -15,33 +18,43 @@ export interface DraftRepository {
   deleteDraft: (plantId: string) => Promise<void>;
 }
 
-export function createDraftRepository({ database }: RepositoryContext): DraftRepository {
+/** Returns the paths of the photo files to delete once the transaction has committed. */
+export async function deleteDraftRow(session: Session, plantId: string): Promise<string[]> {
+  const [row] = await session.delete(drafts).where(eq(drafts.plantId, plantId)).returning();
+  const draft = row && parseDraftDocument(row.document);
+  return draft ? listDraftPhotoPaths(draft) : [];
+}
+
+export function createDraftRepository(context: RepositoryContext): DraftRepository {
+  const { database, reportError } = context;
+
+  async function selectDrafts(condition?: SQL): Promise<CheckDraft[]> {
+    const rows = await database.read((session) => session.select().from(drafts).where(condition));
+    return rows.flatMap(({ document }) => {
+      const draft = parseDraftDocument(document);
+      if (draft === null) reportError("readDraft", new TypeError("document is not a valid draft"));
+      return draft ?? [];
+    });
+  }
+
   return {
-    saveDraft: (document) =>
+    saveDraft: (draft) =>
       database.write(async (session) => {
-        if (await hasLiveRow(session, checks, document.checkId)) return;
-        if (!(await hasLiveRow(session, plants, document.plantId))) return;
+        if (await hasLiveRow(session, checks, draft.checkId)) return;
+        if (!(await hasLiveRow(session, plants, draft.plantId))) return;
+        const document = toDraftDocument(draft);
         await session
           .insert(drafts)
-          .values({ plantId: document.plantId, document })
+          .values({ plantId: draft.plantId, document })
           .onConflictDoUpdate({ target: drafts.plantId, set: { document } });
       }),
 
-    getDraft: (plantId) =>
-      database.read(async (session) => {
-        const [row] = await session.select().from(drafts).where(eq(drafts.plantId, plantId));
-        return row?.document ?? null;
-      }),
+    getDraft: async (plantId) => (await selectDrafts(eq(drafts.plantId, plantId)))[0] ?? null,
 
-    listDrafts: () =>
-      database.read(async (session) => {
-        const rows = await session.select().from(drafts);
-        return rows.map((row) => row.document);
-      }),
+    listDrafts: () => selectDrafts(),
 
-    deleteDraft: (plantId) =>
-      database.write(async (session) => {
-        await session.delete(drafts).where(eq(drafts.plantId, plantId));
-      }),
+    deleteDraft: async (plantId) => {
+      await database.write((session) => deleteDraftRow(session, plantId));
+    },
   };
 }

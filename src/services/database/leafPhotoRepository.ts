@@ -1,4 +1,4 @@
-import type { SQL } from "drizzle-orm";
+import { eq, type SQL } from "drizzle-orm";
 
 import type { LeafPhoto } from "@/domain/records";
 
@@ -9,6 +9,8 @@ import { leafPhotos } from "./schema";
 export interface LeafPhotoRepository {
   /** The files of every saved check. Drafts' files are not included. */
   listAllPaths: () => Promise<string[]>;
+  /** Returns false if no saved check has a photo at `previousPath`. */
+  replacePath: (previousPath: string, path: string) => Promise<boolean>;
 }
 
 export function selectLeafPhotos(session: Session, condition?: SQL): Promise<LeafPhoto[]> {
@@ -25,5 +27,15 @@ export function createLeafPhotoRepository({ database }: RepositoryContext): Leaf
       const photos = await database.read(selectLeafPhotos);
       return photos.map((photo) => photo.path);
     },
+
+    replacePath: (previousPath, path) =>
+      database.write(async (session) => {
+        const rows = await session
+          .update(leafPhotos)
+          .set({ path })
+          .where(eq(leafPhotos.path, previousPath))
+          .returning({ path: leafPhotos.path });
+        return rows.length > 0;
+      }),
   };
 }

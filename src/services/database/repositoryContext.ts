@@ -1,4 +1,5 @@
 import type { Clock } from "@/services/clock";
+import type { ReportError } from "@/services/platform/errorLog";
 import type { PhotoFiles } from "@/services/platform/photoFiles";
 import type { SettingsStore } from "@/services/settings";
 
@@ -8,6 +9,7 @@ export interface RepositoryContext {
   database: Database;
   clock: Clock;
   createId: () => string;
+  reportError: ReportError;
   photoFiles: PhotoFiles;
   settings: SettingsStore;
 }

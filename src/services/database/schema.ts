@@ -1,6 +1,5 @@
 import { index, integer, primaryKey, real, sqliteTable, text } from "drizzle-orm/sqlite-core";
 
-import type { CheckDraft } from "@/domain/checkDraft";
 import type { LeafIndex } from "@/domain/checkResult";
 import type { ArchiveReason, CareNoteKind, SyncStatus } from "@/domain/records";
 import type { Severity } from "@/domain/severity";
@@ -109,7 +108,8 @@ export const leafPhotos = sqliteTable(
 
 export const drafts = sqliteTable("drafts", {
   plantId: definePlantId().primaryKey(),
-  document: text({ mode: "json" }).$type<CheckDraft>().notNull(),
+  /** Read it through `parseDraftDocument`. */
+  document: text({ mode: "json" }).notNull(),
 });
 
 /** Signals not yet sent. `checkId` stays on the phone. */

@@ -1,107 +1,160 @@
 import { createNativeError } from "@test/nativeError";
+import { createTestClock } from "@test/sync/testClock";
 
-import { findExpoLocation } from "./location";
+import { createLocationFinder, type Position } from "./location";
+import { expoPositionSource } from "./positionSource";
 
 jest.mock("expo-location");
 
-const { hasServicesEnabledAsync, getCurrentPositionAsync } =
-  jest.requireMock<Record<"hasServicesEnabledAsync" | "getCurrentPositionAsync", jest.Mock>>(
-    "expo-location",
-  );
+const { hasServicesEnabledAsync, getLastKnownPositionAsync, watchPositionAsync } = jest.requireMock<
+  Record<"hasServicesEnabledAsync" | "getLastKnownPositionAsync", jest.Mock> & {
+    watchPositionAsync: jest.Mock<Promise<object>, [object, (position: Position) => void]>;
+  }
+>("expo-location");
 
-function createPosition(coords: object = {}, timestamp = Date.now()) {
-  return { coords: { latitude: 57.6, longitude: 10.4, accuracy: 8, ...coords }, timestamp };
+const START_TIME = Date.UTC(2026, 5, 20);
+const removeWatch = jest.fn();
+
+function createPosition(accuracy: number | null, ageMs = 0): Position {
+  return { coords: { latitude: 57.6, longitude: 10.4, accuracy }, timestamp: START_TIME - ageMs };
+}
+
+async function startSearch(sufficientAccuracyMeters?: number) {
+  const clock = createTestClock(START_TIME);
+  const onFix = jest.fn();
+  const reportError = jest.fn();
+  const findLocation = createLocationFinder(expoPositionSource, clock, reportError);
+  const result = findLocation({ sufficientAccuracyMeters, onFix });
+  await new Promise(setImmediate);
+  return {
+    clock,
+    onFix,
+    reportError,
+    result,
+    emitPosition: (position: Position) => watchPositionAsync.mock.lastCall?.[1](position),
+    waitForTimeout: () => {
+      clock.advance(10_000);
+      return result;
+    },
+  };
 }
 
 beforeEach(() => {
-  jest.useFakeTimers();
+  removeWatch.mockClear();
   hasServicesEnabledAsync.mockResolvedValue(true);
-  getCurrentPositionAsync.mockReset().mockResolvedValue(createPosition());
+  getLastKnownPositionAsync.mockResolvedValue(null);
+  watchPositionAsync.mockReset().mockResolvedValue({ remove: removeWatch });
 });
-afterEach(() => jest.useRealTimers());
 
-test("a fix yields its coordinates", async () => {
-  expect(await findExpoLocation()).toEqual({
+test("the most accurate fix of the 10 s is the result", async () => {
+  const { clock, emitPosition, waitForTimeout } = await startSearch(5);
+
+  emitPosition(createPosition(3000));
+  clock.advance(9000);
+  emitPosition(createPosition(8));
+  emitPosition(createPosition(65));
+
+  expect(await waitForTimeout()).toEqual({
     type: "found",
     coordinates: { lat: 57.6, lon: 10.4 },
-    isApproximate: false,
+    accuracyMeters: 8,
   });
 });
 
-test("the request never opens Android's location settings dialog", async () => {
-  await findExpoLocation();
+test("a fix is passed to onFix while the search continues", async () => {
+  const { emitPosition, onFix } = await startSearch(5);
 
-  expect(getCurrentPositionAsync).toHaveBeenCalledWith(
-    expect.objectContaining({ mayShowUserSettingsDialog: false }),
-  );
+  emitPosition(createPosition(3000));
+
+  expect(onFix).toHaveBeenCalledWith(expect.objectContaining({ accuracyMeters: 3000 }));
 });
 
-test("latitude 0 and longitude 0 are a fix", async () => {
-  getCurrentPositionAsync.mockResolvedValue(createPosition({ latitude: 0, longitude: 0 }));
+test("by default the first precise fix ends the search", async () => {
+  const { emitPosition, result } = await startSearch();
 
-  expect(await findExpoLocation()).toMatchObject({ coordinates: { lat: 0, lon: 0 } });
+  emitPosition(createPosition(65));
+
+  expect(await result).toMatchObject({ accuracyMeters: 65 });
+});
+
+test("the watch is removed at the end of the search", async () => {
+  const { waitForTimeout } = await startSearch();
+
+  await waitForTimeout();
+
+  expect(removeWatch).toHaveBeenCalledTimes(1);
+});
+
+test("the watch reports without movement, and opens no settings dialog", async () => {
+  await startSearch();
+
+  expect(watchPositionAsync.mock.lastCall?.[0]).toMatchObject({
+    distanceInterval: 0,
+    mayShowUserSettingsDialog: false,
+  });
 });
 
 test.each([
-  [2000, true],
-  [null, false],
-])("an accuracy of %s gives isApproximate %s", async (accuracy, isApproximate) => {
-  getCurrentPositionAsync.mockResolvedValue(createPosition({ accuracy }));
+  [3000, 29, "found"],
+  [3000, 31, "noFix"],
+  [8, 2, "noFix"],
+])(
+  "a last known position within %d m from %d minutes ago gives %s",
+  async (accuracy, ageMinutes, expected) => {
+    getLastKnownPositionAsync.mockResolvedValue(createPosition(accuracy, ageMinutes * 60_000));
+    const { waitForTimeout } = await startSearch();
 
-  expect(await findExpoLocation()).toMatchObject({ type: "found", isApproximate });
-});
-
-test.each([{ latitude: NaN }, { latitude: 90.1 }, { longitude: -180.1 }, { accuracy: -1 }])(
-  "a position with %p is no fix",
-  async (coords) => {
-    getCurrentPositionAsync.mockResolvedValue(createPosition(coords));
-
-    expect(await findExpoLocation()).toEqual({ type: "noFix" });
+    expect((await waitForTimeout()).type).toBe(expected);
   },
 );
 
-test("a position from an hour ago is no fix", async () => {
-  getCurrentPositionAsync.mockResolvedValue(createPosition({}, Date.now() - 3_600_000));
+test.each([
+  { latitude: 0, longitude: 0, accuracy: 8 },
+  { latitude: 57.6, longitude: 10.4, accuracy: 10_001 },
+])("a position with %p is no fix", async (coords) => {
+  const { emitPosition, waitForTimeout } = await startSearch();
 
-  expect(await findExpoLocation()).toEqual({ type: "noFix" });
+  emitPosition({ coords, timestamp: START_TIME });
+
+  expect(await waitForTimeout()).toEqual({ type: "noFix" });
+});
+
+test("Android's accuracy of 0 is an unknown accuracy", async () => {
+  const { emitPosition, waitForTimeout } = await startSearch();
+
+  emitPosition(createPosition(0));
+
+  expect(await waitForTimeout()).toMatchObject({ type: "found", accuracyMeters: null });
+});
+
+test("a position that arrives after an hour in the background, with timers stopped, is no fix", async () => {
+  const { clock, emitPosition, result } = await startSearch();
+
+  clock.shift(3_600_000);
+  emitPosition(createPosition(8, -3_600_000));
+
+  expect(await result).toEqual({ type: "noFix" });
 });
 
 test("disabled location services are reported", async () => {
   hasServicesEnabledAsync.mockResolvedValue(false);
+  const { result } = await startSearch();
 
-  expect(await findExpoLocation()).toEqual({ type: "servicesDisabled" });
+  expect(await result).toEqual({ type: "servicesDisabled" });
 });
 
-test.each([
-  ["ERR_LOCATION_UNAVAILABLE", "Cannot obtain current location"],
-  ["ERR_CURRENT_LOCATION_IS_UNAVAILABLE", "Current location is unavailable"],
-  ["ERR_LOCATION_REQUEST_REJECTED", "Location request has been rejected"],
-  ["ERR_LOCATION_UNAUTHORIZED", "Not authorized to use location services"],
-])("%s is no fix", async (code, message) => {
-  getCurrentPositionAsync.mockRejectedValue(createNativeError(code, message));
+test("a rejected watch is no fix", async () => {
+  watchPositionAsync.mockRejectedValue(createNativeError("ERR_LOCATION_UNAUTHORIZED", "Denied"));
+  const { result } = await startSearch();
 
-  expect(await findExpoLocation()).toEqual({ type: "noFix" });
+  expect(await result).toEqual({ type: "noFix" });
 });
 
-test.each([
-  [9999, "found"],
-  [10_001, "noFix"],
-])("a position that takes %d ms gives %s", async (delayMs, expected) => {
-  getCurrentPositionAsync.mockImplementation(
-    () => new Promise((resolve) => setTimeout(() => resolve(createPosition()), delayMs)),
-  );
+test("the watch continues if the last known position cannot be read", async () => {
+  getLastKnownPositionAsync.mockRejectedValue(new Error("Play services are unavailable"));
+  const { emitPosition, result } = await startSearch();
 
-  const result = findExpoLocation();
-  await jest.advanceTimersByTimeAsync(10_000);
+  emitPosition(createPosition(8));
 
-  expect((await result).type).toBe(expected);
-});
-
-test("a position that arrives after an hour in the background, with timers stopped, is no fix", async () => {
-  getCurrentPositionAsync.mockImplementation(async () => {
-    jest.setSystemTime(Date.now() + 3_600_000);
-    return createPosition();
-  });
-
-  expect(await findExpoLocation()).toEqual({ type: "noFix" });
+  expect((await result).type).toBe("found");
 });

@@ -1,44 +1,103 @@
-import * as Location from "expo-location";
+import {
+  isRecentFix,
+  isValidFix,
+  PRECISE_ACCURACY_METERS,
+  type LocationFix,
+} from "@/domain/locationFix";
+import type { Timestamp } from "@/domain/records";
 
-import { areValidCoordinates, type Coordinates } from "@/domain/geohash";
-
-import { raceWithTimeout } from "../timeout";
+import type { ReportError } from "./errorLog";
+import type { Clock } from "../clock";
 
 export type LocationResult =
-  | { type: "found"; coordinates: Coordinates; isApproximate: boolean }
-  | { type: "servicesDisabled" }
-  | { type: "noFix" };
+  ({ type: "found" } & LocationFix) | { type: "servicesDisabled" } | { type: "noFix" };
 
-/** Requires the location permission. Resolves within `FIX_TIMEOUT_MS` and never rejects. */
-export type FindLocation = () => Promise<LocationResult>;
-
-const FIX_TIMEOUT_MS = 10_000;
-const MAX_FIX_AGE_MS = 60_000;
-const APPROXIMATE_ACCURACY_METERS = 500;
-const NO_FIX = { type: "noFix" } as const;
-
-export function areExpoLocationServicesEnabled(): Promise<boolean> {
-  return Location.hasServicesEnabledAsync();
+interface FindLocationOptions {
+  /** The search ends at the first fix with this accuracy. By default, at the first precise one. */
+  sufficientAccuracyMeters?: number;
+  /** Receives each fix that is at least as accurate as those before it. */
+  onFix?: (fix: LocationFix) => void;
 }
 
-async function requestFix(): Promise<LocationResult> {
-  const requestedAt = Date.now();
-  if (!(await areExpoLocationServicesEnabled())) return { type: "servicesDisabled" };
+/**
+ * Watches the position for at most `FIX_TIMEOUT_MS`, and resolves to the most accurate fix.
+ * Requires the location permission. Never rejects.
+ */
+export type FindLocation = (options?: FindLocationOptions) => Promise<LocationResult>;
 
-  const { coords, timestamp } = await Location.getCurrentPositionAsync({
-    accuracy: Location.Accuracy.High,
-    mayShowUserSettingsDialog: false,
-  });
-  // Timers stop in the background, so a late fix can arrive before the timeout fires.
-  const isLate = Date.now() - requestedAt > FIX_TIMEOUT_MS;
-  // iOS may answer from its cache, and marks an invalid fix with a negative accuracy.
-  const isStale = requestedAt - timestamp > MAX_FIX_AGE_MS;
-  const accuracy = coords.accuracy ?? 0;
-  const coordinates = { lat: coords.latitude, lon: coords.longitude };
-  if (isLate || isStale || accuracy < 0 || !areValidCoordinates(coordinates)) return NO_FIX;
-  return { type: "found", coordinates, isApproximate: accuracy > APPROXIMATE_ACCURACY_METERS };
+export interface Position {
+  coords: { latitude: number; longitude: number; accuracy: number | null };
+  timestamp: Timestamp;
 }
 
-/** expo-location has no timeout option, and rejects when it finds no position. */
-export const findExpoLocation: FindLocation = () =>
-  raceWithTimeout(requestFix(), FIX_TIMEOUT_MS).catch(() => NO_FIX);
+export interface PositionSource {
+  areServicesEnabled: () => Promise<boolean>;
+  getLastKnownPosition: () => Promise<Position | null>;
+  watchPosition: (onPosition: (position: Position) => void) => Promise<{ remove: () => void }>;
+}
+
+export const FIX_TIMEOUT_MS = 10_000;
+
+function toFix({ coords }: Position): LocationFix {
+  // Android reports an unknown accuracy as 0.
+  const accuracyMeters = coords.accuracy === 0 ? null : coords.accuracy;
+  return { coordinates: { lat: coords.latitude, lon: coords.longitude }, accuracyMeters };
+}
+
+function getRadius(fix: LocationFix | null): number {
+  return fix?.accuracyMeters ?? Infinity;
+}
+
+export function createLocationFinder(
+  source: PositionSource,
+  clock: Clock,
+  reportError: ReportError,
+): FindLocation {
+  const reportFailure = (error: unknown): void => reportError("findLocation", error);
+
+  return ({ sufficientAccuracyMeters = PRECISE_ACCURACY_METERS, onFix } = {}) =>
+    new Promise((resolve) => {
+      const requestedAt = clock.getTime();
+      const cancelTimeout = clock.startTimer(() => endSearch(), FIX_TIMEOUT_MS);
+      let bestFix: LocationFix | null = null;
+      let hasEnded = false;
+      let watch: ReturnType<PositionSource["watchPosition"]> | undefined;
+
+      function endSearch(failure: "noFix" | "servicesDisabled" = "noFix"): void {
+        if (hasEnded) return;
+        hasEnded = true;
+        cancelTimeout();
+        // `startSearch` reports a rejected `watch`.
+        void Promise.allSettled([watch?.then((subscription) => subscription.remove())]);
+        resolve(bestFix === null ? { type: failure } : { type: "found", ...bestFix });
+      }
+
+      function handlePosition(position: Position | null): void {
+        // Timers stop in the background, so a late position can arrive before the timeout fires.
+        if (clock.getTime() - requestedAt > FIX_TIMEOUT_MS) endSearch();
+        if (hasEnded || position === null) return;
+        const fix = toFix(position);
+        if (!isValidFix(fix) || !isRecentFix(fix, position.timestamp, requestedAt)) return;
+        if (getRadius(fix) > getRadius(bestFix)) return;
+        bestFix = fix;
+        onFix?.(fix);
+        if (getRadius(fix) <= sufficientAccuracyMeters) endSearch();
+      }
+
+      async function startSearch(): Promise<void> {
+        if (!(await source.areServicesEnabled())) return endSearch("servicesDisabled");
+        if (hasEnded) return;
+        watch = source.watchPosition(handlePosition);
+        // A phone that may give only its approximate position can stay silent for the whole watch.
+        await Promise.all([
+          source.getLastKnownPosition().then(handlePosition, reportFailure),
+          watch,
+        ]);
+      }
+
+      startSearch().catch((error: unknown) => {
+        reportFailure(error);
+        endSearch();
+      });
+    });
+}

@@ -13,12 +13,13 @@ import { foregroundMonitor } from "./foreground";
 import { expoHaptics, type Haptics } from "./haptics";
 import { asyncKeyValueStore, expoSecureStore, type KeyValueStore } from "./keyValueStore";
 import { getDistanceUnit, getTimeSettings } from "./locale";
-import { areExpoLocationServicesEnabled, findExpoLocation, type FindLocation } from "./location";
+import { createLocationFinder, type FindLocation } from "./location";
 import { createOnlineMonitor } from "./network";
 import type { Observable } from "./observable";
 import { expoCameraPermission, expoLocationPermission, type Permission } from "./permissions";
 import { compressExpoPhoto, type CompressPhoto } from "./photoCompressor";
 import { expoPhotoFiles, type PhotoFiles } from "./photoFiles";
+import { expoPositionSource } from "./positionSource";
 import { openWebSocket, type OpenSocket } from "./socket";
 import { openExpoConnection, type SqlConnection } from "./sqlite";
 import { openExpoTownConnection } from "./townAsset";
@@ -76,8 +77,8 @@ export function createPlatformServices(apiUrl: string): PlatformServices {
     cameraPermission: expoCameraPermission,
     locationPermission: expoLocationPermission,
     openSystemSettings: openSettings,
-    areLocationServicesEnabled: areExpoLocationServicesEnabled,
-    findLocation: findExpoLocation,
+    areLocationServicesEnabled: expoPositionSource.areServicesEnabled,
+    findLocation: createLocationFinder(expoPositionSource, systemClock, reportErrorToDeviceLog),
     getDistanceUnit,
     getTimeSettings,
     getCameraZoom,

@@ -1,36 +1,34 @@
 import { useEffect, useState } from "react";
-import { useStore } from "zustand";
 
-import type { CheckFlow } from "./checkFlow";
+import type { CheckFlow } from "./useCheckFlow";
 import { useSetting, useUpdatePreferences } from "../app/useSettings";
 import { usePermission } from "../device/usePermission";
 
-export interface CheckLocation {
+export interface LocationAccess {
   /** True until the user has answered the question of the first check. */
   shouldAsk: boolean;
   allowLocation: () => void;
   declineLocation: () => void;
-  /** Looks for a fix, through the system prompt or the system settings if necessary. */
+  /** Requests a fix, through the system prompt or the system settings if necessary. */
   addLocation: () => void;
 }
 
-/** Starts the fix with the first leaf, and again when a missing permission is granted. */
-export function useCheckLocation(flow: CheckFlow): CheckLocation {
+function lacksPermission(flow: CheckFlow): boolean {
+  return flow.store.getState().draft.location.type === "noPermission";
+}
+
+/** Obtains the location permission for `flow`, and requests a fix once it is granted. */
+export function useLocationAccess(flow: CheckFlow): LocationAccess {
   const { status, request, openSettings } = usePermission("locationPermission");
   const hasAsked = useSetting("hasAskedForLocation");
   // The setting is reverted if it cannot be stored, which must not hold the check at the question.
   const [hasAnswered, setHasAnswered] = useState(false);
   const updatePreferences = useUpdatePreferences();
-  const type = useStore(flow.store, (state) => state.draft.location.type);
-  const shouldAsk = status === "undetermined" && !hasAsked && !hasAnswered && type === "pending";
 
   useEffect(() => {
-    if (status === undefined || shouldAsk) return;
-    const currentType = flow.store.getState().draft.location.type;
-    if (currentType === "pending" || (currentType === "noPermission" && status === "granted")) {
-      void flow.findLocation();
-    }
-  }, [flow, status, shouldAsk]);
+    if (status === "granted" && lacksPermission(flow))
+      flow.editDraft({ type: "locationRequested" });
+  }, [flow, status]);
 
   function recordAnswer(): void {
     setHasAnswered(true);
@@ -38,14 +36,14 @@ export function useCheckLocation(flow: CheckFlow): CheckLocation {
   }
 
   async function addLocation(): Promise<void> {
-    if (type === "noPermission" && status === "blocked") return openSettings();
+    if (status === "blocked" && lacksPermission(flow)) return openSettings();
     if (status === "undetermined" || status === "denied") await request();
-    await flow.findLocation();
+    flow.editDraft({ type: "locationRequested" });
   }
 
   return {
-    shouldAsk,
-    allowLocation: () => void request().finally(recordAnswer),
+    shouldAsk: status === "undetermined" && !hasAsked && !hasAnswered,
+    allowLocation: () => void request().then(recordAnswer),
     declineLocation: recordAnswer,
     addLocation: () => void addLocation(),
   };

@@ -1,0 +1,35 @@
+import type { ReactElement } from "react";
+import type { StyleProp, ViewStyle } from "react-native";
+
+import { Button } from "@/components/ui/Button";
+import type { CheckFlow } from "@/hooks/check/useCheckFlow";
+import { useHaptics } from "@/hooks/device/useHaptics";
+import { useIsCompact } from "@/hooks/ui/useIsCompact";
+
+interface AllHealthyButtonProps {
+  flow: CheckFlow;
+  variant?: "secondary" | "text";
+  style?: StyleProp<ViewStyle>;
+}
+
+export function AllHealthyButton({
+  flow,
+  variant = "secondary",
+  style,
+}: AllHealthyButtonProps): ReactElement {
+  const haptics = useHaptics();
+  const isCompact = useIsCompact();
+  return (
+    <Button
+      label="All three look healthy"
+      icon={isCompact ? undefined : "checkmark-done"}
+      variant={variant}
+      size={isCompact || variant === "text" ? "small" : "large"}
+      onPress={() => {
+        haptics.playSelection();
+        flow.editDraft({ type: "allRatedHealthy" });
+      }}
+      style={style}
+    />
+  );
+}

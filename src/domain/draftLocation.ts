@@ -1,0 +1,41 @@
+import { countRatedLeaves, type CheckDraft, type DraftLocation } from "./checkDraft";
+import type { Timestamp } from "./records";
+
+/** A fix requested within this interval of a rating counts as the location of that rating. */
+const MAX_FIX_OFFSET_MS = 5 * 60_000;
+
+function isWithinFixOffset(first: Timestamp, second: Timestamp): boolean {
+  return Math.abs(first - second) <= MAX_FIX_OFFSET_MS;
+}
+
+export function requestLocation(draft: CheckDraft, time: Timestamp): CheckDraft {
+  return { ...draft, location: { type: "pending" }, locationRequestedAt: time };
+}
+
+/** Ignores the result of a superseded request, and any result after the user's removal. */
+export function applyLocation(
+  draft: CheckDraft,
+  location: DraftLocation,
+  requestedAt: Timestamp,
+): CheckDraft {
+  const isCurrent = requestedAt === draft.locationRequestedAt && draft.location.type !== "removed";
+  return isCurrent ? { ...draft, location } : draft;
+}
+
+/** Dates the check at a rating's `time`, and requests a new fix if the last is from another time. */
+export function setRatingTime(draft: CheckDraft, time: Timestamp): CheckDraft {
+  const datedDraft = { ...draft, checkedAt: time };
+  const { type } = draft.location;
+  const isOutdated = type === "expired" || !isWithinFixOffset(draft.locationRequestedAt, time);
+  return isOutdated && type !== "removed" ? requestLocation(datedDraft, time) : datedDraft;
+}
+
+/** A fix requested long after the last rating could be of another location, so none is requested. */
+export function resumeDraft(draft: CheckDraft, time: Timestamp): CheckDraft {
+  if (countRatedLeaves(draft) === 0) return requestLocation(draft, time);
+  const { type } = draft.location;
+  if (type === "found" || type === "removed") return draft;
+  return isWithinFixOffset(draft.checkedAt, time)
+    ? requestLocation(draft, time)
+    : { ...draft, location: { type: "expired" } };
+}
