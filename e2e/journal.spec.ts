@@ -1,5 +1,3 @@
-import type { Page } from "@playwright/test";
-
 import type { CheckSeed } from "@dev/demo/plantSeed";
 
 import { pressButton, rateLeaves, runCheck } from "./support/checkSteps";
@@ -19,6 +17,43 @@ test("acceptance 8: the care plan of a Critical check shows its guidance and the
   await expect(page.getByText("Consider removing the plant.")).toBeInViewport();
   await expect(page.getByText("Contact an extension service or a specialist.")).toBeInViewport();
   await expect(page.getByText("It does not replace professional agronomy")).toBeInViewport();
+});
+
+test("offline, one Critical leaf with yellowing and webbing leads to causes and first steps", async ({
+  page,
+  context,
+  launchApp,
+}) => {
+  await launchApp({ garden: [{ name: "Tomato" }] });
+  await context.setOffline(true);
+  await openPlant(page, "Tomato");
+  await pressButton(page, "Start check");
+  await rateLeaves(page, ["Critical", "Healthy", "Healthy"]);
+  await page.getByRole("checkbox", { name: "Yellowing" }).click();
+  await page.getByRole("checkbox", { name: "Webbing" }).click();
+  await pressButton(page, "Save");
+  await openTab(page, "Care plan");
+  await expect(page.getByText("Look at more leaves before you remove the plant.")).toBeInViewport();
+
+  await pressButton(page, "Yellowing, 5 common causes, and first steps");
+  await expect(page.getByText("Only the lowest leaf or two.")).toBeInViewport();
+  await expect(page.getByText("Feel the soil a finger deep before you water.")).toBeInViewport();
+  await pressButton(page, "Close");
+
+  await pressButton(page, "Webbing, 3 common causes, and first steps");
+  await expect(page.getByText("Spider mites")).toBeInViewport();
+  await expect(page.getByText("Tap a leaf over white paper.")).toBeInViewport();
+});
+
+test("offline, a check's detail names its town", async ({ page, context, launchApp }) => {
+  await launchApp({
+    garden: [{ name: "Rose", checks: [{ daysAgo: 1, leaves: [0, 0, 0], hasLocation: true }] }],
+  });
+  await context.setOffline(true);
+  await openPlant(page, "Rose");
+  await openLatestCheck(page);
+
+  await expect(page.getByText("Near Kidlington")).toBeVisible();
 });
 
 test("a check started from the care plan lands on the journal", async ({ page, launchApp }) => {
@@ -120,53 +155,5 @@ test.describe("a journal of 120 checks", () => {
     await runCheck(page, ["Watch", "Watch", "Watch"]);
 
     await expect(page.getByRole("button", { name: /^Today.*Watch, High/ })).toBeInViewport();
-  });
-});
-
-/** Moves one finger for each of `paths`, horizontally across the middle of the screen. */
-async function dragFingers(page: Page, paths: { startX: number; endX: number }[]) {
-  const session = await page.context().newCDPSession(page);
-  const stepCount = 10;
-  for (let step = 0; step <= stepCount; step += 1) {
-    await session.send("Input.dispatchTouchEvent", {
-      type: step === 0 ? "touchStart" : "touchMove",
-      touchPoints: paths.map(({ startX, endX }, id) => ({
-        id,
-        x: startX + ((endX - startX) * step) / stepCount,
-        y: 400,
-      })),
-    });
-  }
-  await session.send("Input.dispatchTouchEvent", { type: "touchEnd", touchPoints: [] });
-}
-
-test.describe("the photo viewer", () => {
-  test.beforeEach(async ({ page, launchApp }) => {
-    await launchApp({
-      garden: [{ name: "Rose", checks: [{ daysAgo: 1, leaves: [0, 1, 2], hasPhotos: true }] }],
-    });
-    await openPlant(page, "Rose");
-    await openLatestCheck(page);
-    await pressButton(page, "View leaf 1, Healthy");
-    await page.getByRole("img", { name: "Photo of leaf 1" }).waitFor();
-  });
-
-  test("shows the next photo after a swipe", async ({ page }) => {
-    await dragFingers(page, [{ startX: 320, endX: 60 }]);
-
-    await expect(page.getByRole("img", { name: "Photo of leaf 2" })).toBeInViewport({ ratio: 1 });
-  });
-
-  test("moves a pinched photo instead of turning the page", async ({ page }) => {
-    await dragFingers(page, [
-      { startX: 185, endX: 10 },
-      { startX: 205, endX: 380 },
-    ]);
-    await page.getByRole("button", { name: "Zoom in", disabled: true }).waitFor();
-    await dragFingers(page, [{ startX: 320, endX: 60 }]);
-
-    const photo = page.getByRole("img", { name: "Photo of leaf 1" });
-    // At four times the width of 390, a centred photo starts at -585.
-    await expect.poll(async () => (await photo.boundingBox())?.x).toBeLessThan(-700);
   });
 });

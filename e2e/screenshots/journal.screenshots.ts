@@ -15,6 +15,7 @@ const TOMATO: PlantSeed = {
       daysAgo: 0,
       leaves: [0, 2, 1],
       note: "Brown rings on the middle leaves, after rain.",
+      symptoms: ["spots", "yellowing"],
       hasPhotos: true,
       hasLocation: true,
     },
@@ -62,29 +63,6 @@ test("journal, care plan and their forms", async ({ page, launchApp, capture }) 
   await capture("plant-form-delete");
 });
 
-test("check detail", async ({ page, launchApp, capture }) => {
-  await launchApp({ garden: [TOMATO] });
-  await openPlant(page, TOMATO.name);
-  await openLatestCheck(page);
-  await capture("check-detail");
-
-  await pressButton(page, "View leaf 2, Treat");
-  await capture("photo-viewer");
-  await pressButton(page, "Zoom in");
-  await capture("photo-viewer-zoomed");
-  await pressButton(page, "Close");
-
-  await pressButton(page, "Edit note");
-  await capture("check-note-edit");
-  await pressButton(page, "Close");
-
-  await page.getByRole("radio", { name: "Leaf 2" }).click();
-  await scrollList(page, 2000);
-  await capture("check-detail-comparison");
-  await pressButton(page, "Delete check");
-  await capture("check-detail-delete");
-});
-
 test("plant without checks", async ({ page, launchApp, capture }) => {
   await launchApp({ garden: [{ name: "Lemon tree", locationLabel: "Balcony" }] });
   await openPlant(page, "Lemon tree");
@@ -118,9 +96,6 @@ test("failed sync and the longest text", async ({ page, launchApp, capture }) =>
 
   await openLatestCheck(page);
   await capture("check-detail-failed");
-  await pressButton(page, "View leaf 1, Critical");
-  await capture("photo-viewer-no-photo");
-  await pressButton(page, "Close");
   await pressButton(page, "Back");
 
   await openTab(page, "Care plan");

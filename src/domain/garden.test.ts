@@ -32,7 +32,8 @@ function buildPlant(name: string, overrides: Partial<GardenPlant> = {}): GardenP
 
 function buildCheckedPlant(name: string, status: Severity, dayInJune: number) {
   const checkedAt = new Date(2027, 5, dayInJune, 12).getTime();
-  return buildPlant(name, { latestCheck: { status, checkedAt } });
+  const leaves = { leaf1: status, leaf2: status, leaf3: status };
+  return buildPlant(name, { latestCheck: { ...leaves, status, checkedAt, symptoms: [] } });
 }
 
 function getNames(plants: readonly GardenPlant[]) {

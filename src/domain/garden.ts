@@ -25,7 +25,7 @@ export function isPlantDue({ latestCheck }: GardenPlant, today: Timestamp): bool
 /** Due plants come first, the worst on top; then unchecked plants; then the rest by due date. */
 function calculatePriorityKey(plant: GardenPlant, today: Timestamp): [number, number] {
   if (plant.latestCheck === null) return [1, -plant.createdAt];
-  const { firstDay } = calculateNextCheckWindow(plant.latestCheck);
+  const { firstDay } = calculateNextCheckWindow(plant.latestCheck, today);
   return [isPlantDue(plant, today) ? -plant.latestCheck.status : 2, firstDay];
 }
 

@@ -1,4 +1,4 @@
-import type { LeafIndex } from "./checkResult";
+import { LEAF_INDEXES, type LeafIndex } from "./checkResult";
 import { isSameMonth } from "./localTime";
 import type { Check, CheckWithPhotos, LeafPhoto, Timestamp } from "./records";
 import type { Severity } from "./severity";
@@ -19,6 +19,11 @@ export function listJournalItems(checks: readonly CheckWithPhotos[]): JournalIte
 
 export function getLeafSeverity(check: Check, leafIndex: LeafIndex): Severity {
   return check[`leaf${leafIndex}`];
+}
+
+/** Returns the first leaf whose severity is the status of `check`. */
+export function getWorstLeafIndex(check: Check): LeafIndex {
+  return LEAF_INDEXES.find((leafIndex) => getLeafSeverity(check, leafIndex) === check.status) ?? 1;
 }
 
 export function getLeafPhotoPath(check: CheckWithPhotos, leafIndex: LeafIndex): string | null {

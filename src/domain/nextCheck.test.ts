@@ -13,7 +13,9 @@ test.each([
   ["Treat", 12, 12],
   ["Critical", 11, 11],
 ] as const)("a %s check on 10 June is next due from %d to %d June", (label, firstDay, lastDay) => {
-  expect(calculateNextCheckWindow({ status: Severity[label], checkedAt: CHECKED_AT })).toEqual({
+  expect(
+    calculateNextCheckWindow({ status: Severity[label], checkedAt: CHECKED_AT }, CHECKED_AT),
+  ).toEqual({
     firstDay: getDayInJune(firstDay),
     lastDay: getDayInJune(lastDay),
   });
@@ -32,4 +34,13 @@ test.each([
 test("a check dated after today is due now", () => {
   const check = { status: Severity.Healthy, checkedAt: CHECKED_AT };
   expect(calculateDueState(check, getDayInJune(9))).toEqual({ type: "due" });
+});
+
+test("the next check after one dated in the future is today", () => {
+  const check = { status: Severity.Healthy, checkedAt: CHECKED_AT };
+
+  expect(calculateNextCheckWindow(check, getDayInJune(1))).toEqual({
+    firstDay: getDayInJune(1),
+    lastDay: getDayInJune(1),
+  });
 });

@@ -22,7 +22,12 @@ export interface NextCheckWindow {
 export type DueState =
   { type: "upcoming"; dayCount: number } | { type: "due" } | { type: "overdue"; dayCount: number };
 
-export function calculateNextCheckWindow({ status, checkedAt }: CheckSummary): NextCheckWindow {
+export function calculateNextCheckWindow(check: CheckSummary, today: Timestamp): NextCheckWindow {
+  // Its real date is unknown, so nothing says that the next check can wait.
+  if (isDatedInFuture(check, getStartOfDay(today, 1) - 1)) {
+    return { firstDay: getStartOfDay(today), lastDay: getStartOfDay(today) };
+  }
+  const { status, checkedAt } = check;
   const { first, last } = INTERVALS_IN_DAYS[status];
   return {
     firstDay: getStartOfDay(checkedAt, first),
@@ -31,9 +36,7 @@ export function calculateNextCheckWindow({ status, checkedAt }: CheckSummary): N
 }
 
 export function calculateDueState(check: CheckSummary, today: Timestamp): DueState {
-  // Its real date is unknown, so nothing says that the next check can wait.
-  if (isDatedInFuture(check, getStartOfDay(today, 1) - 1)) return { type: "due" };
-  const { firstDay, lastDay } = calculateNextCheckWindow(check);
+  const { firstDay, lastDay } = calculateNextCheckWindow(check, today);
   const daysUntilDue = countCalendarDays(today, firstDay);
   if (daysUntilDue > 0) return { type: "upcoming", dayCount: daysUntilDue };
   const daysOverdue = countCalendarDays(lastDay, today);

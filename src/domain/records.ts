@@ -74,8 +74,13 @@ export interface CheckWithPhotos extends Check {
   photos: LeafPhoto[];
 }
 
+export type LatestCheck = Pick<
+  Check,
+  "status" | "checkedAt" | "leaf1" | "leaf2" | "leaf3" | "symptoms"
+>;
+
 export interface GardenPlant extends Plant {
-  latestCheck: Pick<Check, "status" | "checkedAt"> | null;
+  latestCheck: LatestCheck | null;
   /** The worst leaf of the latest check that has photos. */
   latestPhotoPath: string | null;
   /** The text of the latest care note. */

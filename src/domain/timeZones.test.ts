@@ -17,7 +17,9 @@ describe("a Critical check at 00:30 on 12 June in Berlin, which is 11 June in UT
   });
 
   test("is next due from local midnight on 13 June", () => {
-    expect(calculateNextCheckWindow(check).firstDay).toBe(Date.parse("2027-06-13T00:00+02:00"));
+    expect(calculateNextCheckWindow(check, check.checkedAt).firstDay).toBe(
+      Date.parse("2027-06-13T00:00+02:00"),
+    );
   });
 
   test("is due tomorrow at noon", () => {
@@ -39,7 +41,9 @@ describe("a Critical check at 23:30 on 12 June in Los Angeles, which is 13 June 
   });
 
   test("is next due from local midnight on 13 June", () => {
-    expect(calculateNextCheckWindow(check).firstDay).toBe(Date.parse("2027-06-13T00:00-07:00"));
+    expect(calculateNextCheckWindow(check, check.checkedAt).firstDay).toBe(
+      Date.parse("2027-06-13T00:00-07:00"),
+    );
   });
 
   test("is due the next morning", () => {
@@ -54,5 +58,5 @@ test.each([
   setTimeZone("Europe/Berlin");
   const check = { status: Severity.Treat, checkedAt: Date.parse(time) };
 
-  expect(calculateNextCheckWindow(check).firstDay).toBe(Date.parse(expected));
+  expect(calculateNextCheckWindow(check, check.checkedAt).firstDay).toBe(Date.parse(expected));
 });

@@ -35,7 +35,9 @@ export const PlantRow = memo(function PlantRow({ plant }: { plant: GardenPlant }
   const today = useToday();
   const isCompact = useIsCompact();
   const { name, latestCheck } = plant;
-  const description = plant.species ?? plant.locationLabel ?? plant.latestNote;
+  // The line is cut at its end, and plants of one name differ by where they grow.
+  const description =
+    [plant.locationLabel, plant.species].filter(Boolean).join(" · ") || plant.latestNote;
   const checkedText = latestCheck
     ? `Checked ${formatAge(latestCheck.checkedAt, today)}`
     : "Not checked yet";

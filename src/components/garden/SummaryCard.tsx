@@ -12,6 +12,7 @@ import { Touchable } from "@/components/ui/Touchable";
 import { FOREST_GRADIENT, FOREST_SEVERITY_FILLS, OVERLAY_COLORS } from "@/constants/colors";
 import { RADII, SPACING } from "@/constants/layout";
 import type { GardenSummary } from "@/domain/garden";
+import { formatPlantLabel } from "@/domain/plantLabel";
 import { formatSeverityCounts } from "@/domain/severity";
 import { formatCount } from "@/domain/text";
 import { useIsCompact } from "@/hooks/ui/useIsCompact";
@@ -20,7 +21,8 @@ function describeSummary({ dueCount, uncheckedCount, nextPlant }: GardenSummary)
   headline: string;
   action: string;
 } {
-  const action = `Start with ${nextPlant.name}`;
+  const plantLabel = formatPlantLabel(nextPlant);
+  const action = `Start with ${plantLabel}`;
   if (dueCount > 0) {
     const verb = dueCount === 1 ? "is" : "are";
     return { headline: `${formatCount(dueCount, "plant")} ${verb} due for a check`, action };
@@ -29,7 +31,7 @@ function describeSummary({ dueCount, uncheckedCount, nextPlant }: GardenSummary)
     const verb = uncheckedCount === 1 ? "needs" : "need";
     return { headline: `${formatCount(uncheckedCount, "plant")} ${verb} a first check`, action };
   }
-  return { headline: "No plant is due for a check", action: `Next up: ${nextPlant.name}` };
+  return { headline: "No plant is due for a check", action: `Next up: ${plantLabel}` };
 }
 
 export function SummaryCard({ summary }: { summary: GardenSummary }): ReactElement {
@@ -55,7 +57,7 @@ export function SummaryCard({ summary }: { summary: GardenSummary }): ReactEleme
               <Icon name="camera" color={OVERLAY_COLORS.textSecondary} size={15} />
               <AppText
                 variant="captionStrong"
-                numberOfLines={isCompact ? 2 : 1}
+                numberOfLines={isCompact ? 4 : 2}
                 style={styles.secondaryText}
               >
                 {action}

@@ -1,29 +1,34 @@
 import type { ReactElement } from "react";
 
 import { ListGroup, ListRow } from "@/components/ui/ListRow";
+import { describeCheckLocation, getCheckLocation } from "@/domain/checkLocationText";
 import type { Check } from "@/domain/records";
+import { useDistanceUnit } from "@/hooks/device/useDistanceUnit";
+import { useIsDatedInFuture } from "@/hooks/journal/useIsDatedInFuture";
+import { useNearestTown } from "@/hooks/towns/townQueries";
 
 import { SyncRow } from "./SyncRow";
 
-/** Five decimals resolve about a metre. */
-const COORDINATE_DECIMAL_COUNT = 5;
-
-function LocationRow({ check: { geohash, lat, lon } }: { check: Check }): ReactElement {
-  if (geohash === null || lat === null || lon === null) {
-    return <ListRow icon="location-outline" title="No location" />;
-  }
-  return (
-    <ListRow
-      icon="location-outline"
-      title={`Geohash ${geohash}`}
-      subtitle={[lat, lon].map((degrees) => degrees.toFixed(COORDINATE_DECIMAL_COUNT)).join(", ")}
-    />
-  );
+function LocationRow({ check }: { check: Check }): ReactElement {
+  const location = getCheckLocation(check);
+  const town = useNearestTown(location?.coordinates ?? null).data;
+  const unit = useDistanceUnit();
+  if (location === null) return <ListRow icon="location-outline" title="No location" />;
+  return <ListRow icon="location-outline" {...describeCheckLocation(location, town?.name, unit)} />;
 }
 
 export function CheckFacts({ check }: { check: Check }): ReactElement {
+  const isDatedInFuture = useIsDatedInFuture(check);
   return (
     <ListGroup>
+      {isDatedInFuture && (
+        <ListRow
+          icon="time-outline"
+          title="Dated in the future"
+          subtitle="A phone's clock was wrong then, or this one's is now"
+          isError
+        />
+      )}
       <LocationRow check={check} />
       <SyncRow kind="check" record={check} />
     </ListGroup>

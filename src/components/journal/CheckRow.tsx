@@ -13,10 +13,14 @@ import { formatDayAndTime } from "@/domain/dates";
 import { findWorstLeafPhoto } from "@/domain/journal";
 import type { CheckWithPhotos } from "@/domain/records";
 import { SEVERITY_LABELS } from "@/domain/severity";
+import { formatSymptoms } from "@/domain/symptomLabels";
 import { capitalizeText } from "@/domain/text";
+import { useIsDatedInFuture } from "@/hooks/journal/useIsDatedInFuture";
 import { useIsCompact } from "@/hooks/ui/useIsCompact";
 
 import { RecordCard } from "./RecordCard";
+
+const FUTURE_DATE_TEXT = "Dated in the future";
 
 export const CheckRow = memo(function CheckRow({
   check,
@@ -28,18 +32,22 @@ export const CheckRow = memo(function CheckRow({
   const timeText = formatDayAndTime(check.checkedAt, useToday());
   const leaves = getLeafSeverities(check);
   const confidenceLabel = getConfidenceLabel(check.confidence);
+  const isDatedInFuture = useIsDatedInFuture(check);
+  const symptomsText = formatSymptoms(check.symptoms);
   const labelParts = [
     capitalizeText(timeText),
+    isDatedInFuture && FUTURE_DATE_TEXT,
     SEVERITY_LABELS[check.status],
     `${confidenceLabel} confidence`,
     `leaves ${leaves.map((severity) => SEVERITY_LABELS[severity]).join(" ")}`,
+    symptomsText,
   ];
 
   return (
     <RecordCard
       kind="check"
       record={check}
-      label={labelParts.join(", ")}
+      label={labelParts.filter(Boolean).join(", ")}
       retryLabel={`Retry syncing the check of ${timeText}`}
       onPress={() => navigation.navigate("CheckDetail", { checkId: check.id })}
       thumbnail={
@@ -64,6 +72,16 @@ export const CheckRow = memo(function CheckRow({
         <AppText variant="label">{capitalizeText(timeText)}</AppText>
         <SeverityBadge severity={check.status} />
       </View>
+      {isDatedInFuture && (
+        <AppText variant="caption" color="error">
+          {FUTURE_DATE_TEXT}
+        </AppText>
+      )}
+      {symptomsText !== "" && (
+        <AppText variant="caption" numberOfLines={2}>
+          {symptomsText}
+        </AppText>
+      )}
     </RecordCard>
   );
 });

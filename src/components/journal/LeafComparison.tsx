@@ -1,103 +1,50 @@
-import { useNavigation } from "@react-navigation/native";
 import { useState, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { AppText } from "@/components/ui/AppText";
 import { Card } from "@/components/ui/Card";
-import { Chip } from "@/components/ui/Chip";
-import { LeafDiagram } from "@/components/ui/Illustration";
-import { Photo } from "@/components/ui/Photo";
-import { SeverityBadge } from "@/components/ui/SeverityBadge";
-import { Touchable } from "@/components/ui/Touchable";
+import { SegmentedControl } from "@/components/ui/SegmentedControl";
+import { SeverityMark } from "@/components/ui/SeverityMark";
 import { SPACING } from "@/constants/layout";
-import { useToday } from "@/contexts/TodayContext";
-import { LEAF_INDEXES, type LeafIndex } from "@/domain/checkResult";
-import { formatDay } from "@/domain/dates";
-import { calculateTrend } from "@/domain/healthChart";
-import { getLeafPhotoPath, getLeafSeverity } from "@/domain/journal";
+import { LEAF_INDEXES } from "@/domain/checkResult";
+import { getLeafSeverity, getWorstLeafIndex } from "@/domain/journal";
 import type { CheckWithPhotos } from "@/domain/records";
 import { SEVERITY_LABELS } from "@/domain/severity";
-import { capitalizeText } from "@/domain/text";
-import { usePhotoUri } from "@/hooks/device/usePhotoUri";
-import { useAnnouncement } from "@/hooks/ui/useAnnouncement";
 
-import { TrendLabel, TRENDS } from "./TrendLabel";
+import { ComparedLeaf } from "./ComparedLeaf";
 
 interface LeafComparisonProps {
   check: CheckWithPhotos;
-  previousCheck: CheckWithPhotos;
+  previousCheck: CheckWithPhotos | null;
 }
 
+/** One leaf at a time, the worst at first, beside the same leaf of `previousCheck`. */
 export function LeafComparison({ check, previousCheck }: LeafComparisonProps): ReactElement {
-  const [leafIndex, setLeafIndex] = useState<LeafIndex>(1);
-  const trend = calculateTrend(
-    getLeafSeverity(previousCheck, leafIndex),
-    getLeafSeverity(check, leafIndex),
-  );
-  useAnnouncement(TRENDS[trend].label, { isSilentOnMount: true });
+  const [leafIndex, setLeafIndex] = useState(() => getWorstLeafIndex(check));
+  const hasPhotos = [check, previousCheck].some((shownCheck) => shownCheck?.photos.length);
+  const photoAspectRatio = previousCheck ? 3 / 4 : 1;
+  const leafProps = { leafIndex, aspectRatio: hasPhotos ? photoAspectRatio : undefined };
+  const options = LEAF_INDEXES.map((value) => {
+    const severity = getLeafSeverity(check, value);
+    return {
+      value,
+      label: `Leaf ${value}`,
+      accessibilityLabel: `Leaf ${value}, ${SEVERITY_LABELS[severity]}`,
+      leading: <SeverityMark severity={severity} />,
+    };
+  });
+
   return (
     <Card style={styles.card}>
-      <View role="radiogroup" aria-label="Leaf to compare" style={styles.chips}>
-        {LEAF_INDEXES.map((index) => (
-          <Chip
-            key={index}
-            label={`Leaf ${index}`}
-            isSelected={index === leafIndex}
-            onPress={() => setLeafIndex(index)}
-          />
-        ))}
-      </View>
-      <View style={styles.pair}>
-        <ComparedLeaf title="Previous" check={previousCheck} leafIndex={leafIndex} />
-        <ComparedLeaf title="This check" check={check} leafIndex={leafIndex} />
-      </View>
-      <View style={styles.trend}>
-        <TrendLabel trend={trend} />
+      <SegmentedControl label="Leaf" options={options} value={leafIndex} onChange={setLeafIndex} />
+      <View style={styles.leaves}>
+        {previousCheck && <ComparedLeaf check={previousCheck} isPrevious {...leafProps} />}
+        <ComparedLeaf check={check} isPrevious={false} {...leafProps} />
       </View>
     </Card>
   );
 }
 
-interface ComparedLeafProps {
-  title: string;
-  check: CheckWithPhotos;
-  leafIndex: LeafIndex;
-}
-
-function ComparedLeaf({ title, check, leafIndex }: ComparedLeafProps): ReactElement {
-  const navigation = useNavigation();
-  const dayText = formatDay(check.checkedAt, useToday());
-  const uri = usePhotoUri(getLeafPhotoPath(check, leafIndex));
-  const severity = getLeafSeverity(check, leafIndex);
-  return (
-    <Touchable
-      aria-label={`${title}, ${dayText}, leaf ${leafIndex}, ${SEVERITY_LABELS[severity]}`}
-      onPress={() => navigation.navigate("PhotoViewer", { checkId: check.id, leafIndex })}
-      style={styles.leaf}
-    >
-      <Photo
-        uri={uri}
-        placeholder={<LeafDiagram severity={severity} height={96} />}
-        style={styles.photo}
-      />
-      <View>
-        <AppText variant="captionStrong" isCentered>
-          {title}
-        </AppText>
-        <AppText variant="caption" color="textSecondary" isCentered>
-          {capitalizeText(dayText)}
-        </AppText>
-      </View>
-      <SeverityBadge severity={severity} />
-    </Touchable>
-  );
-}
-
 const styles = StyleSheet.create({
-  card: { gap: SPACING.sm, padding: SPACING.md, paddingTop: SPACING.sm },
-  chips: { flexDirection: "row", flexWrap: "wrap", justifyContent: "center", gap: SPACING.sm },
-  pair: { flexDirection: "row", gap: SPACING.sm },
-  leaf: { flex: 1, alignItems: "center", justifyContent: "space-between", gap: 6 },
-  photo: { width: "100%", aspectRatio: 1 },
-  trend: { alignItems: "center", paddingTop: SPACING.xs },
+  card: { gap: SPACING.sm, padding: 10 },
+  leaves: { flexDirection: "row", gap: SPACING.sm },
 });

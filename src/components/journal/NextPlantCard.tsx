@@ -10,6 +10,7 @@ import { SPACING } from "@/constants/layout";
 import { useTheme } from "@/contexts/ThemeContext";
 import { useToday } from "@/contexts/TodayContext";
 import { listDuePlants } from "@/domain/garden";
+import { formatPlantLabel } from "@/domain/plantLabel";
 import { formatCount } from "@/domain/text";
 import { useGardenPlants } from "@/hooks/garden/plantQueries";
 
@@ -22,7 +23,7 @@ export function NextPlantCard({ plantId }: { plantId: string }): ReactElement | 
   const [nextPlant] = duePlants;
   if (nextPlant === undefined) return null;
 
-  const title = `Check ${nextPlant.name} next`;
+  const title = `Check ${formatPlantLabel(nextPlant)} next`;
   const subtitle = `${formatCount(duePlants.length, "plant")} still due`;
   return (
     <PressableCard

@@ -13,7 +13,7 @@ interface NoteFormProps {
   editForm: EditForm<{ text: string }>;
   schema: TextSchema;
   title: string;
-  subtitle: string | undefined;
+  subtitle: ReactElement | undefined;
   label: string;
   placeholder: string;
   characterLimit: number;

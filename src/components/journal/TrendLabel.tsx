@@ -9,7 +9,7 @@ import { useTheme } from "@/contexts/ThemeContext";
 import type { Trend } from "@/domain/healthChart";
 
 /** The arrows follow the chart, where a worse status lies higher. */
-export const TRENDS: Record<Trend, { label: string; icon: IconName; color: keyof Colors }> = {
+const TRENDS: Record<Trend, { label: string; icon: IconName; color: keyof Colors }> = {
   better: { label: "Better than last check", icon: "trending-down", color: "primary" },
   same: { label: "Same as last check", icon: "arrow-forward", color: "textSecondary" },
   worse: { label: "Worse than last check", icon: "trending-up", color: "error" },

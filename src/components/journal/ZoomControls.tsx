@@ -6,6 +6,7 @@ import { IconButton } from "@/components/ui/IconButton";
 import { OVERLAY_COLORS } from "@/constants/colors";
 import { RADII, SPACING } from "@/constants/layout";
 import { MAX_SCALE, MIN_SCALE } from "@/domain/zoomTransform";
+import { useAnnouncement } from "@/hooks/ui/useAnnouncement";
 
 interface ZoomControlsProps {
   scale: number;
@@ -14,6 +15,8 @@ interface ZoomControlsProps {
 
 /** The alternative to a pinch, for gloves and screen readers. */
 export function ZoomControls({ scale, onZoom }: ZoomControlsProps): ReactElement {
+  const scaleText = `${scale.toLocaleString(undefined, { maximumFractionDigits: 1 })}×`;
+  useAnnouncement(scaleText, { isSilentOnMount: true });
   return (
     <View style={styles.controls}>
       <IconButton
@@ -24,7 +27,7 @@ export function ZoomControls({ scale, onZoom }: ZoomControlsProps): ReactElement
         onPress={() => onZoom(Math.ceil(scale) - 1)}
       />
       <AppText variant="label" isCentered style={styles.scale}>
-        {scale.toLocaleString(undefined, { maximumFractionDigits: 1 })}×
+        {scaleText}
       </AppText>
       <IconButton
         icon="add"

@@ -17,6 +17,7 @@ import type { ScrollHandler } from "@/hooks/journal/useCollapsibleHeader";
 
 import { CareNoteRow } from "./CareNoteRow";
 import { GuidanceCard, NoGuidanceCard } from "./GuidanceCard";
+import { SymptomSection } from "./SymptomSection";
 
 const renderCareNote: ListRenderItem<CareNote> = ({ item }) => <CareNoteRow careNote={item} />;
 
@@ -33,6 +34,7 @@ export function CarePlanTab({ plant, onScroll }: CarePlanTabProps): ReactElement
     <View style={styles.header}>
       {plant.latestCheck ? <GuidanceCard check={plant.latestCheck} /> : <NoGuidanceCard />}
       <Footnote text={DISCLAIMER} />
+      {plant.latestCheck && <SymptomSection check={plant.latestCheck} />}
       <View style={styles.notesHeading}>
         <AppText variant="subheading" role="heading">
           Care notes

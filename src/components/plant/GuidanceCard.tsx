@@ -3,28 +3,23 @@ import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/ui/AppText";
 import { Card } from "@/components/ui/Card";
+import { Icon } from "@/components/ui/Icon";
 import { LeafEmblem } from "@/components/ui/LeafEmblem";
-import { RADII, SPACING } from "@/constants/layout";
+import { SPACING } from "@/constants/layout";
 import { useTheme } from "@/contexts/ThemeContext";
 import { useToday } from "@/contexts/TodayContext";
-import { CARE_GUIDANCE } from "@/domain/carePlan";
+import { CARE_GUIDANCE, formatSingleLeafAdvice } from "@/domain/carePlan";
+import { getLeafSeverities } from "@/domain/checkResult";
 import { formatDate } from "@/domain/dates";
-import type { Check } from "@/domain/records";
+import type { LatestCheck } from "@/domain/records";
 import { preventLineBreaks } from "@/domain/text";
-import { useFontScale } from "@/hooks/ui/useFontScale";
 
 import { NextCheckBanner } from "./NextCheckBanner";
+import { NumberedSteps } from "./NumberedSteps";
 
-const STEP_NUMBER_SIZE = 22;
-
-export function GuidanceCard({
-  check,
-}: {
-  check: Pick<Check, "status" | "checkedAt">;
-}): ReactElement {
+export function GuidanceCard({ check }: { check: LatestCheck }): ReactElement {
   const today = useToday();
-  const { container, text } = useTheme().severityColors[check.status];
-  const size = STEP_NUMBER_SIZE * useFontScale();
+  const advice = formatSingleLeafAdvice(getLeafSeverities(check));
   const { title, steps } = CARE_GUIDANCE[check.status];
   return (
     <Card style={styles.card}>
@@ -36,18 +31,20 @@ export function GuidanceCard({
           From your check on {preventLineBreaks(formatDate(check.checkedAt, today))}
         </AppText>
       </View>
-      {steps.map((step, index) => (
-        <View key={step} accessible style={styles.step}>
-          <View style={[styles.number, { width: size, height: size, backgroundColor: container }]}>
-            <AppText variant="captionStrong" style={{ color: text }}>
-              {index + 1}
-            </AppText>
-          </View>
-          <AppText>{step}</AppText>
-        </View>
-      ))}
+      <NumberedSteps steps={steps} severity={check.status} />
+      {advice !== null && <SingleLeafAdvice text={advice} />}
       <NextCheckBanner check={check} />
     </Card>
+  );
+}
+
+function SingleLeafAdvice({ text }: { text: string }): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <View style={[styles.advice, { borderColor: colors.border }]}>
+      <Icon name="leaf-outline" color={colors.primary} size={22} />
+      <AppText variant="label">{text}</AppText>
+    </View>
   );
 }
 
@@ -65,6 +62,5 @@ export function NoGuidanceCard(): ReactElement {
 const styles = StyleSheet.create({
   card: { gap: 10 },
   emptyCard: { alignItems: "center", paddingVertical: SPACING.xl },
-  step: { flexDirection: "row", gap: 10 },
-  number: { alignItems: "center", justifyContent: "center", borderRadius: RADII.pill },
+  advice: { flexDirection: "row", gap: 10, paddingTop: 10, borderTopWidth: 1 },
 });

@@ -18,7 +18,7 @@ interface NextCheckBannerProps {
 export function NextCheckBanner({ check }: NextCheckBannerProps): ReactElement {
   const { colors } = useTheme();
   const today = useToday();
-  const { firstDay, lastDay } = calculateNextCheckWindow(check);
+  const { firstDay, lastDay } = calculateNextCheckWindow(check, today);
   const days = firstDay === lastDay ? [firstDay] : [firstDay, lastDay];
   const isOverdue = calculateDueState(check, today).type === "overdue";
   const color = isOverdue ? "error" : "onPrimaryContainer";

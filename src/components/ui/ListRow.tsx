@@ -15,7 +15,8 @@ import { Touchable } from "./Touchable";
 const MIN_TEXT_WIDTH = 130;
 
 interface ListRowProps {
-  icon: IconName;
+  /** An element replaces the icon's tile. */
+  icon: IconName | ReactElement;
   title: string;
   subtitle?: string;
   /** The current value of a row that opens a choice. */
@@ -39,7 +40,7 @@ export function ListRow({
   const flexBasis = MIN_TEXT_WIDTH * useFontScale();
   const content = (
     <>
-      <IconTile name={icon} isError={isError} />
+      {typeof icon === "string" ? <IconTile name={icon} isError={isError} /> : icon}
       <View style={styles.body}>
         <View style={[styles.text, { flexBasis }]}>
           <AppText variant="label">{title}</AppText>

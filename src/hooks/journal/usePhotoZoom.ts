@@ -57,7 +57,6 @@ export function usePhotoZoom(
   }
 
   const pinch = Gesture.Pinch()
-    .withTestId("photoPinch")
     .enabled(layout !== null)
     .onStart(({ focalX, focalY }) => {
       pinchStart.set({ transform: transform.get(), focus: convertToFocus(focalX, focalY) });

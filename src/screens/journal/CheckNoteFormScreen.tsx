@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
 
+import { PlantCaption } from "@/components/check/PlantCaption";
 import { NoteForm } from "@/components/journal/NoteForm";
 import { checkNoteSchema, MAX_LENGTHS } from "@/domain/validation";
 import { usePlant } from "@/hooks/garden/plantQueries";
@@ -19,7 +20,7 @@ export function CheckNoteFormScreen({ route }: RootScreenProps<"CheckNoteForm">)
       editForm={editForm}
       schema={checkNoteSchema}
       title="Edit note"
-      subtitle={plant?.name}
+      subtitle={plant ? <PlantCaption plant={plant} /> : undefined}
       label="Field note"
       placeholder="What did you notice?"
       characterLimit={MAX_LENGTHS.checkNote}

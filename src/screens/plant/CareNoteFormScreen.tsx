@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
 
+import { PlantCaption } from "@/components/check/PlantCaption";
 import { NoteForm } from "@/components/journal/NoteForm";
 import { Button } from "@/components/ui/Button";
 import { careNoteSchema, MAX_LENGTHS } from "@/domain/validation";
@@ -24,7 +25,7 @@ export function CareNoteFormScreen({ route }: RootScreenProps<"CareNoteForm">): 
       editForm={editForm}
       schema={careNoteSchema}
       title={careNoteId === undefined ? "New note" : "Edit note"}
-      subtitle={plant?.name}
+      subtitle={plant ? <PlantCaption plant={plant} /> : undefined}
       label="Care note"
       placeholder="Watered, fed, moved, pruned…"
       characterLimit={MAX_LENGTHS.careNote}

@@ -116,6 +116,18 @@ test("the delete confirmation counts the checks and notes", async () => {
   expect(await screen.findByText(/^Its 2 checks and 1 care note go with it/)).toBeOnTheScreen();
 });
 
+test("the delete confirmation says where the plant grows", async () => {
+  const phone = await createPhone();
+  await createPlant(phone.services, { name: "Tomato", locationLabel: "Bed 1" });
+  await createPlant(phone.services, { name: "Tomato", locationLabel: "Bed 2" });
+  await renderApp(phone);
+  await pressControl(/^Tomato, Bed 2/);
+  await pressControl("Edit plant");
+  await pressControl("Delete plant");
+
+  expect(await screen.findByText("Delete Tomato (Bed 2)?")).toBeOnTheScreen();
+});
+
 test("deleting the last plant returns to the empty garden", async () => {
   await openBasilForm();
   await pressControl("Delete plant");

@@ -45,6 +45,11 @@ export function AboutScreen({ navigation }: RootScreenProps<"About">): ReactElem
           subtitle="Inter, SIL Open Font License"
           onPress={() => navigation.navigate("FontLicense")}
         />
+        <ListRow
+          icon="map-outline"
+          title="Town names"
+          subtitle="Adapted from GeoNames (geonames.org), CC BY 4.0"
+        />
       </ListGroup>
     </ScrollScreen>
   );

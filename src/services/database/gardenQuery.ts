@@ -81,7 +81,14 @@ export function selectGardenPlants(session: Session, time: Timestamp): Promise<G
   return session
     .select({
       ...PLANT_COLUMNS,
-      latestCheck: { status: latestCheck.status, checkedAt: latestCheck.checkedAt },
+      latestCheck: {
+        status: latestCheck.status,
+        checkedAt: latestCheck.checkedAt,
+        leaf1: latestCheck.leaf1,
+        leaf2: latestCheck.leaf2,
+        leaf3: latestCheck.leaf3,
+        symptoms: latestCheck.symptoms,
+      },
       latestPhotoPath,
       latestNote: sql<string | null>`${latestNote}`,
       overallSyncStatus: sql<SyncStatus>`case

@@ -24,7 +24,7 @@ function renderHeader({ plant, createdAt }: PlantReport): Html {
 
 /** Returns a self-contained HTML document. The disclaimer precedes the tables, on the first page. */
 export function renderReport(report: PlantReport): string {
-  const { plant, checks, careNotes, photos } = report;
+  const { plant, checks, careNotes } = report;
   return html`<!doctype html>
     <html lang="en">
       <head>
@@ -34,7 +34,7 @@ export function renderReport(report: PlantReport): string {
         ${{ markup: `<style>${REPORT_STYLES}</style>` }}
       </head>
       <body>
-        ${renderHeader(report)} ${renderOverview(checks, photos)}
+        ${renderHeader(report)} ${renderOverview(report)}
         <p class="disclaimer">${DISCLAIMER}</p>
         ${renderCareNotes(careNotes)} ${renderHistory(checks)}
       </body>

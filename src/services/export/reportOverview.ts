@@ -8,10 +8,10 @@ import {
 import { getRegionGeohash } from "@/domain/geohash";
 import { getLeafSeverity } from "@/domain/journal";
 import { calculateNextCheckWindow } from "@/domain/nextCheck";
-import type { Check } from "@/domain/records";
+import type { Check, Timestamp } from "@/domain/records";
 
 import { html, type Html } from "./html";
-import type { ReportPhotos } from "./plantReport";
+import type { PlantReport, ReportPhotos } from "./plantReport";
 import { renderChart } from "./reportChart";
 import { formatFullDate, renderBadge, renderSectionTitle } from "./reportParts";
 
@@ -22,18 +22,18 @@ function renderFact(label: string, value: Html | string): Html {
   </div>`;
 }
 
-function formatNextCheck(check: Check): string {
-  const { firstDay, lastDay } = calculateNextCheckWindow(check);
+function formatNextCheck(check: Check, today: Timestamp): string {
+  const { firstDay, lastDay } = calculateNextCheckWindow(check, today);
   return [...new Set([firstDay, lastDay])].map(formatFullDate).join(" – ");
 }
 
-function renderFacts(latestCheck: Check, geohash: string | null): Html {
+function renderFacts(latestCheck: Check, geohash: string | null, today: Timestamp): Html {
   return html`
     <dl class="card facts">
       ${renderFact("Latest status", renderBadge(latestCheck.status))}
       ${renderFact("Confidence", getConfidenceLabel(latestCheck.confidence))}
       ${renderFact("Checked", formatFullDate(latestCheck.checkedAt))}
-      ${renderFact("Next check", formatNextCheck(latestCheck))}
+      ${renderFact("Next check", formatNextCheck(latestCheck, today))}
       ${geohash === null ? null : renderFact("5 km area (geohash)", getRegionGeohash(geohash))}
     </dl>
   `;
@@ -78,8 +78,8 @@ function renderCarePlan(check: Check): Html {
   `;
 }
 
-/** The plant's current state. `checks` is newest first. */
-export function renderOverview(checks: Check[], photos: ReportPhotos | null): Html {
+/** The plant's current state. */
+export function renderOverview({ checks, photos, createdAt }: PlantReport): Html {
   const [latestCheck] = checks;
   if (!latestCheck) {
     return html`
@@ -93,7 +93,7 @@ export function renderOverview(checks: Check[], photos: ReportPhotos | null): Ht
   }
   const latestGeohash = checks.find(({ geohash }) => geohash !== null)?.geohash ?? null;
   return html`
-    ${renderFacts(latestCheck, latestGeohash)} ${photos && renderPhotos(photos)}
+    ${renderFacts(latestCheck, latestGeohash, createdAt)} ${photos && renderPhotos(photos)}
     <div class="columns">${renderChart(checks)} ${renderCarePlan(latestCheck)}</div>
   `;
 }
