@@ -6,7 +6,7 @@ from contextlib import contextmanager
 import pytest
 
 from tests.support.devices import DeviceClient
-from tests.support.processes import TIMEOUT_SECONDS, ServerProcess
+from tests.support.processes import TIMEOUT_SECONDS, ServerProcess, wait_until
 
 MAX_BODY_BYTES = 4 * 1024 * 1024
 
@@ -63,6 +63,16 @@ def test_chunked_body_above_the_limit_is_refused_before_its_end(server, server_d
         send_bytes(stream, b"%x\r\n%b\r\n" % (MAX_BODY_BYTES + 1, b" " * (MAX_BODY_BYTES + 1)))
 
         assert read_status(stream) == 413
+
+
+def test_abandoned_upload_is_not_a_server_error(server, server_device):
+    offset = len(server.read_log())
+
+    with start_upload(server, server_device.access_token, "Content-Length: 100") as stream:
+        send_bytes(stream, b"{")
+
+    wait_until(lambda: "/sync/batch" in server.read_log()[offset:])
+    assert '"status": 500' not in server.read_log()[offset:]
 
 
 def test_stalled_upload_is_closed_with_its_cause(server, server_device):

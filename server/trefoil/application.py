@@ -67,6 +67,7 @@ def create_api() -> FastAPI:
         responses=describe_errors(DatabaseUnavailableError),
         generate_unique_id_function=lambda route: to_camel(route.name),
     )
+    app.include_router(auth_routes.sign_in_router)
     for module in (auth_routes, journal_routes, signal_routes, live_routes, health):
         app.include_router(module.router)
     return app

@@ -1,4 +1,3 @@
-from collections.abc import AsyncIterator
 from ipaddress import IPv6Address, ip_address, ip_network
 from typing import Annotated
 
@@ -8,7 +7,6 @@ from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 from trefoil.auth import repository
 from trefoil.auth.models import Device
 from trefoil.auth.tokens import DeviceIdentity, decode_token
-from trefoil.auth.write_queue import WriteQueue
 from trefoil.dependencies import AppSettings, DatabaseSession
 from trefoil.errors import InvalidTokenError
 
@@ -32,19 +30,7 @@ async def get_current_device(identity: CurrentIdentity, session: DatabaseSession
     return await repository.get_device(session, identity)
 
 
-async def queue_write(identity: CurrentIdentity, request: Request) -> AsyncIterator[None]:
-    """Run after the device's earlier writes in this worker. It must precede the first query."""
-    write_queue: WriteQueue = request.state.write_queue
-    async with write_queue.hold_lock(identity.device_id):
-        yield
-
-
-QueuedWrite = Depends(queue_write, scope="function")
-
-
-async def lock_current_device(
-    _queued: Annotated[None, QueuedWrite], identity: CurrentIdentity, session: DatabaseSession
-) -> Device:
+async def lock_current_device(identity: CurrentIdentity, session: DatabaseSession) -> Device:
     """The row lock makes a device's writes commit in revision order, so a cursor skips none."""
     return await repository.get_device(session, identity, for_update=True)
 

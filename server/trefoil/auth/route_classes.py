@@ -8,9 +8,11 @@ from typing import Any
 from fastapi import HTTPException, Request, Response, status
 from fastapi.routing import APIRoute
 from starlette.middleware.body_limit import RequestBodyLimitMiddleware
+from starlette.requests import ClientDisconnect
 from starlette.types import Receive, Scope, Send
 
 from trefoil.auth.dependencies import bearer_scheme, get_identity
+from trefoil.auth.write_queue import WriteQueue
 from trefoil.dependencies import get_settings
 
 MAX_SIGN_IN_BODY_BYTES = 1024
@@ -39,14 +41,25 @@ class BoundedJsonRequest(Request):
 
 
 class AuthenticatedRoute(APIRoute):
-    """Reads the body only if the token is valid."""
+    """Reads the body only if the token is valid, and runs a device's writes one at a time."""
 
     def get_route_handler(self) -> Callable[[Request], Coroutine[Any, Any, Response]]:
         handle_request = super().get_route_handler()
 
         async def authenticate_and_handle(request: Request) -> Response:
-            await get_identity(await bearer_scheme(request), await get_settings(request))
-            return await handle_request(BoundedJsonRequest(request.scope, request.receive))
+            identity = await get_identity(await bearer_scheme(request), await get_settings(request))
+            if request.method == "GET":
+                return await handle_request(request)
+
+            # A write joins the queue once its body has arrived, so a slow upload blocks no other.
+            request = BoundedJsonRequest(request.scope, request.receive)
+            try:
+                await request.body()
+            except ClientDisconnect:
+                raise HTTPException(status.HTTP_400_BAD_REQUEST, "The body is incomplete") from None
+            write_queue: WriteQueue = request.state.write_queue
+            async with write_queue.hold_lock(identity.device_id):
+                return await handle_request(request)
 
         return authenticate_and_handle
 

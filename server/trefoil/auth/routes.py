@@ -5,7 +5,7 @@ from fastapi import APIRouter, status
 from trefoil.auth import repository
 from trefoil.auth.dependencies import ClientNetwork, LockedDevice
 from trefoil.auth.models import Device
-from trefoil.auth.route_classes import SignInRoute
+from trefoil.auth.route_classes import AuthenticatedRoute, SignInRoute
 from trefoil.auth.schemas import DeviceCredentials, DeviceToken
 from trefoil.auth.tokens import DeviceIdentity, encode_token
 from trefoil.config import Settings
@@ -13,7 +13,8 @@ from trefoil.dependencies import AppSettings, CurrentTime, DatabaseSession
 from trefoil.errors import InvalidTokenError, RateLimitError, UnknownDeviceError, describe_errors
 from trefoil.rate_limits import RateLimit
 
-router = APIRouter(tags=["auth"], route_class=SignInRoute)
+sign_in_router = APIRouter(tags=["auth"], route_class=SignInRoute)
+router = APIRouter(tags=["auth"], route_class=AuthenticatedRoute)
 
 
 def issue_token(device: Device, settings: Settings, now: datetime) -> DeviceToken:
@@ -21,7 +22,7 @@ def issue_token(device: Device, settings: Settings, now: datetime) -> DeviceToke
     return DeviceToken(access_token=access_token, sync_epoch=device.sync_epoch)
 
 
-@router.post("/auth/device", responses=describe_errors(RateLimitError))
+@sign_in_router.post("/auth/device", responses=describe_errors(RateLimitError))
 async def register_device(
     body: DeviceCredentials,
     client_network: ClientNetwork,
@@ -41,7 +42,7 @@ async def register_device(
     return issue_token(device, settings, now)
 
 
-@router.post("/auth/restore", responses=describe_errors(UnknownDeviceError))
+@sign_in_router.post("/auth/restore", responses=describe_errors(UnknownDeviceError))
 async def restore_device(
     body: DeviceCredentials, settings: AppSettings, session: DatabaseSession, now: CurrentTime
 ) -> DeviceToken:

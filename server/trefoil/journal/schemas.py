@@ -38,8 +38,6 @@ class CareNoteKind(StrEnum):
 
 
 class RecordBase(ApiSchema):
-    model_config = ConfigDict(from_attributes=True)
-
     id: UUID
     updated_at: Timestamp
     deleted_at: Timestamp | None
@@ -69,18 +67,28 @@ class CareNoteBase(RecordBase):
     created_at: Timestamp
 
 
+# These are built from table rows, whose attributes have the fields' names and not their aliases.
+ROW_CONFIG = ConfigDict(from_attributes=True, validate_by_alias=False, validate_by_name=True)
+
+
 class PlantRecord(PlantBase):
+    model_config = ROW_CONFIG
+
     archived_at: Timestamp | None
     archive_reason: ArchiveReason | None
 
 
 class CheckRecord(CheckBase):
+    model_config = ROW_CONFIG
+
     lat: float | None
     lon: float | None
     symptoms: list[Symptom]
 
 
 class CareNoteRecord(CareNoteBase):
+    model_config = ROW_CONFIG
+
     kind: CareNoteKind | None
     performed_at: Timestamp
 

@@ -3,7 +3,7 @@ from typing import Annotated
 
 from fastapi import APIRouter, Depends, Query, status
 
-from trefoil.auth.dependencies import CurrentDevice, QueuedWrite, get_current_device
+from trefoil.auth.dependencies import CurrentDevice, get_current_device
 from trefoil.auth.route_classes import AuthenticatedRoute
 from trefoil.dependencies import AppSettings, CurrentTime, DatabaseSession
 from trefoil.errors import InvalidFieldError, InvalidTokenError, RateLimitError, describe_errors
@@ -23,7 +23,6 @@ router = APIRouter(
 @router.post(
     "/signals",
     status_code=status.HTTP_204_NO_CONTENT,
-    dependencies=[QueuedWrite],
     responses=describe_errors(RateLimitError),
 )
 async def share_signal(
