@@ -5,10 +5,13 @@ import {
   screen,
   waitFor,
 } from "@testing-library/react-native";
+import { AccessibilityInfo } from "react-native";
 
 import type { TimeSettings } from "@/services/platform/locale";
+import { createPressGuard } from "@/services/pressGuard";
 import { createCareNote, createCheck, createPlant } from "@test/factories";
 import { createPhone, pressControl, renderApp } from "@test/renderApp";
+import { createTestClock } from "@test/sync/testClock";
 
 import { App } from "./App";
 
@@ -21,6 +24,28 @@ test("Retry opens the journal intact after the database failed to open", async (
   await pressControl("Retry");
 
   expect(await screen.findByText("Basil")).toBeOnTheScreen();
+});
+
+test.each([
+  [false, /Make sure Trefoil is up to date/],
+  [true, /Free up some storage/],
+])("with isStorageFull %s, a failed launch advises %s", async (isFull, expected) => {
+  const { platform } = await createPhone();
+  platform.openConnection = () => Promise.reject(new Error("SQLITE_CANTOPEN"));
+  platform.photoFiles.isStorageFull = () => isFull;
+  render(<App services={platform} />);
+
+  expect(await screen.findByText(expected)).toBeOnTheScreen();
+});
+
+test("the error of a failed launch is reported", async () => {
+  const { platform } = await createPhone();
+  const error = new Error("SQLITE_CANTOPEN");
+  platform.openConnection = () => Promise.reject(error);
+  render(<App services={platform} />);
+  await screen.findByText("Couldn't open your journal");
+
+  expect(platform.reportedErrors).toEqual([{ operation: "createAppServices", error }]);
 });
 
 test("Retry restores the garden after a screen threw during rendering", async () => {
@@ -66,6 +91,48 @@ test.each<[string, TimeSettings, RegExp]>([
   await act(async () => platform.isInForeground.setValue(true));
 
   expect(await screen.findByRole("button", { name: expected })).toBeOnTheScreen();
+});
+
+test("a preference that cannot be stored is shown as failed", async () => {
+  const phone = await createPhone();
+  await createPlant(phone.services);
+  await renderApp(phone);
+  phone.platform.keyValueStore.setItem = () => Promise.reject(new Error("write failed"));
+  await pressControl("Sort plants");
+  await pressControl("Name", "radio");
+
+  expect(await screen.findByText("Couldn't save your choice. Try again.")).toBeOnTheScreen();
+});
+
+test("the offline notice is announced once, not again on each return to its screen", async () => {
+  const announceSpy = jest.spyOn(AccessibilityInfo, "announceForAccessibility").mockClear();
+  const phone = await createPhone();
+  await createPlant(phone.services);
+  await renderApp(phone);
+  await pressControl("Add plant");
+  await pressControl("Close");
+  await screen.findByRole("button", { name: "Add plant" });
+
+  expect(announceSpy.mock.calls).toEqual([["Offline. Your checks are safe on this phone."]]);
+});
+
+test.each([
+  ["a pushed screen", [], "Add plant"],
+  ["a screen that going back reveals", ["Add plant"], "Close"],
+  ["a sheet", [], "Sort plants"],
+  ["the screen beneath a closed sheet", ["Sort plants"], "Close"],
+])("presses are blocked on %s", async (_name, earlierButtons, lastButton) => {
+  const clock = createTestClock();
+  const phone = await createPhone({ pressGuard: createPressGuard(clock) });
+  await createPlant(phone.services);
+  await renderApp(phone);
+  for (const name of earlierButtons) await pressControl(name);
+  await act(async () => clock.advance(350));
+  expect(screen.queryAllByTestId("pressBlocker")).toEqual([]);
+
+  await pressControl(lastButton);
+
+  expect(screen.queryAllByTestId("pressBlocker")).not.toEqual([]);
 });
 
 /** Lists the native views that a screen reader reaches and that react to a tap or take text. */

@@ -5,6 +5,9 @@ import {
 import type { ReactElement } from "react";
 
 import { Icon } from "@/components/ui/Icon";
+import { OFFLINE_MESSAGE } from "@/components/ui/OfflineBanner";
+import { useIsOnline } from "@/hooks/device/useDeviceState";
+import { useAnnouncement } from "@/hooks/ui/useAnnouncement";
 import { GardenScreen } from "@/screens/garden/GardenScreen";
 import { SettingsScreen } from "@/screens/settings/SettingsScreen";
 import { SignalsScreen } from "@/screens/signals/SignalsScreen";
@@ -24,6 +27,8 @@ function createTabOptions(icon: "leaf" | "radio" | "settings"): BottomTabNavigat
 }
 
 export function TabNavigator(): ReactElement {
+  // Each tab mounts its own OfflineBanner, and again after loading, so the banner would repeat this.
+  useAnnouncement(useIsOnline() ? null : OFFLINE_MESSAGE);
   return (
     <Tabs.Navigator tabBar={(props) => <TabBar {...props} />}>
       <Tabs.Screen name="Garden" component={GardenScreen} options={createTabOptions("leaf")} />

@@ -12,8 +12,8 @@ import type { LeafIndex } from "@/domain/checkResult";
 import type { CameraStatus, CaptureFailure } from "@/hooks/check/useCamera";
 
 import { CameraControls } from "./CameraControls";
-import { FramingGuide } from "./FramingGuide";
 import { ErrorNotice } from "./ErrorNotice";
+import { FramingGuide } from "./FramingGuide";
 import { LEAF_PROMPTS } from "./leafText";
 
 const FAILURE_REASONS: Record<CaptureFailure, string> = {

@@ -4,22 +4,20 @@ import { StyleSheet, View } from "react-native";
 import { RADII, SPACING } from "@/constants/layout";
 import { useTheme } from "@/contexts/ThemeContext";
 import { useIsOnline } from "@/hooks/device/useDeviceState";
-import { useAnnouncement } from "@/hooks/ui/useAnnouncement";
 
 import { AppText } from "./AppText";
 import { Icon } from "./Icon";
 
-const MESSAGE = "Offline. Your checks are safe on this phone.";
+export const OFFLINE_MESSAGE = "Offline. Your checks are safe on this phone.";
 
 export function OfflineBanner(): ReactElement | null {
   const { colors } = useTheme();
   const isOnline = useIsOnline();
-  useAnnouncement(isOnline ? null : MESSAGE);
   if (isOnline) return null;
   return (
     <View style={[styles.banner, { backgroundColor: colors.neutralContainer }]}>
       <Icon name="cloud-offline-outline" color={colors.text} size={18} />
-      <AppText variant="captionStrong">{MESSAGE}</AppText>
+      <AppText variant="captionStrong">{OFFLINE_MESSAGE}</AppText>
     </View>
   );
 }

@@ -1,9 +1,23 @@
-import { QueryObserver } from "@tanstack/react-query";
+import { QueryObserver, type QueryClient, type QueryKey } from "@tanstack/react-query";
+import { waitFor } from "@testing-library/react-native";
 
 import { createFakePlatform } from "@test/fakes/fakePlatform";
 
-import { invalidateJournal, JOURNAL_KEY } from "./journalQueries";
+import {
+  CARE_NOTES_KEY,
+  CHECKS_KEY,
+  GARDEN_KEY,
+  invalidateJournal,
+  invalidateResources,
+  JOURNAL_KEY,
+} from "./journalQueries";
 import { createQueryClient } from "./queryClient";
+
+/** Mounts a query that holds "old", and reads "new" when it is refetched. */
+function mountQuery(queryClient: QueryClient, queryKey: QueryKey): void {
+  const options = { queryKey, initialData: "old", queryFn: async () => "new" };
+  new QueryObserver(queryClient, options).subscribe(() => {});
+}
 
 test("a change during a query's first read is not missed", async () => {
   const queryClient = createQueryClient(createFakePlatform());
@@ -18,4 +32,25 @@ test("a change during a query's first read is not missed", async () => {
   await invalidateJournal(queryClient);
 
   expect(observer.getCurrentResult().data).toBe("synced");
+});
+
+test("a change to care notes refetches only the queries that read them", async () => {
+  const queryClient = createQueryClient(createFakePlatform());
+  const queryKeys = [CARE_NOTES_KEY, GARDEN_KEY, CHECKS_KEY];
+  for (const queryKey of queryKeys) mountQuery(queryClient, queryKey);
+
+  invalidateResources(queryClient, "careNotes");
+
+  await waitFor(() =>
+    expect(queryKeys.map((key) => queryClient.getQueryData(key))).toEqual(["new", "new", "old"]),
+  );
+});
+
+test("a screen that opens after a change finds no data from before it", () => {
+  const queryClient = createQueryClient(createFakePlatform());
+  queryClient.setQueryData([...CHECKS_KEY, "detail", "id"], "old");
+
+  invalidateResources(queryClient, "checks");
+
+  expect(queryClient.getQueryData([...CHECKS_KEY, "detail", "id"])).toBeUndefined();
 });

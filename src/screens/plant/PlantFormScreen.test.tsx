@@ -2,6 +2,7 @@ import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { AccessibilityInfo } from "react-native";
 
 import { createCareNote, createCheck, createPlant } from "@test/factories";
+import { createFakePlatform } from "@test/fakes/fakePlatform";
 import {
   createPhone,
   enterText,
@@ -17,8 +18,7 @@ async function openNewPlantForm(phone: PhoneFixture) {
 }
 
 /** Basil has two checks and one care note. */
-async function openBasilForm() {
-  const phone = await createPhone();
+async function openBasilForm(phone: PhoneFixture) {
   const plantId = await createPlant(phone.services, { name: "Basil" });
   await createCheck(phone.services, plantId);
   await createCheck(phone.services, plantId);
@@ -26,6 +26,20 @@ async function openBasilForm() {
   await renderApp(phone);
   await pressControl(/^Basil/);
   await pressControl("Edit plant");
+}
+
+/** Returns a phone that calls `onGardenRead`, and waits for it, before each garden query. */
+async function createPhoneWithGardenHook(onGardenRead: () => Promise<void>) {
+  const connection = await createFakePlatform().openConnection();
+  return createPhone({
+    openConnection: async () => ({
+      ...connection,
+      executeStatement: async (sql, parameters) => {
+        if (sql.includes("latest_check")) await onGardenRead();
+        return connection.executeStatement(sql, parameters);
+      },
+    }),
+  });
 }
 
 test("a saved plant appears in the garden with its text cleaned", async () => {
@@ -47,6 +61,28 @@ test("a double tap on Save creates one plant", async () => {
   await screen.findByText("1 plant");
 
   expect(await services.plants.listGardenPlants()).toHaveLength(1);
+});
+
+test("Save closes the form without waiting for the garden's refetch", async () => {
+  const onGardenRead = jest.fn(async () => {});
+  await openBasilForm(await createPhoneWithGardenHook(onGardenRead));
+  onGardenRead.mockReturnValue(new Promise(() => {}));
+  await enterText("Name", "Thai basil");
+  await pressControl("Save");
+
+  expect(await screen.findByRole("button", { name: "Start check" })).toBeOnTheScreen();
+});
+
+test("declining the deletion does not refetch the garden", async () => {
+  const onGardenRead = jest.fn(async () => {});
+  await openBasilForm(await createPhoneWithGardenHook(onGardenRead));
+  onGardenRead.mockClear();
+  await pressControl("Delete plant");
+  await pressControl("Cancel");
+  await pressControl("Close");
+  await screen.findByRole("button", { name: "Start check" });
+
+  expect(onGardenRead).not.toHaveBeenCalled();
 });
 
 test("a missing name is reported beside its field", async () => {
@@ -102,7 +138,7 @@ test("closing with unsaved edits asks first and can be cancelled", async () => {
 });
 
 test("an edited name shows on the plant's screen", async () => {
-  await openBasilForm();
+  await openBasilForm(await createPhone());
   await enterText("Name", "Holy basil");
   await pressControl("Save");
 
@@ -110,7 +146,7 @@ test("an edited name shows on the plant's screen", async () => {
 });
 
 test("the delete confirmation counts the checks and notes", async () => {
-  await openBasilForm();
+  await openBasilForm(await createPhone());
   await pressControl("Delete plant");
 
   expect(await screen.findByText(/^Its 2 checks and 1 care note go with it/)).toBeOnTheScreen();
@@ -129,7 +165,7 @@ test("the delete confirmation says where the plant grows", async () => {
 });
 
 test("deleting the last plant returns to the empty garden", async () => {
-  await openBasilForm();
+  await openBasilForm(await createPhone());
   await pressControl("Delete plant");
   await pressControl("Delete");
 
@@ -137,7 +173,7 @@ test("deleting the last plant returns to the empty garden", async () => {
 });
 
 test("Delete plant works again after another question replaced its confirmation", async () => {
-  await openBasilForm();
+  await openBasilForm(await createPhone());
   await enterText("Name", "Holy basil");
   const closeButton = screen.getByRole("button", { name: "Close" });
   await pressControl("Delete plant");
