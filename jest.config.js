@@ -13,6 +13,20 @@ const SCREEN_TESTS = "**/src/**/*.test.tsx";
 const ANDROID_SCREEN_TESTS = "**/src/**/*.android.test.tsx";
 const PLATFORM_TESTS = "**/src/services/platform/**/*.test.ts";
 
+/** Compiles for Hermes, as Metro does. Without `engine`, Babel also lowers classes and async. */
+function createTransform(platform) {
+  const caller = { name: "metro", bundler: "jest", engine: "hermes", platform };
+  // Jest has no UI thread, so the libraries' own worklets run as plain functions.
+  const libraryPreset = ["babel-preset-expo", { worklets: false, reanimated: false }];
+  return {
+    "/node_modules/.+\\.[jt]sx?$": [
+      "babel-jest",
+      { caller, configFile: false, presets: [libraryPreset] },
+    ],
+    "\\.[jt]sx?$": ["babel-jest", { caller }],
+  };
+}
+
 function createPhoneProject(platform, screenTests) {
   return {
     ...sharedOptions,
@@ -21,15 +35,19 @@ function createPhoneProject(platform, screenTests) {
     resolver: "react-native-worklets/jest/resolver.js",
     testMatch: [PLATFORM_TESTS, ...screenTests],
     setupFilesAfterEnv: ["<rootDir>/test/setupPhone.ts"],
+    transform: createTransform(platform),
     transformIgnorePatterns: [
       "/node_modules/(?!(@?react-native|@?expo|@react-navigation|standard-navigation|@shopify/flash-list|react-error-boundary))",
+      // These are already CommonJS.
       "/node_modules/@react-native/babel-preset/",
+      "/node_modules/react-native/Libraries/Renderer/implementations/",
+      "/node_modules/.+/lib/commonjs/.+\\.js$",
     ],
   };
 }
 
 module.exports = {
-  // The first render of a screen test compiles the whole app.
+  // The first render of a screen test compiles much of React Native.
   testTimeout: 60_000,
   projects: [
     {
@@ -39,6 +57,7 @@ module.exports = {
       // Global lookups are slow in Jest's sandbox, and Drizzle makes many.
       sandboxInjectedGlobals: ["Array", "Object", "Promise", "Symbol"],
       testMatch: ["<rootDir>/{src,dev}/**/*.test.ts", `!${PLATFORM_TESTS}`],
+      transform: createTransform("ios"),
     },
     // Screens have no platform branches, so one preset runs them all.
     createPhoneProject("ios", [SCREEN_TESTS, `!${ANDROID_SCREEN_TESTS}`]),
