@@ -1,71 +1,41 @@
 import type { Page } from "@playwright/test";
-import { randomUUID } from "node:crypto";
+import { millisecondsInDay } from "date-fns/constants";
 
-import { getCellGrid } from "@/domain/cells";
-import { Severity } from "@/domain/severity";
-import { formatUtcDay } from "@/domain/signal";
 import { addDemoSignals } from "@dev/fake-server/demoSignals";
-import type { FakeServer } from "@dev/fake-server/startFakeServer";
 
-import { pressButton } from "../support/checkSteps";
+import { pressButton, runCheck } from "../support/checkSteps";
 import { expect, test } from "../support/screenshotTest";
-import { enterArea, openSignals } from "../support/signalSteps";
-
-function addSignals({ api }: FakeServer, geohash5: string, status: Severity, count: number) {
-  for (let index = 0; index < count; index += 1) {
-    api.signals.addSignal({ id: randomUUID(), geohash5, status, day: formatUtcDay(Date.now()) });
-  }
-}
+import { chooseArea, openSignals, searchArea } from "../support/signalSteps";
 
 function expectText(page: Page, text: string) {
   return expect(page.getByText(text).first()).toBeVisible();
 }
 
-test("regions, a cell and the consent sheet", async ({ page, launchApp, fakeServer, capture }) => {
-  addDemoSignals(fakeServer.api);
-  await launchApp();
-  await openSignals(page);
-  await expectText(page, "Last 30 days · live");
-  await capture("signals-list");
-
-  await page.getByRole("button", { name: /^6 km north-east/ }).click();
-  await capture("signals-cell");
-  await pressButton(page, "Close");
-
-  await page.getByRole("button", { name: /^Help gardeners/ }).click();
-  await capture("signals-consent");
-  await pressButton(page, "Not now");
-
-  await page.mouse.move(190, 400);
-  await page.mouse.wheel(0, 560);
-  await capture("signals-groups");
-});
-
 test("failures with a cache", async ({ page, context, launchApp, fakeServer, capture }) => {
-  addDemoSignals(fakeServer.api);
+  addDemoSignals(fakeServer.api, "u4pru");
   await launchApp();
   await openSignals(page);
-  await expectText(page, "Last 30 days · live");
+  await expectText(page, " · live");
 
   await context.setOffline(true);
-  await expectText(page, "Last updated today");
-  await capture("signals-offline-cached");
-
+  await page.clock.setFixedTime(Date.now() + 2 * millisecondsInDay);
   fakeServer.setFaults({ status: 500 });
   await context.setOffline(false);
   await expectText(page, "Couldn't load signals");
   await capture("signals-error-cached");
+
+  await context.setOffline(true);
+  await expectText(page, "Trouble in the week to");
+  await capture("signals-offline-cached");
 });
 
 test("states without regions", async ({ page, context, launchApp, fakeServer, capture }) => {
   await launchApp();
   await openSignals(page);
-  await expectText(page, "No signals nearby");
-  await capture("signals-empty");
+  await expectText(page, " · live");
 
   fakeServer.setFaults({ status: 500 });
-  await pressButton(page, "Choose an area");
-  await enterArea(page, "gcpvj");
+  await chooseArea(page, "Bern", /^Bern,/);
   await expectText(page, "Couldn't load signals");
   await capture("signals-error");
 
@@ -79,34 +49,26 @@ test("states without regions", async ({ page, context, launchApp, fakeServer, ca
   await capture("signals-offline");
 });
 
-test("summaries and typed areas", async ({ page, launchApp, fakeServer, capture }) => {
-  addSignals(fakeServer, "u4prs", Severity.Critical, 2);
-  addSignals(fakeServer, "u4r2j", Severity.Healthy, 1);
-  addSignals(fakeServer, "upbpg", Severity.Healthy, 4);
-  const cityCells = getCellGrid("dr5ru", 9, 15).flat();
-  cityCells.forEach((geohash, index) => {
-    addSignals(fakeServer, geohash, Severity.Healthy, (index * 37) % 90);
-    addSignals(fakeServer, geohash, Severity.Watch, (index * 11) % 60);
-  });
-  addSignals(fakeServer, "dr5ru", Severity.Critical, 1240);
-  await launchApp({ overrideServices: () => ({ getDistanceUnit: () => "mi" }) });
+test("choosing an area", async ({ page, launchApp, capture }) => {
+  await launchApp();
   await openSignals(page);
-  await expectText(page, "Too few signals to tell.");
-  await capture("signals-small-groups");
+  await chooseArea(page, "Witney", /^Witney/);
+  await searchArea(page, "Bern");
+  await expectText(page, "Bern, Switzerland");
+  await capture("signals-search");
 
-  await pressButton(page, "Choose an area");
-  await enterArea(page, "140.75, -73.98");
-  await expectText(page, "The latitude must be");
-  await capture("signals-area-error");
+  const field = page.getByLabel("Town, coordinates or geohash");
+  await field.fill("80202");
+  await expectText(page, "Postcodes can't be looked up");
+  await capture("signals-search-postcode");
+});
 
-  await enterArea(page, "40.75, -73.98");
-  await expectText(page, "More trouble in the chosen area.");
-  await capture("signals-city");
-
-  await pressButton(page, "Choose an area");
-  await enterArea(page, "upbpf");
-  await expectText(page, "No trouble spots nearby.");
-  await capture("signals-pole");
+test("the offer to share", async ({ page, launchApp, capture }) => {
+  await launchApp({ garden: [{ name: "Basil" }] });
+  await page.getByRole("button", { name: /^Basil/ }).click();
+  await runCheck(page, ["Healthy", "Treat", "Watch"]);
+  await expectText(page, "Help gardeners near you");
+  await capture("signals-offer");
 });
 
 test("location not asked, then denied", async ({ page, launchApp, capture }) => {
@@ -129,6 +91,9 @@ test("location not asked, then denied", async ({ page, launchApp, capture }) => 
   await pressButton(page, "Use my location");
   await expectText(page, "Open settings");
   await capture("signals-blocked");
+
+  await pressButton(page, "Search for a town");
+  await capture("signals-search-blocked");
 });
 
 test("no fix, then locating", async ({ page, launchApp, capture }) => {
@@ -153,7 +118,7 @@ test("no fix, then locating", async ({ page, launchApp, capture }) => {
 });
 
 test("no fix with a last area", async ({ page, launchApp, fakeServer, capture }) => {
-  addDemoSignals(fakeServer.api);
+  addDemoSignals(fakeServer.api, "u4pru");
   await launchApp({
     overrideServices: ({ findLocation, keyValueStore }) => ({
       findLocation: async () =>
@@ -161,7 +126,7 @@ test("no fix with a last area", async ({ page, launchApp, fakeServer, capture })
     }),
   });
   await openSignals(page);
-  await expectText(page, "Last 30 days · live");
+  await expectText(page, " · live");
   await page.reload();
   await openSignals(page);
   await expectText(page, "Showing your last area.");
@@ -171,8 +136,7 @@ test("no fix with a last area", async ({ page, launchApp, fakeServer, capture })
 test("privacy", async ({ page, launchApp, capture }) => {
   await launchApp();
   await page.getByRole("tab", { name: "Settings" }).click();
-  await page.getByRole("button", { name: /^About/ }).click();
-  await page.getByRole("button", { name: /^Privacy/ }).click();
+  await page.getByRole("button", { name: /^What leaves your phone/ }).click();
   await expectText(page, "Your journal, as a backup");
   await capture("privacy");
 });

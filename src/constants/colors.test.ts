@@ -27,6 +27,8 @@ describe.each(["light", "dark"] as const)("the %s palette", (scheme) => {
   test.each([
     ["text", "background"],
     ["text", "card"],
+    ["textSecondary", "mapLand"],
+    ["textSecondary", "mapOutside"],
     ["text", "neutralContainer"],
     ["textSecondary", "background"],
     ["textSecondary", "card"],

@@ -25,6 +25,10 @@ const light = {
   inverseSurface: "#243127",
   onInverseSurface: "#F4F8F3",
   scrim: "rgba(12, 20, 14, 0.5)",
+  mapLand: "#EAF1E4",
+  mapGrid: "#DAE4D3",
+  mapHatch: "#94A396",
+  mapOutside: "#E4E5E3",
 };
 
 export type Colors = typeof light;
@@ -48,6 +52,10 @@ const dark: Colors = {
   inverseSurface: "#E3EAE1",
   onInverseSurface: "#18251B",
   scrim: "rgba(0, 0, 0, 0.65)",
+  mapLand: "#172018",
+  mapGrid: "#232F25",
+  mapHatch: "#5C6B5F",
+  mapOutside: "#252826",
 };
 
 export const COLORS = { light, dark };

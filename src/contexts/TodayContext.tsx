@@ -21,12 +21,20 @@ export function TodayProvider({ children }: { children: ReactNode }): ReactEleme
   return <TodayContext value={today}>{children}</TodayContext>;
 }
 
+function useTodayContext(): Today {
+  const today = use(TodayContext);
+  if (today === null) throw new Error("useTodayContext requires a TodayProvider");
+  return today;
+}
+
 /**
  * Returns the start of the current local day. The caller also renders again when the time zone or
  * the 24-hour switch changes.
  */
 export function useToday(): Timestamp {
-  const today = use(TodayContext);
-  if (today === null) throw new Error("useToday requires a TodayProvider");
-  return today.startTime;
+  return useTodayContext().startTime;
+}
+
+export function useUtcDayIndex(): number {
+  return useTodayContext().utcDayIndex;
 }

@@ -2,9 +2,64 @@ import fc from "fast-check";
 
 import { parseAreaInput } from "./areaInput";
 
-function expectGeohash(input: string, geohash: string) {
-  expect(parseAreaInput(input)).toEqual({ type: "valid", geohash });
+function listReadings(input: string) {
+  return parseAreaInput(input).positions.map(({ type, geohash }) => `${type} ${geohash}`);
 }
+
+function expectCoordinates(input: string, geohash: string) {
+  expect(listReadings(input)[0]).toBe(`coordinates ${geohash}`);
+}
+
+test.each([
+  ["Denver", "geohash denve"],
+  ["Bern", "geohash bern"],
+])("%s is searched as a town, and also offered as %s", (input, expectedReading) => {
+  expect(parseAreaInput(input).townQuery).toBe(input);
+  expect(listReadings(input)).toEqual([expectedReading]);
+});
+
+test.each(["São Paulo", "St. Louis", "Paris, Texas", "Latina", "Be", "Biel/Bienne"])(
+  "%s is searched as a town only",
+  (input) => {
+    expect(parseAreaInput(input)).toEqual({ townQuery: input, positions: [], message: null });
+  },
+);
+
+test("a blank text has no reading and no message", () => {
+  expect(parseAreaInput(" \n")).toEqual({ townQuery: "", positions: [], message: null });
+});
+
+test.each([
+  "80202",
+  "80202-1234",
+  "3011",
+  "114 55",
+  "100-0001",
+  "00-950",
+  "CH-3011",
+  "SW1A 1AA",
+  "ox52ab",
+  "OX5",
+  "K1A 0B1",
+  "1012 AB",
+])("the postcode %s is said to be unusable", (input) => {
+  expect(parseAreaInput(input)).toMatchObject({
+    townQuery: "",
+    message: "Postcodes can't be looked up. Search by the name of the town.",
+  });
+});
+
+test.each([
+  ["3011 Bern", "Bern"],
+  ["Denver, CO 80202", "Denver, CO"],
+  ["Kidlington OX5 2AB", "Kidlington"],
+])("the address %s is searched as %s", (input, expectedQuery) => {
+  expect(parseAreaInput(input).townQuery).toBe(expectedQuery);
+});
+
+test("two bare numbers are offered as coordinates and as a geohash", () => {
+  expect(listReadings("57 10")).toEqual(["coordinates u4ph7", "geohash 5710"]);
+});
 
 test.each([
   ["u4p", "u4p"],
@@ -14,7 +69,9 @@ test.each([
   ["\u200eu4pr\u00a0", "u4pr"],
   ["9n5e", "9n5e"],
   ["s00", "s00"],
-])("the area code %j becomes %s", expectGeohash);
+])("the geohash %j becomes %s", (input, geohash) => {
+  expect(listReadings(input).at(-1)).toBe(`geohash ${geohash}`);
+});
 
 test.each([
   "57.64911, 10.40744",
@@ -47,20 +104,7 @@ test.each([
   "57 38 57 N 10 24 27 E",
   "57:38:57N 10:24:27E",
   "Lat: 57.64911, Lng: 10.40744",
-  "geo:57.64911,10.40744",
-  "geo:57.64911,10.40744,12;u=35",
-  "geo:0,0?q=57.64911,10.40744(Garden)",
-  "https://www.google.com/maps/@57.64911,10.40744,15z",
-  "https://www.google.com/maps/place/Mile/@50.1,8.2,9z/data=!4m6!3d57.64911!4d10.40744",
-  "https://www.google.com/maps/search/57.64911,+10.40744?entry=tts",
-  "https://www.google.com/maps/search/?api=1&query=57.64911%2C10.40744",
-  "My plot maps.google.com/?q=57.64911,10.40744 %E0%A4%A",
-  "https://maps.apple.com/?ll=57.64911,10.40744&q=Dropped%20Pin",
-  "https://maps.apple.com/place?coordinate=57.64911,10.40744&name=Plot",
-  "https://www.openstreetmap.org/#map=15/57.64911/10.40744",
-  "https://www.openstreetmap.org/?mlat=57.64911&mlon=10.40744#map=5/50.1/8.2",
-  "https://www.bing.com/maps?cp=57.64911~10.40744&lvl=11",
-])("%j is reduced to u4pru", (input) => expectGeohash(input, "u4pru"));
+])("%j is reduced to u4pru", (input) => expectCoordinates(input, "u4pru"));
 
 test.each([
   "-34.6037, -58.3816",
@@ -70,23 +114,16 @@ test.each([
   "34.6037 S 58.3816 W",
   `34°36'13"S 58°22'54"W`,
   `-34°36'13" -58°22'54"`,
-  "https://www.google.com/maps/@-34.6037,-58.3816,12z",
-])("%j is south and west", (input) => expectGeohash(input, "69y7p"));
+])("%j is south and west", (input) => expectCoordinates(input, "69y7p"));
 
 test.each([
   ["57, 10", "u4ph7"],
   ["57N 10E", "u4ph7"],
   ["90, 180", "zzzzz"],
   ["-90, -180", "00000"],
-])("the whole degrees %j become %s", expectGeohash);
+])("the whole degrees %j become %s", expectCoordinates);
 
 test.each([
-  ["  ", "Enter an area code"],
-  ["u4", "Too short"],
-  ["u4pa", "never contain “a”"],
-  ["U4PRUO", "never contain “o”"],
-  ["u4p🌱", "never contain “🌱”"],
-  ["57 10", "could be an area code or coordinates"],
   ["57.64911", "reads as one number"],
   ["57,10", "reads as one number"],
   ["57,6,10", "which comma"],
@@ -95,33 +132,30 @@ test.each([
   ["[10.40744, 57.64911]", "Couldn't read"],
   ["151.2, -33.8", "latitude must be between"],
   ["57.6, 180.1", "longitude must be between"],
-  ["geo:95,10", "latitude must be between"],
   ["-33.8 S, 151.2 E", "not both"],
   ["57.6 N, 10.4 S", "the other E or W"],
   ["57°61'N 10°24'E", "under 60"],
-  ["https://maps.app.goo.gl/Ab12Cd34", "no coordinates"],
-  ["geo:0,0?q=Skagen", "no coordinates"],
-  ["https://yandex.com/maps/?ll=10.40744%2C57.64911", "links from this site"],
+  ["https://maps.app.goo.gl/Ab12Cd34", "Type the name of the town"],
+  ["https://www.google.com/maps/place/Eiffel+Tower/@51.5,-0.12,9z", "can't read links"],
+  [`https://maps.apple.com/?q=${"x".repeat(500)}`, "can't read links"],
+  ["My plot maps.google.com/?q=57.64911,10.40744", "can't read links"],
+  ["geo:57.64911,10.40744", "can't read links"],
+  ["u".repeat(201), "too long"],
 ])("%j is refused with %j", (input, cause) => {
-  const result = parseAreaInput(input);
+  const { message, ...readings } = parseAreaInput(input);
 
-  expect(result.type === "invalid" && result.message).toContain(cause);
+  expect(message).toContain(cause);
+  expect(readings).toEqual({ townQuery: "", positions: [] });
 });
 
-test("no input yields anything but a message or a geohash of 3 to 5 characters", () => {
-  const unit = fc.constantFrom(..."0159NSEWu.,;-+°'\" ()%/", "geo:");
+test("every position of any input has a geohash of 3 to 5 characters", () => {
+  const unit = fc.constantFrom(..."0159NSEWu.,;-+°'\" ()%/");
   fc.assert(
-    fc.property(fc.string({ unit }), (input) => {
-      const result = parseAreaInput(input);
-      return result.type === "invalid" || /^[0-9b-hjkmnp-z]{3,5}$/.test(result.geohash);
-    }),
+    fc.property(fc.string({ unit }), (input) =>
+      parseAreaInput(input).positions.every(({ geohash }) =>
+        /^[0-9b-hjkmnp-z]{3,5}$/.test(geohash),
+      ),
+    ),
     { numRuns: 2000 },
   );
-});
-
-test("an input over 2,000 characters is refused", () => {
-  expect(parseAreaInput("u".repeat(2001))).toEqual({
-    type: "invalid",
-    message: "This is too long. Paste only the area code, coordinates or link.",
-  });
 });

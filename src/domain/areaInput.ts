@@ -1,28 +1,53 @@
+import { getCellCenter } from "./cells";
 import { parseCoordinateText, type CoordinateFault } from "./coordinateText";
 import { encodeGeohash, getRegionGeohash, type Coordinates } from "./geohash";
-import { containsLink, parseMapLink, type LinkFault } from "./mapLinks";
 import { cleanSingleLineText } from "./text";
 
-export type AreaInput = { type: "valid"; geohash: string } | { type: "invalid"; message: string };
+/** One way to read a text as a position. */
+export interface TypedPosition {
+  type: "coordinates" | "geohash";
+  coordinates: Coordinates;
+  /** 3 to 5 characters. */
+  geohash: string;
+}
 
-const MIN_PREFIX_LENGTH = 3;
-const MAX_INPUT_LENGTH = 2000;
+/** Every reading of a text. "Bern" is a town and a geohash, so the user chooses. */
+export interface AreaInput {
+  /** Empty if the text cannot name a town. */
+  townQuery: string;
+  positions: TypedPosition[];
+  /** Why the text cannot be used as what it seems to be. */
+  message: string | null;
+}
+
+const MAX_INPUT_LENGTH = 200;
 const EXAMPLE = "57.649, 10.407";
+const GEOHASH_PATTERN = /^[0-9b-hjkmnp-z]{3,12}$/;
+const LINK_PATTERN = /\bgeo:|:\/\/|\bwww\.|[a-z]\.[a-z]{2,}\//i;
 
-const FAULT_MESSAGES: Record<CoordinateFault | LinkFault, string> = {
+/** British, Canadian, Dutch and numeric postcodes, and the first half of a British one. */
+const POSTCODE_PATTERN = new RegExp(
+  String.raw`\b(?:${[
+    String.raw`[a-z]{1,2}\d[a-z\d]? ?\d[a-z]{2}`,
+    String.raw`[a-z]\d[a-z] ?\d[a-z]\d`,
+    String.raw`\d{4} ?[a-z]{2}$`,
+    String.raw`(?:[a-z]{1,2}-)?\d{2,5}[ -]?\d{2,4}`,
+    String.raw`[a-z]{2}\d[\da]?|[a-z]\d[\da]`,
+  ].join("|")})\b`,
+  "i",
+);
+
+const FAULT_MESSAGES: Record<CoordinateFault, string> = {
   unreadable: `Couldn't read these coordinates. Enter the latitude and then the longitude, like ${EXAMPLE}.`,
   singleNumber: `This reads as one number. Coordinates need two, like ${EXAMPLE}.`,
   ambiguousCommas: `It's unclear which comma separates the two numbers. Use decimal points, like ${EXAMPLE}.`,
   signWithHemisphere: "Use either a minus sign or N, S, E and W, not both.",
   repeatedAxis: "One number needs N or S, and the other E or W.",
   subdivisionOutOfRange: "Minutes and seconds must be under 60.",
-  unknownProvider: "Trefoil can't read links from this site. Paste the coordinates instead.",
-  linkWithoutCoordinates:
-    "This link has no coordinates in it. In your maps app, press and hold the spot and copy its numbers.",
 };
 
-function createInvalidInput(message: string): AreaInput {
-  return { type: "invalid", message };
+function createRefusal(message: string): AreaInput {
+  return { townQuery: "", positions: [], message };
 }
 
 /** Replaces typographic and full-width characters with ASCII, and removes invisible ones. */
@@ -37,51 +62,57 @@ function normalizeText(text: string): string {
   return cleanSingleLineText(asciiText);
 }
 
-function reduceCoordinates(result: Coordinates | CoordinateFault | LinkFault): AreaInput {
-  if (typeof result === "string") return createInvalidInput(FAULT_MESSAGES[result]);
-  if (Math.abs(result.lat) > 90) {
-    return createInvalidInput("The latitude must be between −90 and 90. It usually comes first.");
+/** Returns the position, or the message that names the fault. */
+function parseCoordinates(text: string): TypedPosition | string {
+  const coordinates = parseCoordinateText(text);
+  if (typeof coordinates === "string") return FAULT_MESSAGES[coordinates];
+  if (Math.abs(coordinates.lat) > 90) {
+    return "The latitude must be between −90 and 90. It usually comes first.";
   }
-  if (Math.abs(result.lon) > 180) {
-    return createInvalidInput("The longitude must be between −180 and 180.");
-  }
-  return { type: "valid", geohash: getRegionGeohash(encodeGeohash(result)) };
+  if (Math.abs(coordinates.lon) > 180) return "The longitude must be between −180 and 180.";
+  const geohash = getRegionGeohash(encodeGeohash(coordinates));
+  return { type: "coordinates", coordinates, geohash };
 }
 
-function parseGeohash(text: string): AreaInput {
-  const geohash = text.toLowerCase().replace(/ /g, "");
-  const invalidCharacter = /[^0-9b-hjkmnp-z]/u.exec(geohash)?.[0];
-  if (invalidCharacter !== undefined) {
-    return createInvalidInput(
-      `Area codes never contain “${invalidCharacter}”. They use digits and letters other than a, i, l and o.`,
-    );
-  }
-  if (geohash.length < MIN_PREFIX_LENGTH) {
-    return createInvalidInput(
-      `Too short. An area code has at least ${MIN_PREFIX_LENGTH} characters.`,
-    );
-  }
-  return { type: "valid", geohash: getRegionGeohash(geohash) };
+export function createGeohashPosition(geohash: string): TypedPosition {
+  return { type: "geohash", coordinates: getCellCenter(geohash), geohash };
 }
 
-/** Digits and the letters N, S, E and W also occur in geohashes, which lack punctuation. */
-function isCoordinateText(text: string): boolean {
-  if (/\d ?[,;/°] ?[+-]?\d|\d\.\d|°|^lat.*\d/i.test(text)) return true;
-  return /[^a-z\d]/i.test(text) && typeof parseCoordinateText(text) !== "string";
+function listGeohashPositions(text: string): TypedPosition[] {
+  const compactText = text.toLowerCase().replace(/ /g, "");
+  return GEOHASH_PATTERN.test(compactText)
+    ? [createGeohashPosition(getRegionGeohash(compactText))]
+    : [];
 }
 
-/** Reduces a geohash, coordinates or a maps link to a geohash of 3 to 5 characters. */
+/** Digits and the letters N, S, E and W also occur in geohashes and postcodes, but these do not. */
+function hasCoordinatePunctuation(text: string): boolean {
+  return /\d ?[,;/°] ?[+-]?\d|\d\.\d|°|^lat(?:itude)?\b.*\d/i.test(text);
+}
+
 export function parseAreaInput(input: string): AreaInput {
-  if (input.length > MAX_INPUT_LENGTH) {
-    return createInvalidInput("This is too long. Paste only the area code, coordinates or link.");
+  const text = normalizeText(input.slice(0, MAX_INPUT_LENGTH));
+  if (LINK_PATTERN.test(text)) {
+    return createRefusal("Trefoil can't read links. Type the name of the town instead.");
   }
-  const text = normalizeText(input);
-  if (text === "") return createInvalidInput("Enter an area code or coordinates first.");
-  if (containsLink(text)) return reduceCoordinates(parseMapLink(text));
-  if (/^\d{1,2} \d{1,3}$/.test(text)) {
-    return createInvalidInput(
-      "This could be an area code or coordinates. Remove the space for a code, or add a comma for coordinates.",
-    );
+  if (input.trim().length > MAX_INPUT_LENGTH) {
+    return createRefusal("This is too long. Type only a town, coordinates or a geohash.");
   }
-  return isCoordinateText(text) ? reduceCoordinates(parseCoordinateText(text)) : parseGeohash(text);
+
+  const position = parseCoordinates(text);
+  if (typeof position === "string" && hasCoordinatePunctuation(text)) {
+    return createRefusal(position);
+  }
+  const geohashPositions = listGeohashPositions(text);
+  if (typeof position !== "string") {
+    return { townQuery: "", positions: [position, ...geohashPositions], message: null };
+  }
+  return {
+    // An address such as "3011 Bern" still finds its town.
+    townQuery: text.replace(POSTCODE_PATTERN, "").replace(/^[ ,]+|[ ,]+$/g, ""),
+    positions: geohashPositions,
+    message: POSTCODE_PATTERN.test(text)
+      ? "Postcodes can't be looked up. Search by the name of the town."
+      : null,
+  };
 }

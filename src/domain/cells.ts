@@ -1,6 +1,5 @@
 import { decode, encode } from "ngeohash";
 
-import { calculateDistanceKm } from "./distance";
 import { REGION_PRECISION, type Coordinates } from "./geohash";
 import type { Bounds, Town } from "./towns";
 
@@ -83,13 +82,4 @@ export function getCellBounds(geohash: string, ringCount = 0): Bounds {
 /** Returns the bounds of `getNeighborPrefixes(geohashPrefix)`. */
 export function getQueryBounds(geohashPrefix: string): Bounds {
   return getCellBounds(geohashPrefix, geohashPrefix.length < QUERY_PRECISION ? 0 : 1);
-}
-
-/** A cell's height is the same everywhere, and its width shrinks towards the poles. */
-export function calculateCellSize(geohash: string): { widthKm: number; heightKm: number } {
-  const { latitude: lat, error } = decode(geohash);
-  return {
-    widthKm: calculateDistanceKm({ lat, lon: 0 }, { lat, lon: 2 * error.longitude }),
-    heightKm: calculateDistanceKm({ lat: 0, lon: 0 }, { lat: 2 * error.latitude, lon: 0 }),
-  };
 }

@@ -63,3 +63,6 @@ export function formatAge(time: Timestamp, today: Timestamp): string {
 export function formatMonth(time: Timestamp, today: Timestamp): string {
   return isSameYear(time, today) ? formatMonthWithoutYear(time) : formatMonthWithYear(time);
 }
+
+/** Returns "12 Jun", for a column of a chart. */
+export const formatShortDate = createFormatter({ day: "numeric", month: "short" });

@@ -8,33 +8,35 @@ import {
   type Size,
 } from "./rectangles";
 
-export interface LabelRequest {
+interface LabelRequest {
   text: string;
   anchor: Point;
 }
 
 export interface MapLabel extends LabelRequest {
   box: Rectangle;
+  /** True for the first few, most important labels. */
+  isLeading: boolean;
 }
 
-export interface Obstacle {
+interface Obstacle {
   box: Rectangle;
   /** Whether a leading label may take its space, if it has no free position. */
   isCoverable: boolean;
 }
 
-export interface LabelCanvas {
+interface LabelCanvas {
   size: Size;
   fontSize: number;
   obstacles: Obstacle[];
-  /** Lines that a label crosses only if it has no other position. */
-  lines: Rectangle[];
+  /** Outlines and tinted cells, of which a label crosses as few as it can. */
+  backgrounds: Rectangle[];
 }
 
-const MAX_LABEL_COUNT = 12;
+const MAX_LABEL_COUNT = 10;
 /** In a city every cell has a mark, and a map that gave way to all of them would have no names. */
 const LEADING_LABEL_COUNT = 5;
-const LABEL_SPACING = 9;
+const LABEL_SPACING = 7;
 const ANCHOR_SIZE = { width: 6, height: 6 };
 const ANCHOR_GAP = 4;
 const EDGE_MARGIN = 6;
@@ -86,11 +88,11 @@ function listCandidateBoxes({ x, y }: Point, size: Size): Rectangle[] {
   );
 }
 
-function findLabelBox(
+function placeLabel(
   { text, anchor }: LabelRequest,
   placedLabels: MapLabel[],
-  { size, fontSize, obstacles, lines }: LabelCanvas,
-): Rectangle | undefined {
+  { size, fontSize, obstacles, backgrounds }: LabelCanvas,
+): MapLabel | undefined {
   const isLeading = placedLabels.length < LEADING_LABEL_COUNT;
   const reservedBoxes = placedLabels
     .flatMap((label) => [label.box, createAnchorBox(label.anchor)])
@@ -105,22 +107,22 @@ function findLabelBox(
     .map((box) => ({
       box,
       covered: obstacles.filter((obstacle) => areOverlapping(box, obstacle.box)),
-      crossingCount: lines.filter((line) => areOverlapping(box, line)).length,
+      crossingCount: backgrounds.filter((background) => areOverlapping(box, background)).length,
     }))
     .filter(({ covered }) => covered.every(({ isCoverable }) => isLeading && isCoverable))
     .sort(
       (first, second) =>
         first.covered.length - second.covered.length || first.crossingCount - second.crossingCount,
     );
-  return best?.box;
+  return best && { text, anchor, box: best.box, isLeading };
 }
 
 /** Places `requests` greedily, in their order, and leaves out those that have no room. */
 export function placeLabels(requests: LabelRequest[], canvas: LabelCanvas): MapLabel[] {
   const labels: MapLabel[] = [];
   for (const request of requests) {
-    const box = findLabelBox(request, labels, canvas);
-    if (box) labels.push({ ...request, box });
+    const label = placeLabel(request, labels, canvas);
+    if (label) labels.push(label);
     if (labels.length === MAX_LABEL_COUNT) break;
   }
   return labels;

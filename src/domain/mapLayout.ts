@@ -38,7 +38,7 @@ export interface MapCell {
   box: Rectangle;
 }
 
-export interface MapMark {
+interface MapMark {
   severity: Severity;
   box: Rectangle;
 }
@@ -58,6 +58,8 @@ export interface MapLayout {
 const MAX_MARK_SIZE = 21;
 /** A mark grows with the logarithm of its total, up to this one. */
 const FULL_SIZE_TOTAL = 30;
+/** A cell that reaches less far into the view is left out, since it would look like a fault. */
+const MIN_VISIBLE_CELL_SIZE = 6;
 /** Half of the smallest target size, since a cell can be narrower than a finger. */
 const MAX_TAP_DISTANCE = 22;
 
@@ -121,7 +123,7 @@ export function calculateMapLayout(
   );
   const cells = regions
     .map((region) => ({ region, box: projectBounds(projection, getCellBounds(region.geohash)) }))
-    .filter(({ box }) => areOverlapping(box, canvas));
+    .filter(({ box }) => areOverlapping(box, expandRectangle(canvas, -MIN_VISIBLE_CELL_SIZE)));
   const allMarks = listMarks(cells);
 
   const labels = placeLabels(
@@ -133,7 +135,10 @@ export function calculateMapLayout(
         box,
         isCoverable: severity < Severity.Treat,
       })),
-      lines: [centerBox, ...alertBoxes].flatMap(listEdges),
+      backgrounds: [
+        ...[centerBox, ...alertBoxes].flatMap(listEdges),
+        ...cells.map(({ box }) => box),
+      ],
     },
   );
   const marks = allMarks.filter((mark) => !labels.some(({ box }) => areOverlapping(box, mark.box)));

@@ -1,15 +1,11 @@
-import { calculateCellSize, type Area } from "./cells";
+import type { Area } from "./cells";
 import { formatDistanceValue, type DistanceUnit } from "./distance";
-import { REGION_PRECISION } from "./geohash";
-import {
-  countAtOrAbove,
-  MIN_GROUP_SIZE,
-  type CountedRegion,
-  type Region,
-  type RegionSummary,
-} from "./regions";
-import { formatSeverityCounts, Severity } from "./severity";
-import { formatCount } from "./text";
+import { encodeGeohash, REGION_PRECISION, type Coordinates } from "./geohash";
+import type { RegionAlert } from "./regionAlert";
+import { MIN_GROUP_SIZE, type RegionPosition, type VisibleGroup } from "./regions";
+import { formatSeverityCounts } from "./severity";
+import { formatCount, preventLineBreaks } from "./text";
+import type { Town } from "./towns";
 
 /** What a region's position is described relative to, and in which unit. */
 export interface ReferenceFrame {
@@ -18,78 +14,74 @@ export interface ReferenceFrame {
 }
 
 export const SIGNALS_EXPLANATION =
-  "Signals are gardeners' own ratings, and nobody verifies them. They can't tell you which plants were affected or why, or how many people checked.";
+  "Signals are gardeners' own ratings, and nobody verifies them. They can't tell you which plants were affected, or why.";
+
+export const SMALL_GROUP_TEXT = `fewer than ${MIN_GROUP_SIZE}`;
 
 function describeCenter({ source, geohash }: Area): { name: string; phrase: string } {
-  if (source === "device") return { name: "Your area", phrase: "in your area" };
+  if (source === "device") return { name: "Your area", phrase: "your area" };
   if (geohash.length === REGION_PRECISION) {
-    return { name: "Chosen area", phrase: "in the chosen area" };
+    return { name: "Chosen area", phrase: "the chosen area" };
   }
-  return { name: `Middle of ${geohash}`, phrase: `in the middle of ${geohash}` };
+  return { name: `Middle of ${geohash}`, phrase: `the middle of ${geohash}` };
 }
 
-export function formatCenterName(area: Area): string {
-  return describeCenter(area).name;
+/** Returns "your area" or "the chosen area", for use inside a sentence. */
+export function formatCenterPhrase(area: Area): string {
+  return describeCenter(area).phrase;
 }
 
 /** Returns "Your area" or "6 km north-east". */
-export function formatRegionName(region: Region, { area, unit }: ReferenceFrame): string {
-  if (region.direction === null) return formatCenterName(area);
-  return `${formatDistanceValue(region.distanceKm, unit)} ${unit} ${region.direction}`;
+export function formatRegionPosition(
+  { direction, distanceKm }: RegionPosition,
+  { area, unit }: ReferenceFrame,
+): string {
+  if (direction === null) return describeCenter(area).name;
+  return `${formatDistanceValue(distanceKm, unit)} ${unit} ${direction}`;
 }
 
-export function formatRegionTotal(region: Region): string {
-  if (region.type === "counted") return formatCount(region.total, "signal");
-  return region.type === "small" ? `fewer than ${MIN_GROUP_SIZE}` : "no signals";
+/** Returns "Bicester" if the town lies in the cell, "Near Bicester" if not, or else the geohash. */
+export function formatCellName(geohash: string, town: Town | null): string {
+  if (town === null) return geohash;
+  return encodeGeohash(town).startsWith(geohash) ? town.name : `Near ${town.name}`;
 }
 
-/** Abbreviates thousands, so that any total fits in a map cell. */
-export function formatCompactTotal(total: number): string {
-  return total < 1000 ? String(total) : `${Math.floor(total / 1000)}k`;
+/** Returns "57.649° N, 10.407° E". */
+export function formatCoordinates({ lat, lon }: Coordinates): string {
+  const formatAngle = (degrees: number) => `${Number(Math.abs(degrees).toFixed(3))}°`;
+  return `${formatAngle(lat)} ${lat < 0 ? "S" : "N"}, ${formatAngle(lon)} ${lon < 0 ? "W" : "E"}`;
 }
 
-/** Returns the accessibility label of a region. */
-export function describeRegion(region: Region, frame: ReferenceFrame): string {
-  const text = `${formatRegionName(region, frame)}, ${region.geohash}, ${formatRegionTotal(region)}`;
-  return region.type === "counted" ? `${text}: ${formatSeverityCounts(region.counts)}` : text;
+export function formatGroupTotal(group: VisibleGroup): string {
+  if (group.type === "counted") return formatCount(group.total, "signal");
+  return group.type === "small" ? SMALL_GROUP_TEXT : "no signals";
 }
 
-export function formatHighSeverityShare(region: CountedRegion): string {
-  const count = countAtOrAbove(region, Severity.Treat);
-  const verb = count === 1 ? "was" : "were";
-  return `${count.toLocaleString()} of ${formatCount(region.total, "check")} there ${verb} Treat or Critical.`;
+/** Returns the total with its counts, for screen readers. */
+export function describeGroup(group: VisibleGroup): string {
+  const total = formatGroupTotal(group);
+  return group.type === "counted" ? `${total}: ${formatSeverityCounts(group.counts)}` : total;
 }
 
-export function describeSummary(
-  summary: RegionSummary,
+/** `weekPhrase` is "this week", or names the week of an older response. */
+export function describeAlert(
+  { position, centerBlock }: RegionAlert,
   frame: ReferenceFrame,
+  weekPhrase: string,
 ): { title: string; message: string } {
-  switch (summary.type) {
-    case "highSeverity": {
-      const { region } = summary;
-      const position =
-        region.direction === null
-          ? describeCenter(frame.area).phrase
-          : formatRegionName(region, frame);
-      return { title: `More trouble ${position}.`, message: formatHighSeverityShare(region) };
-    }
-    case "lowSeverity":
-      return {
-        title: "No trouble spots nearby.",
-        message: `In every area with ${MIN_GROUP_SIZE} or more checks, most were Healthy or Watch.`,
-      };
-    case "smallGroupsOnly":
-      return {
-        title: "Too few signals to tell.",
-        message: `Every area nearby has fewer than ${MIN_GROUP_SIZE} checks.`,
-      };
+  const finding = "were Treat or Critical, in several gardens.";
+  const singleMessage = `Half or more of the checks there ${finding}`;
+  const centerPhrase = formatCenterPhrase(frame.area);
+  if (position.direction === null) {
+    return { title: `Trouble ${weekPhrase} in ${centerPhrase}`, message: singleMessage };
   }
-}
-
-/** Returns "5 km" near the equator and "3 × 5 km" (width by height) where cells are narrower. */
-export function formatCellSize(geohash: string, unit: DistanceUnit): string {
-  const { widthKm, heightKm } = calculateCellSize(geohash);
-  const width = formatDistanceValue(widthKm, unit);
-  const height = formatDistanceValue(heightKm, unit);
-  return width === height ? `${height} ${unit}` : `${width} × ${height} ${unit}`;
+  const positionText = preventLineBreaks(formatRegionPosition(position, frame));
+  if (centerBlock === null) {
+    return { title: `Trouble ${weekPhrase}, ${positionText}`, message: singleMessage };
+  }
+  const preposition = centerBlock.ringCount === 0 ? "in" : "around";
+  return {
+    title: `Trouble ${weekPhrase} ${preposition} ${centerPhrase}, and ${positionText}`,
+    message: `In each, half or more of the checks ${finding}`,
+  };
 }

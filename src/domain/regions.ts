@@ -21,7 +21,7 @@ export interface RegionPosition {
   direction: CompassDirection | null;
 }
 
-export interface CountedGroup {
+interface CountedGroup {
   type: "counted";
   counts: SeverityCounts;
   total: number;
@@ -31,7 +31,6 @@ export interface CountedGroup {
 export type VisibleGroup = CountedGroup | { type: "small" | "empty" };
 
 export type Region = RegionPosition & VisibleGroup;
-export type CountedRegion = RegionPosition & CountedGroup;
 
 export const MIN_GROUP_SIZE = 3;
 
@@ -97,32 +96,17 @@ export function listRegions(centerCell: string, groups: RegionCounts[]): Region[
     .sort(comparePositions);
 }
 
-export function countAtOrAbove({ counts }: CountedGroup, minSeverity: Severity): number {
+function countAtOrAbove({ counts }: CountedGroup, minSeverity: Severity): number {
   return SEVERITIES.filter((severity) => severity >= minSeverity).reduce<number>(
     (sum, severity) => sum + counts[severity],
     0,
   );
 }
 
-/** Returns the highest severity that at least half of the region's checks reach. */
-export function calculateMedianSeverity(region: CountedRegion): Severity {
+/** Returns the highest severity that at least half of the group's checks reach. */
+export function calculateMedianSeverity(group: CountedGroup): Severity {
   const reachedSeverities = SEVERITIES.filter(
-    (severity) => 2 * countAtOrAbove(region, severity) >= region.total,
+    (severity) => 2 * countAtOrAbove(group, severity) >= group.total,
   );
   return reachedSeverities.at(-1) ?? Severity.Healthy;
-}
-
-export type RegionSummary =
-  | { type: "highSeverity"; region: CountedRegion }
-  | { type: "lowSeverity" }
-  | { type: "smallGroupsOnly" };
-
-/** `regions` is sorted by distance, so the first high-severity region is the nearest. */
-export function summarizeRegions(regions: Region[]): RegionSummary {
-  const countedRegions = regions.filter((region) => region.type === "counted");
-  const region = countedRegions.find(
-    (candidate) => calculateMedianSeverity(candidate) >= Severity.Treat,
-  );
-  if (region) return { type: "highSeverity", region };
-  return { type: countedRegions.length > 0 ? "lowSeverity" : "smallGroupsOnly" };
 }

@@ -15,6 +15,7 @@ export interface Settings {
   appearance: "system" | "light" | "dark";
   gardenSortOrder: GardenSortOrder;
   hasAskedForLocation: boolean;
+  hasOfferedSharing: boolean;
   lastSyncAt: Timestamp | null;
 }
 
@@ -27,6 +28,7 @@ export const DEFAULT_SETTINGS: Settings = {
   appearance: "system",
   gardenSortOrder: "priority",
   hasAskedForLocation: false,
+  hasOfferedSharing: false,
   lastSyncAt: null,
 };
 
@@ -36,6 +38,7 @@ const SETTING_SCHEMAS: { [Key in keyof Settings]: Schema<Settings[Key]> } = {
   appearance: string().oneOf(["system", "light", "dark"]).required(),
   gardenSortOrder: string().oneOf(["priority", "name", "lastCheck"]).required(),
   hasAskedForLocation: boolean().required(),
+  hasOfferedSharing: boolean().required(),
   lastSyncAt: number().nullable().defined(),
 };
 

@@ -41,6 +41,16 @@ test("today changes at local midnight", () => {
   expect(monitor.getValue().startTime).toBe(Date.parse("2027-06-13T00:00+02:00"));
 });
 
+test("the UTC day changes at UTC midnight, two hours after the local one", () => {
+  const { clock, monitor } = startMonitor();
+  clock.advance(90_000);
+  const { utcDayIndex } = monitor.getValue();
+
+  clock.advance(2 * 3_600_000);
+
+  expect(monitor.getValue().utcDayIndex).toBe(utcDayIndex + 1);
+});
+
 test("a new time zone applies within a minute", () => {
   const { settings, clock, monitor } = startMonitor();
   settings.timeZone = "Asia/Tokyo";

@@ -3,6 +3,7 @@ import { millisecondsInMinute } from "date-fns/constants";
 import { setHourCycle } from "@/domain/dates";
 import { getStartOfDay, setTimeZone } from "@/domain/localTime";
 import type { Timestamp } from "@/domain/records";
+import { getUtcDayIndex } from "@/domain/regionSnapshot";
 
 import type { Clock } from "./clock";
 import type { TimeSettings } from "./platform/locale";
@@ -12,6 +13,8 @@ import type { PlatformServices } from "./platform/platformServices";
 /** A new object whenever the text of a date or time can have changed. */
 export interface Today extends TimeSettings {
   startTime: Timestamp;
+  /** The day by which the server counts signals. */
+  utcDayIndex: number;
 }
 
 type Dependencies = Pick<PlatformServices, "getTimeSettings" | "isInForeground"> & { clock: Clock };
@@ -19,7 +22,7 @@ type Dependencies = Pick<PlatformServices, "getTimeSettings" | "isInForeground">
 function applyTimeSettings(settings: TimeSettings, time: Timestamp): Today {
   setTimeZone(settings.timeZone);
   setHourCycle(settings.hourCycle);
-  return { ...settings, startTime: getStartOfDay(time) };
+  return { ...settings, startTime: getStartOfDay(time), utcDayIndex: getUtcDayIndex(time) };
 }
 
 /**
@@ -35,7 +38,8 @@ export function createTodayMonitor(dependencies: Dependencies): Observable<Today
     const isCurrent =
       settings.timeZone === today.timeZone &&
       settings.hourCycle === today.hourCycle &&
-      getStartOfDay(clock.getTime()) === today.startTime;
+      getStartOfDay(clock.getTime()) === today.startTime &&
+      getUtcDayIndex(clock.getTime()) === today.utcDayIndex;
     if (!isCurrent) today = applyTimeSettings(settings, clock.getTime());
   }
 

@@ -3,6 +3,7 @@ import { useMemo, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { DraftBanner } from "@/components/check/DraftBanner";
+import { SharingOffer } from "@/components/signals/SharingOffer";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { ErrorCard } from "@/components/ui/ErrorCard";
 import { ErrorState } from "@/components/ui/ErrorState";
@@ -54,6 +55,9 @@ export function JournalTab({ plant, savedCheckId, onScroll }: JournalTabProps): 
       {isRefetchError && <ErrorCard title="Couldn't refresh your checks" onRetry={refetchChecks} />}
       <DraftBanner plantId={plant.id} />
       {savedCheckId !== undefined && <NextPlantCard plantId={plant.id} />}
+      {savedCheckId !== undefined && (
+        <SharingOffer key={savedCheckId} savedCheckId={savedCheckId} />
+      )}
       {plant.syncStatus === "failed" && (
         <ListGroup>
           <SyncRow kind="plant" record={plant} title="Plant not synced" />

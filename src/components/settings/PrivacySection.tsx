@@ -1,7 +1,8 @@
+import { useNavigation } from "@react-navigation/native";
 import { useState, type ReactElement } from "react";
 
 import { SharingConsentSheet } from "@/components/signals/SharingConsentSheet";
-import { ListGroup } from "@/components/ui/ListRow";
+import { ListGroup, ListRow } from "@/components/ui/ListRow";
 import { SectionHeading } from "@/components/ui/SectionHeading";
 import { useSetting } from "@/hooks/app/useSettings";
 import { usePrivacyControls } from "@/hooks/settings/usePrivacyControls";
@@ -10,6 +11,7 @@ import { LocationBackupNote } from "./LocationBackupNote";
 import { SwitchRow } from "./SwitchRow";
 
 export function PrivacySection(): ReactElement {
+  const navigation = useNavigation();
   const shareSignals = useSetting("shareSignals");
   const backUpLocations = useSetting("backUpLocations");
   const { disableSharing, setBackUpLocations } = usePrivacyControls();
@@ -32,6 +34,12 @@ export function PrivacySection(): ReactElement {
           subtitle={backUpLocations ? "On: sent with new checks" : "Off: they stay on this phone"}
           isOn={backUpLocations}
           onChange={setBackUpLocations}
+        />
+        <ListRow
+          icon="shield-checkmark-outline"
+          title="What leaves your phone"
+          subtitle="And who can see it"
+          onPress={() => navigation.navigate("Privacy")}
         />
       </ListGroup>
       <LocationBackupNote />

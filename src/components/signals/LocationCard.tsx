@@ -1,10 +1,10 @@
+import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
-import type { IconName } from "@/components/ui/Icon";
 import { LeafEmblem } from "@/components/ui/LeafEmblem";
 import { SPACING } from "@/constants/layout";
 import type { LocationStatus } from "@/hooks/signals/useSignalsArea";
@@ -12,42 +12,7 @@ import { useIsCompact } from "@/hooks/ui/useIsCompact";
 import { useAnnouncement } from "@/hooks/ui/useAnnouncement";
 
 import { RadarEmblem } from "./RadarEmblem";
-
-interface CardContent {
-  title: string;
-  message: string;
-  buttonLabel: string;
-  faultIcon?: IconName;
-}
-
-const DEFAULT_CONTENT: CardContent = {
-  title: "See what is happening nearby",
-  message: "Trefoil looks up a wide area around you, never your exact spot.",
-  buttonLabel: "Use my location",
-};
-
-const CONTENT_BY_STATUS: Partial<Record<LocationStatus, CardContent>> = {
-  locating: { ...DEFAULT_CONTENT, title: "Finding your area", buttonLabel: "Locating…" },
-  denied: { ...DEFAULT_CONTENT, title: "Location wasn't allowed", faultIcon: "lock-closed" },
-  blocked: {
-    title: "Location isn't allowed",
-    message: "Allow it for Trefoil in your phone's settings, or enter an area below.",
-    buttonLabel: "Open settings",
-    faultIcon: "lock-closed",
-  },
-  servicesDisabled: {
-    title: "Location is switched off",
-    message: "Switch it on in your phone's settings, or enter an area below.",
-    buttonLabel: "Try again",
-    faultIcon: "power",
-  },
-  noFix: {
-    title: "Couldn't find your location",
-    message: "It may work better outdoors. You can also enter an area below.",
-    buttonLabel: "Try again",
-    faultIcon: "locate",
-  },
-};
+import { getLocationText } from "./locationText";
 
 interface LocationCardProps {
   status: LocationStatus;
@@ -60,8 +25,9 @@ export function LocationCard({
   onLocate,
   onOpenSettings,
 }: LocationCardProps): ReactElement {
+  const navigation = useNavigation();
   const emblemSize = useIsCompact() ? 88 : 144;
-  const { title, message, buttonLabel, faultIcon } = CONTENT_BY_STATUS[status] ?? DEFAULT_CONTENT;
+  const { title, message, buttonLabel, faultIcon } = getLocationText(status);
   const isBlocked = status === "blocked";
   useAnnouncement(`${title}. ${message}`, { isSilentOnMount: true });
   return (
@@ -81,12 +47,20 @@ export function LocationCard({
           {message}
         </AppText>
       </View>
-      <Button
-        label={buttonLabel}
-        icon={isBlocked ? "settings-outline" : "navigate"}
-        isLoading={status === "locating"}
-        onPress={isBlocked ? onOpenSettings : onLocate}
-      />
+      <View style={styles.text}>
+        <Button
+          label={buttonLabel}
+          icon={isBlocked ? "settings-outline" : "navigate"}
+          isLoading={status === "locating"}
+          onPress={isBlocked ? onOpenSettings : onLocate}
+        />
+        <Button
+          label="Search for a town"
+          icon="search"
+          variant="secondary"
+          onPress={() => navigation.navigate("SignalsArea")}
+        />
+      </View>
     </Card>
   );
 }

@@ -2,58 +2,57 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/ui/AppText";
-import { Card } from "@/components/ui/Card";
-import { SeverityBar } from "@/components/ui/SeverityBar";
-import { SeverityLegend } from "@/components/ui/SeverityLegend";
+import { PressableCard } from "@/components/ui/Card";
 import { SPACING } from "@/constants/layout";
-import {
-  describeRegion,
-  formatRegionName,
-  formatRegionTotal,
-  type ReferenceFrame,
-} from "@/domain/regionText";
+import { useTheme } from "@/contexts/ThemeContext";
 import type { Region } from "@/domain/regions";
+import { describeGroup, formatRegionPosition, type ReferenceFrame } from "@/domain/regionText";
+import { Severity } from "@/domain/severity";
+import { useCellName } from "@/hooks/signals/useCellName";
+
+import { GroupSummary } from "./GroupSummary";
+
+const OUTLINE_TEXT = "Inside the alert's outline";
+
+function OutlineTag(): ReactElement {
+  const { fill, text } = useTheme().severityColors[Severity.Treat];
+  return (
+    <View style={styles.tag}>
+      <View style={[styles.outlineSwatch, { borderColor: fill }]} />
+      <AppText variant="micro" style={{ color: text }}>
+        {OUTLINE_TEXT}
+      </AppText>
+    </View>
+  );
+}
 
 interface RegionCardProps {
   region: Region;
   frame: ReferenceFrame;
+  isOutlined: boolean;
+  onPress: () => void;
 }
 
-export function RegionCard({ region, frame }: RegionCardProps): ReactElement {
-  const isCounted = region.type === "counted";
+export function RegionCard({ region, frame, isOutlined, onPress }: RegionCardProps): ReactElement {
+  const position = formatRegionPosition(region, frame);
+  const name = useCellName(region.geohash, frame.area);
+  const label = [position, name, describeGroup(region), isOutlined && OUTLINE_TEXT];
   return (
-    <Card accessible role="group" aria-label={describeRegion(region, frame)} style={styles.card}>
-      <View style={styles.titleRow}>
-        <View style={[styles.titleRow, styles.name]}>
-          <AppText variant="label">{formatRegionName(region, frame)}</AppText>
-          <AppText variant="caption" color="textSecondary">
-            {region.geohash}
-          </AppText>
-        </View>
-        <AppText
-          variant={isCounted ? "label" : "body"}
-          color={isCounted ? "text" : "textSecondary"}
-        >
-          {formatRegionTotal(region)}
-        </AppText>
-      </View>
-      {isCounted && (
-        <>
-          <SeverityBar counts={region.counts} />
-          <SeverityLegend counts={region.counts} />
-        </>
-      )}
-    </Card>
+    <PressableCard label={label.filter(Boolean).join(", ")} onPress={onPress} style={styles.card}>
+      <GroupSummary title={position} detail={name} group={region} />
+      {isOutlined && <OutlineTag />}
+    </PressableCard>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 10, paddingVertical: 14 },
-  titleRow: {
-    flexDirection: "row",
-    flexWrap: "wrap",
-    alignItems: "baseline",
-    columnGap: SPACING.sm,
+  card: { gap: SPACING.sm, paddingVertical: 14 },
+  tag: { flexDirection: "row", alignItems: "center", gap: 6 },
+  outlineSwatch: {
+    width: 13,
+    height: 13,
+    borderRadius: 4,
+    borderWidth: 1.5,
+    borderStyle: "dashed",
   },
-  name: { flexGrow: 1, flexShrink: 1 },
 });

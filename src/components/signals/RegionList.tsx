@@ -1,26 +1,23 @@
 import { FlashList, type ListRenderItem } from "@shopify/flash-list";
-import { useState, type ReactElement } from "react";
-import { RefreshControl, StyleSheet, useWindowDimensions, View } from "react-native";
+import { useMemo, useState, type ReactElement } from "react";
+import { RefreshControl, StyleSheet, View } from "react-native";
 
 import { Footnote } from "@/components/ui/Footnote";
 import { GUTTER, SPACING } from "@/constants/layout";
 import { useTheme } from "@/contexts/ThemeContext";
 import type { Area } from "@/domain/cells";
+import { listRegionItems, type RegionListItem } from "@/domain/regionListItems";
+import type { RegionPeriod } from "@/domain/regionReport";
 import { SIGNALS_EXPLANATION } from "@/domain/regionText";
-import type { Region } from "@/domain/regions";
 import { useRegions } from "@/hooks/signals/useRegions";
 import type { SignalsArea } from "@/hooks/signals/useSignalsArea";
 
 import { RegionCard } from "./RegionCard";
 import { RegionListHeader } from "./RegionListHeader";
+import { RegionOverview } from "./RegionOverview";
 import { RegionPlaceholder } from "./RegionPlaceholder";
-import { SharingConsentSheet } from "./SharingConsentSheet";
-import { SharingInvitation } from "./SharingInvitation";
-
-/** The invitation follows this row, because few users reach the end of a city's list. */
-const INVITATION_INDEX = 2;
-/** FlashList does not stretch its empty component, which needs a height to centre itself in. */
-const PLACEHOLDER_HEIGHT_RATIO = 0.62;
+import { RegionSheet } from "./RegionSheet";
+import { SmallRegionsToggle } from "./SmallRegionsToggle";
 
 interface RegionListProps {
   area: Area;
@@ -29,17 +26,51 @@ interface RegionListProps {
 
 export function RegionList({ area, signalsArea }: RegionListProps): ReactElement {
   const { colors } = useTheme();
-  const { height } = useWindowDimensions();
-  const view = useRegions(area);
-  const { regions, frame } = view;
-  // The sheet is outside the list, where a live update could recycle its row while it is open.
-  const [isConsentVisible, setIsConsentVisible] = useState(false);
-  const invitation = <SharingInvitation onPress={() => setIsConsentVisible(true)} />;
+  const [period, setPeriod] = useState<RegionPeriod>("30days");
+  const [isExpanded, setIsExpanded] = useState(false);
+  // The geohash outlives `isVisible`, so the sheet keeps its content while it fades out.
+  const [sheet, setSheet] = useState<{ geohash: string; isVisible: boolean } | null>(null);
+  const view = useRegions(area, period);
+  const { report, frame } = view;
+  const items = useMemo(
+    () => listRegionItems(report?.regions ?? [], isExpanded),
+    [report, isExpanded],
+  );
+  const openSheet = (geohash: string): void => setSheet({ geohash, isVisible: true });
 
-  const renderRegion: ListRenderItem<Region> = ({ item, index }) => (
+  const renderItem: ListRenderItem<RegionListItem> = ({ item }) => (
     <View style={styles.row}>
-      <RegionCard region={item} frame={frame} />
-      {index === Math.min(INVITATION_INDEX, regions.length - 1) && invitation}
+      {item.type === "region" ? (
+        <RegionCard
+          region={item.region}
+          frame={frame}
+          isOutlined={report?.outlinedCells.includes(item.region.geohash) ?? false}
+          onPress={() => openSheet(item.region.geohash)}
+        />
+      ) : (
+        <SmallRegionsToggle
+          regionCount={item.regionCount}
+          isExpanded={isExpanded}
+          onPress={() => setIsExpanded(!isExpanded)}
+        />
+      )}
+    </View>
+  );
+
+  const header = (
+    <View style={styles.header}>
+      <RegionListHeader view={view} signalsArea={signalsArea} />
+      {report ? (
+        <RegionOverview
+          view={view}
+          report={report}
+          period={period}
+          onPeriodChange={setPeriod}
+          onSelect={openSheet}
+        />
+      ) : (
+        <RegionPlaceholder view={view} />
+      )}
     </View>
   );
 
@@ -51,29 +82,15 @@ export function RegionList({ area, signalsArea }: RegionListProps): ReactElement
   return (
     <>
       <FlashList
-        data={regions}
-        renderItem={renderRegion}
-        keyExtractor={({ geohash }) => geohash}
-        getItemType={({ type }) => type}
-        ListHeaderComponent={<RegionListHeader view={view} signalsArea={signalsArea} />}
-        ListEmptyComponent={
-          <View
-            style={
-              view.emptyCause !== "loading" && { minHeight: PLACEHOLDER_HEIGHT_RATIO * height }
-            }
-          >
-            <RegionPlaceholder
-              cause={view.emptyCause}
-              area={area}
-              onRetry={view.refetchRegions}
-              invitation={invitation}
-            />
-          </View>
-        }
-        ListFooterComponent={regions.length > 0 ? <Footnote text={SIGNALS_EXPLANATION} /> : null}
+        data={items}
+        renderItem={renderItem}
+        keyExtractor={({ key }) => key}
+        getItemType={(item) => (item.type === "region" ? item.region.type : item.type)}
+        ListHeaderComponent={header}
+        ListFooterComponent={report && <Footnote text={SIGNALS_EXPLANATION} />}
         refreshControl={
           <RefreshControl
-            refreshing={view.isRefreshing}
+            refreshing={view.isRefetching}
             onRefresh={refreshLocationAndRegions}
             tintColor={colors.primary}
             colors={[colors.primary]}
@@ -84,15 +101,20 @@ export function RegionList({ area, signalsArea }: RegionListProps): ReactElement
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={styles.content}
       />
-      <SharingConsentSheet
-        isVisible={isConsentVisible}
-        onClose={() => setIsConsentVisible(false)}
-      />
+      {report && sheet && (
+        <RegionSheet
+          {...sheet}
+          report={report}
+          frame={frame}
+          onClose={() => setSheet({ ...sheet, isVisible: false })}
+        />
+      )}
     </>
   );
 }
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: GUTTER, paddingTop: SPACING.xs, paddingBottom: SPACING.xl },
-  row: { gap: SPACING.md, paddingBottom: SPACING.md },
+  header: { gap: 10, paddingBottom: 10 },
+  row: { paddingBottom: 10 },
 });

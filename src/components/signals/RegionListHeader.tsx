@@ -1,16 +1,12 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
 
 import { IconButton } from "@/components/ui/IconButton";
 import { TitleHeader } from "@/components/ui/TitleHeader";
-import { SPACING } from "@/constants/layout";
 import type { RegionsView } from "@/hooks/signals/useRegions";
 import type { LocationStatus, SignalsArea } from "@/hooks/signals/useSignalsArea";
 
-import { CellMap } from "./CellMap";
 import { StatusNotice } from "./StatusNotice";
-import { SummaryBanner } from "./SummaryBanner";
 
 const LOCATION_FAULTS: Partial<Record<LocationStatus, string>> = {
   noFix: "Couldn't find your location.",
@@ -27,13 +23,14 @@ interface RegionListHeaderProps {
 
 export function RegionListHeader({ view, signalsArea }: RegionListHeaderProps): ReactElement {
   const navigation = useNavigation();
-  const { regions, frame, fault } = view;
+  const { frame, fault } = view;
   const canReportLocation = frame.area.source === "device" && !signalsArea.isLoading;
   const locationFault = canReportLocation && LOCATION_FAULTS[signalsArea.locationStatus];
   const openAreaPicker = (): void => navigation.navigate("SignalsArea");
+  const retryAction = { onPress: view.refetchRegions, isLoading: view.isRefetching };
 
   return (
-    <View style={styles.header}>
+    <>
       <TitleHeader
         title="Regional signals"
         subtitle={view.subtitle}
@@ -43,11 +40,18 @@ export function RegionListHeader({ view, signalsArea }: RegionListHeaderProps): 
         <StatusNotice
           icon="alert-circle-outline"
           text="Couldn't load signals. These are the last saved ones."
-          action={{ label: "Retry", onPress: view.refetchRegions, isLoading: view.isRefreshing }}
+          action={{ ...retryAction, label: "Retry" }}
         />
       )}
       {fault === "cacheWriteFailed" && (
         <StatusNotice icon="save-outline" text="Couldn't save these signals for offline use." />
+      )}
+      {fault === "socketLimit" && (
+        <StatusNotice
+          icon="pause-circle-outline"
+          text="Live updates are paused: your journal has too many connections open."
+          action={{ ...retryAction, label: "Refresh" }}
+        />
       )}
       {locationFault && (
         <StatusNotice
@@ -56,14 +60,6 @@ export function RegionListHeader({ view, signalsArea }: RegionListHeaderProps): 
           action={{ label: "Change", onPress: openAreaPicker }}
         />
       )}
-      {regions.length > 0 && (
-        <>
-          <SummaryBanner regions={regions} frame={frame} />
-          <CellMap regions={regions} frame={frame} />
-        </>
-      )}
-    </View>
+    </>
   );
 }
-
-const styles = StyleSheet.create({ header: { gap: SPACING.md, paddingBottom: SPACING.md } });

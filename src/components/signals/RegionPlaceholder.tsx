@@ -1,60 +1,40 @@
-import type { ReactElement } from "react";
+import { useMemo, type ReactElement } from "react";
 
-import { EmptyState } from "@/components/ui/EmptyState";
-import { ErrorState } from "@/components/ui/ErrorState";
-import { LeafEmblem } from "@/components/ui/LeafEmblem";
+import { ErrorCard } from "@/components/ui/ErrorCard";
+import { ListGroup, ListRow } from "@/components/ui/ListRow";
 import { Skeleton } from "@/components/ui/Skeleton";
-import { getNeighborPrefixes, type Area } from "@/domain/cells";
-import type { EmptyCause } from "@/hooks/signals/useRegions";
+import { createBlankMapContent } from "@/domain/mapLayout";
+import type { RegionsView } from "@/hooks/signals/useRegions";
+
+import { RegionMap } from "./RegionMap";
 
 export function RegionSkeleton(): ReactElement {
-  return <Skeleton label="Loading signals" heights={[64, 290, 100, 100]} />;
+  return <Skeleton label="Loading signals" heights={[44, 372, 96, 96]} />;
 }
 
-interface RegionPlaceholderProps {
-  cause: EmptyCause;
-  area: Area;
-  onRetry: () => void;
-  invitation: ReactElement;
-}
-
-export function RegionPlaceholder({
-  cause,
-  area,
-  onRetry,
-  invitation,
-}: RegionPlaceholderProps): ReactElement {
-  const areaName = area.source === "device" ? "your area" : area.geohash;
-  const preposition = getNeighborPrefixes(area.geohash).length > 1 ? "in or around" : "in";
-  switch (cause) {
-    case "loading":
-      return <RegionSkeleton />;
-    case "error":
-      return (
-        <ErrorState
+/** Says why there are no signals to show. The map needs none to show where the area lies. */
+export function RegionPlaceholder({ view }: { view: RegionsView }): ReactElement {
+  const { emptyCause, frame, areaTown, refetchRegions } = view;
+  const content = useMemo(() => createBlankMapContent(frame.area.geohash), [frame.area.geohash]);
+  if (emptyCause === "loading") return <RegionSkeleton />;
+  return (
+    <>
+      {emptyCause === "error" ? (
+        <ErrorCard
           title="Couldn't load signals"
-          message="Your own checks are safe. Try again shortly."
-          onRetry={onRetry}
+          message="Trefoil will keep trying."
+          onRetry={refetchRegions}
         />
-      );
-    case "offline":
-      return (
-        <EmptyState
-          illustration={<LeafEmblem icon="cloud-offline" size={140} />}
-          title="No saved signals"
-          message={`Signals for ${areaName} will load as soon as you are back online.`}
-        />
-      );
-    case "noSignals":
-      return (
-        <>
-          <EmptyState
-            illustration={<LeafEmblem icon="radio" size={140} />}
-            title="No signals nearby"
-            message={`Nobody ${preposition} ${areaName} has shared a check in the last 30 days. That doesn't mean that every plant there is well.`}
+      ) : (
+        <ListGroup>
+          <ListRow
+            icon="cloud-offline-outline"
+            title="No saved signals"
+            subtitle="Signals for this area will load as soon as you are back online."
           />
-          {invitation}
-        </>
-      );
-  }
+        </ListGroup>
+      )}
+      <RegionMap content={content} areaTown={areaTown} unit={frame.unit} />
+    </>
+  );
 }

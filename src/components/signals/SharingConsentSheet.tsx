@@ -1,3 +1,4 @@
+import { useIsFocused, useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 
 import { AppText } from "@/components/ui/AppText";
@@ -16,6 +17,9 @@ export function SharingConsentSheet({
   isVisible,
   onClose,
 }: SharingConsentSheetProps): ReactElement {
+  const navigation = useNavigation();
+  // The sheet would cover the Privacy screen. It returns when the user does.
+  const isFocused = useIsFocused();
   const enableSharing = useEnableSharing();
 
   function acceptSharing(): void {
@@ -24,10 +28,9 @@ export function SharingConsentSheet({
   }
 
   return (
-    <Sheet title="Share anonymous signals?" isVisible={isVisible} onClose={onClose}>
+    <Sheet title="Share anonymous signals?" isVisible={isVisible && isFocused} onClose={onClose}>
       <AppText color="textSecondary">
-        From now on, each check that you save with a location sends one signal. It holds these four
-        things and nothing else.
+        From now on, each check that you save with a location sends one signal of four things.
       </AppText>
       <ListGroup>
         <ListRow icon="grid" title="The area" subtitle="Up to 5 km across, not your exact spot" />
@@ -36,9 +39,18 @@ export function SharingConsentSheet({
         <ListRow icon="dice" title="A random number" subtitle="So that it is counted only once" />
       </ListGroup>
       <AppText color="textSecondary">
-        <AppText variant="label">A signal can&apos;t be taken back.</AppText> It is stored with no
-        link to you, so deleting the check doesn&apos;t remove it. It expires after 30 days.
+        Other gardeners see only counts, but where few people share, they may work out which are
+        yours. Whoever runs the server can tell.{" "}
+        <AppText variant="label">A signal can&apos;t be taken back</AppText>, and expires after 30
+        days.
       </AppText>
+      <ListGroup>
+        <ListRow
+          icon="shield-checkmark"
+          title="More about privacy"
+          onPress={() => navigation.navigate("Privacy")}
+        />
+      </ListGroup>
       <Button label="Start sharing" onPress={acceptSharing} />
       <Button label="Not now" variant="text" size="small" onPress={onClose} />
     </Sheet>

@@ -2,15 +2,8 @@ import type { ReactElement } from "react";
 import Svg, { Path } from "react-native-svg";
 
 import { useTheme } from "@/contexts/ThemeContext";
-import { Severity } from "@/domain/severity";
-
-/** Circle, square, diamond and triangle, so that colour never carries a severity alone. */
-const SHAPE_PATHS: Record<Severity, string> = {
-  [Severity.Healthy]: "M6 1.6a4.4 4.4 0 1 0 0 8.8a4.4 4.4 0 1 0 0-8.8Z",
-  [Severity.Watch]: "M2.2 2.2h7.6v7.6H2.2Z",
-  [Severity.Treat]: "M6 1L11 6L6 11L1 6Z",
-  [Severity.Critical]: "M6 1.6L11 10.2H1Z",
-};
+import type { Severity } from "@/domain/severity";
+import { createMarkPath, MARK_STROKE_RATIO } from "@/domain/shapePaths";
 
 interface SeverityMarkProps {
   severity: Severity;
@@ -22,12 +15,12 @@ export function SeverityMark({ severity, size = 11, color }: SeverityMarkProps):
   const { severityColors } = useTheme();
   const fill = color ?? severityColors[severity].fill;
   return (
-    <Svg width={size} height={size} viewBox="0 0 12 12">
+    <Svg width={size} height={size}>
       <Path
-        d={SHAPE_PATHS[severity]}
+        d={createMarkPath(severity, { x: 0, y: 0, width: size, height: size })}
         fill={fill}
         stroke={fill}
-        strokeWidth={1.6}
+        strokeWidth={MARK_STROKE_RATIO * size}
         strokeLinejoin="round"
       />
     </Svg>

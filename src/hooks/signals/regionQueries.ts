@@ -1,23 +1,62 @@
-import { useQuery, type QueryClient, type UseQueryResult } from "@tanstack/react-query";
+import {
+  useQuery,
+  type QueryClient,
+  type QueryState,
+  type UseQueryResult,
+} from "@tanstack/react-query";
 
 import { useServices } from "@/contexts/ServicesContext";
-import { getCenterCell, getNeighborPrefixes } from "@/domain/cells";
-import type { RegionSnapshot } from "@/domain/regionSnapshot";
+import { getNeighborPrefixes } from "@/domain/cells";
+import { calculateDelayUntilUtcMidnight, type RegionSnapshot } from "@/domain/regionSnapshot";
+import { ApiError } from "@/services/api/apiError";
 
 interface FetchedSnapshot extends RegionSnapshot {
   /** False if the cache could not be written, as on a full disk. */
   isCached: boolean;
+  /** The query's `errorUpdateCount` at this response. react-query never resets it. */
+  earlierErrorCount: number;
 }
+
+type SnapshotState = Pick<QueryState<FetchedSnapshot>, "data" | "error" | "errorUpdateCount">;
+
+const INITIAL_RETRY_DELAY_MS = 2000;
+const MAX_RETRY_DELAY_MS = 60_000;
 
 function getSnapshotKey(geohashPrefix: string): string[] {
   return ["signals", "regions", geohashPrefix];
 }
 
-export function useCachedSnapshot(geohashPrefix: string): UseQueryResult<RegionSnapshot | null> {
+/** Unlike the query's status, this stays set while the next attempt runs. */
+export function countFailuresSinceSuccess({
+  data,
+  errorUpdateCount,
+}: {
+  data: FetchedSnapshot | undefined;
+  errorUpdateCount: number;
+}): number {
+  return errorUpdateCount - (data?.earlierErrorCount ?? 0);
+}
+
+/** After a failure this backs off. After a response, it waits for the server's periods to move. */
+export function calculateRefetchDelay(state: SnapshotState): number | false {
+  const failureCount = countFailuresSinceSuccess(state);
+  if (failureCount === 0) {
+    return state.data ? calculateDelayUntilUtcMidnight(state.data.fetchedAt) : false;
+  }
+  const requestedDelayMs = state.error instanceof ApiError ? state.error.retryAfterMs : null;
+  return (
+    requestedDelayMs ??
+    Math.min(INITIAL_RETRY_DELAY_MS * 2 ** (failureCount - 1), MAX_RETRY_DELAY_MS)
+  );
+}
+
+export function useCachedSnapshot(cell: string): UseQueryResult<RegionSnapshot | null> {
   const { regionCache } = useServices();
   return useQuery({
-    queryKey: ["signals", "cache", geohashPrefix],
-    queryFn: () => regionCache.findSnapshot(getCenterCell(geohashPrefix)),
+    queryKey: ["signals", "cache", cell],
+    queryFn: () => regionCache.findSnapshot(cell),
+    // Responses for other areas may cover `cell` by the next visit.
+    gcTime: 0,
   });
 }
 
@@ -28,10 +67,12 @@ export function useFetchedSnapshot(
   const { api, clock, regionCache, reportError } = useServices();
   return useQuery({
     queryKey: getSnapshotKey(geohashPrefix),
-    queryFn: async ({ signal }) => {
+    queryFn: async ({ client, queryKey, signal }) => {
       const generation = regionCache.getGeneration();
+      // Read before the request, so that a response which crosses midnight is not taken as newer.
+      const fetchedAt = clock.getTime();
       const groups = await api.getRegions(getNeighborPrefixes(geohashPrefix), signal);
-      const snapshot = { geohashPrefix, fetchedAt: clock.getTime(), groups };
+      const snapshot = { geohashPrefix, fetchedAt, groups };
       const isCached = await regionCache.saveSnapshot(snapshot, generation).then(
         () => true,
         (error: unknown) => {
@@ -39,9 +80,12 @@ export function useFetchedSnapshot(
           return false;
         },
       );
-      return { ...snapshot, isCached };
+      const earlierErrorCount = client.getQueryState(queryKey)?.errorUpdateCount ?? 0;
+      return { ...snapshot, isCached, earlierErrorCount };
     },
     enabled: isEnabled,
+    // With the `retry` option, a failure would stay hidden and Retry could not skip the wait.
+    refetchInterval: ({ state }) => calculateRefetchDelay(state),
   });
 }
 

@@ -3,29 +3,30 @@ import { useEffect, useState } from "react";
 
 import { useServices } from "@/contexts/ServicesContext";
 import { getNeighborPrefixes } from "@/domain/cells";
+import type { LiveStatus } from "@/services/api/liveRegions";
 
 import { refetchSnapshot } from "./regionQueries";
 
 /**
  * Holds a socket while `isEnabled`, and refetches the regions on each announced change.
- * Returns whether the socket is connected.
+ * Returns the status of the socket.
  */
-export function useLiveUpdates(geohashPrefix: string, isEnabled: boolean): boolean {
+export function useLiveUpdates(geohashPrefix: string, isEnabled: boolean): LiveStatus {
   const { api } = useServices();
   const queryClient = useQueryClient();
-  const [isConnected, setIsConnected] = useState(false);
+  const [status, setStatus] = useState<LiveStatus>("disconnected");
 
   useEffect(() => {
     if (!isEnabled) return;
     const unsubscribe = api.subscribeToRegions(getNeighborPrefixes(geohashPrefix), {
       onChange: () => void refetchSnapshot(queryClient, geohashPrefix),
-      onStatusChange: (status) => setIsConnected(status === "live"),
+      onStatusChange: setStatus,
     });
     return () => {
       unsubscribe();
-      setIsConnected(false);
+      setStatus("disconnected");
     };
   }, [api, queryClient, geohashPrefix, isEnabled]);
 
-  return isConnected;
+  return status;
 }

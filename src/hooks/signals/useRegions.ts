@@ -1,78 +1,90 @@
 import { useMemo, useState } from "react";
 
 import { useServices } from "@/contexts/ServicesContext";
-import { useToday } from "@/contexts/TodayContext";
+import { useToday, useUtcDayIndex } from "@/contexts/TodayContext";
 import { getCenterCell, getQueryPrefix, type Area } from "@/domain/cells";
 import { formatDayAndTime } from "@/domain/dates";
+import { createRegionReport, type RegionPeriod, type RegionReport } from "@/domain/regionReport";
 import type { ReferenceFrame } from "@/domain/regionText";
-import { listRegions, type Region } from "@/domain/regions";
+import type { Town } from "@/domain/towns";
 
-import { useCachedSnapshot, useFetchedSnapshot } from "./regionQueries";
+import { countFailuresSinceSuccess, useCachedSnapshot, useFetchedSnapshot } from "./regionQueries";
+import { useCellTown } from "./useCellName";
 import { useIsScreenVisible } from "./useIsScreenVisible";
 import { useLiveUpdates } from "./useLiveUpdates";
 import { useIsOnline } from "../device/useDeviceState";
 
-/** Why there are no regions to list. */
-export type EmptyCause = "loading" | "offline" | "error" | "noSignals";
+/** Why there is no report. */
+export type EmptyCause = "loading" | "offline" | "error";
+
+/** A fault to show above a report. */
+export type RegionFault = "fetchFailed" | "cacheWriteFailed" | "socketLimit";
 
 export interface RegionsView {
   frame: ReferenceFrame;
-  regions: Region[];
+  areaTown: Town | null;
+  report: RegionReport | null;
   emptyCause: EmptyCause;
-  /** A fault to report above a response that is still shown. */
-  fault: "fetchFailed" | "cacheWriteFailed" | null;
+  fault: RegionFault | null;
   subtitle: string;
-  isRefreshing: boolean;
+  isRefetching: boolean;
   refetchRegions: () => void;
 }
 
-/** Lists the regions around `area`, from the server if possible and otherwise from the cache. */
-export function useRegions(area: Area): RegionsView {
+/** Reports on the regions around `area`, from the server if possible and otherwise from the cache. */
+export function useRegions(area: Area, period: RegionPeriod): RegionsView {
   const { getDistanceUnit } = useServices();
   const today = useToday();
+  const todayIndex = useUtcDayIndex();
   const isOnline = useIsOnline();
   const isEnabled = useIsScreenVisible() && isOnline;
+  const centerCell = getCenterCell(area.geohash);
   const geohashPrefix = getQueryPrefix(area.geohash);
-  const cacheQuery = useCachedSnapshot(geohashPrefix);
+  const areaTown = useCellTown(centerCell, area);
+  const cacheQuery = useCachedSnapshot(centerCell);
   const serverQuery = useFetchedSnapshot(geohashPrefix, isEnabled);
-  const isConnected = useLiveUpdates(geohashPrefix, isEnabled);
-  const [isRefreshing, setIsRefreshing] = useState(false);
+  const liveStatus = useLiveUpdates(geohashPrefix, isEnabled);
+  const [isRefetching, setIsRefetching] = useState(false);
 
+  const hasFailed = isOnline && countFailuresSinceSuccess(serverQuery) > 0;
   const snapshot = serverQuery.data ?? cacheQuery.data;
-  const groups = snapshot?.groups;
-  const regions = useMemo(
-    () => (groups?.length ? listRegions(getCenterCell(area.geohash), groups) : []),
-    [area.geohash, groups],
+  const report = useMemo(
+    () => (snapshot ? createRegionReport(snapshot, centerCell, period, todayIndex) : null),
+    [snapshot, centerCell, period, todayIndex],
   );
 
   function getEmptyCause(): EmptyCause {
-    if (snapshot) return "noSignals";
     if (cacheQuery.isPending) return "loading";
     if (!isOnline) return "offline";
-    return serverQuery.isError ? "error" : "loading";
+    return hasFailed && !isRefetching ? "error" : "loading";
   }
 
-  function getFault(): RegionsView["fault"] {
-    if (snapshot && isOnline && serverQuery.isError) return "fetchFailed";
-    return serverQuery.data?.isCached === false ? "cacheWriteFailed" : null;
+  function getFault(): RegionFault | null {
+    if (report === null) return null;
+    if (hasFailed) return "fetchFailed";
+    if (serverQuery.data?.isCached === false) return "cacheWriteFailed";
+    return liveStatus === "socketLimit" ? "socketLimit" : null;
   }
 
   function getSubtitle(): string {
-    if (!snapshot) return "Last 30 days";
-    if (isConnected && serverQuery.isSuccess) return "Last 30 days · live";
-    return `Last updated ${formatDayAndTime(snapshot.fetchedAt, today)}`;
+    const areaText = `Around ${areaTown === undefined ? "…" : (areaTown?.name ?? area.geohash)}`;
+    if (report === null) return areaText;
+    const isLive = liveStatus === "live" && serverQuery.isSuccess && report.age === "current";
+    if (isLive) return `${areaText} · live`;
+    return `${areaText}\nLast updated ${formatDayAndTime(report.fetchedAt, today)}`;
   }
 
   return {
     frame: { area, unit: getDistanceUnit() },
-    regions,
+    areaTown: areaTown ?? null,
+    report,
     emptyCause: getEmptyCause(),
     fault: getFault(),
     subtitle: getSubtitle(),
-    isRefreshing,
+    isRefetching,
     refetchRegions: () => {
-      setIsRefreshing(true);
-      void serverQuery.refetch().finally(() => setIsRefreshing(false));
+      setIsRefetching(true);
+      void serverQuery.refetch().finally(() => setIsRefetching(false));
     },
   };
 }

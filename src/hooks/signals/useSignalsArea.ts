@@ -19,7 +19,7 @@ export interface SignalsArea {
   locationStatus: LocationStatus;
   /** Asks for the permission if necessary, and resolves to whether a fix arrived. */
   selectDeviceArea: () => Promise<boolean>;
-  selectTypedArea: (geohash: string) => void;
+  selectTypedArea: (area: Area) => void;
   /** Starts a new fix if the area follows the device. */
   refreshLocation: () => void;
   openSettings: () => void;
@@ -81,10 +81,10 @@ export function useSignalsArea(): SignalsArea {
     area,
     locationStatus: getLocationStatus(),
     selectDeviceArea: async () => (await permission.request()) === "granted" && requestFix(),
-    selectTypedArea: (geohash) => {
+    selectTypedArea: (typedArea) => {
       // A fix that arrives later must not replace the typed area.
       void queryClient.cancelQueries({ queryKey: LOCATION_KEY });
-      saveArea({ source: "typed", geohash });
+      saveArea(typedArea);
     },
     refreshLocation: () => {
       if (followsDevice) void requestFix();

@@ -59,7 +59,13 @@ const SECTIONS: FactSection[] = [
       {
         icon: "hourglass",
         title: "Signals, for 30 days",
-        subtitle: "They are stored with no link to you, so they can't be taken back.",
+        subtitle: "They don't carry your journal's code, and can't be taken back or erased.",
+      },
+      {
+        icon: "people-circle",
+        title: "A mark for each Treat or Critical signal, for a week",
+        subtitle:
+          "Your garden gets one of 32 marks in each area, so that an alert counts gardens and not repeated checks.",
       },
       {
         icon: "speedometer",
@@ -76,13 +82,19 @@ const SECTIONS: FactSection[] = [
         icon: "construct",
         title: "Whoever runs the server",
         subtitle:
-          "They can read your journal, and see your internet address and the areas that you look up. By comparing days and statuses, they could work out which signals are yours.",
+          "They can read your journal, and see your internet address and the areas that you look up. They can also tell exactly which signals are yours.",
       },
       {
         icon: "people",
         title: "Other gardeners",
         subtitle:
-          "Trefoil hides counts under 3, but someone with their own software can read them and watch them change. Where few people live, they might guess who checked.",
+          "They see counts for an area, never a name. Where few people share, the counts can be all yours, and a neighbour who subtracts their own can tell what you reported.",
+      },
+      {
+        icon: "code-slash",
+        title: "Someone with their own software",
+        subtitle:
+          "They can read counts under 3, see each signal arrive, and tell that a week's Treat and Critical signals probably came from one garden.",
       },
       {
         icon: "key",
@@ -104,7 +116,7 @@ export function PrivacyScreen(): ReactElement {
     <ScrollScreen header={<NavigationHeader title="Privacy" />}>
       <AppText>
         Trefoil has no account, no ads and no tracking. It never asks for your name, and it talks to
-        its own server only.
+        its own server only. On Android, your phone finds its position through Google Play services.
       </AppText>
       {SECTIONS.map(({ title, facts }) => (
         <Fragment key={title}>

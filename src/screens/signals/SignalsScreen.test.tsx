@@ -1,191 +1,199 @@
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { millisecondsInDay } from "date-fns/constants";
 import { RefreshControl } from "react-native";
 
-import { Severity } from "@/domain/severity";
-import { formatUtcDay } from "@/domain/signal";
 import type { LocationResult } from "@/services/platform/location";
-import { loadSettings } from "@/services/settings";
-import { FakeApi } from "@dev/fake-server/fakeApi";
-import { createDeferred } from "@test/deferred";
-import {
-  createFakePermission,
-  createFakePlatform,
-  type FakePlatform,
-} from "@test/fakes/fakePlatform";
-import {
-  createPhone,
-  enterText,
-  pressControl,
-  renderApp,
-  type PhoneFixture,
-} from "@test/renderApp";
-import { createFakeTransport } from "@test/sync/testPhone";
+import { createFakePermission, createFakePlatform } from "@test/fakes/fakePlatform";
+import storedValues from "@test/fixtures/signals-1.0.0.json";
+import { CENTER_CELL, createGroup, getOffsetCell } from "@test/regionFactories";
+import { createPhone, pressControl } from "@test/renderApp";
+import { createCachedPhone, createOnlinePhone, openSignals, rejectWrites } from "@test/signalSteps";
 
-const AREA_FIELD = "Or enter an area code (geohash)";
-const LONDON_FIX: LocationResult = {
-  type: "found",
-  coordinates: { lat: 51.5, lon: 0 },
-  accuracyMeters: 12,
-};
+const OUTBREAK = createGroup(
+  getOffsetCell({ east: 3 }),
+  [{ treat: 6, critical: 2 }, { watch: 2, treat: 1 }, { healthy: 2 }],
+  3,
+);
 
-afterEach(() => jest.restoreAllMocks());
-
-/** An offline phone whose cache holds the surroundings of u4pr. */
-async function createCachedPhone(overrides: Partial<FakePlatform> = {}) {
-  const phone = await createPhone(overrides);
-  await phone.services.regionCache.saveSnapshot({
-    geohashPrefix: "u4pr",
-    fetchedAt: Date.now(),
-    groups: [
-      { geohash5: "u4pru", healthy: 5, watch: 2, treat: 0, critical: 1 },
-      { geohash5: "u4prs", healthy: 0, watch: 0, treat: 0, critical: 2 },
-    ],
-  });
-  return phone;
-}
-
-/** An online phone whose server has three signals in u4pru. Its live socket never connects. */
-async function createOnlinePhone(overrides: Partial<FakePlatform> = {}) {
-  const api = new FakeApi();
-  const phone = await createPhone({ transport: createFakeTransport(api), ...overrides });
-  phone.platform.isOnline.setValue(true);
-
-  function addSignal() {
-    const day = formatUtcDay(Date.now());
-    const id = phone.platform.createId();
-    api.signals.addSignal({ id, geohash5: "u4pru", status: Severity.Healthy, day });
-  }
-  for (let index = 0; index < 3; index += 1) addSignal();
-  return { ...phone, addSignal };
-}
-
-function rejectWrites({ platform: { keyValueStore } }: PhoneFixture, rejectedKey: string) {
-  const { setItem } = keyValueStore;
-  keyValueStore.setItem = (key, value) =>
-    key === rejectedKey ? Promise.reject(new Error("disk full")) : setItem(key, value);
+function createFix(lat: number, lon: number): LocationResult {
+  return { type: "found", coordinates: { lat, lon }, accuracyMeters: 10 };
 }
 
 async function pullToRefresh() {
   await act(async () => fireEvent(screen.UNSAFE_getByType(RefreshControl), "refresh"));
 }
 
-async function openSignals(phone: PhoneFixture) {
-  await renderApp(phone);
-  await pressControl("Signals", "tab");
-}
+describe("the area", () => {
+  test("is stored at precision 5 once the permission is granted", async () => {
+    const locationPermission = createFakePermission("undetermined", "granted");
+    const phone = await createCachedPhone({ locationPermission });
+    await openSignals(phone);
 
-async function enterArea(text: string) {
-  await enterText(AREA_FIELD, text);
-  await pressControl("Show");
-}
+    await pressControl("Use my location");
 
-test("granting the permission shows the device's area and stores it at precision 5", async () => {
-  const locationPermission = createFakePermission("undetermined", "granted");
-  const phone = await createCachedPhone({ locationPermission });
-  await openSignals(phone);
+    expect(await screen.findByText("8 signals")).toBeOnTheScreen();
+    expect(await phone.services.regionCache.getArea()).toEqual({
+      source: "device",
+      geohash: "u4pru",
+    });
+  });
 
-  await pressControl("Use my location");
+  test("is the last one without a fix, and the screen says so", async () => {
+    const phone = await createCachedPhone({ findLocation: async () => ({ type: "noFix" }) });
+    await phone.services.regionCache.saveArea({ source: "device", geohash: "u4pru" });
 
-  expect(await screen.findByText("8 signals")).toBeOnTheScreen();
-  expect(await phone.services.regionCache.getArea()).toEqual({
-    source: "device",
-    geohash: "u4pru",
+    await openSignals(phone);
+
+    expect(await screen.findByText(/^Couldn't find your location\. Showing/)).toBeOnTheScreen();
+    expect(await screen.findByText("8 signals")).toBeOnTheScreen();
+  });
+
+  test("follows the device on a pull", async () => {
+    const findLocation = jest.fn(createFakePlatform().findLocation);
+    await openSignals(await createOnlinePhone({ findLocation }));
+    await screen.findByText("3 signals");
+    findLocation.mockResolvedValue(createFix(51.82, -1.29));
+
+    await pullToRefresh();
+
+    expect(await screen.findByText(/^Around Kidlington/)).toBeOnTheScreen();
   });
 });
 
-test("a cell under 3 opens without counts", async () => {
-  await openSignals(await createCachedPhone());
+describe("the alert", () => {
+  test("leads to the garden", async () => {
+    await openSignals(await createCachedPhone({}, [OUTBREAK]));
 
-  await pressControl("5 km south, u4prs, fewer than 3");
+    await pressControl(/^Trouble this week, 8\skm\seast\. .* Check my plants$/);
 
-  expect(screen.getByText(/^Counts under 3 stay hidden/)).toBeOnTheScreen();
-  expect(screen.queryByText("2 Critical")).toBeNull();
+    expect(await screen.findByRole("tab", { name: "Garden", selected: true })).toBeOnTheScreen();
+  });
+
+  test("is told to a screen reader on the cards that the map outlines", async () => {
+    await openSignals(await createCachedPhone({}, [OUTBREAK]));
+
+    expect(await screen.findByRole("button", { name: /outline$/ })).toHaveAccessibleName(
+      /^8 km east, .*13 signals/,
+    );
+  });
+
+  test("of yesterday's response is not called this week's", async () => {
+    await openSignals(await createCachedPhone({}, [OUTBREAK], Date.now() - millisecondsInDay));
+
+    await pressControl(/^8 km east/);
+
+    expect(await screen.findByText(/^Worse in the week to /)).toBeOnTheScreen();
+    expect(screen.queryByText(/this week/i)).toBeNull();
+  });
 });
 
-test("without a fix, the last area is shown and the screen says so", async () => {
-  const phone = await createCachedPhone({ findLocation: async () => ({ type: "noFix" }) });
-  await phone.services.regionCache.saveArea({ source: "device", geohash: "u4pru" });
+describe("counts", () => {
+  test("of 7 days replace those of 30 days", async () => {
+    await openSignals(await createCachedPhone({}, [OUTBREAK]));
+    await screen.findByText("13 signals");
 
-  await openSignals(phone);
+    await pressControl("7 days", "radio");
 
-  expect(await screen.findByText(/^Couldn't find your location\. Showing/)).toBeOnTheScreen();
-  expect(await screen.findByText("8 signals")).toBeOnTheScreen();
+    expect(await screen.findByText("8 signals")).toBeOnTheScreen();
+  });
+
+  test("of a week under 3 are hidden in a cell's sheet", async () => {
+    await openSignals(await createCachedPhone({}, [OUTBREAK]));
+
+    await pressControl(/^8 km east/);
+
+    expect(await screen.findAllByRole("img", { name: /, fewer than 3$/ })).toHaveLength(2);
+  });
+
+  test("under 3 share one line, which opens", async () => {
+    await openSignals(await createCachedPhone());
+
+    await pressControl("1 area with fewer than 3 signals");
+    await pressControl("5 km south, Near Skagen, fewer than 3");
+
+    expect(await screen.findByText(/^Counts under 3 stay hidden/)).toBeOnTheScreen();
+  });
+
+  test("are loaded again on a pull", async () => {
+    const phone = await createOnlinePhone();
+    await openSignals(phone);
+    await screen.findByText("3 signals");
+    phone.api.signals.addSignals({ geohash5: CENTER_CELL, counts: [1, 0, 0, 0] });
+
+    await pullToRefresh();
+
+    expect(await screen.findByText("4 signals")).toBeOnTheScreen();
+  });
 });
 
-test("a typed area is remembered, and never shows another area's cache", async () => {
-  const phone = await createCachedPhone();
-  await openSignals(phone);
-  await pressControl("Choose an area");
-  await enterArea("GCPVJ");
-  await screen.findByText("No saved signals");
-  screen.unmount();
+describe("offline", () => {
+  test("the cache answers after a move across a prefix border", async () => {
+    await openSignals(
+      await createCachedPhone({ findLocation: async () => createFix(57.66, 10.41) }),
+    );
 
-  await openSignals(phone);
+    expect(
+      await screen.findByRole("button", { name: /^5 km south, .*8 signals/ }),
+    ).toBeOnTheScreen();
+  });
 
-  expect(await screen.findByText(/^Signals for gcpvj will load/)).toBeOnTheScreen();
-  expect(screen.queryByText("8 signals")).toBeNull();
+  test("a response that 1.0.0 cached shows its counts and nothing about weeks", async () => {
+    const phone = await createPhone();
+    for (const [key, json] of Object.entries(storedValues)) {
+      await phone.platform.keyValueStore.setItem(key, json);
+    }
+    await openSignals(phone);
+
+    await pressControl(/^6 km north-east, .*14 signals/);
+
+    expect(await screen.findByText(/^30 days to /)).toBeOnTheScreen();
+    expect(screen.queryByText(/week|7 days/i)).toBeNull();
+  });
 });
 
-test("a late fix does not replace a typed area", async () => {
-  const fix = createDeferred<LocationResult>();
-  const phone = await createCachedPhone({ findLocation: () => fix.promise });
-  await openSignals(phone);
-  await screen.findByText("Finding your area");
-  await enterArea("u4pru");
-  await screen.findByText("8 signals");
+describe("the connection", () => {
+  test("shows the time of the counts until the socket connects", async () => {
+    await openSignals(await createOnlinePhone());
+    await screen.findByText("3 signals");
 
-  await act(async () => fix.resolve(LONDON_FIX));
+    expect(screen.getByText(/Last updated today/)).toBeOnTheScreen();
+  });
 
-  expect(await phone.services.regionCache.getArea()).toEqual({ source: "typed", geohash: "u4pru" });
-});
+  test("recovers by itself from one failed live refetch", async () => {
+    const phone = await createOnlinePhone();
+    await openSignals(phone);
+    await screen.findByText("3 signals");
+    phone.setResponseStatus(503);
+    phone.platform.sockets.at(-1)?.onMessage('{"type":"regionsChanged"}');
+    await screen.findByText(/^Couldn't load signals/);
 
-test("accepting the invitation turns sharing on and removes the invitation", async () => {
-  await openSignals(await createCachedPhone());
-  await pressControl(/^Help gardeners near you/);
+    phone.setResponseStatus(null);
 
-  await pressControl("Start sharing");
+    expect(await screen.findByText("Around Skagen · live")).toBeOnTheScreen();
+  });
 
-  expect(await screen.findByText("Sharing is on for your next checks")).toBeOnTheScreen();
-  expect(screen.queryByText("Help gardeners near you")).toBeNull();
-});
+  test("is tried again on Retry", async () => {
+    const phone = await createOnlinePhone();
+    // The wait that a 429 asks for outlasts the test, so only Retry can load the counts.
+    phone.setResponseStatus(429);
+    await openSignals(phone);
+    await screen.findByText("Couldn't load signals");
+    phone.setResponseStatus(null);
 
-test("declining the invitation leaves sharing off", async () => {
-  const phone = await createCachedPhone();
-  await openSignals(phone);
-  await pressControl(/^Help gardeners near you/);
+    await pressControl("Retry");
 
-  await pressControl("Not now");
+    expect(await screen.findByText("3 signals")).toBeOnTheScreen();
+  });
 
-  expect((await loadSettings(phone.platform)).getState().shareSignals).toBe(false);
-});
+  test("names the socket limit", async () => {
+    const phone = await createOnlinePhone();
+    await openSignals(phone);
+    await waitFor(() => expect(phone.platform.sockets).toHaveLength(1));
 
-test("pulling down loads the current counts", async () => {
-  const phone = await createOnlinePhone();
-  await openSignals(phone);
-  await screen.findByText("3 signals");
-  phone.addSignal();
+    phone.platform.sockets[0]?.onClose({ code: 1013, reason: "Too many sockets" });
 
-  await pullToRefresh();
-
-  expect(await screen.findByText("4 signals")).toBeOnTheScreen();
-});
-
-test("pulling down follows the device to its new area", async () => {
-  const findLocation = jest.fn(createFakePlatform().findLocation);
-  await openSignals(await createOnlinePhone({ findLocation }));
-  await screen.findByText("3 signals");
-  findLocation.mockResolvedValue(LONDON_FIX);
-
-  await pullToRefresh();
-
-  expect(await screen.findByText("No signals nearby")).toBeOnTheScreen();
-});
-
-test("counts show their time while the live socket is not connected", async () => {
-  await openSignals(await createOnlinePhone());
-  await screen.findByText("3 signals");
-
-  expect(screen.getByText(/^Last updated today/)).toBeOnTheScreen();
+    expect(await screen.findByText(/^Live updates are paused/)).toBeOnTheScreen();
+  });
 });
 
 test.each([
@@ -197,27 +205,6 @@ test.each([
 
   await openSignals(phone);
 
-  expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
+  expect(await screen.findByText(expectedMessage, { exact: false })).toBeOnTheScreen();
   expect(await screen.findByText("3 signals")).toBeOnTheScreen();
-});
-
-test("a failed write of the consent is reported, and the invitation stays", async () => {
-  const phone = await createCachedPhone();
-  await openSignals(phone);
-  await pressControl(/^Help gardeners near you/);
-  rejectWrites(phone, "settings");
-
-  await pressControl("Start sharing");
-
-  expect(await screen.findByText("Couldn't turn sharing on. Try again.")).toBeOnTheScreen();
-  expect(screen.getByText("Help gardeners near you")).toBeOnTheScreen();
-});
-
-test("an empty three-character area makes no claim about its neighbours", async () => {
-  const phone = await createOnlinePhone();
-  await phone.services.regionCache.saveArea({ source: "typed", geohash: "gcp" });
-
-  await openSignals(phone);
-
-  expect(await screen.findByText(/^Nobody in gcp has shared/)).toBeOnTheScreen();
 });

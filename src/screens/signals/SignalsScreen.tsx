@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 
-import { AreaPicker } from "@/components/signals/AreaPicker";
+import { LocationCard } from "@/components/signals/LocationCard";
 import { RegionList } from "@/components/signals/RegionList";
 import { RegionSkeleton } from "@/components/signals/RegionPlaceholder";
 import { Screen } from "@/components/ui/Screen";
@@ -22,7 +22,15 @@ export function SignalsScreen(): ReactElement {
   return (
     <ScrollScreen>
       <TitleHeader title="Regional signals" subtitle="Anonymous checks from the last 30 days" />
-      {isLoading ? <RegionSkeleton /> : <AreaPicker signalsArea={signalsArea} />}
+      {isLoading ? (
+        <RegionSkeleton />
+      ) : (
+        <LocationCard
+          status={signalsArea.locationStatus}
+          onLocate={() => void signalsArea.selectDeviceArea()}
+          onOpenSettings={signalsArea.openSettings}
+        />
+      )}
     </ScrollScreen>
   );
 }
