@@ -1,13 +1,20 @@
-import { DeviceEventEmitter, NativeModules } from "react-native";
+import { DeviceEventEmitter, TurboModuleRegistry, type TurboModule } from "react-native";
 
 import { openWebSocket } from "./socket";
 
 // React Native's own WebSocket class runs here, on the mock of its native module.
 Object.assign(globalThis, {
-  WebSocket: jest.requireActual("react-native/Libraries/WebSocket/WebSocket").default,
+  WebSocket: jest.requireActual<{ default: unknown }>("react-native/Libraries/WebSocket/WebSocket")
+    .default,
 });
 
-const nativeModule = NativeModules.WebSocketModule;
+interface MockSocketModule extends TurboModule {
+  connect: jest.Mock<void, [url: string, protocols: unknown, options: unknown, id: number]>;
+  send: jest.Mock;
+  close: jest.Mock;
+}
+
+const nativeModule = TurboModuleRegistry.getEnforcing<MockSocketModule>("WebSocketModule");
 const onMessage = jest.fn();
 const onClose = jest.fn();
 
@@ -20,7 +27,7 @@ function openSocket() {
     onMessage,
     onClose,
   });
-  const id = nativeModule.connect.mock.calls[0][3];
+  const id = nativeModule.connect.mock.lastCall?.[3];
   const emitEvent = (name: string, fields = {}) => DeviceEventEmitter.emit(name, { id, ...fields });
   return { closeSocket, emitEvent };
 }
@@ -61,5 +68,6 @@ test("a closed socket calls no listener", () => {
   emitEvent("websocketMessage", { type: "text", data: "late" });
   emitEvent("websocketClosed", { code: 1000, reason: "" });
 
-  expect([...onMessage.mock.calls, ...onClose.mock.calls]).toEqual([]);
+  expect(onMessage).not.toHaveBeenCalled();
+  expect(onClose).not.toHaveBeenCalled();
 });
