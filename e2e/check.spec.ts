@@ -164,3 +164,45 @@ test("a reload during the compression loses no photo of a saved check", async ({
 
   await expect.poll(() => listStoredPhotos(page)).toEqual(THREE_COMPRESSED_PHOTOS);
 });
+
+test("two taps on the last Next, 200 ms apart, stop at the review", async ({ page, launchApp }) => {
+  await page.clock.install();
+  await launchApp({ garden: GARDEN, skipsTransitions: false });
+  await openPlant(page, "Basil");
+  for (const name of ["Start check", "All three look healthy", "Back"])
+    await pressButton(page, name);
+  const nextButton = page.getByRole("button", { name: "Next" });
+  await nextButton.hover();
+  await page.clock.pauseAt(await page.evaluate(() => Date.now() + 10_000));
+
+  // The pointer rests on the centre of Next, which Save covers on the review.
+  for (let tapCount = 0; tapCount < 2; tapCount += 1) {
+    await page.mouse.down();
+    await page.mouse.up();
+    await page.clock.runFor(200);
+  }
+  await page.clock.resume();
+
+  await pressButton(page, "Cancel");
+  await expect(page.getByText("Discard this check?")).toBeVisible();
+});
+
+test("a yellow leaf with webbing leads to causes and first steps, offline", async ({
+  page,
+  context,
+  launchApp,
+}) => {
+  await launchApp({ garden: GARDEN });
+  await openPlant(page, "Basil");
+  await context.setOffline(true);
+  await pressButton(page, "Start check");
+  await rateLeaves(page, ["Critical", "Healthy", "Healthy"]);
+  for (const name of ["Yellowing", "Webbing"]) await page.getByRole("checkbox", { name }).click();
+  await pressButton(page, "Save");
+
+  await page.getByRole("tab", { name: "Care plan" }).click();
+
+  await expect(page.getByRole("button", { name: /^(Yellowing|Webbing).*first steps/ })).toHaveCount(
+    2,
+  );
+});
