@@ -1,10 +1,7 @@
 import type { ReactElement } from "react";
 
 import { ListGroup, ListRow } from "@/components/ui/ListRow";
-import { useToday } from "@/contexts/TodayContext";
 import type { CheckDraft } from "@/domain/checkDraft";
-import { formatDayAndTime } from "@/domain/dates";
-import { capitalizeText } from "@/domain/text";
 import { useSetting } from "@/hooks/app/useSettings";
 
 import { LocationRow } from "./LocationRow";
@@ -15,21 +12,16 @@ interface ReviewFactsProps {
   onRemoveLocation: () => void;
 }
 
-/** The location and the time that the check will have, and whether it will send a signal. */
+/** The location that the check will have, and whether it will send a signal. */
 export function ReviewFacts({
   draft,
   onAddLocation,
   onRemoveLocation,
 }: ReviewFactsProps): ReactElement {
-  const today = useToday();
   const shareSignals = useSetting("shareSignals");
   return (
     <ListGroup>
       <LocationRow location={draft.location} onAdd={onAddLocation} onRemove={onRemoveLocation} />
-      <ListRow
-        icon="time-outline"
-        title={capitalizeText(formatDayAndTime(draft.checkedAt, today))}
-      />
       {shareSignals && draft.location.type === "found" && (
         <ListRow
           icon="radio-outline"

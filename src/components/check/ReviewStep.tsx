@@ -1,9 +1,8 @@
-import { useRef, type ReactElement } from "react";
+import { useRef, useState, type ReactElement } from "react";
 import { StyleSheet, View, type TextInput } from "react-native";
 
 import { CheckResultCard } from "@/components/journal/CheckResultCard";
 import { Button } from "@/components/ui/Button";
-import { NavigationHeader } from "@/components/ui/NavigationHeader";
 import { ScrollScreen } from "@/components/ui/ScrollScreen";
 import { TextField } from "@/components/ui/TextField";
 import { PRIMARY_BUTTON_HEIGHT, SPACING } from "@/constants/layout";
@@ -14,12 +13,11 @@ import { checkNoteSchema, getValidationMessage, MAX_LENGTHS } from "@/domain/val
 import type { CheckFlow } from "@/hooks/check/useCheckFlow";
 import { useSaveCheck } from "@/hooks/check/useSaveCheck";
 
-import { ReviewTiles } from "./ReviewTiles";
-import { PlantCaption } from "./PlantCaption";
 import { ReviewFacts } from "./ReviewFacts";
+import { ReviewHeader } from "./ReviewHeader";
+import { ReviewTiles } from "./ReviewTiles";
 import { StorageNotices } from "./StorageNotices";
 import { SymptomPicker } from "./SymptomPicker";
-import { formatStepTitle } from "./leafText";
 
 interface ReviewStepProps {
   flow: CheckFlow;
@@ -41,12 +39,9 @@ export function ReviewStep({
   const { saveCheck, isSaving } = useSaveCheck(flow, onSaved);
   const noteInput = useRef<TextInput>(null);
   const noteError = getValidationMessage(checkNoteSchema, draft.note);
-  const { latestCheck } = plant;
-  const previousCheck = latestCheck && latestCheck.checkedAt < draft.checkedAt ? latestCheck : null;
+  // Saving makes this check the latest, while the step is still on screen.
+  const [previousStatus] = useState(plant.latestCheck?.status ?? null);
 
-  const header = (
-    <NavigationHeader title={formatStepTitle(draft)} subtitle={<PlantCaption plant={plant} />} />
-  );
   const footer = (
     <View style={styles.actions}>
       <Button label="Cancel" variant="secondary" onPress={onCancel} style={styles.cancel} />
@@ -61,11 +56,8 @@ export function ReviewStep({
   );
 
   return (
-    <ScrollScreen header={header} footer={footer}>
-      <CheckResultCard
-        leaves={getDraftSeverities(draft)}
-        previousStatus={previousCheck?.status ?? null}
-      />
+    <ScrollScreen header={<ReviewHeader draft={draft} plant={plant} />} footer={footer}>
+      <CheckResultCard leaves={getDraftSeverities(draft)} previousStatus={previousStatus} />
       <ReviewTiles
         leaves={draft.leaves}
         onSelect={(leafIndex) => flow.editDraft({ type: "leafChangeStarted", leafIndex })}

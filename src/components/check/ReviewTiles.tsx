@@ -67,11 +67,12 @@ function ReviewTile({
         />
         <View style={styles.stackedText}>
           <AppText variant="caption" color="textSecondary">
-            {`Leaf ${leafIndex}${photoSuffix}`}
+            Leaf {leafIndex}
+            {uri === null && "\nNo photo"}
           </AppText>
           <SeverityBadge severity={severity} />
         </View>
-        <Icon name="pencil" color={colors.primary} size={24} />
+        <Icon name="create-outline" color={colors.primary} size={24} />
       </PressableCard>
     );
   }
@@ -94,7 +95,7 @@ function ReviewTile({
         <SeverityBadge severity={severity} isDense={isCompact} />
       </View>
       <View style={[styles.pencil, { backgroundColor: colors.primaryContainer }]}>
-        <Icon name="pencil" color={colors.onPrimaryContainer} size={13} />
+        <Icon name="create-outline" color={colors.onPrimaryContainer} size={15} />
       </View>
     </PressableCard>
   );
@@ -107,7 +108,7 @@ const styles = StyleSheet.create({
   photo: { aspectRatio: 1, borderRadius: RADII.input },
   placeholder: { alignItems: "center", gap: 2, paddingBottom: 30 },
   badge: { position: "absolute", left: 0, right: 0, bottom: 6, alignItems: "center" },
-  pencil: { position: "absolute", top: 5, right: 5, padding: 5, borderRadius: RADII.pill },
+  pencil: { position: "absolute", top: 5, right: 5, padding: 4, borderRadius: RADII.pill },
   stackedTile: {
     flexDirection: "row",
     alignItems: "center",

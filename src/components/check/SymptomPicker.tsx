@@ -10,6 +10,7 @@ import { useTheme } from "@/contexts/ThemeContext";
 import { SYMPTOM_LABELS } from "@/domain/symptomLabels";
 import { SYMPTOMS, type Symptom } from "@/domain/symptoms";
 import { useHaptics } from "@/hooks/device/useHaptics";
+import { useIsCompact } from "@/hooks/ui/useIsCompact";
 
 /** In a narrower window, at the current text size, a label would not fit one of four columns. */
 const MIN_FOUR_COLUMN_WIDTH = 320;
@@ -22,6 +23,7 @@ interface SymptomPickerProps {
 export function SymptomPicker({ symptoms, onToggle }: SymptomPickerProps): ReactElement {
   const { colors } = useTheme();
   const haptics = useHaptics();
+  const isCompact = useIsCompact();
   const { width, fontScale } = useWindowDimensions();
   const flexBasis = width / fontScale < MIN_FOUR_COLUMN_WIDTH ? "40%" : "20%";
   return (
@@ -52,7 +54,7 @@ export function SymptomPicker({ symptoms, onToggle }: SymptomPickerProps): React
               ]}
             >
               <SymptomDrawing symptom={symptom} size={48} />
-              <View style={styles.label}>
+              <View style={[styles.label, isCompact && styles.compactLabel]}>
                 <AppText
                   variant="micro"
                   color={isSelected ? "onPrimaryContainer" : "text"}
@@ -84,6 +86,7 @@ const styles = StyleSheet.create({
     borderWidth: 2,
     borderRadius: RADII.input,
   },
-  label: { flexGrow: 1, justifyContent: "center", minHeight: 30 },
+  label: { flexGrow: 1, justifyContent: "center", minHeight: 30, paddingHorizontal: 6 },
+  compactLabel: { paddingHorizontal: 2 },
   checkmark: { position: "absolute", top: 2, right: 2 },
 });

@@ -1,0 +1,30 @@
+import type { ReactElement } from "react";
+
+import { AppText } from "@/components/ui/AppText";
+import { NavigationHeader } from "@/components/ui/NavigationHeader";
+import { useToday } from "@/contexts/TodayContext";
+import type { CheckDraft } from "@/domain/checkDraft";
+import { formatDayAndTime } from "@/domain/dates";
+import type { NamedPlant } from "@/domain/plantLabel";
+import { capitalizeText } from "@/domain/text";
+
+import { PlantCaption } from "./PlantCaption";
+import { formatStepTitle } from "./leafText";
+
+interface ReviewHeaderProps {
+  draft: CheckDraft;
+  plant: NamedPlant;
+}
+
+export function ReviewHeader({ draft, plant }: ReviewHeaderProps): ReactElement {
+  const today = useToday();
+  const subtitle = (
+    <>
+      <PlantCaption plant={plant} />
+      <AppText variant="caption" color="textSecondary" isCentered>
+        {capitalizeText(formatDayAndTime(draft.checkedAt, today))}
+      </AppText>
+    </>
+  );
+  return <NavigationHeader title={formatStepTitle(draft)} subtitle={subtitle} />;
+}
