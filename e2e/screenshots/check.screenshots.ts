@@ -261,8 +261,9 @@ test("database failures and a deleted plant", async ({ page, launchApp, capture 
 
   await page.getByLabel("Field note").fill("Brown rings on the middle leaves, after rain.");
   await executeSql("PRAGMA query_only = OFF; UPDATE plants SET deleted_at = updated_at");
-  await pressButton(page, "Cancel");
-  await pressButton(page, "Keep it");
+  // On reconnection, sync refetches the plant.
+  await page.context().setOffline(true);
+  await page.context().setOffline(false);
   await expect(page.getByText("This plant was deleted")).toBeVisible();
   await capture("check-plant-deleted");
 });

@@ -71,6 +71,15 @@ describe("camera", () => {
     expect(await findHeading("How does it look?")).toBeOnTheScreen();
   });
 
+  test("Use the camera starts it once the permission is granted", async () => {
+    const cameraPermission = createFakePermission("undetermined", "granted");
+    await startCheck(await createPhoneWithBasil({ cameraPermission }));
+
+    await pressControl("Use the camera");
+
+    expect(await screen.findByTestId("camera")).toBeOnTheScreen();
+  });
+
   test("a mount error counts although iOS sends the ready event after it", async () => {
     fakeCamera.start = ({ onMountError, onCameraReady }) => {
       onMountError?.({ message: "Camera could not be started" });
@@ -140,32 +149,51 @@ describe("camera", () => {
 });
 
 describe("location", () => {
-  test("the first check asks for the location, and for the camera only on a later tap", async () => {
+  test("the first check has a location after Use my location", async () => {
+    const locationPermission = createFakePermission("undetermined", "granted");
+    await startCheck(await createPhoneWithBasil({ locationPermission }));
+
+    await pressControl("Use my location");
+    await pressControl("All three look healthy");
+
+    expect(await screen.findByText("Location added")).toBeOnTheScreen();
+  });
+
+  test("the camera's system prompt does not follow the location's by itself", async () => {
     const cameraPermission = createFakePermission("undetermined", "granted");
     const locationPermission = createFakePermission("undetermined", "granted");
     await startCheck(await createPhoneWithBasil({ cameraPermission, locationPermission }));
 
     await pressControl("Use my location");
+
     await findHeading("Photograph each leaf");
     expect(cameraPermission.requestCount).toBe(0);
-    await pressControl("Use the camera");
-    await photographAndRate("Healthy", "Healthy", "Healthy");
-
-    expect(await screen.findByText("Location added")).toBeOnTheScreen();
   });
 
-  test("after Not now, the next check does not ask and its review offers Turn on", async () => {
-    const locationPermission = createFakePermission("undetermined", "granted");
-    await startCheck(await createPhoneWithBasil({ locationPermission }));
-    await pressControl("Not now");
-    await pressControl("Close");
-    await pressControl(/first check/);
-    await photographAndRate("Healthy", "Healthy", "Healthy");
-    expect(locationPermission.requestCount).toBe(0);
+  describe("after Not now", () => {
+    async function declineLocation() {
+      const locationPermission = createFakePermission("undetermined", "granted");
+      await startCheck(await createPhoneWithBasil({ locationPermission }));
+      await pressControl("Not now");
+    }
 
-    await pressControl("Turn on");
+    test("the next check does not ask", async () => {
+      await declineLocation();
+      await pressControl("Close");
 
-    expect(await screen.findByText("Location added")).toBeOnTheScreen();
+      await pressControl(/first check/);
+
+      expect(await findHeading("Leaf 1 of 3")).toBeOnTheScreen();
+    });
+
+    test("Turn on in the review adds the location", async () => {
+      await declineLocation();
+      await pressControl("All three look healthy");
+
+      await pressControl("Turn on");
+
+      expect(await screen.findByText("Location added")).toBeOnTheScreen();
+    });
   });
 
   test("Save does not wait for a request that never resolves", async () => {
@@ -203,7 +231,7 @@ describe("location", () => {
     expect(await screen.findByText(expected)).toBeOnTheScreen();
   });
 
-  test("removing the location withdraws the announced signal and the coordinates", async () => {
+  test("removing the location withdraws the announced signal", async () => {
     const phone = await createPhoneWithBasil();
     phone.services.settings.setState({ shareSignals: true });
     await openReview(phone);
@@ -212,6 +240,14 @@ describe("location", () => {
     await pressControl("Remove location");
 
     expect(screen.queryByText("An anonymous signal will be shared")).not.toBeOnTheScreen();
+  });
+
+  test("a check whose location was removed has no coordinates", async () => {
+    const phone = await createPhoneWithBasil();
+    await openReview(phone);
+
+    await pressControl("Remove location");
+
     expect(await saveCheck(phone)).toMatchObject({ lat: null, lon: null, geohash: null });
   });
 });

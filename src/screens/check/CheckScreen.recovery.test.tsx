@@ -114,7 +114,7 @@ describe("after the app is killed on leaf 2", () => {
     expect(screen.getByRole("radio", { name: /^Treat/ })).toBeChecked();
   });
 
-  test("Discard removes the banner and the photos", async () => {
+  test("Discard deletes the photos", async () => {
     const phone = await relaunchWithDraft();
 
     await pressControl("Discard the check of Basil");
