@@ -7,6 +7,7 @@ import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
 import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
 
+import { OperationBlocker } from "@/components/notices/OperationBlocker";
 import { ConfirmProvider } from "@/components/ui/ConfirmProvider";
 import { ToastHost } from "@/components/ui/ToastHost";
 import { FONT_ASSETS } from "@/constants/fonts";
@@ -74,7 +75,9 @@ function AppContent(): ReactElement {
       >
         <TodayProvider>
           <ConfirmProvider>
-            <AppNavigator />
+            <OperationBlocker>
+              <AppNavigator />
+            </OperationBlocker>
           </ConfirmProvider>
         </TodayProvider>
       </ErrorBoundary>

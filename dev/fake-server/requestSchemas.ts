@@ -22,7 +22,7 @@ import type {
   RecordBatchInput,
   SignalRecord,
 } from "@/services/api/apiTypes";
-import { MAX_BATCH_SIZE } from "@/services/api/endpoints";
+import { MAX_TRANSFER_SIZE } from "@/domain/transferSize";
 
 const DATE_TIME = /^\d{4}-\d\d-\d\dT\d\d:\d\d:\d\d(\.\d+)?(Z|[+-]\d\d:\d\d)$/;
 const MAX_TIME = Date.UTC(9001, 0);
@@ -126,13 +126,13 @@ export const batchSchema: ObjectSchema<RecordBatchInput> = object({
   careNotes: array(careNoteSchema).required(),
 }).test(
   "size",
-  `a batch must have at most ${MAX_BATCH_SIZE} records`,
-  (batch) => Object.values(batch).flat().length <= MAX_BATCH_SIZE,
+  `a batch must have at most ${MAX_TRANSFER_SIZE} records`,
+  (batch) => Object.values(batch).flat().length <= MAX_TRANSFER_SIZE,
 );
 
 export const changesQuerySchema = object({
   cursor: number().integer().min(0).default(0),
-  limit: number().integer().min(1).max(MAX_BATCH_SIZE).default(MAX_BATCH_SIZE),
+  limit: number().integer().min(1).max(MAX_TRANSFER_SIZE).default(MAX_TRANSFER_SIZE),
 });
 
 export const signalSchema: ObjectSchema<SignalRecord> = object({

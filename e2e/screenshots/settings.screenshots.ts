@@ -6,10 +6,12 @@ import type { PlantSeed } from "@dev/demo/plantSeed";
 import type { FakeServer } from "@dev/fake-server/startFakeServer";
 
 import { pressButton } from "../support/checkSteps";
+import { openPlant } from "../support/journalSteps";
 import { expect, test } from "../support/screenshotTest";
 import {
   eraseAllData,
   openMainTab,
+  readRecoveryCode,
   submitRecoveryCode,
   waitUntilSynced,
 } from "../support/settingsSteps";
@@ -88,7 +90,9 @@ test("pending changes and recovery code", async ({ page, fakeServer, launchApp, 
 });
 
 test("failed changes", async ({ page, launchApp, capture }) => {
-  await page.route(/\/(checks|care-notes)\//, (route) => route.fulfill({ status: 422, json: {} }));
+  await page.route(/\/(checks|care-notes)\//, (route) =>
+    route.fulfill({ status: 422, json: { detail: "injected fault" } }),
+  );
   const basil = { ...createPlantSeed("Basil", 1), careNotes: [{ daysAgo: 1, text: "Fed" }] };
   await launchApp({ garden: [basil, createPlantSeed(LONG_NAME, 2)] });
   await openMainTab(page, "Settings");
@@ -123,8 +127,15 @@ test("restore", async ({ page, fakeServer, launchApp, capture }) => {
 
   await pressButton(page, "Go to my garden");
   await openMainTab(page, "Settings");
-  await expect(page.getByText("their backup was turned on")).toBeVisible();
+  await expect(page.getByText("Off, but the server has some")).toBeVisible();
   await capture("settings-restored-locations");
+
+  fakeServer.setFaults({ status: 503 });
+  await pressButton(page, "Remove them");
+  await capture("settings-remove-locations");
+  await pressButton(page, "Remove locations");
+  await expect(page.getByText("Removing… The server had a problem")).toBeVisible();
+  await capture("settings-removing-locations");
 });
 
 test("interrupted restore", async ({ page, fakeServer, launchApp, capture }) => {
@@ -136,7 +147,81 @@ test("interrupted restore", async ({ page, fakeServer, launchApp, capture }) => 
   await expect(page.getByText("Bringing your journal back")).toBeVisible();
   await capture("restore-progress");
 
-  await expect(page.getByText("The rest is on its way")).toBeVisible({ timeout: 30_000 });
-  await expect(page.getByText("their backup was turned on")).toBeVisible();
+  const getTitle = () => page.getByText("Restore not finished").filter({ visible: true });
+  await page.route("**/sync/changes?cursor=500*", (route) => route.abort());
+  await expect(getTitle()).toBeVisible({ timeout: 30_000 });
   await capture("restore-interrupted");
+
+  await pressButton(page, "Go to my garden");
+  await capture("garden-unfinished-restore");
+  await openMainTab(page, "Settings");
+  await capture("settings-unfinished-restore");
+});
+
+test("merge", async ({ page, fakeServer, launchApp, capture }) => {
+  await launchApp({ garden: [createPlantSeed("Mint", 3)] });
+  await waitUntilSynced(page);
+  await pressButton(page, "Restore a journal");
+  await submitRecoveryCode(page, storeJournal(fakeServer, 1));
+  await expect(page.getByText("Merge the two journals?")).toBeVisible();
+  await capture("restore-merge");
+});
+
+test("erase with an unknown result", async ({ page, launchApp, capture }) => {
+  await launchApp({ garden: [createPlantSeed("Basil", 1)] });
+  await waitUntilSynced(page);
+  await stallRequests(page, "**/auth/device");
+  await eraseAllData(page);
+  await expect(page.getByText("Erasing your data")).toBeVisible();
+  await capture("settings-erasing");
+
+  await page.reload();
+  await openMainTab(page, "Settings");
+  await expect(page.getByText("Sync is paused")).toBeVisible();
+  await capture("settings-erase-unknown");
+});
+
+test("another phone's changes", async ({ page, context, browser, launchApp, capture }) => {
+  const basil = { ...createPlantSeed("Basil", 1), careNotes: [{ daysAgo: 1, text: "Sprayed" }] };
+  await launchApp({ garden: [basil] });
+  await waitUntilSynced(page);
+  const otherPage = await browser.newPage();
+  await launchApp({}, otherPage);
+  await pressButton(otherPage, "I have a recovery code");
+  await submitRecoveryCode(otherPage, await readRecoveryCode(page));
+  await pressButton(otherPage, "Go to my garden");
+
+  await context.setOffline(true);
+  await openMainTab(page, "Garden");
+  await openPlant(page, "Basil");
+  await page.getByRole("tab", { name: "Care plan" }).click();
+  await page.getByRole("button", { name: /^Edit note/ }).click();
+  await page.getByRole("textbox").fill("Sprayed with soap, under the leaves too");
+  await pressButton(page, "Save");
+  await pressButton(page, "Back");
+  await openPlant(otherPage, "Basil");
+  for (const name of ["Edit plant", "Delete plant", "Delete"]) await pressButton(otherPage, name);
+  await waitUntilSynced(otherPage);
+  await otherPage.close();
+
+  await context.setOffline(false);
+  await expect(page.getByText("Basil is back")).toBeVisible();
+  await capture("garden-plant-revived");
+
+  await openPlant(page, "Basil");
+  await page.getByRole("tab", { name: "Care plan" }).click();
+  await page.getByText("Kept from a note").scrollIntoViewIfNeeded();
+  await capture("care-note-conflict");
+});
+
+test("lost credentials", async ({ page, launchApp, capture }) => {
+  await launchApp({ garden: [createPlantSeed("Basil", 1)] });
+  await waitUntilSynced(page);
+  await page.evaluate(() => {
+    const keys = Object.keys(localStorage).filter((key) => key.endsWith("credentials"));
+    keys.forEach((key) => localStorage.removeItem(key));
+  });
+  await page.reload();
+  await expect(page.getByText("This phone has a new recovery code")).toBeVisible();
+  await capture("garden-credentials-lost");
 });

@@ -7,6 +7,8 @@ export interface ServerDatabase {
   /** Returns the rows of the SELECT statement `sql`. */
   selectRows: (sql: string) => Promise<Row[]>;
   execute: (sql: string) => Promise<string>;
+  /** Also closes the connections to this database, since the setting applies to new ones. */
+  setReadOnly: (isReadOnly: boolean) => Promise<void>;
 }
 
 export function createServerDatabase(databaseUrl: string): ServerDatabase {
@@ -17,6 +19,16 @@ export function createServerDatabase(databaseUrl: string): ServerDatabase {
 
   return {
     execute,
+    setReadOnly: async (isReadOnly) => {
+      const name = (await execute("SELECT quote_ident(current_database())")).trim();
+      await execute(
+        `BEGIN READ WRITE;
+         ALTER DATABASE ${name} SET default_transaction_read_only = ${isReadOnly};
+         COMMIT;
+         SELECT pg_terminate_backend(pid) FROM pg_stat_activity
+         WHERE datname = current_database() AND pid <> pg_backend_pid()`,
+      );
+    },
     selectRows: async (sql) => {
       const json = await execute(`SELECT coalesce(json_agg(result), '[]') FROM (${sql}) result`);
       return JSON.parse(json) as Row[];

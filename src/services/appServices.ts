@@ -13,8 +13,12 @@ import { createPlantRepository, type PlantRepository } from "./database/plantRep
 import type { PlatformServices } from "./platform/platformServices";
 import { createRegionCache, type RegionCache } from "./regionCache";
 import { loadSettings, type SettingsStore } from "./settings";
+import { createErase, type Erase } from "./sync/erase";
 import { createPrivacy, type Privacy } from "./sync/privacy";
+import { createRestore, type Restore } from "./sync/restore";
+import { recordMissingCredentials } from "./sync/storedNotices";
 import { createSyncEngine, type SyncEngine } from "./sync/syncEngine";
+import { createSyncNotices, type SyncNotices } from "./sync/syncNotices";
 import { createTownLookup, type TownLookup } from "./towns/townLookup";
 
 export interface AppServices extends PlatformServices {
@@ -31,6 +35,9 @@ export interface AppServices extends PlatformServices {
   privacy: Privacy;
   api: Api;
   sync: SyncEngine;
+  syncNotices: SyncNotices;
+  restore: Restore;
+  erase: Erase;
   close: () => Promise<void>;
 }
 
@@ -41,10 +48,14 @@ export async function createAppServices(
 ): Promise<AppServices> {
   const settings = await loadSettings(platform);
   const database = await openDatabase(await platform.openConnection());
-  const authenticator = createAuthenticator(platform, clock, platform.transport);
+  const authenticator = createAuthenticator({
+    ...platform,
+    clock,
+    onMissingCredentials: () => database.write(recordMissingCredentials),
+  });
   const context = { ...platform, database, clock, settings, authenticator };
   const regionCache = createRegionCache(platform.keyValueStore);
-  const sync = createSyncEngine({ ...context, regionCache });
+  const sync = createSyncEngine(context);
   return {
     ...platform,
     clock,
@@ -57,9 +68,12 @@ export async function createAppServices(
     regionCache,
     towns: createTownLookup(platform.openTownConnection),
     settings,
-    privacy: createPrivacy(context, sync.requestSync),
+    privacy: createPrivacy(context, sync),
     api: createApi(context),
     sync,
+    syncNotices: createSyncNotices(context, sync),
+    restore: createRestore(context, sync),
+    erase: createErase({ ...context, regionCache }, sync),
     close: async () => {
       await sync.close();
       await database.close();

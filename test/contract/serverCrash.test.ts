@@ -3,13 +3,8 @@ import { createLargeGarden } from "@dev/demo/createLargeGarden";
 
 import { lockTable } from "./tableLock";
 import { startApiServer, type ApiServer } from "../../scripts/startApiServer";
-import {
-  createTestPhone,
-  readServerRecords,
-  runInFlight,
-  type Interceptor,
-  type TestPhone,
-} from "../sync/testPhone";
+import { runInFlight, type Interceptor } from "../sync/testNetwork";
+import { createTestPhone, readServerRecords, type TestPhone } from "../sync/testPhone";
 
 // These tests kill their server, so they do not use the shared one.
 let server: ApiServer;

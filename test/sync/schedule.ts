@@ -27,6 +27,7 @@ const requestEventArbitrary = fc.oneof(
       "none",
       "lostRequest",
       "lostResponse",
+      "timeout",
       "unauthorized",
       "serverError",
       "serverReset",

@@ -1,50 +1,27 @@
-import type { RecordBatch, RecordBatchInput } from "@/services/api/apiTypes";
 import type { Transport } from "@/services/api/transport";
-import { careNotes, checks, plants } from "@/services/database/schema";
-import { formatCareNote, formatCheck, formatPlant } from "@/services/sync/recordMapping";
 
 import { createCareNote, createCheck, createPlant } from "../factories";
 import type { Edit, RequestEvent, ScheduleEvent } from "./schedule";
 import {
-  createTestPhone,
-  loseRequest,
-  loseResponse,
-  pairPhone,
-  resetServer,
+  dropRequest,
+  dropResponse,
   respondWith,
-  restartApp,
   runInFlight,
+  timeOutRequest,
   type Interceptor,
-  type TestPhone,
-} from "./testPhone";
+} from "./testNetwork";
+import { createTestPhone, pairPhone, resetServer, restartApp, type TestPhone } from "./testPhone";
+import { readLocalVersions, type Version } from "./versions";
 
-export interface Version {
-  id: string;
-  plantId?: string;
-  updatedAt: string;
-  deletedAt: string | null;
+/** A version that a user's edit produced, and the one that it replaced on their phone. */
+export interface Write {
+  phoneIndex: 0 | 1;
+  version: Version;
+  previousVersion: Version | undefined;
 }
 
 const BATCH_THRESHOLD = 21;
 const MAX_SETTLE_ROUND_COUNT = 6;
-
-export function listVersions(records: RecordBatch | RecordBatchInput): Version[] {
-  const checksWithoutLocation = records.checks.map(({ lat, lon, ...check }) => check);
-  return [...records.plants, ...checksWithoutLocation, ...records.careNotes].sort((first, second) =>
-    first.id.localeCompare(second.id),
-  );
-}
-
-/** Returns every row of `phone`, tombstones included, in the API's format. */
-export function readLocalVersions(phone: TestPhone): Promise<Version[]> {
-  return phone.database.read(async (session) =>
-    listVersions({
-      plants: (await session.select().from(plants)).map(formatPlant),
-      checks: (await session.select().from(checks)).map((row) => formatCheck(row, false)),
-      careNotes: (await session.select().from(careNotes)).map(formatCareNote),
-    }),
-  );
-}
 
 async function applyEdit(phone: TestPhone, { action, targetIndex }: Edit, text: string) {
   const values = { name: text, species: "", locationLabel: "" };
@@ -72,8 +49,7 @@ async function applyEdit(phone: TestPhone, { action, targetIndex }: Edit, text: 
 
 /** Two phones with the real engine on one journal. Their clocks start equal, so that edits tie. */
 export class Simulation {
-  /** Every version that a user's edit produced. */
-  readonly writes: Version[] = [];
+  readonly writes: Write[] = [];
 
   private constructor(readonly phones: [TestPhone, TestPhone]) {}
 
@@ -83,7 +59,9 @@ export class Simulation {
     await createCheck(firstPhone, plantId, { checkedAt: firstPhone.clock.getTime() });
     await createCareNote(firstPhone, plantId);
     const simulation = new Simulation([firstPhone, await pairPhone(firstPhone)]);
-    simulation.writes.push(...(await readLocalVersions(firstPhone)));
+    for (const version of await readLocalVersions(firstPhone)) {
+      simulation.writes.push({ phoneIndex: 0, version, previousVersion: undefined });
+    }
     return simulation;
   }
 
@@ -134,8 +112,9 @@ export class Simulation {
     if (typeof event === "object") return runInFlight(() => this.editRecord(phone, event));
     return {
       none: runInFlight(() => {}),
-      lostRequest: loseRequest,
-      lostResponse: loseResponse,
+      lostRequest: dropRequest,
+      lostResponse: dropResponse,
+      timeout: timeOutRequest,
       unauthorized: respondWith(401),
       serverError: respondWith(503),
       serverReset: runInFlight(() => resetServer(phone)),
@@ -148,11 +127,13 @@ export class Simulation {
   }
 
   private async recordWrites(phone: TestPhone, write: () => Promise<unknown>): Promise<void> {
-    const previousRows = new Set(
-      (await readLocalVersions(phone)).map((row) => JSON.stringify(row)),
-    );
+    const phoneIndex = phone === this.phones[0] ? 0 : 1;
+    const previousVersions = await readLocalVersions(phone);
     await write();
-    const rows = await readLocalVersions(phone);
-    this.writes.push(...rows.filter((row) => !previousRows.has(JSON.stringify(row))));
+    for (const version of await readLocalVersions(phone)) {
+      const previousVersion = previousVersions.find(({ id }) => id === version.id);
+      if (previousVersion?.updatedAt === version.updatedAt) continue;
+      this.writes.push({ phoneIndex, version, previousVersion });
+    }
   }
 }

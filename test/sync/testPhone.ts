@@ -1,78 +1,18 @@
-import { ApiError } from "@/services/api/apiError";
 import type { RecordBatch } from "@/services/api/apiTypes";
 import { createAuthenticator } from "@/services/api/authenticator";
 import { createEndpoints, type Endpoints } from "@/services/api/endpoints";
-import type { HttpRequest, HttpResponse, Transport } from "@/services/api/transport";
+import type { Transport } from "@/services/api/transport";
 import { createAppServices, type AppServices } from "@/services/appServices";
 import { signals } from "@/services/database/schema";
 import { FakeApi } from "@dev/fake-server/fakeApi";
 
 import { createTestClock, type TestClock } from "./testClock";
+import { createNetwork, type Network } from "./testNetwork";
 import { createFakePlatform, type FakePlatform } from "../fakes/fakePlatform";
 
 /** Calls `api` without a socket. */
 export function createFakeTransport(api = new FakeApi()): Transport {
   return async (request) => api.handleRequest(request);
-}
-
-/** Stands between a phone and its server. `forwardRequest` reaches the server. */
-export type Interceptor = (
-  forwardRequest: () => Promise<HttpResponse>,
-  request: HttpRequest,
-) => Promise<HttpResponse>;
-
-export const loseRequest: Interceptor = () => Promise.reject(new ApiError("request was lost"));
-
-export const loseResponse: Interceptor = async (forwardRequest) => {
-  await forwardRequest();
-  throw new ApiError("response was lost");
-};
-
-export function respondWith(status: number, retryAfter?: string): Interceptor {
-  return async () => ({ status, retryAfter });
-}
-
-/** Runs `action` after the server has handled the request and before the phone has the response. */
-export function runInFlight(action: () => unknown): Interceptor {
-  return async (forwardRequest) => {
-    const response = await forwardRequest();
-    await action();
-    return response;
-  };
-}
-
-interface Network {
-  requests: HttpRequest[];
-  /** Returns "METHOD /url" of each request that starts with `prefix`. */
-  listRoutes: (prefix?: string) => string[];
-  /** Applies `interceptor` to the next `count` requests whose route starts with `prefix`. */
-  intercept: (prefix: string, interceptor: Interceptor, count?: number) => void;
-  clearInterceptors: () => void;
-  transport: Transport;
-}
-
-function createNetwork(server: Transport): Network {
-  const requests: HttpRequest[] = [];
-  let rules: { prefix: string; interceptor: Interceptor; count: number }[] = [];
-  const getRoute = ({ method, url }: HttpRequest): string => `${method} ${url}`;
-  return {
-    requests,
-    listRoutes: (prefix = "") => requests.map(getRoute).filter((route) => route.startsWith(prefix)),
-    intercept: (prefix, interceptor, count = Infinity) =>
-      void rules.push({ prefix, interceptor, count }),
-    clearInterceptors: () => {
-      rules = [];
-    },
-    transport: (request) => {
-      requests.push(request);
-      const rule = rules.find(
-        ({ prefix, count }) => count > 0 && getRoute(request).startsWith(prefix),
-      );
-      if (!rule) return server(request);
-      rule.count -= 1;
-      return rule.interceptor(() => server(request), request);
-    },
-  };
 }
 
 export interface TestPhone extends AppServices {
@@ -127,10 +67,15 @@ export async function pairPhone(phone: TestPhone): Promise<TestPhone> {
     createFakePlatform(),
     createTestClock(phone.clock.getTime()),
   );
-  const { type } = await secondPhone.sync.restoreJournal(await phone.sync.getRecoveryCode());
+  const { type } = await secondPhone.restore.restoreJournal(await phone.restore.getRecoveryCode());
   if (type !== "restored") throw new Error(`restoreJournal returned ${type}`);
   await secondPhone.sync.waitUntilIdle();
   return secondPhone;
+}
+
+/** Runs sync on each phone in turn. */
+export async function syncPhones(...phones: TestPhone[]): Promise<void> {
+  for (const phone of phones) await phone.runSync();
 }
 
 export function countUnsentSignals({ database }: Pick<AppServices, "database">): Promise<number> {
@@ -143,7 +88,7 @@ function callServer<Result>(
   request: (endpoints: Endpoints) => Promise<Result>,
 ): Promise<Result> {
   const secureStore = { ...platform.secureStore, setItem: async () => {} };
-  const authenticator = createAuthenticator({ ...platform, secureStore }, clock, server);
+  const authenticator = createAuthenticator({ ...platform, secureStore, clock, transport: server });
   return authenticator.authorize(({ accessToken }) =>
     request(createEndpoints(server, { accessToken })),
   );

@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { DraftBanner } from "@/components/check/DraftBanner";
+import { SyncNoticeList } from "@/components/notices/SyncNoticeList";
 import { ErrorCard } from "@/components/ui/ErrorCard";
 import { IconButton } from "@/components/ui/IconButton";
 import { TitleHeader } from "@/components/ui/TitleHeader";
@@ -48,6 +49,7 @@ export function GardenHeader({ plantCount, view }: GardenHeaderProps): ReactElem
         <ErrorCard title="Couldn't refresh your garden" onRetry={() => void refetch()} />
       )}
       {query !== null && <SearchField query={query} onChange={setQuery} />}
+      {query === null && <SyncNoticeList />}
       {query === null && <DraftBanner />}
       {query === null && summary && <SummaryCard summary={summary} />}
       <FilterChips

@@ -22,7 +22,7 @@ function ActionRow({ isBusy, onPress, ...rowProps }: ActionRowProps): ReactEleme
 export function JournalSection(): ReactElement {
   const navigation = useNavigation();
   const { shareJournal, isSharing } = useShareJournal();
-  const { eraseAllData, isErasing } = useEraseAllData();
+  const eraseAllData = useEraseAllData();
   return (
     <>
       <SectionHeading title="Your journal" />
@@ -44,13 +44,7 @@ export function JournalSection(): ReactElement {
           isBusy={isSharing}
           onPress={shareJournal}
         />
-        <ActionRow
-          icon="trash-outline"
-          title="Erase all data"
-          isError
-          isBusy={isErasing}
-          onPress={eraseAllData}
-        />
+        <ListRow icon="trash-outline" title="Erase all data" isError onPress={eraseAllData} />
       </ListGroup>
     </>
   );

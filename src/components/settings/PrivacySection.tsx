@@ -1,20 +1,20 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState, type ReactElement } from "react";
 
+import { SyncNoticeList } from "@/components/notices/SyncNoticeList";
 import { SharingConsentSheet } from "@/components/signals/SharingConsentSheet";
 import { ListGroup, ListRow } from "@/components/ui/ListRow";
 import { SectionHeading } from "@/components/ui/SectionHeading";
 import { useSetting } from "@/hooks/app/useSettings";
 import { usePrivacyControls } from "@/hooks/settings/usePrivacyControls";
 
-import { LocationBackupNote } from "./LocationBackupNote";
+import { LocationBackupRow } from "./LocationBackupRow";
 import { SwitchRow } from "./SwitchRow";
 
 export function PrivacySection(): ReactElement {
   const navigation = useNavigation();
   const shareSignals = useSetting("shareSignals");
-  const backUpLocations = useSetting("backUpLocations");
-  const { disableSharing, setBackUpLocations } = usePrivacyControls();
+  const { disableSharing } = usePrivacyControls();
   const [isConsentVisible, setIsConsentVisible] = useState(false);
 
   return (
@@ -28,13 +28,7 @@ export function PrivacySection(): ReactElement {
           isOn={shareSignals}
           onChange={(isOn) => (isOn ? setIsConsentVisible(true) : disableSharing())}
         />
-        <SwitchRow
-          icon="location-outline"
-          title="Back up exact locations"
-          subtitle={backUpLocations ? "On: sent with new checks" : "Off: they stay on this phone"}
-          isOn={backUpLocations}
-          onChange={setBackUpLocations}
-        />
+        <LocationBackupRow />
         <ListRow
           icon="shield-checkmark-outline"
           title="What leaves your phone"
@@ -42,7 +36,7 @@ export function PrivacySection(): ReactElement {
           onPress={() => navigation.navigate("Privacy")}
         />
       </ListGroup>
-      <LocationBackupNote />
+      <SyncNoticeList types={["serverLocations", "locationBackupOff"]} />
       <SharingConsentSheet
         isVisible={isConsentVisible}
         onClose={() => setIsConsentVisible(false)}

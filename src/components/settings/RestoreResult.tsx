@@ -1,29 +1,25 @@
 import type { ReactElement } from "react";
 
+import { SyncNoticeList } from "@/components/notices/SyncNoticeList";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { LeafEmblem } from "@/components/ui/LeafEmblem";
-import { formatCount } from "@/domain/text";
-import type { AcceptedOutcome } from "@/hooks/settings/useRestoreForm";
+import { formatRecordCounts } from "@/domain/syncMessages";
+import type { AcceptedRestore } from "@/domain/syncSummary";
+import { useServerCounts } from "@/hooks/settings/syncQueries";
 
-export function RestoreResult({ outcome }: { outcome: AcceptedOutcome }): ReactElement {
-  if (outcome.type === "interrupted") {
-    return (
-      <EmptyState
-        illustration={<LeafEmblem icon="hourglass" />}
-        title="The rest is on its way"
-        message="Your code was accepted, but the download stopped early. It carries on by itself as soon as it can."
-      />
-    );
-  }
-  const arrivalMessage =
-    outcome.recordCount === 0
-      ? "That journal had nothing new for this phone."
-      : `${formatCount(outcome.recordCount, "record")} came to this phone.`;
+/** Shown once the download is complete. An interrupted one was completed by a later run. */
+export function RestoreResult({ outcome }: { outcome: AcceptedRestore }): ReactElement {
+  const serverCounts = useServerCounts().data;
+  const counts = outcome.type === "restored" ? outcome.counts : serverCounts;
+  const contents = counts ? `It has ${formatRecordCounts(counts)}. ` : "";
   return (
-    <EmptyState
-      illustration={<LeafEmblem icon="checkmark-circle" />}
-      title="Your journal is back"
-      message={`${arrivalMessage} The code you entered is now this phone's code too.`}
-    />
+    <>
+      <EmptyState
+        illustration={<LeafEmblem icon="checkmark-circle" />}
+        title="Your journal is back"
+        message={`${contents}The code you entered is now this phone's code too.`}
+      />
+      <SyncNoticeList types={["serverLocations"]} />
+    </>
   );
 }

@@ -2,11 +2,11 @@ import type { ReactElement } from "react";
 
 import { ListGroup, ListRow } from "@/components/ui/ListRow";
 import { useToday } from "@/contexts/TodayContext";
-import { formatDayAndTime } from "@/domain/dates";
+import { formatDayAndTime, formatTime } from "@/domain/dates";
 import { countUnsyncedChanges, FAILURE_MESSAGES, formatSyncSummary } from "@/domain/syncMessages";
 import type { SyncSummary } from "@/domain/syncSummary";
 import { useSetting } from "@/hooks/app/useSettings";
-import { useSyncNow, useSyncState } from "@/hooks/settings/syncQueries";
+import { useSyncNotice, useSyncNow, useSyncState } from "@/hooks/settings/syncQueries";
 import { useAnnouncement } from "@/hooks/ui/useAnnouncement";
 
 import { ButtonRow } from "./ButtonRow";
@@ -18,23 +18,30 @@ export function SyncCard({ summary }: { summary: SyncSummary }): ReactElement {
   const progress = useSyncState("progress");
   const lastRunFailure = useSyncState("lastRunFailure");
   const { syncNow, isSyncing } = useSyncNow();
-  const { title, detail } = formatSyncSummary(summary);
+  const nextRunAt = useSyncState("nextRunAt");
+  const isPaused = useSyncNotice("unknownResult") !== undefined;
+  const isRestoring = useSyncNotice("unfinishedRestore") !== undefined;
+  const { title, detail } = formatSyncSummary(summary, { isPaused, isRestoring });
+  const isComplete =
+    countUnsyncedChanges(summary) === 0 && !isPaused && !isRestoring && lastRunFailure === null;
   const lastSync =
     lastSyncAt === null ? "Not synced yet" : `Last synced ${formatDayAndTime(lastSyncAt, today)}`;
   const isFailureListed = summary.failures.some(({ cause }) => cause === lastRunFailure);
   const failureMessage =
-    lastRunFailure && !isSyncing && !isFailureListed ? FAILURE_MESSAGES[lastRunFailure] : null;
+    lastRunFailure && !isFailureListed ? FAILURE_MESSAGES[lastRunFailure] : null;
+  const nextTry = nextRunAt === null ? "" : `Next try at ${formatTime(nextRunAt)}. `;
   useAnnouncement(failureMessage);
 
   return (
     <ListGroup>
       <ButtonRow
-        icon={countUnsyncedChanges(summary) === 0 ? "cloud-done-outline" : "sync-outline"}
+        icon={isComplete ? "cloud-done-outline" : "sync-outline"}
         title={title}
         subtitle={[detail, lastSync].filter(Boolean).join("\n")}
         button={{
           label: isSyncing ? "Syncing" : "Sync now",
           isLoading: isSyncing,
+          isDisabled: isPaused,
           onPress: syncNow,
         }}
       />
@@ -44,7 +51,7 @@ export function SyncCard({ summary }: { summary: SyncSummary }): ReactElement {
           icon="alert-circle-outline"
           isError
           title={failureMessage}
-          subtitle="Your journal is safe on this phone"
+          subtitle={`${nextTry}Your journal is safe on this phone.`}
         />
       )}
     </ListGroup>

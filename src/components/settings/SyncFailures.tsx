@@ -7,6 +7,7 @@ import type { IconName } from "@/components/ui/Icon";
 import { ListGroup } from "@/components/ui/ListRow";
 import { SectionHeading } from "@/components/ui/SectionHeading";
 import { SPACING } from "@/constants/layout";
+import { formatPlantLabel } from "@/domain/plantLabel";
 import { FAILURE_MESSAGES, formatFailedRecord } from "@/domain/syncMessages";
 import type { RecordKind, SyncFailure, SyncSummary } from "@/domain/syncSummary";
 import { useRetryRecord } from "@/hooks/journal/useRetryRecord";
@@ -25,15 +26,16 @@ const RECORD_ICONS: Record<RecordKind, IconName> = {
 function FailureRow({ failure }: { failure: SyncFailure }): ReactElement {
   const retryRecord = useRetryRecord(failure.kind, failure.id);
   const record = formatFailedRecord(failure);
+  const name = formatPlantLabel(failure) || "A deleted plant";
   return (
     <ButtonRow
       icon={failure.isDeletion ? "trash-outline" : RECORD_ICONS[failure.kind]}
       isError
-      title={failure.name}
+      title={name}
       subtitle={`${record} · ${FAILURE_MESSAGES[failure.cause]}`}
       button={{
         label: "Retry",
-        accessibilityLabel: `Retry ${record.toLowerCase()}, ${failure.name}`,
+        accessibilityLabel: `Retry ${record.toLowerCase()}, ${name}`,
         variant: "secondary",
         onPress: retryRecord,
       }}

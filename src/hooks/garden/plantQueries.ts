@@ -21,15 +21,28 @@ export function usePlant(plantId: string | undefined): UseQueryResult<GardenPlan
   });
 }
 
-/** Updates the plant with `plantId`, or creates one if it is undefined. */
-export function useSavePlant(plantId: string | undefined): ExclusiveMutation<PlantFormValues> {
+function pickChangedValues(
+  values: PlantFormValues,
+  initialValues: PlantFormValues,
+): Partial<PlantFormValues> {
+  const initialEntries = new Map(Object.entries(initialValues));
+  return Object.fromEntries(
+    Object.entries(values).filter(([name, value]) => value !== initialEntries.get(name)),
+  );
+}
+
+/** Updates the fields that differ from `initialValues`, or creates a plant if `plantId` is undefined. */
+export function useSavePlant(
+  plantId: string | undefined,
+  initialValues: PlantFormValues,
+): ExclusiveMutation<PlantFormValues> {
   const { plants } = useServices();
   const publishChange = usePublishChange();
   return useExclusiveMutation({
     mutationKey: ["savePlant"],
     mutationFn: async (values: PlantFormValues) => {
       if (plantId === undefined) await plants.createPlant(values);
-      else await plants.updatePlant(plantId, values);
+      else await plants.updatePlant(plantId, pickChangedValues(values, initialValues));
     },
     onSuccess: () => {
       publishChange("plants");

@@ -18,6 +18,7 @@ export function useCareNotes(plantId: string): UseQueryResult<CareNote[]> {
 export function useSaveCareNote(
   plantId: string,
   careNoteId: string | undefined,
+  initialText: string,
 ): ExclusiveMutation<{ text: string }> {
   const { careNotes } = useServices();
   const publishChange = usePublishChange();
@@ -25,7 +26,7 @@ export function useSaveCareNote(
     mutationKey: ["saveCareNote"],
     mutationFn: async ({ text }) => {
       if (careNoteId === undefined) await careNotes.createCareNote(plantId, text);
-      else await careNotes.updateCareNote(careNoteId, text);
+      else await careNotes.updateCareNote(careNoteId, text, initialText);
     },
     onSuccess: () => publishChange("careNotes"),
     meta: { failureMessage: "Couldn't save the note." },

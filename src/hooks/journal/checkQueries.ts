@@ -52,13 +52,16 @@ export function useCheckDetail(checkId: string): UseQueryResult<CheckDetail | nu
   });
 }
 
-export function useSaveCheckNote(checkId: Check["id"]): ExclusiveMutation<{ text: string }> {
+export function useSaveCheckNote(
+  checkId: Check["id"],
+  initialText: string,
+): ExclusiveMutation<{ text: string }> {
   const { checks } = useServices();
   const publishChange = usePublishChange();
   return useExclusiveMutation({
     mutationKey: ["saveCheckNote"],
-    mutationFn: ({ text }) => checks.updateCheckNote(checkId, text),
-    onSuccess: () => publishChange("checks"),
+    mutationFn: ({ text }) => checks.updateCheckNote(checkId, text, initialText),
+    onSuccess: () => publishChange("checks", "careNotes"),
     meta: { failureMessage: "Couldn't save the note." },
   });
 }

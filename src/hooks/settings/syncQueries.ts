@@ -2,8 +2,9 @@ import { useMutation, useQuery, type UseQueryResult } from "@tanstack/react-quer
 import { useStore } from "zustand";
 
 import { useServices } from "@/contexts/ServicesContext";
-import type { SyncSummary } from "@/domain/syncSummary";
-import type { SyncState } from "@/services/sync/syncEngine";
+import type { RecordCounts, SyncNotice, SyncSummary } from "@/domain/syncSummary";
+import type { LocationRemoval } from "@/services/sync/privacy";
+import type { SyncState } from "@/services/sync/syncRun";
 
 import { JOURNAL_KEY, SYNC_SUMMARY_KEY } from "../app/journalQueries";
 
@@ -18,10 +19,40 @@ export function useSyncSummary(): UseQueryResult<SyncSummary> {
   });
 }
 
+export function useSyncNotices(): UseQueryResult<SyncNotice[]> {
+  return useQuery({
+    queryKey: [...SYNC_SUMMARY_KEY, "notices"],
+    queryFn: useServices().syncNotices.listNotices,
+  });
+}
+
+/** Returns the notice of `type`, if there is one. */
+export function useSyncNotice<Type extends SyncNotice["type"]>(
+  type: Type,
+): (SyncNotice & { type: Type }) | undefined {
+  return useSyncNotices().data?.find(
+    (notice): notice is SyncNotice & { type: Type } => notice.type === type,
+  );
+}
+
+export function useLocationRemoval(): UseQueryResult<LocationRemoval | null> {
+  return useQuery({
+    queryKey: [...SYNC_SUMMARY_KEY, "locationRemoval"],
+    queryFn: useServices().privacy.getLocationRemoval,
+  });
+}
+
+export function useServerCounts(): UseQueryResult<RecordCounts> {
+  return useQuery({
+    queryKey: [...SYNC_SUMMARY_KEY, "serverCounts"],
+    queryFn: useServices().restore.getServerCounts,
+  });
+}
+
 export function useRecoveryCode(): UseQueryResult<string> {
   return useQuery({
     queryKey: [JOURNAL_KEY, "recoveryCode"],
-    queryFn: useServices().sync.getRecoveryCode,
+    queryFn: useServices().restore.getRecoveryCode,
   });
 }
 

@@ -1,51 +1,60 @@
 import { useNavigation } from "@react-navigation/native";
 import { useMutation, useQueryClient } from "@tanstack/react-query";
 
-import { useConfirm, type Confirmation } from "@/contexts/ConfirmContext";
+import { useConfirm } from "@/contexts/ConfirmContext";
 import { useServices } from "@/contexts/ServicesContext";
-import type { EraseOutcome } from "@/domain/syncSummary";
+import { FAILURE_MESSAGES } from "@/domain/syncMessages";
+import type { EraseOutcome, OperationFailure } from "@/domain/syncSummary";
 
+import { useSyncNotice } from "./syncQueries";
 import { showErrorToast, showSuccessToast } from "../ui/toast";
 
-const CONFIRMATION: Confirmation = {
-  title: "Erase all data?",
-  message: [
-    "This erases your journal and photos here, and the server's copy. It can't be undone.",
-    "Another phone with this journal will upload it again, so erase it there too. Shared signals stay until they expire.",
-  ].join("\n\n"),
-  confirmLabel: "Erase everything",
-  isDestructive: true,
-};
+const WARNINGS = [
+  "This erases your journal and photos here, and the server's copy. It can't be undone.",
+  "Another phone with this journal will upload it again, so erase it there too. Shared signals stay until they expire.",
+];
+const OLD_COPY_WARNING =
+  "The copy under your old recovery code stays on the server. To erase it too, enter that code first.";
 
-const REFUSAL_MESSAGES = {
-  offline: "Erasing needs a connection. Nothing was erased.",
-  serverError: "The server had a problem. Nothing was erased. Try again later.",
-};
+function formatFailure({ type, cause }: OperationFailure): string {
+  const reason = cause === "offline" ? "Erasing needs a connection" : FAILURE_MESSAGES[cause];
+  return type === "failed"
+    ? `${reason}. Nothing was erased.`
+    : `${reason}. The server's copy may or may not be erased.`;
+}
 
-export function useEraseAllData(): { eraseAllData: () => void; isErasing: boolean } {
+/** Returns the function that asks, and then erases. */
+export function useEraseAllData(): () => void {
   const navigation = useNavigation();
   const queryClient = useQueryClient();
   const requestConfirmation = useConfirm();
+  const hasOldCopy = useSyncNotice("credentialsLost") !== undefined;
 
-  function handleOutcome({ type }: EraseOutcome): void {
-    if (type !== "erased") return showErrorToast(REFUSAL_MESSAGES[type]);
+  function handleOutcome(outcome: EraseOutcome): void {
+    if (outcome.type !== "erased") return showErrorToast(formatFailure(outcome));
     void queryClient.resetQueries();
     // Remounting the tabs also drops what their screens hold in state.
     navigation.reset({ routes: [{ name: "Tabs" }] });
     showSuccessToast("All data erased");
   }
 
-  const { mutate, isPending } = useMutation({
+  const { mutate } = useMutation({
     mutationKey: ["eraseAllData"],
-    mutationFn: useServices().sync.eraseAllData,
+    mutationFn: useServices().erase.eraseAllData,
     onSuccess: handleOutcome,
     onError: () => void queryClient.resetQueries(),
     meta: { failureMessage: "Couldn't erase everything on this phone." },
   });
 
   async function confirmErase(): Promise<void> {
-    if (await requestConfirmation(CONFIRMATION)) mutate();
+    const isConfirmed = await requestConfirmation({
+      title: "Erase all data?",
+      message: [...WARNINGS, ...(hasOldCopy ? [OLD_COPY_WARNING] : [])].join("\n\n"),
+      confirmLabel: "Erase everything",
+      isDestructive: true,
+    });
+    if (isConfirmed) mutate();
   }
 
-  return { eraseAllData: () => void confirmErase(), isErasing: isPending };
+  return () => void confirmErase();
 }

@@ -2,22 +2,13 @@ import { useQueryClient } from "@tanstack/react-query";
 import { useState } from "react";
 import { Keyboard } from "react-native";
 
+import { useConfirm } from "@/contexts/ConfirmContext";
 import { useServices } from "@/contexts/ServicesContext";
-import type { RestoreOutcome } from "@/domain/syncSummary";
+import { formatMergeWarning, formatRestoreRefusal } from "@/domain/restoreMessages";
+import type { AcceptedRestore, RecordCounts, RestoreOutcome } from "@/domain/syncSummary";
 
 import { invalidateJournal } from "../app/journalQueries";
 import { useExclusiveMutation } from "../app/useExclusiveMutation";
-
-/** The outcomes after which this phone uses the entered code's journal. */
-export type AcceptedOutcome = Extract<RestoreOutcome, { type: "restored" | "interrupted" }>;
-
-const REFUSAL_MESSAGES: Record<Exclude<RestoreOutcome, AcceptedOutcome>["type"], string> = {
-  invalidCode: "That code has a typo. Check all 28 letters and numbers.",
-  unknownCode: "No journal has this code. If you still have the other phone, sync it first.",
-  ownCode: "That's this phone's own code. Its journal is already here.",
-  offline: "Restoring needs a connection. Nothing has changed.",
-  serverError: "The server had a problem. Nothing has changed. Try again later.",
-};
 
 interface RestoreForm {
   code: string;
@@ -25,18 +16,24 @@ interface RestoreForm {
   error: string | undefined;
   submitCode: () => void;
   isRestoring: boolean;
-  acceptedOutcome: AcceptedOutcome | null;
+  acceptedOutcome: AcceptedRestore | null;
 }
 
 export function useRestoreForm(): RestoreForm {
-  const { sync } = useServices();
+  const { restore } = useServices();
   const queryClient = useQueryClient();
+  const requestConfirmation = useConfirm();
   const [code, setCode] = useState("");
   const [error, setError] = useState<string>();
-  const [acceptedOutcome, setAcceptedOutcome] = useState<AcceptedOutcome | null>(null);
-  const { mutate, isPending } = useExclusiveMutation({
+  const [acceptedOutcome, setAcceptedOutcome] = useState<AcceptedRestore | null>(null);
+  const previewMutation = useExclusiveMutation({
+    mutationKey: ["previewMerge"],
+    mutationFn: (recoveryCode: string) => restore.previewMerge(recoveryCode),
+    meta: { failureMessage: "Couldn't read this phone's journal." },
+  });
+  const restoreMutation = useExclusiveMutation({
     mutationKey: ["restoreJournal"],
-    mutationFn: (recoveryCode: string) => sync.restoreJournal(recoveryCode),
+    mutationFn: (recoveryCode: string) => restore.restoreJournal(recoveryCode),
     // The result is shown with the restored journal behind it, so this waits for the refetch.
     onSuccess: () => invalidateJournal(queryClient),
     meta: { failureMessage: "Couldn't save the journal on this phone." },
@@ -44,14 +41,25 @@ export function useRestoreForm(): RestoreForm {
 
   function handleOutcome(outcome: RestoreOutcome): void {
     if (outcome.type === "restored" || outcome.type === "interrupted") setAcceptedOutcome(outcome);
-    else setError(REFUSAL_MESSAGES[outcome.type]);
+    else setError(formatRestoreRefusal(outcome));
+  }
+
+  async function confirmAndRestore(mergedCounts: RecordCounts | null): Promise<void> {
+    const isConfirmed =
+      mergedCounts === null ||
+      (await requestConfirmation({
+        title: "Merge the two journals?",
+        message: formatMergeWarning(mergedCounts),
+        confirmLabel: "Merge and restore",
+      }));
+    if (isConfirmed) restoreMutation.mutate(code, handleOutcome);
   }
 
   function submitCode(): void {
     if (code.trim() === "") return setError("Enter the code from your other phone.");
     setError(undefined);
     Keyboard.dismiss();
-    mutate(code, handleOutcome);
+    previewMutation.mutate(code, (mergedCounts) => void confirmAndRestore(mergedCounts));
   }
 
   return {
@@ -62,7 +70,7 @@ export function useRestoreForm(): RestoreForm {
     },
     error,
     submitCode,
-    isRestoring: isPending,
+    isRestoring: restoreMutation.isPending,
     acceptedOutcome,
   };
 }

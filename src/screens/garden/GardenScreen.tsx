@@ -2,12 +2,28 @@ import type { ReactElement } from "react";
 
 import { EmptyGarden } from "@/components/garden/EmptyGarden";
 import { GardenList } from "@/components/garden/GardenList";
+import { RestoreProgress } from "@/components/notices/RestoreProgress";
+import { SyncNoticeList } from "@/components/notices/SyncNoticeList";
 import { ErrorState } from "@/components/ui/ErrorState";
 import { Screen } from "@/components/ui/Screen";
 import { ScrollScreen } from "@/components/ui/ScrollScreen";
 import { Skeleton } from "@/components/ui/Skeleton";
 import { TitleHeader } from "@/components/ui/TitleHeader";
 import { useGardenPlants } from "@/hooks/garden/plantQueries";
+import { useSyncNotice, useSyncNotices } from "@/hooks/settings/syncQueries";
+
+/** A garden whose plants are still being downloaded is not empty. */
+function EmptyGardenContent(): ReactElement {
+  const { isPending } = useSyncNotices();
+  const download = useSyncNotice("unfinishedRestore");
+  if (download) return <RestoreProgress counts={download.counts} />;
+  return (
+    <>
+      <SyncNoticeList />
+      {!isPending && <EmptyGarden />}
+    </>
+  );
+}
 
 export function GardenScreen(): ReactElement {
   const { data: plants, status, refetch } = useGardenPlants();
@@ -26,7 +42,7 @@ export function GardenScreen(): ReactElement {
       {status === "error" && (
         <ErrorState title="Couldn't load your garden" onRetry={() => void refetch()} />
       )}
-      {status === "success" && <EmptyGarden />}
+      {status === "success" && <EmptyGardenContent />}
     </ScrollScreen>
   );
 }

@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { useState, type ReactElement } from "react";
 
 import { PlantCaption } from "@/components/check/PlantCaption";
 import { NoteForm } from "@/components/journal/NoteForm";
@@ -13,7 +13,8 @@ export function CheckNoteFormScreen({ route }: RootScreenProps<"CheckNoteForm">)
   const { checkId } = route.params;
   const check = useCheckDetail(checkId).data?.check;
   const plant = usePlant(check?.plantId).data;
-  const editForm = useEditForm({ text: check?.note ?? "" }, useSaveCheckNote(checkId));
+  const [initialText] = useState(check?.note ?? "");
+  const editForm = useEditForm({ text: initialText }, useSaveCheckNote(checkId, initialText));
 
   return (
     <NoteForm

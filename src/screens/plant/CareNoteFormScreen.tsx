@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { useState, type ReactElement } from "react";
 
 import { PlantCaption } from "@/components/check/PlantCaption";
 import { NoteForm } from "@/components/journal/NoteForm";
@@ -16,8 +16,9 @@ export function CareNoteFormScreen({ route }: RootScreenProps<"CareNoteForm">): 
   const plant = usePlant(plantId).data;
   // If sync deletes the note during editing, the text is saved as a new note.
   const careNote = useCareNotes(plantId).data?.find(({ id }) => id === careNoteId);
-  const saveMutation = useSaveCareNote(plantId, careNote?.id);
-  const editForm = useEditForm({ text: careNote?.text ?? "" }, saveMutation);
+  const [initialText] = useState(careNote?.text ?? "");
+  const saveMutation = useSaveCareNote(plantId, careNote?.id, initialText);
+  const editForm = useEditForm({ text: initialText }, saveMutation);
   const deleteCareNote = useDeleteRecord("careNote", editForm.closeForm);
 
   return (

@@ -9,11 +9,11 @@ import { createCareNote, createCheck, createPlant } from "@test/factories";
 import { createFakePlatform } from "@test/fakes/fakePlatform";
 import { enterText, pressControl, renderApp } from "@test/renderApp";
 import { createTestClock } from "@test/sync/testClock";
+import { respondWith } from "@test/sync/testNetwork";
 import {
   createFakeTransport,
   createTestPhone,
   pairPhone,
-  respondWith,
   type TestPhone,
 } from "@test/sync/testPhone";
 

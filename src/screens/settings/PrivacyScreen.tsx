@@ -26,7 +26,7 @@ const SECTIONS: FactSection[] = [
         icon: "location",
         title: "Exact locations, only if you choose",
         subtitle:
-          "They stay on this phone unless Back up exact locations is on. Restoring a journal that has them turns it on. Turning it off removes them from the server.",
+          "They stay on this phone unless Back up exact locations is on. Only you can turn it on, and it then covers every check here. Turning it off removes them all from the server, and turns it off on your other phones.",
       },
       {
         icon: "radio",

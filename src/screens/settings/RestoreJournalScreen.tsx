@@ -1,19 +1,17 @@
 import type { ReactElement } from "react";
 import { StyleSheet, useWindowDimensions } from "react-native";
 
-import { LocationBackupNote } from "@/components/settings/LocationBackupNote";
+import { RestoreProgress } from "@/components/notices/RestoreProgress";
+import { SyncNoticeList } from "@/components/notices/SyncNoticeList";
 import { RestoreResult } from "@/components/settings/RestoreResult";
 import { ScreenIntro } from "@/components/settings/ScreenIntro";
 import { TransferFacts } from "@/components/settings/TransferFacts";
 import { Button } from "@/components/ui/Button";
-import { EmptyState } from "@/components/ui/EmptyState";
-import { LeafEmblem } from "@/components/ui/LeafEmblem";
 import { NavigationHeader } from "@/components/ui/NavigationHeader";
 import { ScrollScreen } from "@/components/ui/ScrollScreen";
 import { TextField } from "@/components/ui/TextField";
 import { FONT_FAMILIES } from "@/constants/typography";
-import { formatSyncProgress } from "@/domain/syncMessages";
-import { useSyncState } from "@/hooks/settings/syncQueries";
+import { useSyncNotice } from "@/hooks/settings/syncQueries";
 import { useRestoreForm } from "@/hooks/settings/useRestoreForm";
 import type { RootScreenProps } from "@/navigation/paramLists";
 
@@ -23,19 +21,24 @@ export function RestoreJournalScreen({
   navigation,
 }: RootScreenProps<"RestoreJournal">): ReactElement {
   const { code, setCode, error, submitCode, isRestoring, acceptedOutcome } = useRestoreForm();
-  const progress = useSyncState("progress");
+  const download = useSyncNotice("unfinishedRestore");
   const { fontScale } = useWindowDimensions();
   const header = <NavigationHeader title="Restore a journal" />;
 
-  if (acceptedOutcome) {
-    const openGarden = (): void => navigation.popTo("Tabs", { screen: "Garden" });
+  const openGarden = (): void => navigation.popTo("Tabs", { screen: "Garden" });
+  const gardenButton = <Button label="Go to my garden" onPress={openGarden} />;
+
+  if (download && (isRestoring || acceptedOutcome)) {
     return (
-      <ScrollScreen
-        header={header}
-        footer={<Button label="Go to my garden" onPress={openGarden} />}
-      >
+      <ScrollScreen header={header} footer={gardenButton}>
+        <RestoreProgress counts={download.counts} />
+      </ScrollScreen>
+    );
+  }
+  if (acceptedOutcome) {
+    return (
+      <ScrollScreen header={header} footer={gardenButton}>
         <RestoreResult outcome={acceptedOutcome} />
-        <LocationBackupNote />
       </ScrollScreen>
     );
   }
@@ -47,19 +50,9 @@ export function RestoreJournalScreen({
       onPress={submitCode}
     />
   );
-  if (isRestoring && progress) {
-    return (
-      <ScrollScreen header={header} footer={footer}>
-        <EmptyState
-          illustration={<LeafEmblem icon="cloud-download" />}
-          title="Bringing your journal back"
-          message={`${formatSyncProgress(progress)}. If it's interrupted, it picks up where it stopped.`}
-        />
-      </ScrollScreen>
-    );
-  }
   return (
     <ScrollScreen header={header} footer={footer}>
+      <SyncNoticeList types={["unknownResult"]} />
       <ScreenIntro
         icon="cloud-download"
         text="On your other phone, the code is in Settings, under Recovery code."

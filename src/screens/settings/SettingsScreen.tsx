@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 
+import { SyncNoticeList } from "@/components/notices/SyncNoticeList";
 import { AppearanceRow } from "@/components/settings/AppearanceRow";
 import { JournalSection } from "@/components/settings/JournalSection";
 import { PrivacySection } from "@/components/settings/PrivacySection";
@@ -14,6 +15,7 @@ export function SettingsScreen(): ReactElement {
   return (
     <ScrollScreen>
       <TitleHeader title="Settings" />
+      <SyncNoticeList types={["unknownResult", "unfinishedRestore", "credentialsLost"]} />
       <SyncSection />
       <PrivacySection />
       <JournalSection />

@@ -5,7 +5,7 @@ import type { PlatformServices } from "@/services/platform/platformServices";
 
 import { hasStatus } from "./apiError";
 import type { DeviceToken } from "./apiTypes";
-import { createCredentialStore, type Credentials } from "./credentialStore";
+import { createCredentialStore, type Credentials, type Intent } from "./credentialStore";
 import { createEndpoints } from "./endpoints";
 import type { Transport } from "./transport";
 
@@ -13,14 +13,19 @@ export interface Authenticator {
   getDeviceId: () => Promise<string>;
   /** Calls `request` signed in. After a 401, signs in again and calls it once more. */
   authorize: <Result>(request: (token: DeviceToken) => Promise<Result>) => Promise<Result>;
-  replaceCredentials: (credentials: Credentials) => Promise<void>;
+  getIntent: () => Promise<Intent | null>;
+  updateCredentials: (changes: Partial<Credentials>) => Promise<void>;
 }
 
-export function createAuthenticator(
-  { secureStore, createId }: Pick<PlatformServices, "secureStore" | "createId">,
-  clock: Clock,
-  transport: Transport,
-): Authenticator {
+interface AuthenticatorDependencies extends Pick<PlatformServices, "secureStore" | "createId"> {
+  clock: Clock;
+  transport: Transport;
+  /** Awaited before a new device id is stored, so that a kill cannot hide the replacement. */
+  onMissingCredentials?: () => Promise<void>;
+}
+
+export function createAuthenticator(dependencies: AuthenticatorDependencies): Authenticator {
+  const { secureStore, createId, clock, transport, onMissingCredentials } = dependencies;
   const { readCredentials, writeCredentials } = createCredentialStore(secureStore, clock);
   const mutex = new Mutex();
   let credentials: Credentials | null = null;
@@ -33,22 +38,30 @@ export function createAuthenticator(
 
   async function loadCredentials(): Promise<Credentials> {
     credentials ??= await readCredentials();
-    return credentials ?? saveCredentials({ deviceId: createId(), token: null });
+    if (credentials) return credentials;
+    await onMissingCredentials?.();
+    return saveCredentials({ deviceId: createId(), token: null, intent: null });
+  }
+
+  /** Loaded credentials are returned without waiting for a sign-in, which holds the mutex. */
+  async function getCredentials(): Promise<Credentials> {
+    return credentials ?? mutex.runExclusive(loadCredentials);
   }
 
   /** A caller whose `rejectedToken` another caller has already replaced gets the replacement. */
   function getToken(rejectedToken?: DeviceToken): Promise<DeviceToken> {
     return mutex.runExclusive(async () => {
-      const { deviceId, token } = await loadCredentials();
+      const { deviceId, token, intent } = await loadCredentials();
       if (token && token !== rejectedToken) return token;
       const newToken = await createEndpoints(transport).registerDevice(deviceId);
-      await saveCredentials({ deviceId, token: newToken });
+      await saveCredentials({ deviceId, token: newToken, intent });
       return newToken;
     });
   }
 
   return {
-    getDeviceId: async () => (credentials ?? (await mutex.runExclusive(loadCredentials))).deviceId,
+    getDeviceId: async () => (await getCredentials()).deviceId,
+    getIntent: async () => (await getCredentials()).intent,
 
     authorize: async (request) => {
       const token = await getToken();
@@ -60,8 +73,9 @@ export function createAuthenticator(
       }
     },
 
-    replaceCredentials: async (newCredentials) => {
-      await mutex.runExclusive(() => saveCredentials(newCredentials));
-    },
+    updateCredentials: (changes) =>
+      mutex.runExclusive(async () => {
+        await saveCredentials({ ...(await loadCredentials()), ...changes });
+      }),
   };
 }

@@ -1,14 +1,23 @@
 import { millisecondsInMinute } from "date-fns/constants";
 import { object, string } from "yup";
 
+import type { JournalOperation } from "@/domain/syncSummary";
 import type { Clock } from "@/services/clock";
 import type { KeyValueStore } from "@/services/platform/keyValueStore";
 
 import type { DeviceToken } from "./apiTypes";
 
+/** An operation that may have deleted the journal from the server, and has not been settled. */
+export interface Intent {
+  operation: JournalOperation;
+  /** The device id that this phone takes when the operation completes. */
+  nextDeviceId: string;
+}
+
 export interface Credentials {
   deviceId: string;
   token: DeviceToken | null;
+  intent: Intent | null;
 }
 
 export interface CredentialStore {
@@ -24,6 +33,12 @@ const credentialsSchema = object({
   deviceId: string().required(),
   // An item without a token only needs another sign-in.
   token: object({ accessToken: string().required(), syncEpoch: string().required() })
+    .nullable()
+    .default(null),
+  intent: object({
+    operation: string<JournalOperation>().oneOf(["erase", "restore"]).required(),
+    nextDeviceId: string().required(),
+  })
     .nullable()
     .default(null),
 });

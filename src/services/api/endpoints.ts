@@ -1,3 +1,5 @@
+import { MAX_TRANSFER_SIZE } from "@/domain/transferSize";
+
 import { ApiError } from "./apiError";
 import type {
   CareNoteInput,
@@ -18,14 +20,16 @@ import {
   isChangePage,
   isCheckRecord,
   isDeviceToken,
+  isErrorBody,
   isPlantRecord,
   isRecordBatch,
   isRegionList,
   type Guard,
 } from "./responseGuards";
+import { buildRequest, type RouteRequest } from "./routes";
 import type { HttpRequest, HttpResponse, Transport } from "./transport";
 
-/** One function a route. Each rejects with an `ApiError` unless the response has the right shape. */
+/** One function per route. Each rejects with an `ApiError` unless the response has the right shape. */
 export interface Endpoints {
   registerDevice: (deviceId: string) => Promise<DeviceToken>;
   restoreDevice: (deviceId: string) => Promise<DeviceToken>;
@@ -35,59 +39,60 @@ export interface Endpoints {
   putCareNote: (careNote: CareNoteInput) => Promise<CareNoteRecord>;
   deleteCoordinates: () => Promise<void>;
   postBatch: (batch: RecordBatchInput) => Promise<RecordBatch>;
-  getChanges: (cursor: number) => Promise<ChangePage>;
+  getChanges: (cursor: number, limit?: number) => Promise<ChangePage>;
   postSignal: (signal: SignalRecord) => Promise<void>;
   getRegions: (prefixes: string[]) => Promise<RegionCounts[]>;
 }
 
-/** The most records in one batch or one page of changes. */
-export const MAX_BATCH_SIZE = 500;
+/** These mean the same from a proxy as from the API. */
+const PROXY_STATUSES = [408, 413, 429];
+
+function createResponseError({ status, body, retryAfter }: HttpResponse): ApiError {
+  const message = `response with status ${status} is not the route's success response`;
+  if (status >= 400 && isErrorBody(body)) {
+    return new ApiError(message, status, { code: body.code, retryAfter });
+  }
+  return status >= 500 || PROXY_STATUSES.includes(status)
+    ? new ApiError(message, status, { retryAfter })
+    : new ApiError(message, status, { failureCause: "unexpectedResponse" });
+}
 
 export function createEndpoints(
   transport: Transport,
   options: Pick<HttpRequest, "accessToken" | "signal"> = {},
 ): Endpoints {
-  async function sendRequest(request: HttpRequest): Promise<HttpResponse> {
+  async function requestBody<Body>(
+    request: RouteRequest<Body>,
+    isBody: Guard<Body>,
+  ): Promise<Body> {
     const response = await transport({ ...request, ...options });
-    const { status, retryAfter } = response;
-    if (status >= 400) throw new ApiError(`response status is ${status}`, status, retryAfter);
-    return response;
+    if (response.status === 200 && isBody(response.body)) return response.body;
+    throw createResponseError(response);
   }
 
-  async function requestBody<Body>(isBody: Guard<Body>, request: HttpRequest): Promise<Body> {
-    const { body } = await sendRequest(request);
-    if (!isBody(body)) throw new ApiError("response body does not match the API schema");
-    return body;
-  }
-
-  async function requestNoContent(request: HttpRequest): Promise<void> {
-    const { status } = await sendRequest(request);
-    if (status !== 204) throw new ApiError(`response status is ${status}, expected 204`);
+  async function requestNoContent(request: RouteRequest<undefined>): Promise<void> {
+    const response = await transport({ ...request, ...options });
+    if (response.status !== 204) throw createResponseError(response);
   }
 
   return {
     registerDevice: (deviceId) =>
-      requestBody(isDeviceToken, { method: "POST", url: "/auth/device", body: { deviceId } }),
+      requestBody(buildRequest("POST", "/auth/device", { body: { deviceId } }), isDeviceToken),
     restoreDevice: (deviceId) =>
-      requestBody(isDeviceToken, { method: "POST", url: "/auth/restore", body: { deviceId } }),
-    deleteDevice: () => requestNoContent({ method: "DELETE", url: "/auth/device" }),
+      requestBody(buildRequest("POST", "/auth/restore", { body: { deviceId } }), isDeviceToken),
+    deleteDevice: () => requestNoContent(buildRequest("DELETE", "/auth/device", {})),
     putPlant: (body) =>
-      requestBody(isPlantRecord, { method: "PUT", url: `/plants/${body.id}`, body }),
+      requestBody(buildRequest("PUT", "/plants/{id}", { path: body, body }), isPlantRecord),
     putCheck: (body) =>
-      requestBody(isCheckRecord, { method: "PUT", url: `/checks/${body.id}`, body }),
+      requestBody(buildRequest("PUT", "/checks/{id}", { path: body, body }), isCheckRecord),
     putCareNote: (body) =>
-      requestBody(isCareNoteRecord, { method: "PUT", url: `/care-notes/${body.id}`, body }),
-    deleteCoordinates: () => requestNoContent({ method: "DELETE", url: "/checks/coordinates" }),
-    postBatch: (body) => requestBody(isRecordBatch, { method: "POST", url: "/sync/batch", body }),
-    getChanges: (cursor) =>
-      requestBody(isChangePage, {
-        method: "GET",
-        url: `/sync/changes?cursor=${cursor}&limit=${MAX_BATCH_SIZE}`,
-      }),
-    postSignal: (body) => requestNoContent({ method: "POST", url: "/signals", body }),
-    getRegions: (prefixes) => {
-      const query = prefixes.map((prefix) => `prefix=${encodeURIComponent(prefix)}`).join("&");
-      return requestBody(isRegionList, { method: "GET", url: `/signals/regions?${query}` });
-    },
+      requestBody(buildRequest("PUT", "/care-notes/{id}", { path: body, body }), isCareNoteRecord),
+    deleteCoordinates: () => requestNoContent(buildRequest("DELETE", "/checks/coordinates", {})),
+    postBatch: (body) => requestBody(buildRequest("POST", "/sync/batch", { body }), isRecordBatch),
+    getChanges: (cursor, limit = MAX_TRANSFER_SIZE) =>
+      requestBody(buildRequest("GET", "/sync/changes", { query: { cursor, limit } }), isChangePage),
+    postSignal: (body) => requestNoContent(buildRequest("POST", "/signals", { body })),
+    getRegions: (prefix) =>
+      requestBody(buildRequest("GET", "/signals/regions", { query: { prefix } }), isRegionList),
   };
 }

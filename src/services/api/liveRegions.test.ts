@@ -1,6 +1,7 @@
 import { setImmediate as flushPromises } from "node:timers/promises";
 
-import { createTestPhone, respondWith, type TestPhone } from "@test/sync/testPhone";
+import { respondWith } from "@test/sync/testNetwork";
+import { createTestPhone, type TestPhone } from "@test/sync/testPhone";
 
 let phone: TestPhone;
 const onChange = jest.fn();

@@ -40,6 +40,12 @@ function createObjectGuard<Value>(fields: Record<keyof Value, Predicate>): Guard
     isObject(value) && entries.every(([key, predicate]) => predicate(value[key]));
 }
 
+/** Every error response of the API has a `detail`. Those about a body's format have no `code`. */
+export const isErrorBody = createObjectGuard<{ detail: unknown; code?: string }>({
+  detail: (value) => value !== undefined,
+  code: (value) => value === undefined || isString(value),
+});
+
 const RECORD_FIELDS = { id: isString, updatedAt: isDateTime, deletedAt: allowNull(isDateTime) };
 
 export const isPlantRecord = createObjectGuard<PlantRecord>({

@@ -1,4 +1,4 @@
-import axios from "axios";
+import axios, { AxiosError, isAxiosError } from "axios";
 
 import { ApiError } from "./apiError";
 
@@ -22,8 +22,14 @@ export type Transport = (request: HttpRequest) => Promise<HttpResponse>;
 
 const TIMEOUT_MS = 15_000;
 
-export function createHttpTransport(apiUrl: string): Transport {
-  const client = axios.create({ baseURL: apiUrl, timeout: TIMEOUT_MS, validateStatus: null });
+export function createHttpTransport(apiUrl: string, timeoutMs = TIMEOUT_MS): Transport {
+  const client = axios.create({
+    baseURL: apiUrl,
+    timeout: timeoutMs,
+    validateStatus: null,
+    // Otherwise a timeout has the same code as an aborted connection.
+    transitional: { clarifyTimeoutError: true },
+  });
   return async ({ method, url, body, accessToken, signal }) => {
     try {
       const { status, data, headers } = await client.request<unknown>({
@@ -40,8 +46,11 @@ export function createHttpTransport(apiUrl: string): Transport {
         retryAfter: typeof retryAfter === "string" ? retryAfter : undefined,
       };
     } catch (error) {
+      const isTimeout = isAxiosError(error) && error.code === AxiosError.ETIMEDOUT;
       // An AxiosError holds the token and the body, so it is not kept as the cause.
-      throw new ApiError(`${method} request got no response: ${String(error)}`);
+      throw new ApiError(`${method} request got no response: ${String(error)}`, null, {
+        failureCause: isTimeout ? "timeout" : "unreachable",
+      });
     }
   };
 }

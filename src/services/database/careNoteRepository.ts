@@ -3,6 +3,7 @@ import { desc, eq } from "drizzle-orm";
 import type { CareNote } from "@/domain/records";
 import { careNoteSchema } from "@/domain/validation";
 
+import { keepUnseenText } from "./conflictNotes";
 import type { RepositoryContext } from "./repositoryContext";
 import { careNotes, plants } from "./schema";
 import {
@@ -17,7 +18,8 @@ import {
 export interface CareNoteRepository {
   /** Returns the new note's id. */
   createCareNote: (plantId: string, text: string) => Promise<string>;
-  updateCareNote: (id: string, text: string) => Promise<void>;
+  /** A stored text other than `initialText`, which the user edited, is kept as a conflict note. */
+  updateCareNote: (id: string, text: string, initialText?: string) => Promise<void>;
   deleteCareNote: (id: string) => Promise<void>;
   /** Newest first. Without `plantId`, the notes of every plant. */
   listCareNotes: (plantId?: string) => Promise<CareNote[]>;
@@ -42,15 +44,15 @@ export function createCareNoteRepository(context: RepositoryContext): CareNoteRe
         return id;
       }),
 
-    updateCareNote: (id, text) =>
+    updateCareNote: (id, input, initialText) =>
       database.write(async (session) => {
         await requireLiveRow(session, careNotes, id);
+        const text = careNoteSchema.validateSync(input);
+        if (text === initialText) return;
+        await keepUnseenText(context, session, careNotes, { id, text, initialText });
         await session
           .update(careNotes)
-          .set({
-            text: careNoteSchema.validateSync(text),
-            ...getEditValues(careNotes, clock.getTime()),
-          })
+          .set({ text, ...getEditValues(careNotes, clock.getTime()) })
           .where(eq(careNotes.id, id));
       }),
 

@@ -13,6 +13,7 @@ import {
   type CheckCursor,
   type CheckFilter,
 } from "./checkSelection";
+import { keepUnseenText } from "./conflictNotes";
 import type { Session } from "./database";
 import { deleteChecks } from "./deletion";
 import type { RepositoryContext } from "./repositoryContext";
@@ -41,7 +42,8 @@ export interface CheckPage {
 export interface CheckRepository {
   /** Stores the check, its photo rows and its signal, and deletes the draft, atomically. */
   saveCheck: (check: NewCheck) => Promise<void>;
-  updateCheckNote: (id: string, note: string) => Promise<void>;
+  /** A stored note other than `initialText`, which the user edited, is kept as a conflict note. */
+  updateCheckNote: (id: string, note: string, initialText?: string) => Promise<void>;
   deleteCheck: (id: string) => Promise<void>;
   getCheck: (id: string) => Promise<CheckWithPhotos | null>;
   getPreviousCheck: (check: CheckCursor & { plantId: string }) => Promise<CheckWithPhotos | null>;
@@ -126,10 +128,13 @@ export function createCheckRepository(context: RepositoryContext): CheckReposito
         await session.delete(drafts).where(eq(drafts.plantId, plantId));
       }),
 
-    updateCheckNote: (id, input) =>
+    updateCheckNote: (id, input, initialText) =>
       database.write(async (session) => {
         await requireLiveRow(session, checks, id);
         const note = parseNote(input);
+        const text = note ?? "";
+        if (text === initialText) return;
+        await keepUnseenText(context, session, checks, { id, text, initialText });
         await session
           .update(checks)
           .set({ note, ...getEditValues(checks, clock.getTime()) })

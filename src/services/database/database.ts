@@ -18,6 +18,8 @@ export interface Database {
   read: <Result>(operation: Operation<Result>) => Promise<Result>;
   /** Runs `operation` in a transaction. */
   write: <Result>(operation: Operation<Result>) => Promise<Result>;
+  /** Removes deleted rows from free pages and the write-ahead log, where they stay readable. */
+  compact: () => Promise<void>;
   close: () => Promise<void>;
 }
 
@@ -44,6 +46,8 @@ export async function openDatabase(connection: SqlConnection): Promise<Database>
   return {
     read: (operation) => mutex.runExclusive(() => operation(session)),
     write: (operation) => mutex.runExclusive(() => session.transaction(operation)),
+    compact: () =>
+      mutex.runExclusive(() => connection.executeScript("VACUUM; PRAGMA wal_checkpoint(TRUNCATE)")),
     close: () => mutex.runExclusive(() => connection.close()),
   };
 }

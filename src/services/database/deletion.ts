@@ -1,20 +1,24 @@
-import { and, eq, inArray, isNull, type SQL } from "drizzle-orm";
+import { and, eq, inArray, isNotNull, isNull, type SQL } from "drizzle-orm";
 
 import type { Timestamp } from "@/domain/records";
 
 import type { Session } from "./database";
 import { deleteDraftRow } from "./draftRepository";
-import { careNotes, checks, leafPhotos, signals } from "./schema";
+import { careNotes, checks, drafts, leafPhotos, plants, signals } from "./schema";
 import { getTombstoneValues } from "./syncedRows";
 
 // Each function returns the paths of the photo files to delete once its transaction has committed.
 
-/** Deletes the unsent signals and the photo rows of the checks that match `condition`. */
+/** Deletes the locations, the unsent signals and the photo rows of the checks that match `condition`. */
 export async function deleteCheckAttachments(
   session: Session,
   condition: SQL | undefined,
 ): Promise<string[]> {
   const checkIds = session.select({ id: checks.id }).from(checks).where(condition);
+  await session
+    .update(checks)
+    .set({ lat: null, lon: null, geohash: null, accuracyMeters: null })
+    .where(condition);
   await session.delete(signals).where(inArray(signals.checkId, checkIds));
   const photos = await session
     .delete(leafPhotos)
@@ -31,14 +35,20 @@ export async function deleteChecks(
   const photoPaths = await deleteCheckAttachments(session, condition);
   await session
     .update(checks)
-    .set({
-      ...getTombstoneValues(checks, time),
-      lat: null,
-      lon: null,
-      geohash: null,
-      accuracyMeters: null,
-    })
+    .set(getTombstoneValues(checks, time))
     .where(and(condition, isNull(checks.deletedAt)));
+  return photoPaths;
+}
+
+/** Deletes the drafts of deleted plants. */
+export async function deleteOrphanedDrafts(session: Session): Promise<string[]> {
+  const orphans = await session
+    .select({ plantId: drafts.plantId })
+    .from(drafts)
+    .innerJoin(plants, eq(plants.id, drafts.plantId))
+    .where(isNotNull(plants.deletedAt));
+  const photoPaths: string[] = [];
+  for (const { plantId } of orphans) photoPaths.push(...(await deleteDraftRow(session, plantId)));
   return photoPaths;
 }
 

@@ -12,6 +12,8 @@ import {
   type TestPhone,
 } from "@test/sync/testPhone";
 
+import { migrateDatabase, MIGRATIONS } from "./migrations";
+
 // Version 1.0.0 wrote this file. Never regenerate it: every later version has to open it.
 const FIXTURE_PATH = join(__dirname, "../../../test/fixtures/journal-1.0.0.db");
 
@@ -59,6 +61,12 @@ describe("a database from version 1.0.0", () => {
     ]);
   });
 
+  test("dates its care notes by their creation", async () => {
+    const [note] = await phone.careNotes.listCareNotes();
+
+    expect(note).toMatchObject({ kind: null, performedAt: note?.createdAt });
+  });
+
   test("keeps its sync queue", async () => {
     expect(await phone.sync.getSummary()).toMatchObject({
       pendingCheckCount: 1,
@@ -72,4 +80,14 @@ describe("a database from version 1.0.0", () => {
 
     expect(Object.values(await readServerRecords(phone)).flat()).toHaveLength(5);
   });
+});
+
+test("the upgrade from 1.0.0 resets the cursor, to pull the fields that it ignored", async () => {
+  const connection = openNodeConnection();
+  await migrateDatabase(connection, MIGRATIONS.slice(0, 1));
+  await connection.executeScript("INSERT INTO checkpoints VALUES (1, 'epoch', 42, 0)");
+
+  await migrateDatabase(connection);
+
+  expect(await connection.executeStatement("SELECT cursor FROM checkpoints", [])).toEqual([[0]]);
 });

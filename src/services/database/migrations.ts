@@ -1,10 +1,10 @@
 import type { SqlConnection } from "@/services/platform/sqlite";
 
 import createTables from "./generated/0000_create_tables.sql";
-import addJournalFields from "./generated/0001_add_journal_fields.sql";
+import extendJournal from "./generated/0001_extend_journal.sql";
 
 /** Append only. `PRAGMA user_version` is the number of scripts that a database has applied. */
-export const MIGRATIONS: readonly string[] = [createTables, addJournalFields];
+export const MIGRATIONS: readonly string[] = [createTables, extendJournal];
 
 export class NewerDatabaseError extends Error {}
 

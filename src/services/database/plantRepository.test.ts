@@ -1,6 +1,7 @@
 import { createDraft, updateLeaf } from "@/domain/checkDraft";
 import { createCareNote, createCheck, createPlant } from "@test/factories";
-import { createTestPhone, respondWith, type TestPhone } from "@test/sync/testPhone";
+import { respondWith } from "@test/sync/testNetwork";
+import { createTestPhone, type TestPhone } from "@test/sync/testPhone";
 
 let phone: TestPhone;
 let plantId: string;
@@ -28,6 +29,17 @@ test("an empty optional field is stored as null", async () => {
   expect(await phone.plants.getPlant(plantId)).toMatchObject({
     species: null,
     locationLabel: null,
+  });
+});
+
+test("an edit keeps the fields that it does not name", async () => {
+  await phone.plants.updatePlant(plantId, { species: "Ocimum" });
+
+  await phone.plants.updatePlant(plantId, { name: "Sweet basil" });
+
+  expect(await phone.plants.getPlant(plantId)).toMatchObject({
+    name: "Sweet basil",
+    species: "Ocimum",
   });
 });
 

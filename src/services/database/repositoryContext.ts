@@ -10,6 +10,7 @@ export interface RepositoryContext {
   clock: Clock;
   createId: () => string;
   reportError: ReportError;
+  digestText: (text: string) => Promise<string>;
   photoFiles: PhotoFiles;
   settings: SettingsStore;
 }

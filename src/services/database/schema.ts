@@ -4,7 +4,8 @@ import type { LeafIndex } from "@/domain/checkResult";
 import type { ArchiveReason, CareNoteKind, SyncStatus } from "@/domain/records";
 import type { Severity } from "@/domain/severity";
 import type { Symptom } from "@/domain/symptoms";
-import type { FailureCause } from "@/domain/syncSummary";
+import type { FailureCause, StoredNoticeType } from "@/domain/syncSummary";
+import { MAX_TRANSFER_SIZE } from "@/domain/transferSize";
 
 const defineSeverity = () => integer().$type<Severity>().notNull();
 
@@ -21,15 +22,23 @@ const defineCheckId = () =>
 const defineBackoffColumns = () => ({
   syncAttempts: integer().notNull().default(0),
   nextAttemptAt: integer(),
+  lastError: text().$type<FailureCause>(),
 });
 
 const defineSyncColumns = () => ({
   updatedAt: integer().notNull(),
   deletedAt: integer(),
   syncStatus: text().$type<SyncStatus>().notNull().default("pending"),
+  /** The `updatedAt` of the server's version when it was last seen; null if none has been. */
+  serverUpdatedAt: integer(),
   ...defineBackoffColumns(),
-  lastError: text().$type<FailureCause>(),
 });
+
+/**
+ * The texts that this phone's edits have replaced since it last adopted another phone's version.
+ * Null if there was no such edit. A text from the server that is listed here is no conflict.
+ */
+const defineReplacedTexts = () => text({ mode: "json" }).$type<string[]>();
 
 export const plants = sqliteTable(
   "plants",
@@ -64,6 +73,7 @@ export const checks = sqliteTable(
     accuracyMeters: real(),
     symptoms: text({ mode: "json" }).$type<Symptom[]>().notNull().default([]),
     note: text(),
+    replacedTexts: defineReplacedTexts(),
     ...defineSyncColumns(),
   },
   (table) => [
@@ -78,6 +88,7 @@ export const careNotes = sqliteTable(
     id: text().primaryKey(),
     plantId: definePlantId(),
     text: text().notNull(),
+    replacedTexts: defineReplacedTexts(),
     kind: text().$type<CareNoteKind>(),
     performedAt: integer().notNull(),
     createdAt: integer().notNull(),
@@ -135,4 +146,20 @@ export const checkpoints = sqliteTable("checkpoints", {
   cursor: integer().notNull(),
   /** True from the acceptance of a recovery code until the last page is downloaded. */
   isRestoring: integer({ mode: "boolean" }).notNull(),
+  /** How often the server's coordinates have been removed. Null until the next pull reports it. */
+  locationGeneration: integer(),
+  /** The number of records per request, which a timeout lowers. */
+  batchSize: integer().notNull().default(MAX_TRANSFER_SIZE),
+  pageSize: integer().notNull().default(MAX_TRANSFER_SIZE),
 });
+
+/** What sync has to tell the user. A row stays until it is dismissed or answered. */
+export const notices = sqliteTable(
+  "notices",
+  {
+    type: text().$type<StoredNoticeType>().notNull(),
+    /** Empty unless the notice is about a plant. */
+    plantId: text().notNull().default(""),
+  },
+  (table) => [primaryKey({ columns: [table.type, table.plantId] })],
+);

@@ -12,11 +12,22 @@ const NO_ATTEMPTS = { syncAttempts: 0, nextAttemptAt: null, lastError: null } as
 export const QUEUED = { syncStatus: "pending", ...NO_ATTEMPTS } as const;
 export const SYNCED = { syncStatus: "synced", ...NO_ATTEMPTS } as const;
 
-type EditValues = typeof QUEUED & { updatedAt: SQL };
+type EditValues = typeof QUEUED & { updatedAt: SQL; replacedTexts?: SQL };
+
+/** Returns the user's text of a check or a care note; empty if it has none. */
+export function selectText(table: ChildTable): SQL<string> {
+  return sql`coalesce(${"note" in table ? table.note : table.text}, '')`;
+}
 
 /** `updatedAt` always increases, so an edit wins over the row's last version on any clock. */
 export function getEditValues(table: SyncedTable, time: Timestamp): EditValues {
-  return { ...QUEUED, updatedAt: sql`max(${time}, ${table.updatedAt} + 1)` };
+  return {
+    ...QUEUED,
+    updatedAt: sql`max(${time}, ${table.updatedAt} + 1)`,
+    ...("replacedTexts" in table && {
+      replacedTexts: sql`json_insert(coalesce(${table.replacedTexts}, '[]'), '$[#]', ${selectText(table)})`,
+    }),
+  };
 }
 
 export function getTombstoneValues(
@@ -35,10 +46,10 @@ export function matchLivePlant(table: ChildTable): SQL | undefined {
   return and(eq(plants.id, table.plantId), isNull(plants.deletedAt), isNull(table.deletedAt));
 }
 
-/** A pending child of a failed plant cannot be sent, so it shows as failed. Needs the join. */
+/** A child cannot be sent while the server lacks its plant, so it fails with it. Needs the join. */
 export function selectSyncStatus(table: ChildTable): SQL<SyncStatus> {
   return sql`case when ${table.syncStatus} = 'pending' and ${plants.syncStatus} = 'failed'
-    then 'failed' else ${table.syncStatus} end`;
+    and ${plants.serverUpdatedAt} is null then 'failed' else ${table.syncStatus} end`;
 }
 
 export async function hasLiveRow(

@@ -130,7 +130,7 @@ test("the spreadsheet leaves out deleted records", async () => {
 test("erasing all data deletes the latest export", async () => {
   await exportJournal();
 
-  await phone.sync.eraseAllData();
+  await phone.erase.eraseAllData();
 
   expect(phone.platform.fileSharing.sharedFile).toBeNull();
 });

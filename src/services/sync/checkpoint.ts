@@ -1,7 +1,10 @@
+import { getSizeAfterTimeout } from "@/domain/transferSize";
 import type { Session } from "@/services/database/database";
 import { checkpoints } from "@/services/database/schema";
+import { QUEUED } from "@/services/database/syncedRows";
 
-import { requeueAllRecords } from "./requeue";
+import { RECORD_TABLES } from "./recordKinds";
+import { deleteNotices } from "./storedNotices";
 
 export type Checkpoint = typeof checkpoints.$inferSelect;
 
@@ -10,12 +13,25 @@ export async function readCheckpoint(session: Session): Promise<Checkpoint | und
   return checkpoint;
 }
 
-/** Starts over with another copy of the journal: everything is pulled and pushed again. */
+/** Starts over with another copy of the journal, of whose content nothing is known. */
 export async function resetCheckpoint(
   session: Session,
-  values: Pick<Checkpoint, "syncEpoch" | "isRestoring">,
+  values: Omit<typeof checkpoints.$inferInsert, "id" | "cursor">,
 ): Promise<void> {
   await session.delete(checkpoints);
-  await session.insert(checkpoints).values({ id: 1, cursor: 0, ...values });
-  await requeueAllRecords(session);
+  await session.insert(checkpoints).values({ ...values, id: 1, cursor: 0 });
+  await deleteNotices(session, "serverLocations");
+  for (const table of RECORD_TABLES) {
+    await session.update(table).set({ ...QUEUED, serverUpdatedAt: null });
+  }
+}
+
+/** Both sizes shrink, so that both reach 1 before a waiting record has spent its last attempt. */
+export async function shrinkTransferSizes(session: Session): Promise<void> {
+  const checkpoint = await readCheckpoint(session);
+  if (!checkpoint) return;
+  await session.update(checkpoints).set({
+    batchSize: getSizeAfterTimeout(checkpoint.batchSize),
+    pageSize: getSizeAfterTimeout(checkpoint.pageSize),
+  });
 }

@@ -1,50 +1,67 @@
+import { getSizeAfterSuccess } from "@/domain/transferSize";
 import type { ChangePage } from "@/services/api/apiTypes";
 import type { Session } from "@/services/database/database";
-import { checkpoints, coordinateDeletions } from "@/services/database/schema";
+import { deleteOrphanedDrafts } from "@/services/database/deletion";
+import { checkpoints } from "@/services/database/schema";
 
-import { mergeRecords } from "./mergeRecords";
-import type { SyncRun } from "./syncRun";
+import type { Checkpoint } from "./checkpoint";
+import { reconcileLocationBackup } from "./locationBackup";
+import { mergeRecords, type MergeResult } from "./mergeRecords";
+import { revivePlants } from "./plantRevival";
+import { BATCH_KEYS } from "./recordKinds";
+import { runTransaction, sendRequest, type SyncRun } from "./syncRun";
 
-/** The journal's owner had the backup on, unless they have turned it off during this restore. */
-async function adoptLocationBackup(
-  run: SyncRun,
-  session: Session,
-  page: ChangePage,
-): Promise<void> {
-  if (run.settings.getState().backUpLocations) return;
-  if (page.checks.every((check) => check.lat === null)) return;
-  if ((await session.$count(coordinateDeletions)) > 0) return;
-  run.settings.setState({ backUpLocations: true });
-  run.state.setState({ hasEnabledLocationBackup: true });
+function countPageRecords(page: ChangePage): number {
+  return BATCH_KEYS.reduce((count, key) => count + page[key].length, 0);
 }
 
-function pullPage(run: SyncRun): Promise<{ liveRowCount: number; hasMore: boolean }> {
-  return run.send(async (endpoints, { cursor, isRestoring }) => {
-    const page = await endpoints.getChanges(cursor);
-    if (page.cursor === cursor && !isRestoring) return { liveRowCount: 0, hasMore: false };
+function isUpToDate(checkpoint: Checkpoint, page: ChangePage): boolean {
+  return (
+    page.cursor === checkpoint.cursor &&
+    page.locationGeneration === checkpoint.locationGeneration &&
+    !checkpoint.isRestoring
+  );
+}
+
+async function applyPage(run: SyncRun, session: Session, page: ChangePage): Promise<MergeResult> {
+  const { hasChanges, photoPaths } = await mergeRecords(run, session, page);
+  const hasLocationChanges = await reconcileLocationBackup(run, session, page);
+  if (page.hasMore) return { hasChanges: hasChanges || hasLocationChanges, photoPaths };
+
+  const hasRevivals = await revivePlants(session);
+  return {
+    hasChanges: hasChanges || hasLocationChanges || hasRevivals,
+    photoPaths: [...photoPaths, ...(await deleteOrphanedDrafts(session))],
+  };
+}
+
+function pullPage(run: SyncRun): Promise<ChangePage> {
+  return sendRequest(run, async (endpoints, checkpoint) => {
+    const requestTime = run.clock.getTime();
+    const page = await endpoints.getChanges(checkpoint.cursor, checkpoint.pageSize);
+    if (isUpToDate(checkpoint, page)) return page;
+    const pageSize = getSizeAfterSuccess(checkpoint.pageSize, {
+      recordCount: countPageRecords(page),
+      durationMs: run.clock.getTime() - requestTime,
+    });
 
     // The cursor is stored with its page, so an interrupted pull resumes where it stopped.
-    const { mergedRows, photoPaths } = await run.write(async (session) => {
-      await session
-        .update(checkpoints)
-        .set({ cursor: page.cursor, isRestoring: isRestoring && page.hasMore });
-      if (isRestoring) await adoptLocationBackup(run, session, page);
-      return mergeRecords(session, page, "pull");
+    const { hasChanges, photoPaths } = await runTransaction(run, async (session) => {
+      const isRestoring = checkpoint.isRestoring && page.hasMore;
+      await session.update(checkpoints).set({ cursor: page.cursor, isRestoring, pageSize });
+      return applyPage(run, session, page);
     });
-    if (mergedRows.length > 0) run.notifyChange();
+    if (hasChanges || checkpoint.isRestoring) run.notifyChange();
     await run.photoFiles.deleteFiles(photoPaths);
-    const liveRowCount = mergedRows.filter((row) => row.deletedAt === null).length;
-    return { liveRowCount, hasMore: page.hasMore };
+    return page;
   });
 }
 
-/** Pulls to the last page, one page in memory at a time. Returns how many live rows arrived. */
-export async function pullChanges(run: SyncRun): Promise<number> {
+/** Pulls to the last page, one page in memory at a time. */
+export async function pullChanges(run: SyncRun): Promise<void> {
   let completedCount = 0;
-  for (;;) {
-    const { liveRowCount, hasMore } = await pullPage(run);
-    completedCount += liveRowCount;
-    if (!hasMore) return completedCount;
-    if (completedCount > 0) run.state.setState({ progress: { phase: "download", completedCount } });
+  for (let page = await pullPage(run); page.hasMore; page = await pullPage(run)) {
+    completedCount += countPageRecords(page);
+    run.state.setState({ progress: { phase: "download", completedCount } });
   }
 }

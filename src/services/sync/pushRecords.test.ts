@@ -1,11 +1,16 @@
+import { FakeApi } from "@dev/fake-server/fakeApi";
 import { createCareNote, createCheck, createPlant } from "@test/factories";
 import {
-  createTestPhone,
-  loseRequest,
-  loseResponse,
-  readServerRecords,
+  dropRequest,
+  dropResponse,
   respondWith,
+  respondWithHtml,
   runInFlight,
+} from "@test/sync/testNetwork";
+import {
+  createFakeTransport,
+  createTestPhone,
+  readServerRecords,
   type TestPhone,
 } from "@test/sync/testPhone";
 
@@ -44,9 +49,9 @@ test("a run pulls, then pushes plants, then checks and notes, then signals", asy
   ]);
 });
 
-test("a failed pull does not stop the push", async () => {
+test("a refused pull does not stop the push", async () => {
   await createPlant(phone);
-  phone.network.intercept("GET", loseRequest);
+  phone.network.intercept("GET", respondWith(422));
 
   await phone.runSync();
 
@@ -143,7 +148,7 @@ test("a refused batch is sent record by record, so a bad record fails alone", as
 
 test("an unreachable server costs one request, not one a record", async () => {
   await createPlants(5);
-  phone.network.intercept("PUT", loseRequest);
+  phone.network.intercept("PUT", dropRequest);
 
   await phone.runSync();
 
@@ -167,7 +172,7 @@ test("the rejection of an older version does not fail the edit that replaced it"
   const plantId = await createPlant(phone);
   const editAndReject = async () => {
     await phone.plants.updatePlant(plantId, MINT);
-    return { status: 422 };
+    return { status: 422, body: { detail: "simulated error" } };
   };
   phone.network.intercept("PUT", editAndReject, 1);
 
@@ -187,9 +192,9 @@ test("an edit after the clock was set back still wins", async () => {
   expect((await readServerRecords(phone)).plants).toMatchObject([{ name: "Mint" }]);
 });
 
-test("a captive portal's 200 leaves the row pending", async () => {
+test.each([200, 403, 404])("an HTML page with status %i leaves the row pending", async (status) => {
   await createPlant(phone);
-  phone.network.intercept("", async () => ({ status: 200, body: "<html>Sign in</html>" }));
+  phone.network.intercept("", respondWithHtml(status));
 
   await phone.runSync();
 
@@ -198,7 +203,7 @@ test("a captive portal's 200 leaves the row pending", async () => {
 
 test("a retry after a lost response leaves one check on the server", async () => {
   const checkId = await createCheck(phone, await createPlant(phone));
-  phone.network.intercept("PUT /checks", loseResponse, 1);
+  phone.network.intercept("PUT /checks", dropResponse, 1);
   await phone.runSync();
 
   await phone.sync.syncNow();
@@ -233,5 +238,49 @@ test("a deleted plant's records carry deletedAt on the server", async () => {
     plants: tombstones,
     checks: tombstones,
     careNotes: tombstones,
+  });
+});
+
+describe("in a journal at the server's record limit", () => {
+  let plantId: string;
+  let checkId: string;
+
+  beforeEach(async () => {
+    phone = await createTestPhone(createFakeTransport(new FakeApi({ maxRecordCount: 1 })));
+    plantId = await createPlant(phone);
+    checkId = await createCheck(phone, plantId);
+    await phone.runSync();
+    phone.network.requests.length = 0;
+  });
+
+  test("a new record fails with that cause", async () => {
+    expect((await phone.sync.getSummary()).failures).toMatchObject([
+      { id: checkId, cause: "recordLimit" },
+    ]);
+  });
+
+  test("many new records cost one batch and one PUT", async () => {
+    await createPlants(30);
+
+    await phone.runSync();
+
+    expect(phone.network.listRoutes("P")).toHaveLength(2);
+  });
+
+  test("an edit still syncs", async () => {
+    await createPlants(1);
+    await phone.plants.updatePlant(plantId, MINT);
+
+    await phone.runSync();
+
+    expect((await readServerRecords(phone)).plants).toMatchObject([{ name: "Mint" }]);
+  });
+
+  test("deleting a refused record clears its failure", async () => {
+    await phone.checks.deleteCheck(checkId);
+
+    await phone.runSync();
+
+    expect(await phone.sync.getSummary()).toMatchObject({ otherPendingCount: 0, failureCount: 0 });
   });
 });

@@ -1,4 +1,3 @@
-import { encodeGeohash } from "@/domain/geohash";
 import type { Timestamp } from "@/domain/records";
 import type {
   CareNoteInput,
@@ -11,12 +10,19 @@ import type {
 import type { careNotes, checks, plants } from "@/services/database/schema";
 import { SYNCED } from "@/services/database/syncedRows";
 
-// Outgoing fields are listed one by one, so that a new local column is never uploaded by accident.
+// Fields are listed one by one, so that a local column is never uploaded or overwritten by accident.
 
-/** The server keeps tombstones, so they omit the user's text. This fills the required fields. */
+type PlantRow = typeof plants.$inferSelect;
+type CheckRow = typeof checks.$inferSelect;
+type CareNoteRow = typeof careNotes.$inferSelect;
+
+/** The server keeps tombstones, so they omit the user's content. This fills the required fields. */
 const TOMBSTONE_TEXT = "Deleted";
 
-interface Version<Time> {
+/** The name of a plant that this phone has only ever received as a tombstone. */
+export const UNKNOWN_PLANT_NAME = "";
+
+export interface Version<Time> {
   id: string;
   updatedAt: Time;
   deletedAt: Time | null;
@@ -26,36 +32,48 @@ function formatTime(time: Timestamp): string {
   return new Date(time).toISOString();
 }
 
-function formatVersion({ id, updatedAt, deletedAt }: Version<Timestamp>): Version<string> {
+function formatNullableTime(time: Timestamp | null): string | null {
+  return time === null ? null : formatTime(time);
+}
+
+function parseNullableTime(time: string | null): Timestamp | null {
+  return time === null ? null : Date.parse(time);
+}
+
+function formatVersion(
+  row: PlantRow | CheckRow | CareNoteRow,
+): Version<string> & { baseUpdatedAt: string | null } {
   return {
-    id,
-    updatedAt: formatTime(updatedAt),
-    deletedAt: deletedAt === null ? null : formatTime(deletedAt),
+    id: row.id,
+    updatedAt: formatTime(row.updatedAt),
+    deletedAt: formatNullableTime(row.deletedAt),
+    baseUpdatedAt: formatNullableTime(row.serverUpdatedAt),
   };
 }
 
-function parseVersion(record: Version<string>): Version<Timestamp> & typeof SYNCED {
-  return {
-    id: record.id,
-    updatedAt: Date.parse(record.updatedAt),
-    deletedAt: record.deletedAt === null ? null : Date.parse(record.deletedAt),
-    ...SYNCED,
-  };
+export function parseVersion(
+  record: Version<string>,
+): Version<Timestamp> & typeof SYNCED & { serverUpdatedAt: Timestamp } {
+  const updatedAt = Date.parse(record.updatedAt);
+  const deletedAt = parseNullableTime(record.deletedAt);
+  return { id: record.id, updatedAt, deletedAt, serverUpdatedAt: updatedAt, ...SYNCED };
 }
 
-export function formatPlant(row: typeof plants.$inferSelect): PlantInput {
-  const { name, species, locationLabel, createdAt } = row;
+export function formatPlant(row: PlantRow): PlantInput {
+  const { name, species, locationLabel, archiveReason } = row;
+  const archivedAt = formatNullableTime(row.archivedAt);
   return {
     ...formatVersion(row),
+    createdAt: formatTime(row.createdAt),
     ...(row.deletedAt === null
-      ? { name, species, locationLabel }
+      ? { name, species, locationLabel, archivedAt, archiveReason }
       : { name: TOMBSTONE_TEXT, species: null, locationLabel: null }),
-    createdAt: formatTime(createdAt),
   };
 }
 
-export function formatCheck(row: typeof checks.$inferSelect, backUpLocations: boolean): CheckInput {
-  const { plantId, leaf1, leaf2, leaf3, status, confidence, note, lat, lon } = row;
+/** With a null `locationGeneration`, the coordinates stay on the phone. */
+export function formatCheck(row: CheckRow, locationGeneration: number | null): CheckInput {
+  const { plantId, leaf1, leaf2, leaf3, status, confidence, note, symptoms, lat, lon } = row;
   return {
     ...formatVersion(row),
     plantId,
@@ -64,46 +82,62 @@ export function formatCheck(row: typeof checks.$inferSelect, backUpLocations: bo
     leaf3,
     status,
     confidence,
-    note: row.deletedAt === null ? note : null,
     checkedAt: formatTime(row.checkedAt),
-    ...(backUpLocations && lat !== null && { lat, lon }),
+    ...(row.deletedAt === null ? { note, symptoms } : { note: null }),
+    ...(locationGeneration !== null && lat !== null && { lat, lon, locationGeneration }),
   };
 }
 
-export function formatCareNote(row: typeof careNotes.$inferSelect): CareNoteInput {
-  const { plantId, text, createdAt } = row;
+export function formatCareNote(row: CareNoteRow): CareNoteInput {
+  const { plantId, text, kind } = row;
   return {
     ...formatVersion(row),
     plantId,
-    text: row.deletedAt === null ? text : TOMBSTONE_TEXT,
-    createdAt: formatTime(createdAt),
+    createdAt: formatTime(row.createdAt),
+    ...(row.deletedAt === null
+      ? { text, kind, performedAt: formatTime(row.performedAt) }
+      : { text: TOMBSTONE_TEXT }),
   };
 }
 
-export function parsePlant(record: PlantRecord): typeof plants.$inferSelect {
+export function parsePlant(record: PlantRecord): typeof plants.$inferInsert {
+  const { name, species, locationLabel, archiveReason } = record;
   return {
-    ...record,
     ...parseVersion(record),
+    name: record.deletedAt === null ? name : UNKNOWN_PLANT_NAME,
+    species,
+    locationLabel,
+    archivedAt: parseNullableTime(record.archivedAt),
+    archiveReason,
     createdAt: Date.parse(record.createdAt),
-    archivedAt: null,
-    archiveReason: null,
-    coverPhotoPath: null,
   };
 }
 
-export function parseCheck(record: CheckRecord): typeof checks.$inferSelect {
-  const { lat, lon } = record;
+/** The location is no part of a version: `fillLocations` merges it. */
+export function parseCheck(record: CheckRecord): typeof checks.$inferInsert {
+  const { plantId, leaf1, leaf2, leaf3, status, confidence, note, symptoms } = record;
   return {
-    ...record,
     ...parseVersion(record),
+    plantId,
+    leaf1,
+    leaf2,
+    leaf3,
+    status,
+    confidence,
+    note,
+    symptoms,
     checkedAt: Date.parse(record.checkedAt),
-    accuracyMeters: null,
-    symptoms: [],
-    geohash: lat === null || lon === null ? null : encodeGeohash({ lat, lon }),
   };
 }
 
-export function parseCareNote(record: CareNoteRecord): typeof careNotes.$inferSelect {
-  const createdAt = Date.parse(record.createdAt);
-  return { ...record, ...parseVersion(record), createdAt, kind: null, performedAt: createdAt };
+export function parseCareNote(record: CareNoteRecord): typeof careNotes.$inferInsert {
+  const { plantId, text, kind } = record;
+  return {
+    ...parseVersion(record),
+    plantId,
+    text,
+    kind,
+    performedAt: Date.parse(record.performedAt),
+    createdAt: Date.parse(record.createdAt),
+  };
 }

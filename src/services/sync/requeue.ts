@@ -1,31 +1,29 @@
-import { and, eq, inArray, isNotNull, ne } from "drizzle-orm";
+import { and, eq, isNotNull, ne, notInArray } from "drizzle-orm";
 
 import type { FailureCause, RecordKind } from "@/domain/syncSummary";
 import type { Session } from "@/services/database/database";
-import { coordinateDeletions, plants, signals } from "@/services/database/schema";
+import { plants } from "@/services/database/schema";
 import { QUEUED } from "@/services/database/syncedRows";
 
-import { RECORD_TABLES } from "./queue";
-
-export async function requeueAllRecords(session: Session): Promise<void> {
-  for (const table of Object.values(RECORD_TABLES)) await session.update(table).set(QUEUED);
-}
+import { matchPending, QUEUE_TABLES } from "./queue";
+import { RECORD_KINDS, RECORD_TABLES } from "./recordKinds";
 
 export async function requeueFailedRecords(
   session: Session,
-  causes: FailureCause[],
+  excludedCauses: FailureCause[],
 ): Promise<void> {
-  for (const table of Object.values(RECORD_TABLES)) {
+  for (const table of RECORD_TABLES) {
     await session
       .update(table)
       .set(QUEUED)
-      .where(and(eq(table.syncStatus, "failed"), inArray(table.lastError, causes)));
+      .where(and(eq(table.syncStatus, "failed"), notInArray(table.lastError, excludedCauses)));
   }
 }
 
 /** A child cannot be sent before its plant, so the plant is re-queued with it. */
 export async function requeueRecord(session: Session, kind: RecordKind, id: string): Promise<void> {
-  const table = RECORD_TABLES[kind];
+  const table = Object.values(RECORD_KINDS).find((definition) => definition.kind === kind)?.table;
+  if (!table) throw new Error(`RECORD_KINDS has no entry for kind ${kind}`);
   const [row] = await session
     .update(table)
     .set(QUEUED)
@@ -40,13 +38,10 @@ export async function requeueRecord(session: Session, kind: RecordKind, id: stri
 
 /** Makes everything that is queued due now. Attempt counts stay. */
 export async function skipBackoff(session: Session): Promise<void> {
-  for (const table of Object.values(RECORD_TABLES)) {
+  for (const table of QUEUE_TABLES) {
     await session
       .update(table)
       .set({ nextAttemptAt: null })
-      .where(and(eq(table.syncStatus, "pending"), isNotNull(table.nextAttemptAt)));
-  }
-  for (const table of [signals, coordinateDeletions]) {
-    await session.update(table).set({ nextAttemptAt: null });
+      .where(and(matchPending(table), isNotNull(table.nextAttemptAt)));
   }
 }

@@ -1,12 +1,6 @@
 import { createCheck, createPlant } from "@test/factories";
-import {
-  createTestPhone,
-  loseRequest,
-  respondWith,
-  restartApp,
-  runInFlight,
-  type TestPhone,
-} from "@test/sync/testPhone";
+import { dropRequest, respondWith, runInFlight } from "@test/sync/testNetwork";
+import { createTestPhone, restartApp, type TestPhone } from "@test/sync/testPhone";
 
 const BACKOFF_DELAYS_MS = [30_000, 120_000, 600_000, 1_800_000];
 
@@ -57,8 +51,24 @@ describe("backoff", () => {
     await failAllAttempts();
 
     expect((await phone.sync.getSummary()).failures).toEqual([
-      { kind: "plant", id: plantId, name: "Basil", isDeletion: false, cause: "serverError" },
+      {
+        kind: "plant",
+        id: plantId,
+        name: "Basil",
+        locationLabel: null,
+        isDeletion: false,
+        cause: "serverError",
+      },
     ]);
+  });
+
+  test("five failed pulls mark a record failed that was never sent", async () => {
+    phone.network.intercept("", respondWith(503));
+    await phone.runSync();
+
+    for (const delayMs of BACKOFF_DELAYS_MS) await phone.advanceTime(delayMs);
+
+    expect(await getSyncStatus()).toBe("failed");
   });
 
   test("a 429 waits for Retry-After", async () => {
@@ -74,8 +84,11 @@ describe("backoff", () => {
   test("a 429 spends no attempt", async () => {
     phone.network.intercept("PUT", respondWith(429, "1"));
 
-    for (let index = 0; index < 6; index += 1) await phone.sync.syncNow();
+    await phone.runSync();
 
+    for (let index = 0; index < 6; index += 1) await phone.advanceTime(1000);
+
+    expect(countPuts()).toBe(7);
     expect(await getSyncStatus()).toBe("pending");
   });
 
@@ -131,7 +144,7 @@ describe("connection", () => {
 
   test("a failure while offline spends no attempt", async () => {
     phone.platform.isOnline.setValue(false);
-    phone.network.intercept("", loseRequest);
+    phone.network.intercept("", dropRequest);
 
     for (let index = 0; index < 5; index += 1) await phone.sync.syncNow();
 
@@ -139,7 +152,7 @@ describe("connection", () => {
   });
 
   test("a returning connection skips the wait", async () => {
-    phone.network.intercept("PUT", loseRequest, 1);
+    phone.network.intercept("PUT", dropRequest, 1);
     await phone.runSync();
 
     await reconnect();
@@ -184,8 +197,8 @@ describe("runs", () => {
   });
 
   test("triggers during a run schedule exactly one more", async () => {
-    const triggerThrice = () => [1, 2, 3].forEach(() => phone.sync.requestSync());
-    phone.network.intercept("GET", runInFlight(triggerThrice), 1);
+    const requestThreeRuns = () => [1, 2, 3].forEach(() => phone.sync.requestSync());
+    phone.network.intercept("GET", runInFlight(requestThreeRuns), 1);
 
     await phone.runSync();
 
@@ -200,22 +213,66 @@ describe("runs", () => {
 
     expect(phone.network.listRoutes("GET")).toHaveLength(2);
   });
+});
 
-  test("only a complete run sets lastSyncAt", async () => {
-    const startTime = phone.clock.getTime();
+describe("status", () => {
+  let lastSyncAt: number;
+
+  beforeEach(() => {
+    lastSyncAt = phone.clock.getTime();
     phone.clock.shift(1000);
-    phone.network.intercept("PUT", respondWith(500));
-
-    await phone.runSync();
-
-    expect(phone.settings.getState().lastSyncAt).toBe(startTime);
   });
 
-  test("a storage error is reported in the state", async () => {
-    jest.spyOn(phone.database, "write").mockRejectedValue(new Error("disk is full"));
+  test("a run that leaves nothing to send sets lastSyncAt", async () => {
+    await phone.runSync();
+
+    expect(phone.settings.getState().lastSyncAt).toBe(lastSyncAt + 1000);
+  });
+
+  test.each([503, 422])(
+    "after a %i, a run that skips the record keeps lastSyncAt",
+    async (status) => {
+      phone.network.intercept("PUT", respondWith(status));
+      await phone.runSync();
+
+      await phone.runSync();
+
+      expect(phone.settings.getState().lastSyncAt).toBe(lastSyncAt);
+    },
+  );
+
+  test("after a restart, a waiting record's cause and next try are known again", async () => {
+    phone.network.intercept("PUT", respondWith(503));
+    await phone.runSync();
+
+    phone = await restartApp(phone);
+    phone.sync.start();
+    await phone.sync.waitUntilIdle();
+
+    expect(phone.sync.state.getState()).toMatchObject({
+      lastRunFailure: "serverError",
+      nextRunAt: phone.clock.getTime() + 30_000,
+    });
+  });
+
+  test.each([
+    { isStorageFull: true, cause: "storageFull" },
+    { isStorageFull: false, cause: "appError" },
+  ])("an error on the phone can have the cause $cause", async ({ isStorageFull, cause }) => {
+    phone.photoFiles.isStorageFull = () => isStorageFull;
+    jest.spyOn(phone.database, "write").mockRejectedValue(new TypeError("write failed"));
 
     await phone.runSync();
 
-    expect(phone.sync.state.getState().lastRunFailure).toBe("storage");
+    expect(phone.sync.state.getState().lastRunFailure).toBe(cause);
+  });
+
+  test("an error on the phone is reported", async () => {
+    const error = new TypeError("write failed");
+    jest.spyOn(phone.database, "write").mockRejectedValue(error);
+
+    await phone.runSync();
+
+    expect(phone.platform.reportedErrors).toEqual([{ operation: "sync", error }]);
   });
 });

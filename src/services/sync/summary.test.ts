@@ -1,5 +1,6 @@
 import { createCareNote, createCheck, createPlant } from "@test/factories";
-import { createTestPhone, respondWith } from "@test/sync/testPhone";
+import { respondWith } from "@test/sync/testNetwork";
+import { createTestPhone } from "@test/sync/testPhone";
 
 test("pending checks are counted apart from other changes, deletions included", async () => {
   const phone = await createTestPhone();
@@ -26,6 +27,27 @@ test("a failed deletion is listed under its plant's name", async () => {
   await phone.runSync();
 
   expect((await phone.sync.getSummary()).failures).toEqual([
-    { kind: "careNote", id, name: "Sage", isDeletion: true, cause: "rejected" },
+    {
+      kind: "careNote",
+      id,
+      name: "Sage",
+      locationLabel: null,
+      isDeletion: true,
+      cause: "rejected",
+    },
   ]);
+});
+
+test("the checks that fail with their plant are counted as failed", async () => {
+  const phone = await createTestPhone();
+  await createCheck(phone, await createPlant(phone));
+  phone.network.intercept("PUT /plants", respondWith(422));
+
+  await phone.runSync();
+
+  expect(await phone.sync.getSummary()).toMatchObject({
+    pendingCheckCount: 0,
+    failureCount: 2,
+    failures: [{ kind: "plant" }, { kind: "check", name: "Basil", cause: "rejected" }],
+  });
 });

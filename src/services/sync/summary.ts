@@ -1,50 +1,61 @@
-import { and, eq, isNotNull, isNull, sql } from "drizzle-orm";
+import { and, eq, isNotNull, isNull, sql, type SQL } from "drizzle-orm";
 
-import type { FailureCause, RecordKind, SyncFailure, SyncSummary } from "@/domain/syncSummary";
+import type { SyncStatus } from "@/domain/records";
+import type { FailureCause, SyncFailure, SyncSummary } from "@/domain/syncSummary";
 import type { Session } from "@/services/database/database";
 import { checks, coordinateDeletions, plants } from "@/services/database/schema";
+import { selectSyncStatus, type SyncedTable } from "@/services/database/syncedRows";
 
-import { RECORD_KINDS, RECORD_TABLES } from "./queue";
+import { matchUnsynced } from "./queue";
+import { RECORD_KINDS } from "./recordKinds";
 
 const MAX_LISTED_FAILURE_COUNT = 50;
 
-async function selectFailures(
+/** Evaluates `value` on the plant of a row of `table`, which for a plant is the row itself. */
+function selectFromPlant<Value>(table: SyncedTable, value: SQL): SQL<Value> {
+  return "plantId" in table
+    ? sql`(select ${value} from ${plants} where ${eq(plants.id, table.plantId)})`
+    : sql`${value}`;
+}
+
+/** Matches by the status that the journal shows, in which a child can fail with its plant. */
+function matchShownStatus(table: SyncedTable, status: SyncStatus): SQL | undefined {
+  const shownStatus = "plantId" in table ? selectSyncStatus(table) : sql`${table.syncStatus}`;
+  return and(matchUnsynced(table), eq(selectFromPlant(table, shownStatus), status));
+}
+
+function selectFailures(
   session: Session,
-  kind: RecordKind,
+  table: SyncedTable,
   limit: number,
-): Promise<SyncFailure[]> {
-  const table = RECORD_TABLES[kind];
-  const name =
-    "plantId" in table
-      ? session.select({ name: plants.name }).from(plants).where(eq(plants.id, table.plantId))
-      : table.name;
-  const rows = await session
+): Promise<Omit<SyncFailure, "kind">[]> {
+  const cause = sql`iif(${table.syncStatus} = 'failed', ${table.lastError}, ${plants.lastError})`;
+  return session
     .select({
       id: table.id,
-      name: sql<string>`${name}`,
+      name: selectFromPlant<string>(table, sql`${plants.name}`),
+      locationLabel: selectFromPlant<string | null>(table, sql`${plants.locationLabel}`),
       isDeletion: isNotNull(table.deletedAt).mapWith(Boolean),
-      cause: sql<FailureCause>`${table.lastError}`,
+      cause: selectFromPlant<FailureCause>(table, cause),
     })
     .from(table)
-    .where(eq(table.syncStatus, "failed"))
+    .where(matchShownStatus(table, "failed"))
     .limit(limit);
-  return rows.map((row) => ({ kind, ...row }));
 }
 
 export async function readSummary(session: Session): Promise<SyncSummary> {
   let pendingCount = await session.$count(coordinateDeletions);
   let failureCount = 0;
   const failures: SyncFailure[] = [];
-  for (const kind of RECORD_KINDS) {
-    const table = RECORD_TABLES[kind];
-    pendingCount += await session.$count(table, eq(table.syncStatus, "pending"));
-    failureCount += await session.$count(table, eq(table.syncStatus, "failed"));
-    const limit = MAX_LISTED_FAILURE_COUNT - failures.length;
-    failures.push(...(await selectFailures(session, kind, limit)));
+  for (const { kind, table } of Object.values(RECORD_KINDS)) {
+    pendingCount += await session.$count(table, matchShownStatus(table, "pending"));
+    failureCount += await session.$count(table, matchShownStatus(table, "failed"));
+    const rows = await selectFailures(session, table, MAX_LISTED_FAILURE_COUNT - failures.length);
+    failures.push(...rows.map((row) => ({ kind, ...row })));
   }
   const pendingCheckCount = await session.$count(
     checks,
-    and(eq(checks.syncStatus, "pending"), isNull(checks.deletedAt)),
+    and(matchShownStatus(checks, "pending"), isNull(checks.deletedAt)),
   );
   return {
     pendingCheckCount,

@@ -1,24 +1,15 @@
 import { createStore, type StoreApi } from "zustand/vanilla";
 
-import { formatRecoveryCode } from "@/domain/recoveryCode";
-import type {
-  EraseOutcome,
-  FailureCause,
-  RecordKind,
-  RestoreOutcome,
-  SyncSummary,
-} from "@/domain/syncSummary";
+import type { FailureCause, RecordKind, SyncSummary } from "@/domain/syncSummary";
+import { REFUSAL_CAUSES } from "@/services/api/apiError";
 
-import { eraseAllData } from "./eraseAllData";
 import { requeueFailedRecords, requeueRecord, skipBackoff } from "./requeue";
-import { restoreJournal } from "./restoreJournal";
-import { createScheduler } from "./scheduler";
+import { reportLocalError } from "./runOutcome";
+import { createScheduler, type Scheduler } from "./scheduler";
 import { readSummary } from "./summary";
-import type { SyncContext, SyncDependencies, SyncState } from "./syncContext";
+import type { SyncDependencies, SyncState } from "./syncRun";
 
-export type { SyncState };
-
-export interface SyncEngine {
+export interface SyncEngine extends Pick<Scheduler, "runExclusive" | "waitUntilIdle"> {
   state: StoreApi<SyncState>;
   /** Syncs now, on return to the foreground, on reconnection and by timer, until stopped. */
   start: () => () => void;
@@ -30,32 +21,29 @@ export interface SyncEngine {
   retryRecord: (kind: RecordKind, id: string) => Promise<void>;
   /** `listener` is called when sync has changed rows. Returns the function that removes it. */
   subscribeToChanges: (listener: () => void) => () => void;
+  notifyChange: () => void;
   getSummary: () => Promise<SyncSummary>;
-  getRecoveryCode: () => Promise<string>;
-  restoreJournal: (code: string) => Promise<RestoreOutcome>;
-  eraseAllData: () => Promise<EraseOutcome>;
-  waitUntilIdle: () => Promise<void>;
   /** Aborts the current run and starts no other. */
   close: () => Promise<void>;
 }
 
 export function createSyncEngine(dependencies: SyncDependencies): SyncEngine {
-  const { authenticator, database, isInForeground, isOnline } = dependencies;
+  const { database, isInForeground, isOnline } = dependencies;
   const listeners = new Set<() => void>();
   const state = createStore<SyncState>(() => ({
     isRunning: false,
     progress: null,
     lastRunFailure: null,
-    hasEnabledLocationBackup: false,
+    nextRunAt: null,
+    blockingOperation: null,
   }));
   const notifyChange = (): void => listeners.forEach((listener) => listener());
-  const context: SyncContext = { ...dependencies, state, notifyChange };
-  const scheduler = createScheduler(context);
+  const scheduler = createScheduler({ ...dependencies, state, notifyChange });
   const requestSync = (): void => void scheduler.requestRun();
 
-  async function requeueFailures(causes: FailureCause[]): Promise<void> {
+  async function requeueFailures(excludedCauses: FailureCause[]): Promise<void> {
     await database.write(async (session) => {
-      await requeueFailedRecords(session, causes);
+      await requeueFailedRecords(session, excludedCauses);
       await skipBackoff(session);
     });
     notifyChange();
@@ -63,8 +51,8 @@ export function createSyncEngine(dependencies: SyncDependencies): SyncEngine {
 
   function handleConnectionChange(): void {
     if (!isOnline.getValue()) return;
-    requeueFailures(["unreachable", "serverError"]).catch(() =>
-      state.setState({ lastRunFailure: "storage" }),
+    requeueFailures(REFUSAL_CAUSES).catch((error: unknown) =>
+      state.setState({ lastRunFailure: reportLocalError(dependencies, error) }),
     );
     // The database mutex is first in, first out, so the run sees the re-queued rows.
     requestSync();
@@ -89,7 +77,9 @@ export function createSyncEngine(dependencies: SyncDependencies): SyncEngine {
     start: startTriggers,
     requestSync,
     syncNow: async () => {
-      await requeueFailures(["unreachable", "serverError", "rejected"]);
+      await requeueFailures([]);
+      // Otherwise the user would wait for a hung request's timeout before their own.
+      scheduler.abortRun();
       await scheduler.requestRun({ ignoresOffline: true });
     },
     retryRecord: async (kind, id) => {
@@ -101,15 +91,9 @@ export function createSyncEngine(dependencies: SyncDependencies): SyncEngine {
       listeners.add(listener);
       return () => listeners.delete(listener);
     },
+    notifyChange,
     getSummary: () => database.read(readSummary),
-    getRecoveryCode: async () => formatRecoveryCode(await authenticator.getDeviceId()),
-    restoreJournal: (code) => restoreJournal(context, scheduler, code).finally(requestSync),
-    eraseAllData: async () => {
-      const outcome = await scheduler.interruptRun(() => eraseAllData(context));
-      // After a failure the aborted run's work is still to be done.
-      if (outcome.type !== "erased") requestSync();
-      return outcome;
-    },
+    runExclusive: scheduler.runExclusive,
     waitUntilIdle: scheduler.waitUntilIdle,
     close: scheduler.close,
   };

@@ -1,10 +1,10 @@
 import { createCheck, createPlant } from "@test/factories";
 import { createFakePlatform } from "@test/fakes/fakePlatform";
+import { respondWith } from "@test/sync/testNetwork";
 import {
   createTestPhone,
   readServerRecords,
   resetServer,
-  respondWith,
   restartApp,
   type TestPhone,
 } from "@test/sync/testPhone";
@@ -56,6 +56,17 @@ test("a restart reuses the stored token", async () => {
   expect(phone.network.listRoutes("POST /auth")).toEqual([]);
 });
 
+test("the credentials that 1.0.0 stored keep their device id", async () => {
+  const deviceId = "3f2b8c1e-5a47-4d09-9c6e-71b0d2a4e8f5";
+  const session = { accessToken: "token", syncEpoch: "epoch" };
+  await phone.secureStore.setItem("credentials", JSON.stringify({ deviceId, session }));
+
+  phone = await restartApp(phone);
+  await phone.runSync();
+
+  expect(phone.network.requests[0]).toMatchObject({ url: "/auth/device", body: { deviceId } });
+});
+
 test("after a server reset the whole journal is uploaded again", async () => {
   await resetServer(phone);
 
@@ -78,7 +89,7 @@ test("a server reset in mid-run does not fail a child for its missing plant", as
 });
 
 test("a secure store that is unreadable for under a minute keeps its device id", async () => {
-  const recoveryCode = await phone.sync.getRecoveryCode();
+  const recoveryCode = await phone.restore.getRecoveryCode();
   const getItem = jest.spyOn(phone.secureStore, "getItem").mockRejectedValue(new Error("busy"));
   phone = await restartApp(phone);
   await phone.runSync();
@@ -87,11 +98,11 @@ test("a secure store that is unreadable for under a minute keeps its device id",
 
   getItem.mockRestore();
 
-  expect(await phone.sync.getRecoveryCode()).toBe(recoveryCode);
+  expect(await phone.restore.getRecoveryCode()).toBe(recoveryCode);
 });
 
 test("a journal whose secure store stays unreadable syncs again under a new device id", async () => {
-  const recoveryCode = await phone.sync.getRecoveryCode();
+  const recoveryCode = await phone.restore.getRecoveryCode();
   const getItem = jest.spyOn(phone.secureStore, "getItem").mockRejectedValue(new Error("no key"));
   phone = await restartApp(phone);
   await phone.runSync();
@@ -100,7 +111,7 @@ test("a journal whose secure store stays unreadable syncs again under a new devi
   await phone.runSync();
 
   getItem.mockRestore();
-  expect(await phone.sync.getRecoveryCode()).not.toBe(recoveryCode);
+  expect(await phone.restore.getRecoveryCode()).not.toBe(recoveryCode);
   expect((await readServerRecords(phone)).plants).toMatchObject([{ id: plantId }]);
 });
 

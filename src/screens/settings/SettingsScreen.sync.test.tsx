@@ -1,0 +1,262 @@
+import { screen, waitFor } from "@testing-library/react-native";
+
+import { FakeApi } from "@dev/fake-server/fakeApi";
+import { createDeferred } from "@test/deferred";
+import { createCareNote, createCheck, createPlant } from "@test/factories";
+import { enterText, pressControl, renderApp } from "@test/renderApp";
+import {
+  dropRequest,
+  dropResponse,
+  respondWith,
+  respondWithHtml,
+  runInFlight,
+} from "@test/sync/testNetwork";
+import {
+  createFakeTransport,
+  createTestPhone,
+  pairPhone,
+  readServerRecords,
+  syncPhones,
+  type TestPhone,
+} from "@test/sync/testPhone";
+
+const LOCATION_SWITCH = /^Back up exact locations/;
+
+let phone: TestPhone;
+let plantId: string;
+
+beforeEach(async () => {
+  phone = await createTestPhone();
+  plantId = await createPlant(phone);
+  await createCheck(phone, plantId, { coordinates: { lat: 57.64911, lon: 10.40744 } });
+  await phone.runSync();
+});
+
+async function openSettings(target = phone) {
+  await renderApp(target);
+  await pressControl("Settings", "tab");
+}
+
+async function eraseAllData() {
+  await openSettings();
+  await pressControl("Erase all data");
+  await pressControl("Erase everything");
+}
+
+async function submitCode() {
+  await enterText("Recovery code", await phone.restore.getRecoveryCode());
+  await pressControl("Restore journal");
+}
+
+describe("the sync status", () => {
+  test("keeps a waiting check's cause, with the next try, after a restart", async () => {
+    await createCheck(phone, plantId);
+    phone.network.intercept("PUT", respondWith(503));
+    await phone.runSync();
+
+    await openSettings();
+
+    expect(await screen.findByText("The server had a problem")).toBeOnTheScreen();
+    expect(screen.getByText(/^Next try at /)).toBeOnTheScreen();
+  });
+
+  test("names a full journal", async () => {
+    phone = await createTestPhone(createFakeTransport(new FakeApi({ maxRecordCount: 1 })));
+    await createCheck(phone, await createPlant(phone));
+
+    await openSettings();
+
+    expect(await screen.findByText("Check · This journal is full on the server")).toBeOnTheScreen();
+  });
+});
+
+describe("Erase", () => {
+  test("blocks the app until it ends", async () => {
+    const response = createDeferred<void>();
+    phone.network.intercept(
+      "DELETE",
+      runInFlight(() => response.promise),
+    );
+
+    await eraseAllData();
+
+    await screen.findByRole("progressbar", { name: "Erasing your data" });
+    expect(screen.queryByRole("tab", { name: "Garden" })).not.toBeOnTheScreen();
+    response.resolve();
+    expect(await screen.findByText("No plants yet")).toBeOnTheScreen();
+  });
+
+  test("names a server that is down", async () => {
+    phone.network.intercept("", dropRequest);
+
+    await eraseAllData();
+
+    expect(
+      await screen.findByText("Couldn't reach the server. Nothing was erased."),
+    ).toBeOnTheScreen();
+  });
+
+  test("lets the user keep the journal after a lost response", async () => {
+    phone.network.intercept("DELETE", dropResponse);
+    await eraseAllData();
+    await screen.findByText("The result of the erase is unknown");
+
+    await pressControl("Keep journal");
+
+    await screen.findByText("No changes waiting");
+    await waitFor(async () => expect((await readServerRecords(phone)).checks).toHaveLength(1));
+  });
+});
+
+describe("Restore", () => {
+  let newPhone: TestPhone;
+
+  beforeEach(async () => {
+    newPhone = await createTestPhone(phone.server);
+  });
+
+  test("changes nothing until the user accepts a merge", async () => {
+    await createPlant(newPhone, { name: "Mint" });
+    await openSettings(newPhone);
+    await pressControl("Restore a journal");
+
+    await submitCode();
+
+    expect(
+      await screen.findByText(/^This phone's 1 plant, 0 checks and 0 notes will join/),
+    ).toBeOnTheScreen();
+    expect(newPhone.network.listRoutes("POST /auth/restore")).toEqual([]);
+  });
+
+  test("reports its result in plants, checks and notes", async () => {
+    await renderApp(newPhone);
+    await pressControl("I have a recovery code");
+
+    await submitCode();
+
+    expect(await screen.findByText(/^It has 1 plant, 1 check and 0 notes\./)).toBeOnTheScreen();
+  });
+
+  test("does not take a proxy's 404 for an unknown code", async () => {
+    newPhone.network.intercept("", respondWithHtml(404));
+    await renderApp(newPhone);
+    await pressControl("I have a recovery code");
+
+    await submitCode();
+
+    expect(
+      await screen.findByText(/^Something other than Trefoil's server answered/),
+    ).toBeOnTheScreen();
+  });
+
+  describe("when its download was interrupted", () => {
+    beforeEach(async () => {
+      await newPhone.runSync();
+      newPhone.network.intercept(
+        "GET",
+        runInFlight(() => {}),
+        1,
+      );
+      newPhone.network.intercept("GET", dropRequest);
+      await newPhone.restore.restoreJournal(await phone.restore.getRecoveryCode());
+      await newPhone.sync.waitUntilIdle();
+    });
+
+    test("shows in the garden, where Retry finishes it", async () => {
+      await renderApp(newPhone);
+      await screen.findByText("Restore not finished");
+      newPhone.network.clearInterceptors();
+
+      await pressControl("Retry");
+
+      expect(await screen.findByRole("button", { name: /^Basil/ })).toBeOnTheScreen();
+    });
+
+    test("shows in Settings", async () => {
+      await openSettings(newPhone);
+
+      expect(await screen.findByText("Download not finished")).toBeOnTheScreen();
+    });
+  });
+});
+
+describe("the location backup", () => {
+  beforeEach(async () => {
+    await phone.privacy.setBackUpLocations(true);
+    await phone.sync.waitUntilIdle();
+  });
+
+  test("stays on if its removal is declined", async () => {
+    await openSettings();
+
+    await pressControl(LOCATION_SWITCH, "switch");
+    await pressControl("Cancel");
+
+    expect(await screen.findByRole("switch", { name: LOCATION_SWITCH })).toBeChecked();
+  });
+
+  test("reads Removing, with the error, until the server confirms", async () => {
+    phone.network.intercept("DELETE", respondWith(503), 1);
+    await openSettings();
+    await pressControl(LOCATION_SWITCH, "switch");
+    await pressControl("Remove locations");
+    await screen.findByText("Removing… The server had a problem");
+
+    await pressControl("Sync now");
+
+    expect(await screen.findByText("Off: they stay on this phone")).toBeOnTheScreen();
+  });
+
+  test("is turned on by the answer to a restored phone's question", async () => {
+    await renderApp(await pairPhone(phone));
+
+    await pressControl("Keep backed up");
+    await pressControl("Settings", "tab");
+
+    expect(
+      await screen.findByRole("switch", { name: LOCATION_SWITCH, checked: true }),
+    ).toBeOnTheScreen();
+  });
+});
+
+test("the notice of a lost recovery code stays until it is dismissed", async () => {
+  await phone.secureStore.removeItem("credentials");
+  await renderApp(phone);
+  await screen.findByText("This phone has a new recovery code");
+
+  await pressControl("Dismiss");
+
+  await waitFor(() => expect(screen.queryByText(/new recovery code/)).not.toBeOnTheScreen());
+});
+
+test("an open plant form saves only the field that the user changed", async () => {
+  const otherPhone = await pairPhone(phone);
+  await renderApp(phone);
+  await pressControl(/^Basil/);
+  await pressControl("Edit plant");
+  await enterText("Name", "Sweet basil");
+  await otherPhone.plants.updatePlant(plantId, { species: "Ocimum" });
+  await syncPhones(otherPhone, phone);
+
+  await pressControl(/^Save/);
+
+  await waitFor(async () =>
+    expect(await phone.plants.getPlant(plantId)).toMatchObject({
+      name: "Sweet basil",
+      species: "Ocimum",
+    }),
+  );
+});
+
+test("a conflict note says where it came from", async () => {
+  const noteId = await createCareNote(phone, plantId, "Sprayed");
+  await phone.careNotes.updateCareNote(noteId, "Sprayed with soap", "An earlier text");
+  await renderApp(phone);
+
+  await pressControl(/^Basil/);
+  await pressControl("Care plan", "tab");
+
+  expect(
+    await screen.findByText("Kept from a note that was changed on two phones"),
+  ).toBeOnTheScreen();
+});

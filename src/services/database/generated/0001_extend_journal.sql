@@ -1,0 +1,34 @@
+CREATE TABLE `notices` (
+	`type` text NOT NULL,
+	`plant_id` text DEFAULT '' NOT NULL,
+	PRIMARY KEY(`type`, `plant_id`)
+);
+
+DROP INDEX `care_notes_by_plant`;
+ALTER TABLE `care_notes` ADD `replaced_texts` text;
+ALTER TABLE `care_notes` ADD `kind` text;
+ALTER TABLE `care_notes` ADD `performed_at` integer DEFAULT 0 NOT NULL;
+ALTER TABLE `care_notes` ADD `server_updated_at` integer;
+CREATE INDEX `care_notes_by_plant` ON `care_notes` (`plant_id`,`deleted_at`,`performed_at`,`id`);
+ALTER TABLE `checkpoints` ADD `location_generation` integer;
+ALTER TABLE `checkpoints` ADD `batch_size` integer DEFAULT 500 NOT NULL;
+ALTER TABLE `checkpoints` ADD `page_size` integer DEFAULT 500 NOT NULL;
+ALTER TABLE `checks` ADD `accuracy_meters` real;
+ALTER TABLE `checks` ADD `symptoms` text DEFAULT '[]' NOT NULL;
+ALTER TABLE `checks` ADD `replaced_texts` text;
+ALTER TABLE `checks` ADD `server_updated_at` integer;
+ALTER TABLE `coordinate_deletions` ADD `last_error` text;
+ALTER TABLE `plants` ADD `archived_at` integer;
+ALTER TABLE `plants` ADD `archive_reason` text;
+ALTER TABLE `plants` ADD `cover_photo_path` text;
+ALTER TABLE `plants` ADD `server_updated_at` integer;
+ALTER TABLE `signals` ADD `last_error` text;
+
+UPDATE `care_notes` SET `performed_at` = `created_at`;
+UPDATE `plants` SET `server_updated_at` = `updated_at` WHERE `sync_status` = 'synced';
+UPDATE `checks` SET `server_updated_at` = `updated_at` WHERE `sync_status` = 'synced';
+UPDATE `care_notes` SET `server_updated_at` = `updated_at` WHERE `sync_status` = 'synced';
+-- Version 1.0.0 stored a tombstone's placeholder as the plant's name.
+UPDATE `plants` SET `name` = '' WHERE `deleted_at` IS NOT NULL AND `name` = 'Deleted';
+-- Version 1.0.0 ignored the new fields in the records that it pulled, so they are pulled again.
+UPDATE `checkpoints` SET `cursor` = 0, `location_generation` = 0;
