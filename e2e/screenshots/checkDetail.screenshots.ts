@@ -25,6 +25,7 @@ test("check detail", async ({ page, launchApp, capture }) => {
   });
   await openPlant(page, "Tomato");
   await openLatestCheck(page);
+  await page.getByText("Near Kidlington").waitFor();
   await capture("check-detail");
 
   await pressButton(page, "View leaf 1 of this check, Treat");
@@ -57,8 +58,10 @@ test("first check, with every symptom and an approximate fix", async ({
     }),
   });
   await openPlant(page, "Tomato");
+  await page.getByText("Health over time").waitFor();
   await capture("journal-all-symptoms");
   await openLatestCheck(page);
+  await page.getByText("Near Kidlington").waitFor();
   await capture("check-detail-first");
   await scrollList(page, 2000);
   await capture("check-detail-approximate");
@@ -69,8 +72,10 @@ test("check without photos, dated in the future", async ({ page, launchApp, capt
     garden: createGarden({ daysAgo: -30, leaves: [0, 0, 0] }, { daysAgo: -20, leaves: [3, 0, 0] }),
   });
   await openPlant(page, "Tomato");
+  await page.getByText("Health over time").waitFor();
   await capture("journal-future-date");
   await openLatestCheck(page);
+  await page.getByText("No location").waitFor();
   await capture("check-detail-no-photos");
   await page.getByRole("button", { name: "of this check" }).click();
   await capture("photo-viewer-no-photo");

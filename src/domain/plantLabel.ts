@@ -6,3 +6,8 @@ export type NamedPlant = Pick<Plant, "name" | "locationLabel">;
 export function formatPlantLabel({ name, locationLabel }: NamedPlant): string {
   return locationLabel === null ? name : `${name} (${locationLabel})`;
 }
+
+/** Returns "Bed 1 · San Marzano", or "". A narrow line loses its end, so where it grows is first. */
+export function formatPlantDetails(plant: Pick<Plant, "locationLabel" | "species">): string {
+  return [plant.locationLabel, plant.species].filter(Boolean).join(" · ");
+}

@@ -13,6 +13,7 @@ import { useToday } from "@/contexts/TodayContext";
 import { formatAge } from "@/domain/dates";
 import { isPlantDue } from "@/domain/garden";
 import { formatDueDate } from "@/domain/nextCheck";
+import { formatPlantDetails } from "@/domain/plantLabel";
 import type { GardenPlant, SyncStatus } from "@/domain/records";
 import { SEVERITY_LABELS } from "@/domain/severity";
 import { useIsCompact } from "@/hooks/ui/useIsCompact";
@@ -35,9 +36,7 @@ export const PlantRow = memo(function PlantRow({ plant }: { plant: GardenPlant }
   const today = useToday();
   const isCompact = useIsCompact();
   const { name, latestCheck } = plant;
-  // The line is cut at its end, and plants of one name differ by where they grow.
-  const description =
-    [plant.locationLabel, plant.species].filter(Boolean).join(" · ") || plant.latestNote;
+  const description = formatPlantDetails(plant) || plant.latestNote;
   const checkedText = latestCheck
     ? `Checked ${formatAge(latestCheck.checkedAt, today)}`
     : "Not checked yet";

@@ -25,7 +25,7 @@ export function CheckFacts({ check }: { check: Check }): ReactElement {
         <ListRow
           icon="time-outline"
           title="Dated in the future"
-          subtitle="A phone's clock was wrong then, or this one's is now"
+          subtitle="A clock was wrong when it was saved, or is wrong now"
           isError
         />
       )}

@@ -8,6 +8,7 @@ import { Photo } from "@/components/ui/Photo";
 import { SeverityBadge } from "@/components/ui/SeverityBadge";
 import { Touchable } from "@/components/ui/Touchable";
 import { SPACING } from "@/constants/layout";
+import { useTheme } from "@/contexts/ThemeContext";
 import { useToday } from "@/contexts/TodayContext";
 import type { LeafIndex } from "@/domain/checkResult";
 import { formatDay } from "@/domain/dates";
@@ -33,6 +34,7 @@ interface ComparedLeafProps {
 export function ComparedLeaf(props: ComparedLeafProps): ReactElement {
   const { check, leafIndex, isPrevious, aspectRatio } = props;
   const navigation = useNavigation();
+  const backgroundColor = useTheme().colors.background;
   const paddingBottom = BADGE_CLEARANCE * useFontScale();
   const dayText = formatDay(check.checkedAt, useToday());
   const uri = usePhotoUri(getLeafPhotoPath(check, leafIndex));
@@ -49,11 +51,11 @@ export function ComparedLeaf(props: ComparedLeafProps): ReactElement {
         <Photo
           uri={uri}
           recyclingKey={check.id}
-          style={{ aspectRatio }}
+          style={{ aspectRatio, backgroundColor }}
           placeholder={
             <View style={[styles.placeholder, { paddingBottom }]}>
               <LeafDiagram severity={severity} height={DIAGRAM_HEIGHT} />
-              <AppText variant="caption" color="onPrimaryContainer" isCentered>
+              <AppText variant="caption" color="textSecondary" isCentered>
                 No photo
               </AppText>
             </View>

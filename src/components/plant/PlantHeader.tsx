@@ -10,6 +10,7 @@ import { AppText } from "@/components/ui/AppText";
 import { SeverityBadge } from "@/components/ui/SeverityBadge";
 import { OVERLAY_COLORS } from "@/constants/colors";
 import { GUTTER, SPACING, TRANSITION_DURATION_MS } from "@/constants/layout";
+import { formatPlantDetails } from "@/domain/plantLabel";
 import type { GardenPlant } from "@/domain/records";
 import type { CollapsibleHeader } from "@/hooks/journal/useCollapsibleHeader";
 import { useIsTall } from "@/hooks/ui/useIsTall";
@@ -57,7 +58,7 @@ export function PlantHeader({ plant, header }: PlantHeaderProps): ReactElement {
 }
 
 function PlantIdentity({ plant, isTall }: { plant: GardenPlant; isTall: boolean }): ReactElement {
-  const description = [plant.species, plant.locationLabel].filter(Boolean).join(" · ");
+  const description = formatPlantDetails(plant);
   const badge = plant.latestCheck && <SeverityBadge severity={plant.latestCheck.status} />;
   return (
     <View style={styles.identity}>

@@ -55,7 +55,7 @@ test("the geohash names the location if the towns cannot be opened", async () =>
 test("a check dated next week says that it is in the future", async () => {
   await openCheck({ checkedAt: subDays(Date.now(), -7).getTime() });
 
-  expect(screen.getByText(/^A phone's clock was wrong/)).toBeOnTheScreen();
+  expect(screen.getByText(/^A clock was wrong/)).toBeOnTheScreen();
 });
 
 test("a symptom opens its sheet", async () => {
