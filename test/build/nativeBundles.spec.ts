@@ -42,6 +42,12 @@ test.describe("a release build", () => {
     });
   }
 
+  test("holds the town table as an asset", () => {
+    expect(Object.values(readJson<AssetMap>("assetmap.json"))).toContainEqual(
+      expect.objectContaining({ name: "towns-v1", type: "db" }),
+    );
+  });
+
   test("holds only the fonts that the app uses", () => {
     const fonts = Object.values(readJson<AssetMap>("assetmap.json")).filter(({ type }) =>
       ["ttf", "otf"].includes(type),
