@@ -31,7 +31,7 @@ export async function createOnlinePhone(overrides: Partial<FakePlatform> = {}) {
   let regionStatus: number | null = null;
   const transport: Transport = async (request) =>
     regionStatus !== null && request.url.startsWith("/signals/regions")
-      ? { status: regionStatus, body: null }
+      ? { status: regionStatus, body: { detail: "Test fault" } }
       : apiTransport(request);
 
   const phone = await createPhone({ transport, ...overrides });

@@ -10,7 +10,7 @@ const RADIANS_PER_DEGREE = Math.PI / 180;
 export const KILOMETERS_PER_DEGREE = EARTH_RADIUS_KM * RADIANS_PER_DEGREE;
 
 /** Clockwise from north, 45° apart. */
-export const COMPASS_DIRECTIONS = [
+const COMPASS_DIRECTIONS = [
   "north",
   "north-east",
   "east",

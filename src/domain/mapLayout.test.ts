@@ -3,13 +3,9 @@ import fc from "fast-check";
 import { CENTER_CELL, createGroup, getOffsetCell } from "@test/regionFactories";
 
 import { getCellCenter, getCellGrid, getQueryBounds, getQueryPrefix } from "./cells";
-import {
-  calculateMapLayout,
-  findTappedCell,
-  selectInitialZoom,
-  type MapContent,
-} from "./mapLayout";
+import { calculateMapLayout, findTappedCell, type MapContent } from "./mapLayout";
 import { calculateMapScale, createNearProjection, fitProjection } from "./mapProjection";
+import { selectInitialZoom } from "./mapZoom";
 import { areOverlapping, getRectangleCenter, isInsideCanvas } from "./rectangles";
 import { assessWeek } from "./regionAlert";
 import type { WeeklyCounts } from "./regionWeeks";
@@ -158,6 +154,15 @@ describe("town names in a dense city", () => {
       "Manhattan",
     ]);
   });
+});
+
+test("names displace no mark of a sparse map", () => {
+  const cells = getCellGrid(CENTER_CELL, 3, 5).flat();
+  const content = createContent(cells.map((cell) => createGroup(cell, [{ watch: 9 }])));
+
+  const { marks } = calculateWideLayout(content, [createTown("Shoreham-by-Sea", CENTER_CELL)]);
+
+  expect(marks).toHaveLength(15);
 });
 
 test("a small group gets no mark, which would tell its severity", () => {

@@ -1,10 +1,4 @@
-import {
-  getCellBounds,
-  getCellCenter,
-  getCenterCell,
-  getQueryBounds,
-  getQueryPrefix,
-} from "./cells";
+import { getCellBounds, getCenterCell, getQueryBounds, getQueryPrefix } from "./cells";
 import { createAnchorBox, placeLabels, type MapLabel } from "./mapLabels";
 import { projectBounds, projectPoint, type MapProjection } from "./mapProjection";
 import {
@@ -14,7 +8,6 @@ import {
   createCenteredRectangle,
   expandRectangle,
   getRectangleCenter,
-  isInsideCanvas,
   type Point,
   type Rectangle,
 } from "./rectangles";
@@ -30,8 +23,6 @@ export interface MapContent {
   regions: Region[];
   alert: RegionAlert | null;
 }
-
-export type MapZoom = "near" | "wide";
 
 export interface MapCell {
   region: Region;
@@ -55,9 +46,13 @@ export interface MapLayout {
   townDots: Point[];
 }
 
-const MAX_MARK_SIZE = 21;
+export const MAX_MARK_SIZE = 21;
+/** A smaller shape cannot be told from the others. Only a narrower cell makes it so. */
+const MIN_MARK_SIZE = 10;
 /** A mark grows with the logarithm of its total, up to this one. */
 const FULL_SIZE_TOTAL = 30;
+/** With fewer marks in view, names find room between them. */
+const DENSE_MARK_COUNT = 60;
 /** A cell that reaches less far into the view is left out, since it would look like a fault. */
 const MIN_VISIBLE_CELL_SIZE = 6;
 /** Half of the smallest target size, since a cell can be narrower than a finger. */
@@ -68,30 +63,13 @@ export function createBlankMapContent(geohash: string): MapContent {
   return { centerCell: getCenterCell(geohash), queryBounds, regions: [], alert: null };
 }
 
-/** Returns "wide" if the near view would miss the alert, or all of the largest kind of group. */
-export function selectInitialZoom(
-  { regions, alert }: MapContent,
-  nearProjection: MapProjection,
-): MapZoom {
-  function isInNearView({ geohash }: { geohash: string }): boolean {
-    const point = projectPoint(nearProjection, getCellCenter(geohash));
-    const markSize = { width: MAX_MARK_SIZE, height: MAX_MARK_SIZE };
-    return isInsideCanvas(createCenteredRectangle(point, markSize), nearProjection.size);
-  }
-
-  if (alert) return isInNearView(alert.position) ? "near" : "wide";
-  const countedRegions = regions.filter(({ type }) => type === "counted");
-  const smallRegions = regions.filter(({ type }) => type === "small");
-  const leadingRegions = countedRegions.length > 0 ? countedRegions : smallRegions;
-  return leadingRegions.length === 0 || leadingRegions.some(isInNearView) ? "near" : "wide";
-}
-
 function listMarks(cells: MapCell[]): MapMark[] {
   return cells.flatMap(({ region, box }) => {
     if (region.type !== "counted") return [];
     const growth = Math.min(Math.log(region.total) / Math.log(FULL_SIZE_TOTAL), 1);
-    const maxSize = Math.min(0.7 * box.width, MAX_MARK_SIZE);
-    const size = maxSize * (0.55 + 0.45 * growth);
+    const maxSize = Math.min(0.75 * box.width, MAX_MARK_SIZE);
+    const minSize = Math.min(maxSize, MIN_MARK_SIZE);
+    const size = minSize + (maxSize - minSize) * growth;
     return {
       severity: calculateMedianSeverity(region),
       box: createCenteredRectangle(getRectangleCenter(box), { width: size, height: size }),
@@ -108,7 +86,7 @@ function listEdges(box: Rectangle): Rectangle[] {
   ];
 }
 
-/** `towns` is in the order of importance. A name never covers a Treat or Critical mark. */
+/** `towns` is in the order of importance. A name covers only a mild mark of a dense map. */
 export function calculateMapLayout(
   { centerCell, queryBounds, regions, alert }: MapContent,
   projection: MapProjection,
@@ -125,6 +103,7 @@ export function calculateMapLayout(
     .map((region) => ({ region, box: projectBounds(projection, getCellBounds(region.geohash)) }))
     .filter(({ box }) => areOverlapping(box, expandRectangle(canvas, -MIN_VISIBLE_CELL_SIZE)));
   const allMarks = listMarks(cells);
+  const isDense = allMarks.length >= DENSE_MARK_COUNT;
 
   const labels = placeLabels(
     towns.map((town) => ({ text: town.name, anchor: projectPoint(projection, town) })),
@@ -133,7 +112,7 @@ export function calculateMapLayout(
       fontSize,
       obstacles: allMarks.map(({ box, severity }) => ({
         box,
-        isCoverable: severity < Severity.Treat,
+        isCoverable: isDense && severity < Severity.Treat,
       })),
       backgrounds: [
         ...[centerBox, ...alertBoxes].flatMap(listEdges),

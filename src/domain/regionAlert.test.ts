@@ -118,13 +118,22 @@ test("the own cell's alert is outlined beside a larger one", () => {
   ]);
 });
 
-test("an alert inside the own cell's block gets no second outline", () => {
+test("a healthy own cell has an alert with its neighbours", () => {
   const alert = findAlert(
     createGroup(CENTER_CELL, [{ healthy: 3 }]),
     createGroup(EAST_3_KM, [{ critical: 9 }], 3),
   );
 
-  expect(listOutlinedBlocks(alert)).toEqual([{ geohash: CENTER_CELL, ringCount: 1 }]);
+  expect(alert.centerBlock).toEqual({ geohash: CENTER_CELL, ringCount: 1 });
+});
+
+test("an own cell that is an alert by itself needs no neighbours", () => {
+  const alert = findAlert(
+    createGroup(CENTER_CELL, [{ treat: 3 }], 3),
+    createGroup(EAST_3_KM, [{ critical: 9 }], 3),
+  );
+
+  expect(alert.centerBlock).toEqual({ geohash: CENTER_CELL, ringCount: 0 });
 });
 
 test("affected gardens beyond the own nine cells are not called nearby", () => {

@@ -23,7 +23,7 @@ export interface RegionAlert {
   /** Where the alert with the most affected checks lies. */
   position: RegionPosition;
   block: CellBlock;
-  /** The centre cell's own alert, which can be `block` itself. */
+  /** The centre cell's own alert: the cell alone, if that is one. It can be `block` itself. */
   centerBlock: CellBlock | null;
 }
 
@@ -104,11 +104,15 @@ export function assessWeek(centerCell: string, groups: WeeklyCounts[]): WeekAsse
 
   const [largestAlert] = alerts;
   if (largestAlert) {
+    const centerBlocks = alerts
+      .map(({ block }) => block)
+      .filter(({ geohash }) => geohash === centerCell)
+      .sort((first, second) => first.ringCount - second.ringCount);
     return {
       type: "alert",
       position: getRegionPosition(centerCell, findFocusCell(largestAlert)),
       block: largestAlert.block,
-      centerBlock: alerts.find(({ block }) => block.geohash === centerCell)?.block ?? null,
+      centerBlock: centerBlocks[0] ?? null,
     };
   }
   const nearby = summarizeBlock({ geohash: centerCell, ringCount: 1 }, groupsByCell);
@@ -116,14 +120,6 @@ export function assessWeek(centerCell: string, groups: WeeklyCounts[]): WeekAsse
   return { type: countChecks(nearby.counts) < MIN_GROUP_SIZE ? "tooFewSignals" : "inconclusive" };
 }
 
-/** Returns the blocks to outline. One that lies inside the other is left out. */
 export function listOutlinedBlocks({ block, centerBlock }: RegionAlert): CellBlock[] {
-  if (centerBlock === null) return [block];
-  if (containsBlock(block, centerBlock)) return [block];
-  return containsBlock(centerBlock, block) ? [centerBlock] : [block, centerBlock];
-}
-
-function containsBlock(outer: CellBlock, inner: CellBlock): boolean {
-  const outerCells = listBlockCells(outer);
-  return listBlockCells(inner).every((cell) => outerCells.includes(cell));
+  return centerBlock === null || centerBlock === block ? [block] : [block, centerBlock];
 }

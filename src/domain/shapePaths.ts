@@ -1,4 +1,4 @@
-import { expandRectangle, getRectangleCenter, type Rectangle } from "./rectangles";
+import { expandRectangle, getRectangleCenter, type Point, type Rectangle } from "./rectangles";
 import { Severity } from "./severity";
 
 // SVG path data. Joined paths are drawn as one element, and so as one native view.
@@ -18,6 +18,25 @@ export function createRoundedRectanglePath(box: Rectangle, maxRadius: number): s
 
 export function createCirclePath(box: Rectangle): string {
   return createRoundedRectanglePath(box, Infinity);
+}
+
+/** Returns the point `distance` from `start` towards `end`, at most halfway. */
+function formatPointTowards(start: Point, end: Point, distance: number): string {
+  const share = Math.min(distance / Math.hypot(end.x - start.x, end.y - start.y), 0.5);
+  return `${start.x + share * (end.x - start.x)} ${start.y + share * (end.y - start.y)}`;
+}
+
+export function createRoundedPolygonPath(corners: Point[], radius: number): string {
+  const curves = corners.map((corner, index) => {
+    const start = formatPointTowards(corner, corners.at(index - 1) ?? corner, radius);
+    const end = formatPointTowards(
+      corner,
+      corners.at((index + 1) % corners.length) ?? corner,
+      radius,
+    );
+    return `${start}Q${corner.x} ${corner.y} ${end}`;
+  });
+  return `M${curves.join("L")}Z`;
 }
 
 /** Returns rising diagonals across `box`, `spacing` apart along its edges. */

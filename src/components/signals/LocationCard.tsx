@@ -8,8 +8,8 @@ import { Card } from "@/components/ui/Card";
 import { LeafEmblem } from "@/components/ui/LeafEmblem";
 import { SPACING } from "@/constants/layout";
 import type { LocationStatus } from "@/hooks/signals/useSignalsArea";
-import { useIsCompact } from "@/hooks/ui/useIsCompact";
 import { useAnnouncement } from "@/hooks/ui/useAnnouncement";
+import { useIsCompact } from "@/hooks/ui/useIsCompact";
 
 import { RadarEmblem } from "./RadarEmblem";
 import { getLocationText } from "./locationText";

@@ -6,13 +6,16 @@ import type { MapLayout } from "@/domain/mapLayout";
 import type { MapProjection, MapScale } from "@/domain/mapProjection";
 import { expandRectangle, getRectangleCenter } from "@/domain/rectangles";
 import { Severity } from "@/domain/severity";
-import { createGridPath, createRoundedRectanglePath } from "@/domain/shapePaths";
+import { createGridPath, createRoundedPolygonPath } from "@/domain/shapePaths";
+import { listUnionOutlines } from "@/domain/unionOutline";
 
 import { createCellPath, MapCells } from "./MapCells";
 import { MapTowns } from "./MapTowns";
 
 /** The radii of the rings around the centre, in lengths of the scale bar. */
 const RING_MULTIPLES = [1, 2];
+/** Keeps an alert's outline clear of the centre cell's own. */
+const ALERT_MARGIN = 2;
 
 interface MapDrawingProps {
   layout: MapLayout;
@@ -25,8 +28,8 @@ export function MapDrawing({ layout, projection, scale, fontSize }: MapDrawingPr
   const { colors, severityColors } = useTheme();
   const { queryBox, hasOutside, centerBox, alertBoxes } = layout;
   const center = getRectangleCenter(centerBox);
-  const alertPath = alertBoxes
-    .map((box) => createRoundedRectanglePath(expandRectangle(box, 2), centerBox.width / 5 + 4))
+  const alertPath = listUnionOutlines(alertBoxes.map((box) => expandRectangle(box, ALERT_MARGIN)))
+    .map((corners) => createRoundedPolygonPath(corners, centerBox.width / 4 + 2 * ALERT_MARGIN))
     .join("");
   return (
     <Svg {...projection.size}>

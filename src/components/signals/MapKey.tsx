@@ -55,7 +55,13 @@ export function MapKey({ hasOutside }: { hasOutside: boolean }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  key: { flexDirection: "row", flexWrap: "wrap", columnGap: 10, rowGap: SPACING.xs },
+  key: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    columnGap: 10,
+    rowGap: SPACING.xs,
+    marginBottom: SPACING.md,
+  },
   entry: { flexDirection: "row", alignItems: "center", gap: SPACING.xs },
   swatch: { ...SWATCH_SIZE, borderRadius: 3, borderWidth: 1 },
 });

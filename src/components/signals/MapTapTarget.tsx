@@ -8,6 +8,8 @@ import type { Rectangle } from "@/domain/rectangles";
 
 /** A finger that moves further is scrolling the screen. */
 const MAX_TAP_MOVEMENT = 10;
+/** The default, half a second, is too short for a gloved press. */
+const MAX_TAP_DURATION_MS = 5000;
 
 interface MapTapTargetProps {
   /** Screen readers get the map as one image, and its cells from the list. */
@@ -27,6 +29,7 @@ export function MapTapTarget({
   const [pressedBox, setPressedBox] = useState<Rectangle>();
   const tapGesture = Gesture.Tap()
     .runOnJS(true)
+    .maxDuration(MAX_TAP_DURATION_MS)
     .maxDistance(MAX_TAP_MOVEMENT)
     .onBegin((point) => setPressedBox(findTappedCell(cells, point)?.box))
     .onStart((point) => {

@@ -7,8 +7,8 @@ import { Icon } from "@/components/ui/Icon";
 import { SPACING } from "@/constants/layout";
 import { useTheme } from "@/contexts/ThemeContext";
 import type { DistanceUnit } from "@/domain/distance";
-import type { MapZoom } from "@/domain/mapLayout";
 import type { MapScale } from "@/domain/mapProjection";
+import type { MapZoom } from "@/domain/mapZoom";
 
 const ZOOM_BUTTONS = {
   near: { label: "Zoom out", icon: "remove-circle-outline", nextZoom: "wide" },
@@ -61,6 +61,7 @@ const styles = StyleSheet.create({
     flexWrap: "wrap",
     alignItems: "center",
     justifyContent: "space-between",
+    columnGap: SPACING.md,
   },
   scale: { flexDirection: "row", alignItems: "center", gap: 6, paddingVertical: SPACING.xs },
   scaleBar: { height: 6, borderWidth: 1.5, borderTopWidth: 0 },

@@ -55,6 +55,6 @@ export function RegionMap({ content, areaTown, unit, onSelect }: RegionMapProps)
 const styles = StyleSheet.create({
   card: { padding: 0 },
   map: { overflow: "hidden", borderTopLeftRadius: RADII.card, borderTopRightRadius: RADII.card },
-  footer: { paddingHorizontal: SPACING.md, paddingBottom: SPACING.md },
-  note: { marginTop: SPACING.sm },
+  footer: { paddingHorizontal: SPACING.md },
+  note: { marginBottom: SPACING.md },
 });

@@ -27,7 +27,7 @@ export function SharingOffer({ savedCheckId }: { savedCheckId: string }): ReactE
             <ListRow
               icon="radio"
               title="Help gardeners near you"
-              subtitle="Share your next checks as anonymous signals"
+              subtitle="Share anonymous signals"
               onPress={() => setIsConsentVisible(true)}
             />
           </View>

@@ -3,19 +3,14 @@ import { useWindowDimensions } from "react-native";
 
 import { GUTTER } from "@/constants/layout";
 import { TYPOGRAPHY } from "@/constants/typography";
-import {
-  calculateMapLayout,
-  selectInitialZoom,
-  type MapContent,
-  type MapLayout,
-  type MapZoom,
-} from "@/domain/mapLayout";
+import { calculateMapLayout, type MapContent, type MapLayout } from "@/domain/mapLayout";
 import {
   createNearProjection,
   fitProjection,
   getVisibleBounds,
   type MapProjection,
 } from "@/domain/mapProjection";
+import { selectInitialZoom, type MapZoom } from "@/domain/mapZoom";
 import type { Town } from "@/domain/towns";
 
 import { useTownsInBounds } from "../towns/townQueries";

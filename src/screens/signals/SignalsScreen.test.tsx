@@ -164,7 +164,7 @@ describe("the connection", () => {
     await openSignals(phone);
     await screen.findByText("3 signals");
     phone.setResponseStatus(503);
-    phone.platform.sockets.at(-1)?.onMessage('{"type":"regionsChanged"}');
+    await act(async () => phone.platform.sockets.at(-1)?.onMessage('{"type":"regionsChanged"}'));
     await screen.findByText(/^Couldn't load signals/);
 
     phone.setResponseStatus(null);
@@ -190,7 +190,9 @@ describe("the connection", () => {
     await openSignals(phone);
     await waitFor(() => expect(phone.platform.sockets).toHaveLength(1));
 
-    phone.platform.sockets[0]?.onClose({ code: 1013, reason: "Too many sockets" });
+    await act(async () =>
+      phone.platform.sockets[0]?.onClose({ code: 1013, reason: "Too many sockets" }),
+    );
 
     expect(await screen.findByText(/^Live updates are paused/)).toBeOnTheScreen();
   });
