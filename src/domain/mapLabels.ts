@@ -107,12 +107,16 @@ function placeLabel(
     .map((box) => ({
       box,
       covered: obstacles.filter((obstacle) => areOverlapping(box, obstacle.box)),
-      crossingCount: backgrounds.filter((background) => areOverlapping(box, background)).length,
     }))
     .filter(({ covered }) => covered.every(({ isCoverable }) => isLeading && isCoverable))
+    .map(({ box, covered }) => ({
+      box,
+      coveredCount: covered.length,
+      crossingCount: backgrounds.filter((background) => areOverlapping(box, background)).length,
+    }))
     .sort(
       (first, second) =>
-        first.covered.length - second.covered.length || first.crossingCount - second.crossingCount,
+        first.coveredCount - second.coveredCount || first.crossingCount - second.crossingCount,
     );
   return best && { text, anchor, box: best.box, isLeading };
 }

@@ -38,6 +38,8 @@ interface BlockSummary {
   gardenCount: number;
 }
 
+type LocatedAlert = BlockSummary & { focusCell: string };
+
 /** One gardener rechecks a sick plant daily, so checks alone would raise false alerts. */
 const MIN_AFFECTED_GARDEN_COUNT = 3;
 
@@ -78,9 +80,12 @@ function findFocusCell({ block, groups }: BlockSummary): string {
   return focus?.geohash5 ?? block.geohash;
 }
 
+function isCenteredOnFocus({ block, focusCell }: LocatedAlert): boolean {
+  return focusCell === block.geohash;
+}
+
 /** Most affected checks first; then the smaller block, and the one that is centred on its focus. */
-function compareAlerts(first: BlockSummary, second: BlockSummary): number {
-  const isCenteredOnFocus = (alert: BlockSummary) => findFocusCell(alert) === alert.block.geohash;
+function compareAlerts(first: LocatedAlert, second: LocatedAlert): number {
   return (
     countAffectedChecks(second.counts) - countAffectedChecks(first.counts) ||
     first.block.ringCount - second.block.ringCount ||
@@ -100,6 +105,7 @@ export function assessWeek(centerCell: string, groups: WeeklyCounts[]): WeekAsse
       summarizeBlock({ geohash, ringCount: 1 }, groupsByCell),
     ])
     .filter(isAlert)
+    .map((alert) => ({ ...alert, focusCell: findFocusCell(alert) }))
     .sort(compareAlerts);
 
   const [largestAlert] = alerts;
@@ -110,7 +116,7 @@ export function assessWeek(centerCell: string, groups: WeeklyCounts[]): WeekAsse
       .sort((first, second) => first.ringCount - second.ringCount);
     return {
       type: "alert",
-      position: getRegionPosition(centerCell, findFocusCell(largestAlert)),
+      position: getRegionPosition(centerCell, largestAlert.focusCell),
       block: largestAlert.block,
       centerBlock: centerBlocks[0] ?? null,
     };
