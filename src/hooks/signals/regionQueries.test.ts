@@ -30,7 +30,7 @@ test.each([
 });
 
 test("a 429 is retried when its Retry-After header says", () => {
-  const error = new ApiError("response status is 429", 429, "90");
+  const error = new ApiError("response status is 429", 429, { retryAfter: "90" });
 
   expect(calculateRefetchDelay({ data: undefined, error, errorUpdateCount: 1 })).toBe(90_000);
 });
