@@ -28,6 +28,9 @@ UPDATE `care_notes` SET `performed_at` = `created_at`;
 UPDATE `plants` SET `server_updated_at` = `updated_at` WHERE `sync_status` = 'synced';
 UPDATE `checks` SET `server_updated_at` = `updated_at` WHERE `sync_status` = 'synced';
 UPDATE `care_notes` SET `server_updated_at` = `updated_at` WHERE `sync_status` = 'synced';
+-- Version 1.0.0 did not record which text an unsent edit replaced, so any other text is a conflict.
+UPDATE `checks` SET `replaced_texts` = '[]' WHERE `sync_status` <> 'synced' AND `deleted_at` IS NULL;
+UPDATE `care_notes` SET `replaced_texts` = '[]' WHERE `sync_status` <> 'synced' AND `deleted_at` IS NULL;
 -- Version 1.0.0 stored a tombstone's placeholder as the plant's name.
 UPDATE `plants` SET `name` = '' WHERE `deleted_at` IS NOT NULL AND `name` = 'Deleted';
 -- Version 1.0.0 ignored the new fields in the records that it pulled, so they are pulled again.
