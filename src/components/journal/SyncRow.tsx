@@ -9,7 +9,8 @@ import { useRetryRecord } from "@/hooks/journal/useRetryRecord";
 
 import { SYNC_STATES } from "./syncStates";
 
-const OMITTED_LOCATION_DESCRIPTION = "Backed up. Photos and the location stay on this phone";
+// The server can hold the location although the backup is off, so this does not say where it is.
+const OMITTED_LOCATION_DESCRIPTION = "Backed up without photos. Location backup is off";
 
 interface SyncRowProps {
   kind: RecordKind;

@@ -146,7 +146,7 @@ export const checkpoints = sqliteTable("checkpoints", {
   cursor: integer().notNull(),
   /** True from the acceptance of a recovery code until the last page is downloaded. */
   isRestoring: integer({ mode: "boolean" }).notNull(),
-  /** How often the server's coordinates have been removed. Null until the next pull reports it. */
+  /** The number of removals of the server's coordinates. Null from this phone's own until a pull. */
   locationGeneration: integer(),
   /** The number of records per request, which a timeout lowers. */
   batchSize: integer().notNull().default(MAX_TRANSFER_SIZE),

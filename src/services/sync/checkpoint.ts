@@ -13,13 +13,16 @@ export async function readCheckpoint(session: Session): Promise<Checkpoint | und
   return checkpoint;
 }
 
-/** Starts over with another copy of the journal, of whose content nothing is known. */
+/**
+ * Starts over with another copy of the journal, of whose content nothing is known. Generations of
+ * two copies are not comparable, so any removal of this copy's coordinates counts as unseen.
+ */
 export async function resetCheckpoint(
   session: Session,
-  values: Omit<typeof checkpoints.$inferInsert, "id" | "cursor">,
+  values: Omit<typeof checkpoints.$inferInsert, "id" | "cursor" | "locationGeneration">,
 ): Promise<void> {
   await session.delete(checkpoints);
-  await session.insert(checkpoints).values({ ...values, id: 1, cursor: 0 });
+  await session.insert(checkpoints).values({ ...values, id: 1, cursor: 0, locationGeneration: 0 });
   await deleteNotices(session, "serverLocations");
   for (const table of RECORD_TABLES) {
     await session.update(table).set({ ...QUEUED, serverUpdatedAt: null });

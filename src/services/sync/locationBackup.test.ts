@@ -5,6 +5,7 @@ import {
   createTestPhone,
   pairPhone,
   readServerRecords,
+  resetServer,
   syncPhones,
   type TestPhone,
 } from "@test/sync/testPhone";
@@ -191,6 +192,43 @@ describe("when another phone turns it off", () => {
     await phone.runSync();
 
     expect(await readServerLatitudes()).toEqual([null, null]);
+  });
+});
+
+describe("in another copy of the journal", () => {
+  beforeEach(async () => {
+    await setBackup(phone, false);
+    await setBackup(phone, true);
+  });
+
+  test("the backup stays on if no phone has turned it off there", async () => {
+    await resetServer(phone);
+
+    await phone.runSync();
+
+    expect(await readServerLatitudes()).toEqual([57.64911]);
+  });
+
+  test("a removal after a server reset is not undone", async () => {
+    const otherPhone = await pairPhone(phone);
+    await resetServer(phone);
+    await setBackup(otherPhone, false);
+
+    await phone.runSync();
+
+    expect(await readServerLatitudes()).toEqual([null]);
+  });
+
+  test("a removal is not undone by a phone that restores the journal", async () => {
+    const otherPhone = await createTestPhone(phone.server);
+    await setBackup(otherPhone, false);
+
+    await phone.restore.restoreJournal(await otherPhone.restore.getRecoveryCode(), {
+      allowsMerge: true,
+    });
+    await phone.sync.waitUntilIdle();
+
+    expect(await readServerLatitudes()).toEqual([null]);
   });
 });
 

@@ -58,7 +58,7 @@ export async function fillLocations(session: Session, records: CheckRecord[]): P
   return rows.length > 0;
 }
 
-/** A higher generation means that a phone has removed the server's coordinates. */
+/** A new generation means that a phone has removed the server's coordinates. */
 async function applyGeneration(
   run: SyncRun,
   session: Session,
@@ -70,7 +70,6 @@ async function applyGeneration(
 
   const { backUpLocations } = run.settings.getState();
   if (knownGeneration === null) return backUpLocations && queueLocatedChecks(session);
-  if (generation < knownGeneration) return false;
   await deleteNotices(session, "serverLocations");
   if (backUpLocations) {
     await insertNotice(session, "locationBackupOff");
