@@ -6,6 +6,7 @@ import {
   reduceCheck,
   type CheckEvent,
   type CheckState,
+  type StorageFailure,
 } from "@/domain/checkState";
 
 import { deletePhotoFiles, reportStorageFailure } from "./photoStorage";
@@ -22,14 +23,13 @@ export interface CheckStore extends CheckStateSource {
 export function createCheckStore(services: AppServices, initialDraft: CheckDraft): CheckStore {
   const { setState, ...source } = createStore(() => createCheckState(initialDraft));
 
-  async function writeDraft(draft: CheckDraft): Promise<void> {
+  async function writeDraft(draft: CheckDraft): Promise<StorageFailure | null> {
     try {
       if (hasDraftInput(draft)) await services.drafts.saveDraft(draft);
       else await services.drafts.deleteDraft(draft.plantId);
-      await dispatch({ type: "draftWriteEnded", failure: null });
+      return null;
     } catch (error) {
-      const failure = reportStorageFailure(services, "writeDraft", error);
-      await dispatch({ type: "draftWriteEnded", failure });
+      return reportStorageFailure(services, "writeDraft", error);
     }
   }
 
@@ -39,8 +39,10 @@ export function createCheckStore(services: AppServices, initialDraft: CheckDraft
     const { draft } = source.getState();
     if (draft === previousDraft || !(hasDraftInput(draft) || hasDraftInput(previousDraft))) return;
 
-    // The row is written first, so that a kill in between leaves no reference to a deleted file.
-    await writeDraft(draft);
+    const failure = await writeDraft(draft);
+    await dispatch({ type: "draftWriteEnded", failure });
+    // Until the row is replaced, a kill resumes from the files that it refers to.
+    if (failure !== null) return;
     const paths = listDraftPhotoPaths(draft);
     const releasedPaths = listDraftPhotoPaths(previousDraft).filter(
       (path) => !paths.includes(path),

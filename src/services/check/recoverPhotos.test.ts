@@ -85,6 +85,20 @@ describe("after a kill during a compression", () => {
   });
 });
 
+test("a photo survives a kill after its compressed copy could not be written to the draft", async () => {
+  const { services, flow, capturePhoto, resumeCheck, listFiles } = await startCheckFlow();
+  const finishCompression = delayCompression(services);
+  await capturePhoto("leaf");
+  jest.spyOn(services.drafts, "saveDraft").mockRejectedValueOnce(new Error("SQLITE_FULL"));
+  finishCompression();
+  await flow.waitForPhotos();
+
+  const resumed = await resumeCheck();
+  await resumed.flow.waitForPhotos();
+
+  expect(await listFiles()).toEqual(["leaf.compressed"]);
+});
+
 test("the capture of a 1.0.0 draft is found in a container that the update moved", async () => {
   const { platform, services, plantId, resumeCheck, listFiles } = await startCheckFlow();
   const document = { ...DOCUMENTS.compressingRetake, plantId };
