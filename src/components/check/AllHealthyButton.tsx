@@ -9,12 +9,14 @@ import { useIsCompact } from "@/hooks/ui/useIsCompact";
 interface AllHealthyButtonProps {
   flow: CheckFlow;
   variant?: "secondary" | "text";
+  isDisabled?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
 export function AllHealthyButton({
   flow,
   variant = "secondary",
+  isDisabled,
   style,
 }: AllHealthyButtonProps): ReactElement {
   const haptics = useHaptics();
@@ -25,6 +27,7 @@ export function AllHealthyButton({
       icon={isCompact ? undefined : "checkmark-done"}
       variant={variant}
       size={isCompact || variant === "text" ? "small" : "large"}
+      isDisabled={isDisabled}
       onPress={() => {
         haptics.playSelection();
         flow.editDraft({ type: "allRatedHealthy" });

@@ -1,5 +1,5 @@
 import { LinearGradient } from "expo-linear-gradient";
-import type { ReactElement, ReactNode } from "react";
+import type { ReactElement } from "react";
 import { ActivityIndicator, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
@@ -25,8 +25,8 @@ const { shade, control, transparent } = OVERLAY_COLORS;
 
 export interface CameraOverlayProps {
   header: ReactElement;
-  /** Shown below the shutter. */
-  shortcut: ReactNode;
+  /** Renders a button below the shutter. It is disabled during a capture, which leaving would lose. */
+  renderShortcut: ((isDisabled: boolean) => ReactElement) | null;
   leafIndex: LeafIndex;
   failure: CaptureFailure | undefined;
   isTorchOn: boolean;
@@ -44,7 +44,7 @@ interface PreviewProps {
 /** The camera screen around `preview`, which is absent while no camera may be mounted. */
 export function CameraOverlay({
   header,
-  shortcut,
+  renderShortcut,
   leafIndex,
   failure,
   status,
@@ -53,6 +53,7 @@ export function CameraOverlay({
   ...controlProps
 }: CameraOverlayProps & PreviewProps): ReactElement {
   const { top, bottom } = useSafeAreaInsets();
+  const isCapturing = status === "capturing";
   return (
     <ThemeProvider appearance="dark">
       <View style={styles.screen}>
@@ -82,7 +83,7 @@ export function CameraOverlay({
               <AppText variant="subheading" isCentered style={styles.title}>
                 {LEAF_PROMPTS[leafIndex]}
               </AppText>
-              {!shortcut && (
+              {renderShortcut === null && (
                 <AppText isCentered style={styles.hint}>
                   Fill the frame, and look underneath too.
                 </AppText>
@@ -93,10 +94,10 @@ export function CameraOverlay({
           )}
           <CameraControls
             {...controlProps}
-            isCapturing={status === "capturing"}
+            isCapturing={isCapturing}
             onCapture={status === "ready" ? onCapture : undefined}
           />
-          {shortcut}
+          {renderShortcut?.(isCapturing)}
         </LinearGradient>
       </View>
     </ThemeProvider>

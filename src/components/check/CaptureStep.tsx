@@ -61,7 +61,9 @@ export function CaptureStep({
 
   const overlayProps = {
     header: <StepHeader {...stepProps} variant="overlay" />,
-    shortcut: hasShortcut && <AllHealthyButton flow={flow} />,
+    renderShortcut: hasShortcut
+      ? (isDisabled: boolean) => <AllHealthyButton flow={flow} isDisabled={isDisabled} />
+      : null,
     leafIndex: step.leafIndex,
     failure: failures.at(-1),
     isTorchOn,

@@ -1,4 +1,4 @@
-import { screen } from "@testing-library/react-native";
+import { fireEvent, screen } from "@testing-library/react-native";
 
 import { Severity } from "@/domain/severity";
 import {
@@ -9,6 +9,8 @@ import {
   selectSeverity,
   startCheck,
 } from "@test/checkSteps";
+import { createDeferred } from "@test/deferred";
+import { fakeCamera } from "@test/fakes/fakeCamera";
 import { pressControl } from "@test/renderApp";
 
 const rejectWrite = () => Promise.reject(new Error("ENOSPC"));
@@ -20,6 +22,18 @@ test("a tap on the photo enlarges it", async () => {
   await pressControl("Enlarge the photo of leaf 1");
 
   expect(await screen.findByLabelText("Photo of leaf 1")).toBeOnTheScreen();
+});
+
+test("All three look healthy, pressed just after the shutter, loses no photo", async () => {
+  const picture = createDeferred<{ uri: string }>();
+  jest.spyOn(fakeCamera, "takePictureAsync").mockReturnValueOnce(picture.promise);
+  await startCheck(await createPhoneWithBasil());
+  await pressControl("Take photo");
+
+  fireEvent.press(screen.getByRole("button", { name: "All three look healthy" }));
+  picture.resolve({ uri: "file:///cache/Camera/leaf.jpg" });
+
+  expect(await screen.findByLabelText("Enlarge the photo of leaf 1")).toBeOnTheScreen();
 });
 
 test("Retake, then Keep photo, keeps the first photo", async () => {
