@@ -25,6 +25,12 @@ test.each([
   },
 );
 
+test("a slow check keeps its fix while each rating follows the last within 5 minutes", () => {
+  const draft = setRatingTime(createRatedDraft(FOUND), 4 * MINUTE_MS);
+
+  expect(setRatingTime(draft, 8 * MINUTE_MS).location).toEqual(FOUND);
+});
+
 test.each([
   ["found", 60, "found", FOUND],
   ["removed", 60, "removed", { type: "removed" }],

@@ -1,11 +1,11 @@
 import { countRatedLeaves, type CheckDraft, type DraftLocation } from "./checkDraft";
 import type { Timestamp } from "./records";
 
-/** A fix requested within this interval of a rating counts as the location of that rating. */
-const MAX_FIX_OFFSET_MS = 5 * 60_000;
+/** After a longer pause in a check, the phone may have moved. */
+const MAX_IDLE_MS = 5 * 60_000;
 
-function isWithinFixOffset(first: Timestamp, second: Timestamp): boolean {
-  return Math.abs(first - second) <= MAX_FIX_OFFSET_MS;
+function hasIdledSince(activityTime: Timestamp, time: Timestamp): boolean {
+  return Math.abs(time - activityTime) > MAX_IDLE_MS;
 }
 
 export function requestLocation(draft: CheckDraft, time: Timestamp): CheckDraft {
@@ -22,11 +22,12 @@ export function applyLocation(
   return isCurrent ? { ...draft, location } : draft;
 }
 
-/** Dates the check at a rating's `time`, and requests a new fix if the last is from another time. */
+/** Dates the check at a rating's `time`, and requests a new fix if the rating ends a pause. */
 export function setRatingTime(draft: CheckDraft, time: Timestamp): CheckDraft {
   const datedDraft = { ...draft, checkedAt: time };
   const { type } = draft.location;
-  const isOutdated = type === "expired" || !isWithinFixOffset(draft.locationRequestedAt, time);
+  const lastActivityTime = Math.max(draft.locationRequestedAt, draft.checkedAt);
+  const isOutdated = type === "expired" || hasIdledSince(lastActivityTime, time);
   return isOutdated && type !== "removed" ? requestLocation(datedDraft, time) : datedDraft;
 }
 
@@ -35,7 +36,7 @@ export function resumeDraft(draft: CheckDraft, time: Timestamp): CheckDraft {
   if (countRatedLeaves(draft) === 0) return requestLocation(draft, time);
   const { type } = draft.location;
   if (type === "found" || type === "removed") return draft;
-  return isWithinFixOffset(draft.checkedAt, time)
-    ? requestLocation(draft, time)
-    : { ...draft, location: { type: "expired" } };
+  return hasIdledSince(draft.checkedAt, time)
+    ? { ...draft, location: { type: "expired" } }
+    : requestLocation(draft, time);
 }

@@ -6,12 +6,16 @@ import type { Bounds, Town } from "@/domain/towns";
 
 const TOWNS_KEY = "towns";
 
-/** `data` is null if `coordinates` is null or has no town nearby. */
+/**
+ * `data` is null if `coordinates` is null or has no town nearby. It keeps the previous town during
+ * a lookup, since a watched position changes every second.
+ */
 export function useNearestTown(coordinates: Coordinates | null): UseQueryResult<Town | null> {
   const { towns } = useServices();
   return useQuery({
     queryKey: [TOWNS_KEY, "nearest", coordinates?.lat, coordinates?.lon],
     queryFn: () => coordinates && towns.findNearest(coordinates),
+    placeholderData: keepPreviousData,
     staleTime: Infinity,
   });
 }

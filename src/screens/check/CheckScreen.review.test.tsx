@@ -1,6 +1,7 @@
-import { screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 
 import { Severity } from "@/domain/severity";
+import type { FindLocation } from "@/services/platform/location";
 import {
   createPhoneWithBasil,
   findHeading,
@@ -43,6 +44,21 @@ test("the result names the status of the previous check", async () => {
   await pressControl("All three look healthy");
 
   expect(await screen.findByText("Was Watch")).toBeOnTheScreen();
+});
+
+test("the town stays on screen while that of a better fix is looked up", async () => {
+  const findLocation = jest.fn<ReturnType<FindLocation>, Parameters<FindLocation>>(
+    () => new Promise(() => {}),
+  );
+  await startCheck(await createPhoneWithBasil({ findLocation }));
+  await pressControl("All three look healthy");
+  const onFix = findLocation.mock.lastCall?.[0]?.onFix;
+  act(() => onFix?.({ coordinates: { lat: 57.649, lon: 10.407 }, accuracyMeters: 30 }));
+  await screen.findByText("Near Skagen · within 30 m");
+
+  act(() => onFix?.({ coordinates: { lat: 57.6491, lon: 10.4074 }, accuracyMeters: 8 }));
+
+  expect(screen.getByText("Near Skagen · within 8 m")).toBeOnTheScreen();
 });
 
 test("a tile without a photo says so", async () => {
