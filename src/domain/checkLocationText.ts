@@ -18,6 +18,13 @@ export function getCheckLocation(check: Check): CheckLocation | null {
   return { coordinates: { lat, lon }, geohash, accuracyMeters };
 }
 
+/** Returns "gcpnf" or "gcpnf (approximate)", or null if `check` has no location. */
+export function formatCheckArea({ geohash, accuracyMeters }: Check): string | null {
+  if (geohash === null) return null;
+  const area = getRegionGeohash(geohash);
+  return isApproximateFix(accuracyMeters) ? `${area} (approximate)` : area;
+}
+
 /** Without `townName`, the geohash is the title. */
 export function describeCheckLocation(
   location: CheckLocation,

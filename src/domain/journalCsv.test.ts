@@ -79,6 +79,14 @@ test("a check's row has its local time, its result and a precision-5 area", () =
   });
 });
 
+test("the area of an approximate fix says so", () => {
+  const checks = [{ ...CHECK, accuracyMeters: 3000 }];
+
+  const csv = formatJournalCsv({ plants: [BASIL], checks, careNotes: [] }, ",");
+
+  expect(parseRows(csv)[1]?.Area).toBe("Geohash u4pru (approximate)");
+});
+
 test("rows go plant by plant, oldest first, and include a plant without checks", () => {
   const lemon = { ...BASIL, id: "lemon", name: "Lemon", createdAt: getTime(2) };
   const journal = { plants: [BASIL, lemon], checks: [CHECK], careNotes: [createCareNote("Fed")] };

@@ -1,7 +1,7 @@
 import { unparse } from "papaparse";
 
+import { formatCheckArea } from "./checkLocationText";
 import { getConfidenceLabel } from "./checkResult";
-import { getRegionGeohash } from "./geohash";
 import { formatIsoDate, formatIsoTime } from "./localTime";
 import type { CareNote, Check, Plant, Timestamp } from "./records";
 import { SEVERITY_LABELS } from "./severity";
@@ -50,6 +50,7 @@ export function getCsvDelimiter(locale?: string): string {
 }
 
 function getCheckCells(check: Check): Cells {
+  const area = formatCheckArea(check);
   return {
     Entry: "Check",
     Status: SEVERITY_LABELS[check.status],
@@ -59,7 +60,7 @@ function getCheckCells(check: Check): Cells {
     "Leaf 3": SEVERITY_LABELS[check.leaf3],
     Symptoms: formatSymptoms(check.symptoms),
     // A spreadsheet would read a bare geohash such as 6e312 or 9dec1 as a number or a date.
-    Area: check.geohash && `Geohash ${getRegionGeohash(check.geohash)}`,
+    Area: area && `Geohash ${area}`,
     Note: check.note,
   };
 }

@@ -1,11 +1,11 @@
 import { CARE_GUIDANCE, formatSingleLeafAdvice } from "@/domain/carePlan";
+import { formatCheckArea } from "@/domain/checkLocationText";
 import {
   getConfidenceLabel,
   getLeafSeverities,
   LEAF_INDEXES,
   type LeafIndex,
 } from "@/domain/checkResult";
-import { getRegionGeohash } from "@/domain/geohash";
 import { getLeafSeverity } from "@/domain/journal";
 import { calculateNextCheckWindow } from "@/domain/nextCheck";
 import type { Check, Timestamp } from "@/domain/records";
@@ -27,14 +27,14 @@ function formatNextCheck(check: Check, today: Timestamp): string {
   return [...new Set([firstDay, lastDay])].map(formatFullDate).join(" – ");
 }
 
-function renderFacts(latestCheck: Check, geohash: string | null, today: Timestamp): Html {
+function renderFacts(latestCheck: Check, area: string | null, today: Timestamp): Html {
   return html`
     <dl class="card facts">
       ${renderFact("Latest status", renderBadge(latestCheck.status))}
       ${renderFact("Confidence", getConfidenceLabel(latestCheck.confidence))}
       ${renderFact("Checked", formatFullDate(latestCheck.checkedAt))}
       ${renderFact("Next check", formatNextCheck(latestCheck, today))}
-      ${geohash === null ? null : renderFact("5 km area (geohash)", getRegionGeohash(geohash))}
+      ${area === null ? null : renderFact("5 km area (geohash)", area)}
     </dl>
   `;
 }
@@ -91,9 +91,9 @@ export function renderOverview({ checks, photos, createdAt }: PlantReport): Html
       </section>
     `;
   }
-  const latestGeohash = checks.find(({ geohash }) => geohash !== null)?.geohash ?? null;
+  const latestArea = checks.map(formatCheckArea).find((area) => area !== null) ?? null;
   return html`
-    ${renderFacts(latestCheck, latestGeohash, createdAt)} ${photos && renderPhotos(photos)}
+    ${renderFacts(latestCheck, latestArea, createdAt)} ${photos && renderPhotos(photos)}
     <div class="columns">${renderChart(checks)} ${renderCarePlan(latestCheck)}</div>
   `;
 }
