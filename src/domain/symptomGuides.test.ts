@@ -9,6 +9,6 @@ describe.each(SYMPTOMS)("the guide to %s", (symptom) => {
   });
 
   it("names no pesticide and no dose", () => {
-    expect(JSON.stringify(guide)).not.toMatch(/cide\b|neem|soap|\boil\b|copper|sul(f|ph)ur|\d/i);
+    expect(JSON.stringify(guide)).not.toMatch(/cides?\b|neem|soap|\boil\b|copper|sul(f|ph)ur|\d/i);
   });
 });

@@ -20,11 +20,11 @@ export const SYMPTOM_GUIDES: Record<Symptom, SymptomGuide> = {
       },
       {
         name: "Bacteria",
-        signs: "Small, wet-looking spots that stop at the veins. Some have a yellow halo.",
+        signs: "Wet-looking spots with straight sides, because they stop at the veins.",
       },
       { name: "Rust", signs: "Raised orange or brown dots underneath, which rub off on a tissue." },
       {
-        name: "Sun or spray damage",
+        name: "Sunburn",
         signs: "Pale, papery patches on exposed leaves. New leaves grow clean.",
       },
     ],
@@ -38,7 +38,7 @@ export const SYMPTOM_GUIDES: Record<Symptom, SymptomGuide> = {
   yellowing: {
     hint: "Which leaves turn first says the most.",
     causes: [
-      { name: "Age", signs: "Only the lowest leaf or two. The rest looks well." },
+      { name: "Age", signs: "Only the lowest leaf or two, with no spots. The rest looks well." },
       {
         name: "Too much or too little water",
         signs: "Soft leaves and soil that stays wet, or crisp leaves and dry soil.",
@@ -128,7 +128,7 @@ export const SYMPTOM_GUIDES: Record<Symptom, SymptomGuide> = {
     ],
     firstSteps: [
       "Look under the leaves, and again after dark with a torch.",
-      "Pick off slugs, caterpillars and beetles, wearing gloves.",
+      "Pick off what you find chewing, wearing gloves.",
       "Clear boards, pots and dead leaves where they hide.",
       "Watch the new leaves. A grown plant can spare a few holes.",
     ],
@@ -186,7 +186,7 @@ export const SYMPTOM_GUIDES: Record<Symptom, SymptomGuide> = {
     causes: [
       {
         name: "Dry soil or heat",
-        signs: "It droops or curls by day, and recovers after watering or by morning.",
+        signs: "The whole plant droops or curls on a hot or dry day. Watering revives it.",
       },
       {
         name: "Waterlogged roots",
@@ -194,7 +194,8 @@ export const SYMPTOM_GUIDES: Record<Symptom, SymptomGuide> = {
       },
       {
         name: "A wilt disease",
-        signs: "It yellows and droops from the bottom up, often on one side, in moist soil.",
+        signs:
+          "It yellows and droops from the bottom up, often on one side. Watering doesn't help.",
       },
       {
         name: "Sap-sucking pests",
@@ -209,7 +210,7 @@ export const SYMPTOM_GUIDES: Record<Symptom, SymptomGuide> = {
       "Feel the soil a finger deep, and water only if it is dry.",
       "If it is wet, empty the saucer and let it drain.",
       "Shade the plant in the hottest hours.",
-      "Look again early tomorrow. If it still droops in moist soil, ask a local specialist.",
+      "If it droops day after day in moist soil, ask a local specialist.",
     ],
   },
 };
