@@ -69,6 +69,13 @@ test.each([
   expect(await exportFile(plantId)).toContain("Yellowing, Webbing");
 });
 
+test("a report says that the area of an approximate fix is approximate", async () => {
+  const plantId = await createPlant(phone);
+  await createCheck(phone, plantId, { coordinates: COORDINATES, accuracyMeters: 3000 });
+
+  expect(await exportReport(plantId)).toContain("u4pru (approximate)");
+});
+
 test("a report holds the notes of its own plant only", async () => {
   const plantId = await createPlant(phone);
   await createCareNote(phone, plantId, "note-1");
