@@ -6,6 +6,7 @@ import { AppText } from "@/components/ui/AppText";
 import { IconButton } from "@/components/ui/IconButton";
 import { OVERLAY_COLORS } from "@/constants/colors";
 import { GUTTER, SPACING } from "@/constants/layout";
+import { formatPlantLabel } from "@/domain/plantLabel";
 import type { Plant } from "@/domain/records";
 import { useSharePlantReport } from "@/hooks/export/useSharePlantReport";
 
@@ -28,7 +29,7 @@ export function PlantToolbar({ plant, hasTitle }: PlantToolbarProps): ReactEleme
       <View style={styles.titleSlot}>
         {hasTitle && (
           <AppText variant="subheading" role="heading" numberOfLines={1} style={styles.title}>
-            {plant.name}
+            {formatPlantLabel(plant)}
           </AppText>
         )}
       </View>
