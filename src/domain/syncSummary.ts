@@ -82,6 +82,12 @@ export type AcceptedRestore =
 
 export type RefusedRestore = { type: "ownCode" | "invalidCode" | "unknownCode" } | OperationFailure;
 
-export type RestoreOutcome = AcceptedRestore | RefusedRestore;
+/** The restore would merge this phone's records, and has not started because the user must agree. */
+export interface UnconfirmedMerge {
+  type: "unconfirmedMerge";
+  counts: RecordCounts;
+}
+
+export type RestoreOutcome = AcceptedRestore | RefusedRestore | UnconfirmedMerge;
 
 export type EraseOutcome = { type: "erased" } | OperationFailure;

@@ -31,7 +31,8 @@ export function useKeepJournal(): () => void {
 function announceOutcome(outcome: RestoreOutcome): void {
   if (outcome.type === "restored")
     showSuccessToast(`Restored ${formatRecordCounts(outcome.counts)}`);
-  else if (outcome.type !== "interrupted") showErrorToast(formatRestoreRefusal(outcome));
+  else if ("cause" in outcome || outcome.type === "unknownCode")
+    showErrorToast(formatRestoreRefusal(outcome));
 }
 
 export function useRetryRestore(): () => void {

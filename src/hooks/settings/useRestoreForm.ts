@@ -6,6 +6,7 @@ import { useConfirm } from "@/contexts/ConfirmContext";
 import { useServices } from "@/contexts/ServicesContext";
 import { formatMergeWarning, formatRestoreRefusal } from "@/domain/restoreMessages";
 import type { AcceptedRestore, RecordCounts, RestoreOutcome } from "@/domain/syncSummary";
+import type { RestoreOptions } from "@/services/sync/restore";
 
 import { invalidateJournal } from "../app/journalQueries";
 import { useExclusiveMutation } from "../app/useExclusiveMutation";
@@ -26,40 +27,35 @@ export function useRestoreForm(): RestoreForm {
   const [code, setCode] = useState("");
   const [error, setError] = useState<string>();
   const [acceptedOutcome, setAcceptedOutcome] = useState<AcceptedRestore | null>(null);
-  const previewMutation = useExclusiveMutation({
-    mutationKey: ["previewMerge"],
-    mutationFn: (recoveryCode: string) => restore.previewMerge(recoveryCode),
-    meta: { failureMessage: "Couldn't read this phone's journal." },
-  });
   const restoreMutation = useExclusiveMutation({
     mutationKey: ["restoreJournal"],
-    mutationFn: (recoveryCode: string) => restore.restoreJournal(recoveryCode),
+    mutationFn: (options: RestoreOptions) => restore.restoreJournal(code, options),
     // The result is shown with the restored journal behind it, so this waits for the refetch.
     onSuccess: () => invalidateJournal(queryClient),
     meta: { failureMessage: "Couldn't save the journal on this phone." },
   });
 
   function handleOutcome(outcome: RestoreOutcome): void {
-    if (outcome.type === "restored" || outcome.type === "interrupted") setAcceptedOutcome(outcome);
+    if (outcome.type === "unconfirmedMerge") void confirmMerge(outcome.counts);
+    else if (outcome.type === "restored" || outcome.type === "interrupted")
+      setAcceptedOutcome(outcome);
     else setError(formatRestoreRefusal(outcome));
   }
 
-  async function confirmAndRestore(mergedCounts: RecordCounts | null): Promise<void> {
-    const isConfirmed =
-      mergedCounts === null ||
-      (await requestConfirmation({
-        title: "Merge the two journals?",
-        message: formatMergeWarning(mergedCounts),
-        confirmLabel: "Merge and restore",
-      }));
-    if (isConfirmed) restoreMutation.mutate(code, handleOutcome);
+  async function confirmMerge(counts: RecordCounts): Promise<void> {
+    const isConfirmed = await requestConfirmation({
+      title: "Merge the two journals?",
+      message: formatMergeWarning(counts),
+      confirmLabel: "Merge and restore",
+    });
+    if (isConfirmed) restoreMutation.mutate({ allowsMerge: true }, handleOutcome);
   }
 
   function submitCode(): void {
     if (code.trim() === "") return setError("Enter the code from your other phone.");
     setError(undefined);
     Keyboard.dismiss();
-    previewMutation.mutate(code, (mergedCounts) => void confirmAndRestore(mergedCounts));
+    restoreMutation.mutate({ allowsMerge: false }, handleOutcome);
   }
 
   return {

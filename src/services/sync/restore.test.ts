@@ -34,6 +34,7 @@ async function restoreJournal(code?: string) {
   await oldPhone.runSync();
   const outcome = await newPhone.restore.restoreJournal(
     code ?? (await oldPhone.restore.getRecoveryCode()),
+    { allowsMerge: true },
   );
   await newPhone.sync.waitUntilIdle();
   return outcome;
@@ -91,13 +92,30 @@ test("a restore reports the plants, checks and notes of the restored journal", a
   });
 });
 
-test("the preview counts the records that a restore would merge", async () => {
-  await createCareNote(newPhone, await createPlant(newPhone));
+describe("without allowsMerge", () => {
+  let code: string;
 
-  expect(await newPhone.restore.previewMerge(UNKNOWN_CODE)).toEqual({
-    plant: 1,
-    check: 0,
-    careNote: 1,
+  beforeEach(async () => {
+    await oldPhone.runSync();
+    code = await oldPhone.restore.getRecoveryCode();
+  });
+
+  test("a phone with records stops, and counts them", async () => {
+    await createCareNote(newPhone, await createPlant(newPhone));
+
+    expect(await newPhone.restore.restoreJournal(code)).toEqual({
+      type: "unconfirmedMerge",
+      counts: { plant: 1, check: 0, careNote: 1 },
+    });
+  });
+
+  test("a phone whose records are only on the server stops before it deletes them", async () => {
+    const thirdPhone = await pairPhone(newPhone);
+    await createPlant(thirdPhone, { name: "Sage" });
+    await thirdPhone.runSync();
+
+    expect(await newPhone.restore.restoreJournal(code)).toMatchObject({ type: "unconfirmedMerge" });
+    expect(newPhone.network.listRoutes("DELETE")).toEqual([]);
   });
 });
 
@@ -212,13 +230,13 @@ describe("with the database present and the secure store empty", () => {
   });
 
   test("the old code ends the notice", async () => {
-    await newPhone.restore.restoreJournal(oldCode);
+    await newPhone.restore.restoreJournal(oldCode, { allowsMerge: true });
 
     expect(await newPhone.syncNotices.listNotices()).toEqual([]);
   });
 
   test("the old code's journal gets the records saved meanwhile", async () => {
-    await newPhone.restore.restoreJournal(oldCode);
+    await newPhone.restore.restoreJournal(oldCode, { allowsMerge: true });
 
     expect(await listPlantNames(await pairPhone(newPhone))).toEqual(["Basil", "Mint"]);
     expect(await newPhone.restore.getRecoveryCode()).toBe(oldCode);

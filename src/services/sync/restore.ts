@@ -1,11 +1,11 @@
 import { and, isNotNull, isNull } from "drizzle-orm";
 
 import { formatRecoveryCode, parseRecoveryCode } from "@/domain/recoveryCode";
-import type { RecordCounts, RestoreOutcome } from "@/domain/syncSummary";
+import type { RecordCounts, RestoreOutcome, UnconfirmedMerge } from "@/domain/syncSummary";
 import { ApiError } from "@/services/api/apiError";
 import type { DeviceToken } from "@/services/api/apiTypes";
 import { createEndpoints } from "@/services/api/endpoints";
-import type { Session } from "@/services/database/database";
+import type { Database, Session } from "@/services/database/database";
 import { countRecords } from "@/services/database/recordCounts";
 import { coordinateDeletions } from "@/services/database/schema";
 import { saveSettings } from "@/services/settings";
@@ -17,14 +17,19 @@ import { deleteNotices } from "./storedNotices";
 import type { SyncEngine } from "./syncEngine";
 import { restartOnEpochChange, type SyncDependencies, type SyncRun } from "./syncRun";
 
+export interface RestoreOptions {
+  allowsMerge: boolean;
+}
+
 export interface Restore {
   getRecoveryCode: () => Promise<string>;
-  /** Returns this phone's records if restoring `code` would merge them into another journal. */
-  previewMerge: (code: string) => Promise<RecordCounts | null>;
   /** Counts the live records that the server is known to hold. */
   getServerCounts: () => Promise<RecordCounts>;
-  /** Switches to the journal that `code` names. The next run uploads this phone's records into it. */
-  restoreJournal: (code: string) => Promise<RestoreOutcome>;
+  /**
+   * Switches to the journal that `code` names. The next run uploads this phone's records into it,
+   * so a phone that has any needs `allowsMerge`.
+   */
+  restoreJournal: (code: string, options?: RestoreOptions) => Promise<RestoreOutcome>;
   /** Repeats the restore whose result is unknown. */
   retryRestore: () => Promise<RestoreOutcome>;
 }
@@ -44,15 +49,30 @@ async function findToken({ transport }: SyncRun, deviceId: string): Promise<Devi
   }
 }
 
+async function findUnconfirmedMerge(
+  database: Database,
+  { allowsMerge }: RestoreOptions,
+): Promise<UnconfirmedMerge | null> {
+  if (allowsMerge) return null;
+  const counts = await database.read((session) =>
+    countRecords(session, (table) => isNull(table.deletedAt)),
+  );
+  return counts.plant > 0 ? { type: "unconfirmedMerge", counts } : null;
+}
+
 async function switchJournal(
   run: SyncRun,
   deviceId: string,
-): Promise<{ type: "switched" } | { type: "unknownCode" }> {
+  options: RestoreOptions,
+): Promise<{ type: "switched" } | { type: "unknownCode" } | UnconfirmedMerge> {
   const token = await findToken(run, deviceId);
   if (!token) return { type: "unknownCode" };
 
   // The previous journal may hold records from another phone, so it is pulled before it is deleted.
   await restartOnEpochChange(() => pullChanges(run));
+  const unconfirmedMerge = await findUnconfirmedMerge(run.database, options);
+  if (unconfirmedMerge) return unconfirmedMerge;
+
   await deleteServerJournal(run, { operation: "restore", nextDeviceId: deviceId });
   await run.database.write(async (session) => {
     await resetCheckpoint(session, { syncEpoch: token.syncEpoch, isRestoring: true });
@@ -80,12 +100,14 @@ export function createRestore(
   { authenticator, database }: SyncDependencies,
   sync: SyncEngine,
 ): Restore {
-  async function restoreDevice(deviceId: string): Promise<RestoreOutcome> {
+  async function restoreDevice(deviceId: string, options: RestoreOptions): Promise<RestoreOutcome> {
     try {
       if (deviceId !== (await authenticator.getDeviceId())) {
-        const outcome = await runJournalOperation(sync, "restore", (run) =>
-          switchJournal(run, deviceId),
-        );
+        const outcome =
+          (await findUnconfirmedMerge(database, options)) ??
+          (await runJournalOperation(sync, "restore", (run) =>
+            switchJournal(run, deviceId, options),
+          ));
         if (outcome.type !== "switched") return outcome;
       } else if (!(await database.read(readCheckpoint))?.isRestoring) {
         return { type: "ownCode" };
@@ -101,24 +123,15 @@ export function createRestore(
 
     getServerCounts: () => database.read(countServerRecords),
 
-    previewMerge: async (code) => {
+    restoreJournal: async (code, options = { allowsMerge: false }) => {
       const deviceId = parseRecoveryCode(code);
-      if (deviceId === null || deviceId === (await authenticator.getDeviceId())) return null;
-      const counts = await database.read((session) =>
-        countRecords(session, (table) => isNull(table.deletedAt)),
-      );
-      return counts.plant > 0 ? counts : null;
-    },
-
-    restoreJournal: async (code) => {
-      const deviceId = parseRecoveryCode(code);
-      return deviceId === null ? { type: "invalidCode" } : restoreDevice(deviceId);
+      return deviceId === null ? { type: "invalidCode" } : restoreDevice(deviceId, options);
     },
 
     retryRestore: async () => {
       const intent = await authenticator.getIntent();
       if (intent?.operation !== "restore") throw new Error("no restore intent is stored");
-      return restoreDevice(intent.nextDeviceId);
+      return restoreDevice(intent.nextDeviceId, { allowsMerge: true });
     },
   };
 }
