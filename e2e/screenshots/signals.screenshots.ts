@@ -13,12 +13,13 @@ function expectText(page: Page, text: string) {
 
 test("failures with a cache", async ({ page, context, launchApp, fakeServer, capture }) => {
   addDemoSignals(fakeServer.api, "u4pru");
+  await page.clock.install();
   await launchApp();
   await openSignals(page);
   await expectText(page, " · live");
 
   await context.setOffline(true);
-  await page.clock.setFixedTime(Date.now() + 2 * millisecondsInDay);
+  await page.clock.fastForward(2 * millisecondsInDay);
   fakeServer.setFaults({ status: 500 });
   await context.setOffline(false);
   await expectText(page, "Couldn't load signals");

@@ -59,7 +59,7 @@ const SECTIONS: FactSection[] = [
       {
         icon: "hourglass",
         title: "Signals, for 30 days",
-        subtitle: "They don't carry your journal's code, and can't be taken back or erased.",
+        subtitle: "They are kept apart from your journal, and can't be taken back or erased.",
       },
       {
         icon: "people-circle",
