@@ -46,6 +46,7 @@ def client(session_client, database_url):
     """A client of an application in this process, with the default settings."""
     yield session_client
     session_client.app.dependency_overrides.clear()
+    session_client.app_state["region_cache"].regions_by_cell_and_day.clear()
 
 
 @pytest.fixture

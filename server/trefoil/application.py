@@ -31,6 +31,7 @@ from trefoil.signals import live as live_routes
 from trefoil.signals import routes as signal_routes
 from trefoil.signals.notifications import RegionNotifier
 from trefoil.signals.pacing import NotificationPacer
+from trefoil.signals.region_cache import RegionCache
 from trefoil.signals.socket_limit import SocketLimit
 
 
@@ -48,6 +49,7 @@ async def manage_resources(app: FastAPI) -> AsyncIterator[dict[str, object]]:
             "write_queue": WriteQueue(settings.write_queue_timeout_seconds),
             "notifier": notifier,
             "pacer": NotificationPacer(settings.live_notifications_per_second),
+            "region_cache": RegionCache(),
             "socket_limit": SocketLimit(settings.max_sockets_per_device),
         }
     scheduler.shutdown()

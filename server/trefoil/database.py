@@ -46,7 +46,7 @@ def abort_connection(connection: AdaptedConnection, *_event_arguments: object) -
 
 
 def create_request_engine(settings: Settings) -> AsyncEngine:
-    """Create a pooled engine whose timeouts let a request fail before the app's 15 s timeout."""
+    """Create a pooled engine that limits the waits for a connection and for each statement."""
     engine = create_async_engine(
         DIALECT_URL,
         connect_args={

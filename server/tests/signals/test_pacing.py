@@ -1,7 +1,10 @@
 import asyncio
+from types import SimpleNamespace
 
 import pytest
 
+from trefoil.signals.live import send_changes
+from trefoil.signals.notifications import RegionNotifier
 from trefoil.signals.pacing import NotificationPacer
 
 CITY = frozenset({"gcpv"})
@@ -20,6 +23,11 @@ def sleep_durations(monkeypatch):
 
     monkeypatch.setattr(asyncio, "sleep", record_sleep)
     return durations
+
+
+async def run_ready_tasks():
+    for _iteration in range(20):
+        await asyncio.sleep(0)
 
 
 def run_subscribers(pacer, areas, on_slot):
@@ -81,12 +89,33 @@ def test_no_slot_is_given_until_fewer_than_two_fetches_are_active():
         states = []
         for _ in range(2):
             pacer.update_fetch_count(-1)
-            for _iteration in range(10):
-                await asyncio.sleep(0)
+            await run_ready_tasks()
             states.append(slot.done())
         return states
 
     assert asyncio.run(list_slot_states()) == [False, True]
+
+
+def test_changes_during_the_interval_are_merged_into_one_message_after_it(sleep_durations):
+    notifier = RegionNotifier("postgresql://unused")
+    message_times = []
+
+    async def send_json(_message):
+        message_times.append(sum(sleep_durations))
+        # One change follows `subscribed`, and three follow the first `regionsChanged`.
+        for _ in range({1: 1, 2: 3}.get(len(message_times), 0)):
+            notifier.notify_subscribers(["gcpv"])
+
+    async def run_socket():
+        state = SimpleNamespace(notifier=notifier, pacer=NotificationPacer(4))
+        websocket = SimpleNamespace(state=state, send_json=send_json)
+        task = asyncio.create_task(send_changes(websocket, CITY, interval=2))
+        await run_ready_tasks()
+        task.cancel()
+
+    asyncio.run(run_socket())
+
+    assert message_times == [0.25, 0.5, 2.75]
 
 
 def test_fetch_is_active_during_its_query(client, device, monkeypatch):
@@ -94,9 +123,9 @@ def test_fetch_is_active_during_its_query(client, device, monkeypatch):
 
     async def record_count(*_arguments):
         counts.append(client.app_state["pacer"].active_fetch_count)
-        return []
+        return {}
 
-    monkeypatch.setattr("trefoil.signals.routes.list_region_counts", record_count)
+    monkeypatch.setattr("trefoil.signals.region_cache.count_signals_by_cell", record_count)
 
     device.get_regions("u4pr")
 

@@ -1,4 +1,4 @@
-"""The query behind `/signals/regions`."""
+"""The queries behind `/signals/regions`."""
 
 from collections.abc import Sequence
 from datetime import date
@@ -19,6 +19,7 @@ GEOHASH_ALPHABET = "0123456789bcdefghjkmnpqrstuvwxyz"
 CELL_PRECISION = 5
 
 TODAY = bindparam("today", type_=Date)
+ROW_TOTAL = col(SignalCount.healthy) + SignalCount.watch + SignalCount.treat + SignalCount.critical
 
 
 def is_in_week(week_index: int) -> ColumnElement[bool]:
@@ -36,6 +37,18 @@ def sum_by_week() -> ColumnElement[Any]:
     return array([sum_by_status(is_in_week(index)) for index in range(WEEK_COUNT)])
 
 
+REQUESTED_ROWS = (
+    # A list of cells allows an index-only scan. Prefixes joined by OR read the table too.
+    col(SignalCount.geohash5) == any_(bindparam("cells", type_=ARRAY(Text))),
+    col(SignalCount.day).between(bindparam("window_start"), TODAY),
+)
+
+SIGNAL_COUNT_QUERY = (
+    select(col(SignalCount.geohash5), func.sum(ROW_TOTAL))
+    .where(*REQUESTED_ROWS)
+    .group_by(col(SignalCount.geohash5))
+)
+
 # One row per cell: its geohash, totals, weeks and the garden mask of the newest week.
 REGION_QUERY = (
     select(
@@ -44,13 +57,8 @@ REGION_QUERY = (
         sum_by_week(),
         func.coalesce(func.bit_or(SignalCount.garden_mask).filter(is_in_week(0)), 0),
     )
-    .where(
-        # A list of cells allows an index-only scan. Prefixes joined by OR read the table too.
-        col(SignalCount.geohash5) == any_(bindparam("cells", type_=ARRAY(Text))),
-        col(SignalCount.day).between(bindparam("window_start"), TODAY),
-    )
+    .where(*REQUESTED_ROWS)
     .group_by(col(SignalCount.geohash5))
-    .order_by(col(SignalCount.geohash5))
 )
 
 
@@ -67,16 +75,25 @@ def name_counts(counts: Sequence[int]) -> dict[str, int]:
     return {"healthy": healthy, "watch": watch, "treat": treat, "critical": critical}
 
 
+def build_parameters(cells: Sequence[str], today: date) -> dict[str, object]:
+    return {"cells": cells, "window_start": get_window_start(today), "today": today}
+
+
+async def count_signals_by_cell(
+    session: AsyncSession, cells: Sequence[str], today: date
+) -> dict[str, int]:
+    """Omit each of `cells` that has no signal in the window."""
+    rows = await session.exec(SIGNAL_COUNT_QUERY, params=build_parameters(cells, today))
+    return dict(rows.all())
+
+
 async def list_region_counts(
-    session: AsyncSession, prefixes: Sequence[str], today: date
+    session: AsyncSession, cells: Sequence[str], today: date
 ) -> list[RegionCounts]:
-    """Return each cell that starts with one of `prefixes` and has a signal in the window."""
-    parameters = {
-        "cells": list_cells(prefixes),
-        "window_start": get_window_start(today),
-        "today": today,
-    }
-    rows = await session.exec(REGION_QUERY, params=parameters)
+    """Omit each of `cells` that has no signal in the window."""
+    if not cells:
+        return []
+    rows = await session.exec(REGION_QUERY, params=build_parameters(cells, today))
     return [
         RegionCounts(
             geohash5=geohash5,

@@ -12,7 +12,7 @@ from trefoil.signals import repository
 from trefoil.signals.garden_mask import compute_garden_mask
 from trefoil.signals.notifications import publish_region_change
 from trefoil.signals.pacing import count_active_fetch
-from trefoil.signals.regions import list_region_counts
+from trefoil.signals.region_cache import CurrentRegionCache
 from trefoil.signals.schemas import MAX_PREFIX_COUNT, GeohashPrefix, RegionCounts, SignalRecord
 
 router = APIRouter(
@@ -58,8 +58,9 @@ async def get_regions(
     prefixes: Annotated[
         list[GeohashPrefix], Query(alias="prefix", min_length=1, max_length=MAX_PREFIX_COUNT)
     ],
+    cache: CurrentRegionCache,
     session: DatabaseSession,
     now: CurrentTime,
 ) -> list[RegionCounts]:
     """Return exact counts for today and the 29 days before it, for each cell under a prefix."""
-    return await list_region_counts(session, prefixes, now.date())
+    return await cache.list_regions(session, prefixes, now.date())
