@@ -5,14 +5,13 @@ from contextlib import contextmanager
 
 import pytest
 
-from tests.support.devices import DeviceClient
 from tests.support.processes import TIMEOUT_SECONDS, ServerProcess, wait_until
 
 MAX_BODY_BYTES = 4 * 1024 * 1024
 
 
 @pytest.fixture(scope="module")
-def server(session_database_url):
+def short_timeout_server(session_database_url):
     with ServerProcess(session_database_url, worker_count=1, BODY_TIMEOUT_SECONDS="1") as process:
         yield process
 
@@ -75,16 +74,16 @@ def test_abandoned_upload_is_not_a_server_error(server, server_device):
     assert '"status": 500' not in server.read_log()[offset:]
 
 
-def test_stalled_upload_is_closed_with_its_cause(server, server_device):
-    with start_upload(server, server_device.access_token, "Content-Length: 100") as stream:
+def test_stalled_upload_is_closed_with_its_cause(short_timeout_server, device):
+    with start_upload(short_timeout_server, device.access_token, "Content-Length: 100") as stream:
         send_bytes(stream, b"{")
 
         # `read` returns only when the server closes the connection.
         assert stream.read().endswith(b'"code":"body_timeout"}')
 
 
-def test_upload_that_stalls_after_its_401_is_closed(server):
-    with start_upload(server, "invalid", "Content-Length: 100") as stream:
+def test_upload_that_stalls_after_its_401_is_closed(short_timeout_server):
+    with start_upload(short_timeout_server, "invalid", "Content-Length: 100") as stream:
         read_status(stream)
 
         send_bytes(stream, b"{")
@@ -92,12 +91,11 @@ def test_upload_that_stalls_after_its_401_is_closed(server):
         assert stream.read().endswith(b'"code":"invalid_token"}')
 
 
-def test_stalled_upload_does_not_block_shutdown(database_url):
+def test_stalled_upload_does_not_block_shutdown(database_url, device):
     with (
         ServerProcess(database_url, worker_count=1, BODY_TIMEOUT_SECONDS="1") as server,
-        server.create_client() as client,
         start_upload(
-            server, DeviceClient(client).access_token, "Content-Length: 100", "Expect: 100-continue"
+            server, device.access_token, "Content-Length: 100", "Expect: 100-continue"
         ) as stream,
     ):
         # The status 100 shows that the route has started to read the body.

@@ -13,9 +13,9 @@ class DeviceClient:
         self.client = client
         self.credential = credential or generate_id()
         response = client.post("/auth/device", json={"deviceId": self.credential})
-        session = response.raise_for_status().json()
-        self.access_token = session["accessToken"]
-        self.sync_epoch = session["syncEpoch"]
+        device_token = response.raise_for_status().json()
+        self.access_token = device_token["accessToken"]
+        self.sync_epoch = device_token["syncEpoch"]
         self.headers = {
             "Authorization": f"Bearer {self.access_token}",
             "Content-Type": "application/json",
