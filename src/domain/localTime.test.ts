@@ -46,6 +46,16 @@ test.each([
   expect(getStartOfDay(Date.parse(time))).toBe(Date.parse(expected));
 });
 
+test("a zone name that Intl rejects gives the system's zone", () => {
+  setTimeZone();
+  const expectedTime = formatIsoTime(0);
+  setTimeZone("Asia/Kathmandu");
+
+  setTimeZone("GMT+08:00");
+
+  expect(formatIsoTime(0)).toBe(expectedTime);
+});
+
 test("a month ends at local midnight", () => {
   setTimeZone("Asia/Tokyo");
 

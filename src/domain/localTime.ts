@@ -28,7 +28,13 @@ let timeZone = createTimeZone();
 
 /** Sets the zone of every function here to the IANA `name`, by default the system's. */
 export function setTimeZone(name?: string): void {
-  timeZone = createTimeZone(name);
+  try {
+    timeZone = createTimeZone(name);
+  } catch {
+    // Hermes can reject names that the system reports, such as "Asia/Kolkata" on iOS and
+    // "GMT+08:00" on Android. Without a name, a new formatter takes the same zone from the system.
+    timeZone = createTimeZone();
+  }
 }
 
 function readOffset(time: Timestamp): number {
