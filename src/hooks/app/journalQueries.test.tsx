@@ -46,6 +46,23 @@ test("a change to care notes refetches only the queries that read them", async (
   );
 });
 
+test("a mounted empty list is loading, not empty, until it has the saved record", async () => {
+  const queryClient = createQueryClient(createFakePlatform());
+  const storedNotes: string[] = [];
+  const observer = new QueryObserver(queryClient, {
+    queryKey: CARE_NOTES_KEY,
+    queryFn: async () => [...storedNotes],
+  });
+  observer.subscribe(() => {});
+  await observer.refetch();
+
+  storedNotes.push("Watered");
+  invalidateResources(queryClient, "careNotes");
+
+  expect(observer.getCurrentResult().status).toBe("pending");
+  await waitFor(() => expect(observer.getCurrentResult().data).toEqual(["Watered"]));
+});
+
 test("a screen that opens after a change finds no data from before it", () => {
   const queryClient = createQueryClient(createFakePlatform());
   queryClient.setQueryData([...CHECKS_KEY, "detail", "id"], "old");

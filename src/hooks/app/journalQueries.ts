@@ -1,4 +1,4 @@
-import { useQueryClient, type QueryClient, type QueryKey } from "@tanstack/react-query";
+import { useQueryClient, type Query, type QueryClient, type QueryKey } from "@tanstack/react-query";
 
 import { useServices } from "@/contexts/ServicesContext";
 
@@ -36,14 +36,20 @@ export function invalidateJournal(queryClient: QueryClient): Promise<void> {
   return invalidateQueries(queryClient, [JOURNAL_KEY]);
 }
 
+function hasEmptyList({ state }: Query): boolean {
+  return Array.isArray(state.data) && state.data.length === 0;
+}
+
 /**
  * Refetches the mounted queries on `resources` in the background. The others lose their data, so
- * that a screen which opens next does not show the state from before the write.
+ * that a screen which opens next does not show the state from before the write. So does an empty
+ * list, whose screen would say that the record which was just saved does not exist.
  */
 export function invalidateResources(queryClient: QueryClient, ...resources: Resource[]): void {
   const queryKeys = new Set(resources.flatMap((resource) => QUERY_KEYS_BY_RESOURCE[resource]));
   for (const queryKey of queryKeys) {
     queryClient.removeQueries({ queryKey, predicate: (query) => query.getObserversCount() === 0 });
+    void queryClient.resetQueries({ queryKey, predicate: hasEmptyList });
     void invalidateQueries(queryClient, queryKey);
   }
 }
