@@ -7,12 +7,12 @@ import { appTest } from "./appTest";
 import { writeContactSheet, type Screenshot } from "./contactSheet";
 import { scaleText } from "./scaleText";
 import { applyVariant, DEFAULT_VARIANT, VARIANTS, type Variant } from "./variants";
+import { waitForStableLayout } from "./waitForStableLayout";
 import { ROOT_DIRECTORY } from "../../scripts/paths";
 
 export { expect } from "@playwright/test";
 
 const OUTPUT_DIRECTORY = path.join(ROOT_DIRECTORY, "screenshots");
-const LAYOUT_DELAY_MS = 500;
 
 interface ScreenshotFixtures {
   fakeServer: FakeServer;
@@ -23,7 +23,7 @@ interface ScreenshotFixtures {
 async function takeScreenshot(page: Page, variant: Variant, name: string): Promise<Screenshot> {
   const restoreText =
     variant.fontScale === 1 ? null : await page.evaluateHandle(scaleText, variant.fontScale);
-  await page.waitForTimeout(LAYOUT_DELAY_MS);
+  await page.evaluate(waitForStableLayout);
   const image = await page.screenshot({
     path: path.join(OUTPUT_DIRECTORY, variant.name, `${name}.png`),
   });
