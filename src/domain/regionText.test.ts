@@ -1,7 +1,6 @@
 import { CENTER_CELL, createGroup, getOffsetCell } from "@test/regionFactories";
 
 import { assessWeek } from "./regionAlert";
-import { getRegionPosition } from "./regions";
 import {
   describeAlert,
   formatCoordinates,
@@ -9,6 +8,7 @@ import {
   type ReferenceFrame,
 } from "./regionText";
 import type { WeeklyCounts } from "./regionWeeks";
+import { getRegionPosition } from "./regions";
 import { cleanSingleLineText } from "./text";
 
 const FRAME: ReferenceFrame = { area: { source: "device", geohash: CENTER_CELL }, unit: "km" };

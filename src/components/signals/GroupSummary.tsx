@@ -5,8 +5,8 @@ import { AppText } from "@/components/ui/AppText";
 import { SeverityBar } from "@/components/ui/SeverityBar";
 import { SeverityLegend } from "@/components/ui/SeverityLegend";
 import { SPACING } from "@/constants/layout";
-import type { VisibleGroup } from "@/domain/regions";
 import { formatGroupTotal } from "@/domain/regionText";
+import type { VisibleGroup } from "@/domain/regions";
 import { useFontScale } from "@/hooks/ui/useFontScale";
 
 /** The total wraps below the name where less than this width would remain. */

@@ -5,8 +5,8 @@ import { AppText } from "@/components/ui/AppText";
 import { PressableCard } from "@/components/ui/Card";
 import { SPACING } from "@/constants/layout";
 import { useTheme } from "@/contexts/ThemeContext";
-import type { Region } from "@/domain/regions";
 import { describeGroup, formatRegionPosition, type ReferenceFrame } from "@/domain/regionText";
+import type { Region } from "@/domain/regions";
 import { Severity } from "@/domain/severity";
 import { useCellName } from "@/hooks/signals/useCellName";
 

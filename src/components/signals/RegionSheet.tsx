@@ -5,13 +5,13 @@ import { Card } from "@/components/ui/Card";
 import { Footnote } from "@/components/ui/Footnote";
 import { Sheet } from "@/components/ui/Sheet";
 import type { RegionReport } from "@/domain/regionReport";
-import { createVisibleGroup, getRegionPosition, MIN_GROUP_SIZE, NO_COUNTS } from "@/domain/regions";
 import {
   describeGroup,
   formatRegionPosition,
   SIGNALS_EXPLANATION,
   type ReferenceFrame,
 } from "@/domain/regionText";
+import { createVisibleGroup, getRegionPosition, MIN_GROUP_SIZE, NO_COUNTS } from "@/domain/regions";
 import { useCellName } from "@/hooks/signals/useCellName";
 import { usePeriodText } from "@/hooks/signals/usePeriodText";
 

@@ -1,10 +1,10 @@
 import { screen, waitFor } from "@testing-library/react-native";
 
+import { loadSettings } from "@/services/settings";
 import { createPhoneWithBasil, openReview, photographAndRate, saveCheck } from "@test/checkSteps";
 import { createFakePermission } from "@test/fakes/fakePlatform";
 import { pressControl } from "@test/renderApp";
 import { createCachedPhone, openSignals, rejectWrites } from "@test/signalSteps";
-import { loadSettings } from "@/services/settings";
 
 const OFFER = /^Help gardeners near you/;
 

@@ -6,8 +6,8 @@ import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
 import { SPACING } from "@/constants/layout";
 import type { Area } from "@/domain/cells";
-import { MIN_GROUP_SIZE } from "@/domain/regions";
 import { formatCenterPhrase } from "@/domain/regionText";
+import { MIN_GROUP_SIZE } from "@/domain/regions";
 import { useSetting } from "@/hooks/app/useSettings";
 
 interface TooFewSignalsCardProps {

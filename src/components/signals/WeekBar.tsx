@@ -5,8 +5,8 @@ import { AppText } from "@/components/ui/AppText";
 import { SPACING } from "@/constants/layout";
 import type { Theme } from "@/constants/theme";
 import { useTheme, useThemedStyles } from "@/contexts/ThemeContext";
-import type { VisibleGroup } from "@/domain/regions";
 import { SMALL_GROUP_TEXT } from "@/domain/regionText";
+import type { VisibleGroup } from "@/domain/regions";
 import { SEVERITIES } from "@/domain/severity";
 
 const MAX_BAR_HEIGHT = 104;
