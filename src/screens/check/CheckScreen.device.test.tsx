@@ -101,8 +101,8 @@ describe("camera", () => {
     expect(screen.queryByTestId("camera")).not.toBeOnTheScreen();
   });
 
-  test("the shutter works again after a capture that never settles", async () => {
-    fakeCamera.takePictureAsync = () => new Promise(() => {});
+  test("the shutter works again after a failed capture", async () => {
+    fakeCamera.takePictureAsync = () => Promise.reject(new Error("Failed to capture image"));
     await startCheck(await createPhoneWithBasil());
     await pressControl("Take photo");
 

@@ -30,7 +30,7 @@ export function CheckScreen({ route }: RootScreenProps<"Check">): ReactElement {
   if (plant === undefined || draft === undefined) {
     const failedQuery = [plantQuery, draftQuery].find((query) => query.isError);
     return (
-      <ScrollScreen header={<NavigationHeader title="New check" />}>
+      <ScrollScreen header={<NavigationHeader title="New check" leadingButton="close" />}>
         {failedQuery && (
           <ErrorState title="Couldn't start the check" onRetry={() => void failedQuery.refetch()} />
         )}
