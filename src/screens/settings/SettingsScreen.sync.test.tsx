@@ -128,6 +128,17 @@ describe("Restore", () => {
     expect(newPhone.network.listRoutes("POST /auth/restore")).toEqual([]);
   });
 
+  test("goes on once the user accepts a merge", async () => {
+    await createPlant(newPhone, { name: "Mint" });
+    await openSettings(newPhone);
+    await pressControl("Restore a journal");
+    await submitCode();
+
+    await pressControl("Merge and restore");
+
+    expect(await screen.findByText("Your journal is back")).toBeOnTheScreen();
+  });
+
   test("reports its result in plants, checks and notes", async () => {
     await renderApp(newPhone);
     await pressControl("I have a recovery code");
