@@ -87,7 +87,13 @@ test("the area of an approximate fix says so", () => {
   expect(parseRows(csv)[1]?.Area).toBe("Geohash u4pru (approximate)");
 });
 
-test("rows go plant by plant, oldest first, and include a plant without checks", () => {
+test("a plant without checks has a row", () => {
+  const journal = { plants: [BASIL], checks: [], careNotes: [] };
+
+  expect(parseRows(formatJournalCsv(journal, ",")).map((row) => row.Plant)).toEqual(["Basil"]);
+});
+
+test("rows go plant by plant, oldest first", () => {
   const lemon = { ...BASIL, id: "lemon", name: "Lemon", createdAt: getTime(2) };
   const journal = { plants: [BASIL, lemon], checks: [CHECK], careNotes: [createCareNote("Fed")] };
 

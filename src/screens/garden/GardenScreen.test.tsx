@@ -141,7 +141,7 @@ test("a plant added while a chip is selected shows in the list", async () => {
   expect(await screen.findByRole("button", { name: /^Fig, Not checked yet/ })).toBeOnTheScreen();
 });
 
-test("a failed refresh is reported, and Retry shows the change", async () => {
+test("Retry after a failed refresh shows the change", async () => {
   const selectSpy = jest.spyOn(gardenQuery, "selectGardenPlants");
   await renderGarden();
   await pressControl("Add plant");

@@ -41,7 +41,16 @@ test.each([
   expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
 });
 
-test("a chosen town is remembered, and never shows another area's cache", async () => {
+test("a chosen town does not show another area's cache", async () => {
+  await searchArea(await createCachedPhone(), "tromso");
+
+  await pressControl("Tromsø, Norway");
+
+  expect(await screen.findByText("No saved signals")).toBeOnTheScreen();
+  expect(screen.queryByText("8 signals")).toBeNull();
+});
+
+test("a chosen town is remembered after a restart", async () => {
   const phone = await createCachedPhone();
   await searchArea(phone, "tromso");
   await pressControl("Tromsø, Norway");
@@ -51,7 +60,6 @@ test("a chosen town is remembered, and never shows another area's cache", async 
   await openSignals(phone);
 
   expect(await screen.findByText("Around Tromsø")).toBeOnTheScreen();
-  expect(screen.queryByText("8 signals")).toBeNull();
 });
 
 test("an earlier choice is listed as recent", async () => {

@@ -85,13 +85,16 @@ test("the watch is removed at the end of the search", async () => {
   expect(removeWatch).toHaveBeenCalledTimes(1);
 });
 
-test("the watch reports without movement, and opens no settings dialog", async () => {
+test("the watch reports without movement", async () => {
   await startSearch();
 
-  expect(watchPositionAsync.mock.lastCall?.[0]).toMatchObject({
-    distanceInterval: 0,
-    mayShowUserSettingsDialog: false,
-  });
+  expect(watchPositionAsync.mock.lastCall?.[0]).toMatchObject({ distanceInterval: 0 });
+});
+
+test("the watch opens no settings dialog", async () => {
+  await startSearch();
+
+  expect(watchPositionAsync.mock.lastCall?.[0]).toMatchObject({ mayShowUserSettingsDialog: false });
 });
 
 test.each([
