@@ -18,7 +18,7 @@ test.each([
   expect(listReadings(input)).toEqual([expectedReading]);
 });
 
-test.each(["São Paulo", "St. Louis", "Paris, Texas", "Latina", "Be", "Biel/Bienne"])(
+test.each(["São Paulo", "St. Louis", "Paris, Texas", "Latina", "South West", "Be", "Biel/Bienne"])(
   "%s is searched as a town only",
   (input) => {
     expect(parseAreaInput(input)).toEqual({ townQuery: input, positions: [], message: null });
@@ -103,6 +103,8 @@ test.each([
   `57° 38' 57" 10° 24' 27"`,
   "57 38 57 N 10 24 27 E",
   "57:38:57N 10:24:27E",
+  "57.64911 degrees north, 10.40744 degrees east",
+  `57 deg 38' 57" N, 10 deg 24' 27" E`,
   "Lat: 57.64911, Lng: 10.40744",
 ])("%j is reduced to u4pru", (input) => expectCoordinates(input, "u4pru"));
 
@@ -111,6 +113,7 @@ test.each([
   "−34.6037 −58.3816",
   "–34,6037; –58,3816",
   "-34,6037,-58,3816",
+  "34.6037 South, 58.3816 West",
   "34.6037 S 58.3816 W",
   `34°36'13"S 58°22'54"W`,
   `-34°36'13" -58°22'54"`,
@@ -140,6 +143,8 @@ test.each([
   [`https://maps.apple.com/?q=${"x".repeat(500)}`, "can't read links"],
   ["My plot maps.google.com/?q=57.64911,10.40744", "can't read links"],
   ["geo:57.64911,10.40744", "can't read links"],
+  ["Київ", "Latin letters"],
+  ["東京", "Latin letters"],
   ["u".repeat(201), "too long"],
 ])("%j is refused with %j", (input, cause) => {
   const { message, ...readings } = parseAreaInput(input);

@@ -2,6 +2,7 @@ import { getCellCenter } from "./cells";
 import { parseCoordinateText, type CoordinateFault } from "./coordinateText";
 import { encodeGeohash, getRegionGeohash, type Coordinates } from "./geohash";
 import { cleanSingleLineText } from "./text";
+import { normalizeTownText } from "./townSearch";
 
 /** One way to read a text as a position. */
 export interface TypedPosition {
@@ -97,6 +98,10 @@ export function parseAreaInput(input: string): AreaInput {
   }
   if (input.trim().length > MAX_INPUT_LENGTH) {
     return createRefusal("This is too long. Type only a town, coordinates or a geohash.");
+  }
+
+  if (/\p{L}/u.test(text) && normalizeTownText(text).length === 0) {
+    return createRefusal("Towns can be searched in Latin letters only, like Kyiv or Tokyo.");
   }
 
   const position = parseCoordinates(text);

@@ -61,7 +61,11 @@ function combineAngles(first: Angle, second: Angle): Coordinates | CoordinateFau
 
 /** Parses two angles with ASCII punctuation. It does not check their range. */
 export function parseCoordinateText(input: string): Coordinates | CoordinateFault {
-  const bareText = input.toUpperCase().replace(/^[( ]+|[).,; ]+$/g, "");
+  const bareText = input
+    .toUpperCase()
+    .replace(/^[( ]+|[).,; ]+$/g, "")
+    .replace(/NORTH|SOUTH|EAST|WEST/g, (hemisphere) => hemisphere.charAt(0))
+    .replace(/ ?DEG(?:REES)?/g, "°");
   if (/^[+-]?\d+,\d+,\d+$/.test(bareText)) return "ambiguousCommas";
   // In a text without a decimal point, a comma between two digits is a decimal comma.
   const text = bareText.includes(".") ? bareText : bareText.replace(/(\d+),(\d+)/g, "$1.$2");
