@@ -49,6 +49,20 @@ test("an alert, its cell and the list", async ({ page, launchApp, fakeServer, ca
   await capture("signals-small-cell");
 });
 
+test("a week whose counts are withheld", async ({ page, launchApp, fakeServer, capture }) => {
+  fakeServer.api.signals.addSignals({ geohash5: "gcpnf", counts: [0, 1, 4, 0] });
+  fakeServer.api.signals.addSignals({ geohash5: "gcpnf", counts: [1, 0, 0, 0], daysAgo: 10 });
+  await launchApp();
+  await openSignals(page);
+  await page.getByRole("radio", { name: "7 days" }).click();
+  const card = page.getByRole("button", { name: /3 or more/ });
+  await card.scrollIntoViewIfNeeded();
+  await capture("signals-withheld");
+
+  await card.click();
+  await capture("signals-withheld-cell");
+});
+
 test("a dense city", async ({ page, launchApp, fakeServer: { api }, capture }) => {
   getCellGrid("dr5rk", 11, 23)
     .flat()

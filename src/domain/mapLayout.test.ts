@@ -173,6 +173,17 @@ test("a small group gets no mark, which would tell its severity", () => {
   expect(marks).toEqual([]);
 });
 
+test("a withheld group keeps its mark", () => {
+  const regions = listRegions(CENTER_CELL, [createGroup(CENTER_CELL, [])], () => ({
+    type: "withheld",
+    severity: Severity.Critical,
+  }));
+
+  const { marks } = calculateNearLayout({ ...createContent([]), regions });
+
+  expect(marks).toMatchObject([{ severity: Severity.Critical }]);
+});
+
 test.each([
   [0, CENTER_CELL],
   [35, CENTER_CELL],

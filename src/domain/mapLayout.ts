@@ -12,7 +12,7 @@ import {
   type Rectangle,
 } from "./rectangles";
 import { listOutlinedBlocks, type RegionAlert } from "./regionAlert";
-import { calculateMedianSeverity, type Region } from "./regions";
+import { getGroupSeverity, MIN_GROUP_SIZE, type Region } from "./regions";
 import { Severity } from "./severity";
 import type { Bounds, Town } from "./towns";
 
@@ -65,13 +65,15 @@ export function createBlankMapContent(geohash: string): MapContent {
 
 function listMarks(cells: MapCell[]): MapMark[] {
   return cells.flatMap(({ region, box }) => {
-    if (region.type !== "counted") return [];
-    const growth = Math.min(Math.log(region.total) / Math.log(FULL_SIZE_TOTAL), 1);
+    const severity = getGroupSeverity(region);
+    if (severity === null) return [];
+    const total = region.type === "counted" ? region.total : MIN_GROUP_SIZE;
+    const growth = Math.min(Math.log(total) / Math.log(FULL_SIZE_TOTAL), 1);
     const maxSize = Math.min(0.75 * box.width, MAX_MARK_SIZE);
     const minSize = Math.min(maxSize, MIN_MARK_SIZE);
     const size = minSize + (maxSize - minSize) * growth;
     return {
-      severity: calculateMedianSeverity(region),
+      severity,
       box: createCenteredRectangle(getRectangleCenter(box), { width: size, height: size }),
     };
   });

@@ -2,6 +2,7 @@ import { getCellCenter } from "./cells";
 import { MAX_MARK_SIZE, type MapContent } from "./mapLayout";
 import { projectPoint, type MapProjection } from "./mapProjection";
 import { createCenteredRectangle, isInsideCanvas } from "./rectangles";
+import { getGroupSeverity } from "./regions";
 
 export type MapZoom = "near" | "wide";
 
@@ -17,8 +18,8 @@ export function selectInitialZoom(
   }
 
   if (alert) return isInNearView(alert.position) ? "near" : "wide";
-  const countedRegions = regions.filter(({ type }) => type === "counted");
+  const markedRegions = regions.filter((region) => getGroupSeverity(region) !== null);
   const smallRegions = regions.filter(({ type }) => type === "small");
-  const leadingRegions = countedRegions.length > 0 ? countedRegions : smallRegions;
+  const leadingRegions = markedRegions.length > 0 ? markedRegions : smallRegions;
   return leadingRegions.length === 0 || leadingRegions.some(isInNearView) ? "near" : "wide";
 }

@@ -4,6 +4,7 @@ import { CENTER_CELL, createGroup } from "@test/regionFactories";
 
 import { createRegionReport, type RegionPeriod } from "./regionReport";
 import type { RegionSnapshot } from "./regionSnapshot";
+import { Severity } from "./severity";
 
 const TODAY_INDEX = 21_000;
 const OUTBREAK = createGroup(CENTER_CELL, [{ critical: 5 }], 3);
@@ -48,4 +49,18 @@ test.each([
   const group = createGroup(CENTER_CELL, [{ critical: 2 }, { healthy: 9 }]);
 
   expect(createReport([group], {}, period).regions).toMatchObject([expectedGroup]);
+});
+
+test("7 days show only the severity where their counts would reveal one older check", () => {
+  const group = createGroup(CENTER_CELL, [{ critical: 5 }, { watch: 1 }]);
+
+  expect(createReport([group], {}, "7days").regions).toEqual([
+    {
+      geohash: CENTER_CELL,
+      distanceKm: 0,
+      direction: null,
+      type: "withheld",
+      severity: Severity.Critical,
+    },
+  ]);
 });

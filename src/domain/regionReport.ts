@@ -9,8 +9,8 @@ import {
   type RegionSnapshot,
   type SnapshotAge,
 } from "./regionSnapshot";
-import { getNewestWeek, type WeeklyCounts } from "./regionWeeks";
-import { listRegions } from "./regions";
+import { getVisibleNewestWeek, type WeeklyCounts } from "./regionWeeks";
+import { listRegions, type RegionCounts } from "./regions";
 
 export type RegionPeriod = "7days" | "30days";
 
@@ -52,12 +52,14 @@ export function createRegionReport(
   const assessment = assessSnapshot(snapshot, centerCell, age);
   const alert = assessment.type === "alert" ? assessment : null;
   const weeklyGroups = hasWeeks(groups) ? groups : null;
-  const periodGroups =
-    period === "7days" && weeklyGroups ? weeklyGroups.map(getNewestWeek) : groups;
+  const regions =
+    period === "7days" && weeklyGroups
+      ? listRegions(centerCell, weeklyGroups, getVisibleNewestWeek)
+      : listRegions<RegionCounts>(centerCell, groups);
   return {
     centerCell,
     queryBounds: getQueryBounds(geohashPrefix),
-    regions: listRegions(centerCell, periodGroups),
+    regions,
     alert,
     fetchedAt,
     age,

@@ -3,12 +3,14 @@ import { CENTER_CELL, createGroup, getOffsetCell } from "@test/regionFactories";
 import { assessWeek } from "./regionAlert";
 import {
   describeAlert,
+  describeGroup,
   formatCoordinates,
   formatRegionPosition,
   type ReferenceFrame,
 } from "./regionText";
 import type { WeeklyCounts } from "./regionWeeks";
 import { getRegionPosition } from "./regions";
+import { Severity } from "./severity";
 import { cleanSingleLineText } from "./text";
 
 const FRAME: ReferenceFrame = { area: { source: "device", geohash: CENTER_CELL }, unit: "km" };
@@ -29,6 +31,14 @@ test.each([
   [
     "Trouble this week around your area, and 3 km east",
     [createGroup(CENTER_CELL, [{ healthy: 3 }]), ADJACENT_OUTBREAK],
+  ],
+  [
+    "Trouble this week around your area",
+    [
+      createGroup(CENTER_CELL, [{ healthy: 3 }]),
+      createGroup(getOffsetCell({ east: 1 }), [{ treat: 2 }], 2),
+      createGroup(getOffsetCell({ east: -1 }), [{ treat: 2 }], 2),
+    ],
   ],
 ])("an alert is titled %j", (expectedTitle, groups) => {
   expect(cleanSingleLineText(describeGroups(groups).title)).toBe(expectedTitle);
@@ -60,4 +70,10 @@ test.each([
 
 test("coordinates name their hemispheres", () => {
   expect(formatCoordinates({ lat: -34.6037, lon: 10 })).toBe("34.604° S, 10° E");
+});
+
+test("a screen reader gets the severity of a withheld group, as the map does", () => {
+  expect(describeGroup({ type: "withheld", severity: Severity.Treat })).toBe(
+    "3 or more: Typically Treat",
+  );
 });

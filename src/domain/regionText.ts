@@ -3,7 +3,7 @@ import { formatDistanceValue, type DistanceUnit } from "./distance";
 import { encodeGeohash, REGION_PRECISION, type Coordinates } from "./geohash";
 import type { RegionAlert } from "./regionAlert";
 import { MIN_GROUP_SIZE, type RegionPosition, type VisibleGroup } from "./regions";
-import { formatSeverityCounts } from "./severity";
+import { formatSeverityCounts, SEVERITY_LABELS, type Severity } from "./severity";
 import { formatCount, preventLineBreaks } from "./text";
 import type { Town } from "./towns";
 
@@ -17,6 +17,8 @@ export const SIGNALS_EXPLANATION =
   "Signals are gardeners' own ratings, and nobody verifies them. They can't tell you which plants were affected, or why.";
 
 export const SMALL_GROUP_TEXT = `fewer than ${MIN_GROUP_SIZE}`;
+
+export const WITHHELD_GROUP_TEXT = `${MIN_GROUP_SIZE} or more`;
 
 function describeCenter({ source, geohash }: Area): { name: string; phrase: string } {
   if (source === "device") return { name: "Your area", phrase: "your area" };
@@ -53,14 +55,27 @@ export function formatCoordinates({ lat, lon }: Coordinates): string {
 }
 
 export function formatGroupTotal(group: VisibleGroup): string {
-  if (group.type === "counted") return formatCount(group.total, "signal");
-  return group.type === "small" ? SMALL_GROUP_TEXT : "no signals";
+  switch (group.type) {
+    case "counted":
+      return formatCount(group.total, "signal");
+    case "withheld":
+      return WITHHELD_GROUP_TEXT;
+    case "small":
+      return SMALL_GROUP_TEXT;
+    case "empty":
+      return "no signals";
+  }
 }
 
-/** Returns the total with its counts, for screen readers. */
+export function formatTypicalSeverity(severity: Severity): string {
+  return `Typically ${SEVERITY_LABELS[severity]}`;
+}
+
+/** Returns the total with its counts or its severity, for screen readers. */
 export function describeGroup(group: VisibleGroup): string {
   const total = formatGroupTotal(group);
-  return group.type === "counted" ? `${total}: ${formatSeverityCounts(group.counts)}` : total;
+  if (group.type === "counted") return `${total}: ${formatSeverityCounts(group.counts)}`;
+  return group.type === "withheld" ? `${total}: ${formatTypicalSeverity(group.severity)}` : total;
 }
 
 /** `weekPhrase` is "this week", or names the week of an older response. */
@@ -71,17 +86,18 @@ export function describeAlert(
 ): { title: string; message: string } {
   const finding = "were Treat or Critical, in several gardens.";
   const singleMessage = `Half or more of the checks there ${finding}`;
-  const centerPhrase = formatCenterPhrase(frame.area);
+  // The centre cell itself can be healthy inside a block that is an alert.
+  const preposition = centerBlock?.ringCount === 0 ? "in" : "around";
+  const centerPhrase = `${preposition} ${formatCenterPhrase(frame.area)}`;
   if (position.direction === null) {
-    return { title: `Trouble ${weekPhrase} in ${centerPhrase}`, message: singleMessage };
+    return { title: `Trouble ${weekPhrase} ${centerPhrase}`, message: singleMessage };
   }
   const positionText = preventLineBreaks(formatRegionPosition(position, frame));
   if (centerBlock === null) {
     return { title: `Trouble ${weekPhrase}, ${positionText}`, message: singleMessage };
   }
-  const preposition = centerBlock.ringCount === 0 ? "in" : "around";
   return {
-    title: `Trouble ${weekPhrase} ${preposition} ${centerPhrase}, and ${positionText}`,
+    title: `Trouble ${weekPhrase} ${centerPhrase}, and ${positionText}`,
     message: `In each, half or more of the checks ${finding}`,
   };
 }

@@ -2,6 +2,7 @@ import { millisecondsInDay } from "date-fns/constants";
 
 import type { Timestamp } from "./records";
 import {
+  calculateMedianSeverity,
   countAffectedChecks,
   countChecks,
   createVisibleGroup,
@@ -37,12 +38,35 @@ export function getNewestWeek({ geohash5, weeks: [week = NO_COUNTS] }: WeeklyCou
   return { geohash5, ...week };
 }
 
+/**
+ * Returns the weeks as they may be shown, newest first. If the 30-day counts minus the counted weeks
+ * would leave a small group, the counts of the oldest counted week are withheld.
+ */
+function listVisibleWeeks(weeklyCounts: WeeklyCounts): VisibleGroup[] {
+  const weeks = weeklyCounts.weeks.map(createVisibleGroup);
+  const countedWeeks = weeks.filter((week) => week.type === "counted");
+  const remainderCount =
+    countChecks(weeklyCounts) - countedWeeks.reduce((sum, { total }) => sum + total, 0);
+  if (remainderCount === 0 || remainderCount >= MIN_GROUP_SIZE) return weeks;
+
+  const oldestWeek = countedWeeks.at(-1);
+  return weeks.map((week) =>
+    week === oldestWeek
+      ? { type: "withheld", severity: calculateMedianSeverity(oldestWeek) }
+      : week,
+  );
+}
+
+export function getVisibleNewestWeek(weeklyCounts: WeeklyCounts): VisibleGroup {
+  return listVisibleWeeks(weeklyCounts)[0] ?? { type: "empty" };
+}
+
 /** Returns the weeks of a response of `fetchedAt`, oldest first. */
-export function listWeeks({ weeks }: WeeklyCounts, fetchedAt: Timestamp): Week[] {
-  return weeks
-    .map((counts, index) => ({
+export function listWeeks(weeklyCounts: WeeklyCounts, fetchedAt: Timestamp): Week[] {
+  return listVisibleWeeks(weeklyCounts)
+    .map((group, index) => ({
       startTime: fetchedAt - ((index + 1) * WEEK_DAY_COUNT - 1) * millisecondsInDay,
-      group: createVisibleGroup(counts),
+      group,
     }))
     .reverse();
 }

@@ -27,8 +27,14 @@ interface CountedGroup {
   total: number;
 }
 
-/** A "small" group has no counts, so nothing that is derived from it can reveal them. */
-export type VisibleGroup = CountedGroup | { type: "small" | "empty" };
+/** It has `MIN_GROUP_SIZE` checks or more, but its counts would reveal a small group. */
+interface WithheldGroup {
+  type: "withheld";
+  severity: Severity;
+}
+
+/** Only a "counted" group has counts, so nothing that is derived from another can reveal them. */
+export type VisibleGroup = CountedGroup | WithheldGroup | { type: "small" | "empty" };
 
 export type Region = RegionPosition & VisibleGroup;
 
@@ -85,14 +91,18 @@ export function comparePositions(first: RegionPosition, second: RegionPosition):
 }
 
 /** Returns the centre cell, even without signals, and then the cells with signals by distance. */
-export function listRegions(centerCell: string, groups: RegionCounts[]): Region[] {
-  const centerGroup = groups.find(({ geohash5 }) => geohash5 === centerCell);
-  const otherGroups = groups.filter((group) => group !== centerGroup && countChecks(group) > 0);
-  return [centerGroup ?? { geohash5: centerCell, ...NO_COUNTS }, ...otherGroups]
-    .map((group) => ({
-      ...getRegionPosition(centerCell, group.geohash5),
-      ...createVisibleGroup(group),
-    }))
+export function listRegions<Group extends RegionCounts>(
+  centerCell: string,
+  groups: Group[],
+  getVisibleGroup: (group: Group) => VisibleGroup = createVisibleGroup,
+): Region[] {
+  const visibleGroups = new Map<string, VisibleGroup>([
+    [centerCell, { type: "empty" }],
+    ...groups.map((group) => [group.geohash5, getVisibleGroup(group)] as const),
+  ]);
+  return [...visibleGroups]
+    .filter(([cell, group]) => cell === centerCell || group.type !== "empty")
+    .map(([cell, group]) => ({ ...getRegionPosition(centerCell, cell), ...group }))
     .sort(comparePositions);
 }
 
@@ -109,4 +119,10 @@ export function calculateMedianSeverity(group: CountedGroup): Severity {
     (severity) => 2 * countAtOrAbove(group, severity) >= group.total,
   );
   return reachedSeverities.at(-1) ?? Severity.Healthy;
+}
+
+/** Returns the severity of the group's mark, or null if it has none. */
+export function getGroupSeverity(group: VisibleGroup): Severity | null {
+  if (group.type === "counted") return calculateMedianSeverity(group);
+  return group.type === "withheld" ? group.severity : null;
 }

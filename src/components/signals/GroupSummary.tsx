@@ -4,8 +4,9 @@ import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { SeverityBar } from "@/components/ui/SeverityBar";
 import { SeverityLegend } from "@/components/ui/SeverityLegend";
+import { SeverityMark } from "@/components/ui/SeverityMark";
 import { SPACING } from "@/constants/layout";
-import { formatGroupTotal } from "@/domain/regionText";
+import { formatGroupTotal, formatTypicalSeverity } from "@/domain/regionText";
 import type { VisibleGroup } from "@/domain/regions";
 import { useFontScale } from "@/hooks/ui/useFontScale";
 
@@ -46,6 +47,14 @@ export function GroupSummary({ title, detail, group }: GroupSummaryProps): React
           <SeverityLegend counts={group.counts} />
         </>
       )}
+      {group.type === "withheld" && (
+        <View style={styles.severity}>
+          <SeverityMark severity={group.severity} size={10} />
+          <AppText variant="caption" color="textSecondary">
+            {formatTypicalSeverity(group.severity)}
+          </AppText>
+        </View>
+      )}
     </View>
   );
 }
@@ -53,5 +62,6 @@ export function GroupSummary({ title, detail, group }: GroupSummaryProps): React
 const styles = StyleSheet.create({
   summary: { gap: 10 },
   row: { flexDirection: "row", flexWrap: "wrap", alignItems: "baseline", columnGap: SPACING.sm },
+  severity: { flexDirection: "row", alignItems: "center", gap: 6 },
   name: { flexGrow: 1, flexShrink: 1 },
 });

@@ -4,7 +4,7 @@ import { G, Path } from "react-native-svg";
 import { useTheme } from "@/contexts/ThemeContext";
 import type { MapCell, MapLayout } from "@/domain/mapLayout";
 import { expandRectangle, type Rectangle } from "@/domain/rectangles";
-import { calculateMedianSeverity } from "@/domain/regions";
+import { getGroupSeverity } from "@/domain/regions";
 import { SEVERITIES, type Severity } from "@/domain/severity";
 import {
   createHatchPath,
@@ -22,9 +22,7 @@ export function createCellPath(box: Rectangle, margin = 0): string {
 }
 
 function listCellsOfSeverity(cells: MapCell[], severity: Severity): MapCell[] {
-  return cells.filter(
-    ({ region }) => region.type === "counted" && calculateMedianSeverity(region) === severity,
-  );
+  return cells.filter(({ region }) => getGroupSeverity(region) === severity);
 }
 
 /** One path per colour, since a city has hundreds of cells. */

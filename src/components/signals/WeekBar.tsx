@@ -2,10 +2,11 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/ui/AppText";
+import { SeverityMark } from "@/components/ui/SeverityMark";
 import { SPACING } from "@/constants/layout";
 import type { Theme } from "@/constants/theme";
 import { useTheme, useThemedStyles } from "@/contexts/ThemeContext";
-import { SMALL_GROUP_TEXT } from "@/domain/regionText";
+import { SMALL_GROUP_TEXT, WITHHELD_GROUP_TEXT } from "@/domain/regionText";
 import type { VisibleGroup } from "@/domain/regions";
 import { SEVERITIES } from "@/domain/severity";
 
@@ -26,14 +27,15 @@ export function WeekBar({ group, maxTotal }: WeekBarProps): ReactElement {
   const { severityColors } = useTheme();
   if (group.type !== "counted") {
     return (
-      <View style={styles.smallBar}>
+      <View style={styles.uncountedBar}>
+        {group.type === "withheld" && <SeverityMark severity={group.severity} size={18} />}
         <AppText
           variant="micro"
           color="textSecondary"
           isCentered
           maxFontSizeMultiplier={MAX_COLUMN_FONT_SCALE}
         >
-          {SMALL_GROUP_TEXT.replace(" ", "\n")}
+          {group.type === "withheld" ? WITHHELD_GROUP_TEXT : SMALL_GROUP_TEXT.replace(" ", "\n")}
         </AppText>
       </View>
     );
@@ -63,7 +65,9 @@ const createStyles = ({ colors }: Theme) =>
   StyleSheet.create({
     bar: { flexDirection: "column-reverse", gap: 2, borderRadius: 8, overflow: "hidden" },
     segment: { minHeight: 3 },
-    smallBar: {
+    uncountedBar: {
+      alignItems: "center",
+      gap: SPACING.sm,
       paddingVertical: SPACING.sm,
       borderRadius: 8,
       borderWidth: 1,

@@ -69,7 +69,7 @@ export function WeekChart({ group, fetchedAt, periodText }: WeekChartProps): Rea
             key={index}
             accessible
             role="img"
-            aria-label={`${labels[index]}, ${week.group.type === "counted" ? describeGroup(week.group) : SMALL_GROUP_TEXT}`}
+            aria-label={`${labels[index]}, ${week.group.type === "empty" ? SMALL_GROUP_TEXT : describeGroup(week.group)}`}
             style={styles.column}
           >
             <WeekBar group={week.group} maxTotal={Math.max(...totals)} />
@@ -90,6 +90,12 @@ export function WeekChart({ group, fetchedAt, periodText }: WeekChartProps): Rea
           </AppText>
         ))}
       </View>
+      {weeks.some((week) => week.group.type === "withheld") && (
+        <AppText variant="caption" color="textSecondary">
+          One week&apos;s counts are hidden, since they would give away a group of{" "}
+          {SMALL_GROUP_TEXT}.
+        </AppText>
+      )}
     </Card>
   );
 }

@@ -105,6 +105,16 @@ describe("counts", () => {
     expect(await screen.findAllByRole("img", { name: /, fewer than 3$/ })).toHaveLength(2);
   });
 
+  test("that would reveal a small week by subtraction are withheld", async () => {
+    await openSignals(await createCachedPhone({}, [OUTBREAK]));
+
+    await pressControl(/^8 km east/);
+
+    expect(
+      await screen.findByRole("img", { name: /, 3 or more: Typically Watch$/ }),
+    ).toBeOnTheScreen();
+  });
+
   test("under 3 share one line, which opens", async () => {
     await openSignals(await createCachedPhone());
 
