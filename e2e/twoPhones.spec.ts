@@ -24,8 +24,9 @@ test.beforeEach(async ({ page, launchApp }) => {
   await waitUntilSynced(page);
 });
 
-function getVisibleText(page: Page, text: string | RegExp) {
-  return page.getByText(text).filter({ visible: true });
+/** An inactive tab can hold the same notice, and a role locator ignores it. */
+function getNotice(page: Page, name: string) {
+  return page.getByRole("heading", { name });
 }
 
 function getLocationSwitch(page: Page) {
@@ -74,7 +75,7 @@ test("a check saved offline brings back the plant that the other phone deleted",
 
   for (const phone of [page, secondPage]) {
     await openMainTab(phone, "Garden");
-    await expect(getVisibleText(phone, "Basil is back")).toBeVisible();
+    await expect(getNotice(phone, "Basil is back")).toBeVisible();
     await expect(phone.getByRole("button", { name: /^Basil, Treat/ })).toBeVisible();
   }
 });
@@ -142,6 +143,6 @@ test("locations that one phone backed up are removed from the other, for both", 
   await syncNow(page);
 
   await expect(getLocationSwitch(page)).not.toBeChecked();
-  await expect(getVisibleText(page, "Location backup is now off")).toBeVisible();
+  await expect(getNotice(page, "Location backup is now off")).toBeVisible();
   expect(await countLocations()).toEqual([{ count: 0 }]);
 });

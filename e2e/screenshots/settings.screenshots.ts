@@ -144,10 +144,10 @@ test("interrupted restore", async ({ page, fakeServer, launchApp, capture }) => 
   await launchApp();
   await pressButton(page, "I have a recovery code");
   await submitRecoveryCode(page, code);
-  await expect(page.getByText("Bringing your journal back")).toBeVisible();
+  await expect(page.getByRole("heading", { name: "Bringing your journal back" })).toBeVisible();
   await capture("restore-progress");
 
-  const getTitle = () => page.getByText("Restore not finished").filter({ visible: true });
+  const getTitle = () => page.getByRole("heading", { name: "Restore not finished" });
   await page.route("**/sync/changes?cursor=500*", (route) => route.abort());
   await expect(getTitle()).toBeVisible({ timeout: 30_000 });
   await capture("restore-interrupted");
