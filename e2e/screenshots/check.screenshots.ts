@@ -260,7 +260,9 @@ test("database failures and a deleted plant", async ({ page, launchApp, capture 
   await capture("check-review-draft-not-stored");
 
   await page.getByLabel("Field note").fill("Brown rings on the middle leaves, after rain.");
-  await executeSql("PRAGMA query_only = OFF; UPDATE plants SET deleted_at = updated_at");
+  await executeSql(
+    "PRAGMA query_only = OFF; UPDATE plants SET deleted_at = updated_at, updated_at = updated_at + 1",
+  );
   // On reconnection, sync refetches the plant.
   await page.context().setOffline(true);
   await page.context().setOffline(false);

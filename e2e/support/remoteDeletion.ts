@@ -15,9 +15,9 @@ export function prepareRemoteDeletion(
     const request = await upload;
     const record: unknown = request.postDataJSON();
     const deletedAt = new Date().toISOString();
-    await page.request.fetch(request, {
-      data: Object.assign({}, record, { updatedAt: deletedAt, deletedAt }),
-    });
+    // The upload's `baseUpdatedAt` predates the stored row, so the server would ignore the write.
+    const changes = { updatedAt: deletedAt, deletedAt, baseUpdatedAt: undefined };
+    await page.request.fetch(request, { data: Object.assign({}, record, changes) });
     await page.context().setOffline(true);
     await page.context().setOffline(false);
   };
