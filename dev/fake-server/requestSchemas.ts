@@ -14,6 +14,7 @@ import { ARCHIVE_REASONS, CARE_NOTE_KINDS } from "@/domain/records";
 import { SEVERITIES, type Severity } from "@/domain/severity";
 import { SYMPTOMS } from "@/domain/symptoms";
 import { countCharacters } from "@/domain/text";
+import { MAX_TRANSFER_SIZE } from "@/domain/transferSize";
 import { MAX_LENGTHS } from "@/domain/validation";
 import type {
   CareNoteInput,
@@ -22,7 +23,6 @@ import type {
   RecordBatchInput,
   SignalRecord,
 } from "@/services/api/apiTypes";
-import { MAX_TRANSFER_SIZE } from "@/domain/transferSize";
 
 const DATE_TIME = /^\d{4}-\d\d-\d\dT\d\d:\d\d:\d\d(\.\d+)?(Z|[+-]\d\d:\d\d)$/;
 const MAX_TIME = Date.UTC(9001, 0);

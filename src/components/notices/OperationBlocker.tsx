@@ -4,9 +4,9 @@ import { AccessibilityInfo, ActivityIndicator, StyleSheet, View } from "react-na
 import { AppText } from "@/components/ui/AppText";
 import { Card } from "@/components/ui/Card";
 import { RADII, SPACING } from "@/constants/layout";
-import { useServices } from "@/contexts/ServicesContext";
 import { useTheme } from "@/contexts/ThemeContext";
 import type { JournalOperation } from "@/domain/syncSummary";
+import { useBlockedBackButton } from "@/hooks/device/useBackButton";
 import { useSyncState } from "@/hooks/settings/syncQueries";
 
 const TITLES: Record<JournalOperation, string> = {
@@ -16,11 +16,10 @@ const TITLES: Record<JournalOperation, string> = {
 
 function Overlay({ operation }: { operation: JournalOperation }): ReactElement {
   const { colors } = useTheme();
-  const { interceptBackButton } = useServices();
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(TITLES[operation]);
   }, [operation]);
-  useEffect(() => interceptBackButton(() => {}), [interceptBackButton]);
+  useBlockedBackButton();
   return (
     <View style={[StyleSheet.absoluteFill, styles.backdrop, { backgroundColor: colors.scrim }]}>
       <Card accessible role="progressbar" aria-label={TITLES[operation]} style={styles.card}>

@@ -12,3 +12,9 @@ export function useBackButton(isEnabled: boolean, onPress: () => void): void {
     if (isActive) return interceptBackButton(() => handlePress());
   }, [isActive, interceptBackButton]);
 }
+
+/** While the caller is mounted, Android's Back does nothing. It works outside a navigator. */
+export function useBlockedBackButton(): void {
+  const { interceptBackButton } = useServices();
+  useEffect(() => interceptBackButton(() => {}), [interceptBackButton]);
+}
