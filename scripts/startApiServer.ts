@@ -12,6 +12,8 @@ import { runPython } from "./runPython";
 const POLL_INTERVAL_MS = 100;
 const STARTUP_TIMEOUT_MS = 60_000;
 const LOG_TAIL_LENGTH = 4000;
+// A Jest worker that is busy compiling misses the close of an idle connection, and reuses it.
+const KEEP_ALIVE_SECONDS = 600;
 
 export interface ApiServer {
   url: string;
@@ -76,7 +78,8 @@ export async function startApiServer(settings: Record<string, string> = {}): Pro
   let endProcess: (signal: NodeJS.Signals) => Promise<void>;
 
   function startProcess(): Promise<void> {
-    const child = spawn(PYTHON_PATH, ["-m", "uvicorn", "trefoil.main:app", "--port", `${port}`], {
+    const options = ["--port", `${port}`, "--timeout-keep-alive", `${KEEP_ALIVE_SECONDS}`];
+    const child = spawn(PYTHON_PATH, ["-m", "uvicorn", "trefoil.main:app", ...options], {
       cwd: SERVER_DIRECTORY,
       stdio: ["ignore", "ignore", "pipe"],
       env,

@@ -10,6 +10,8 @@ export function prepareRemoteDeletion(
 ): () => Promise<void> {
   const upload = page.waitForRequest(
     (request) => request.method() === "PUT" && request.url().includes(`/${collection}/`),
+    // The wait spans the launch, which has a limit of its own.
+    { timeout: 0 },
   );
   return async () => {
     const request = await upload;
