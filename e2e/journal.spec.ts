@@ -36,7 +36,7 @@ test("offline, one Critical leaf with yellowing and webbing leads to causes and 
   await expect(page.getByText("Look at more leaves before you remove the plant.")).toBeInViewport();
 
   await pressButton(page, "Yellowing, 5 common causes, and first steps");
-  await expect(page.getByText("Only the lowest leaf or two.")).toBeInViewport();
+  await expect(page.getByText("Only the lowest leaf or two, with no spots.")).toBeInViewport();
   await expect(page.getByText("Feel the soil a finger deep before you water.")).toBeInViewport();
   await pressButton(page, "Close");
 
