@@ -42,7 +42,7 @@ export function useCamera(
     hasCaptureStarted.current = true;
     setStatus("capturing");
     haptics.playImpact();
-    void capturePhoto(cameraRef.current, photoFiles.deleteTemporaryFile).then(
+    void capturePhoto(cameraRef.current, clock, photoFiles.deleteTemporaryFile).then(
       onCapture,
       (error: unknown) => {
         reportError("capturePhoto", error);

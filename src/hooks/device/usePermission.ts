@@ -21,7 +21,7 @@ export function usePermission(name: "cameraPermission" | "locationPermission"): 
   const queryKey = ["permission", name];
   const { data, errorUpdateCount } = useQuery({
     queryKey,
-    queryFn: () => raceWithTimeout(services[name].getStatus(), READ_TIMEOUT_MS),
+    queryFn: () => raceWithTimeout(services[name].getStatus(), READ_TIMEOUT_MS, services.clock),
   });
   // Unlike `isError`, the count stays while the read is repeated.
   const status = data ?? (errorUpdateCount > 0 ? "undetermined" : undefined);

@@ -7,8 +7,6 @@ import { createFakePermission } from "@test/fakes/fakePlatform";
 const TWENTY_DAYS_MS = 20 * 24 * 3_600_000;
 const OXFORD_FIX = { coordinates: { lat: 51.752, lon: -1.258 }, accuracyMeters: 3000 };
 
-afterEach(() => jest.useRealTimers());
-
 describe("a check that is rated again 20 days after its first leaf", () => {
   async function saveResumedCheck() {
     const { services, clock, flow, rateAndAdvance, resumeCheck } = await startCheckFlow();
@@ -79,11 +77,11 @@ test.each([
   ["throws", () => Promise.reject(new Error("No permissions module"))],
   ["never ends", () => new Promise<never>(() => {})],
 ])("a permission read that %s ends as no fix within 10 s", async (_fault, getStatus) => {
-  jest.useFakeTimers();
   const locationPermission = { ...createFakePermission("granted"), getStatus };
-  const { flow } = await startCheckFlow({ locationPermission });
+  const { flow, clock } = await startCheckFlow({ locationPermission });
 
-  await jest.advanceTimersByTimeAsync(10_000);
+  clock.advance(10_000);
+  await new Promise(setImmediate);
 
   expect(flow.store.getState().draft.location.type).toBe("noFix");
 });

@@ -22,7 +22,11 @@ export async function readLocation(
   onLocation: (location: DraftLocation) => void,
 ): Promise<void> {
   try {
-    const failure = await raceWithTimeout(getAccessFailure(services), FIX_TIMEOUT_MS);
+    const failure = await raceWithTimeout(
+      getAccessFailure(services),
+      FIX_TIMEOUT_MS,
+      services.clock,
+    );
     if (failure !== null) return onLocation(failure);
     const result = await services.findLocation({
       sufficientAccuracyMeters: SUFFICIENT_ACCURACY_METERS,

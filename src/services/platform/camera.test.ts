@@ -4,6 +4,7 @@ import { createDeferred } from "@test/deferred";
 import { createNativeError } from "@test/nativeError";
 
 import { capturePhoto, type Camera } from "./camera";
+import { systemClock } from "../clock";
 
 const PICTURE = {
   uri: "file:///cache/Camera/1.jpg",
@@ -17,7 +18,9 @@ const takePictureAsync = jest.fn<ReturnType<Camera["takePictureAsync"]>, [object
 const onLateCapture = jest.fn<Promise<void>, [string]>();
 
 async function captureWithin(durationMs: number) {
-  const results = Promise.allSettled([capturePhoto({ takePictureAsync }, onLateCapture)]);
+  const results = Promise.allSettled([
+    capturePhoto({ takePictureAsync }, systemClock, onLateCapture),
+  ]);
   await jest.advanceTimersByTimeAsync(durationMs);
   return (await results)[0];
 }

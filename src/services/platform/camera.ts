@@ -1,5 +1,6 @@
 import type { CameraCapturedPicture, CameraPictureOptions } from "expo-camera";
 
+import type { Clock } from "../clock";
 import { raceWithTimeout } from "../timeout";
 
 /** The part of a mounted `CameraView` that takes photos. It yields undefined once unmounted. */
@@ -17,15 +18,15 @@ function isNotReadyError(error: unknown): boolean {
 }
 
 /** `onCameraReady` can precede the first frame, so an early capture is repeated. */
-async function takePicture(camera: Camera, retryCount = 0): Promise<string> {
+async function takePicture(camera: Camera, clock: Clock, retryCount = 0): Promise<string> {
   try {
     const picture = await camera.takePictureAsync(PICTURE_OPTIONS);
     if (picture === undefined) throw new Error("The camera was unmounted before the capture");
     return picture.uri;
   } catch (error) {
     if (!isNotReadyError(error) || retryCount === MAX_NOT_READY_RETRIES) throw error;
-    await new Promise((resolve) => setTimeout(resolve, NOT_READY_RETRY_DELAY_MS));
-    return takePicture(camera, retryCount + 1);
+    await new Promise<void>((resolve) => clock.startTimer(resolve, NOT_READY_RETRY_DELAY_MS));
+    return takePicture(camera, clock, retryCount + 1);
   }
 }
 
@@ -35,11 +36,12 @@ async function takePicture(camera: Camera, retryCount = 0): Promise<string> {
  */
 export async function capturePhoto(
   camera: Camera,
+  clock: Clock,
   onLateCapture: (uri: string) => Promise<void>,
 ): Promise<string> {
-  const capture = takePicture(camera);
+  const capture = takePicture(camera, clock);
   try {
-    return await raceWithTimeout(capture, CAPTURE_TIMEOUT_MS);
+    return await raceWithTimeout(capture, CAPTURE_TIMEOUT_MS, clock);
   } catch (error) {
     void Promise.allSettled([capture.then(onLateCapture)]);
     throw error;
