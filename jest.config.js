@@ -13,16 +13,23 @@ const SCREEN_TESTS = "**/src/**/*.test.tsx";
 const ANDROID_SCREEN_TESTS = "**/src/**/*.android.test.tsx";
 const PLATFORM_TESTS = "**/src/services/platform/**/*.test.ts";
 
-/** Compiles for Hermes, as Metro does. Without `engine`, Babel also lowers classes and async. */
+/** SWC compiles the libraries, since Babel takes minutes for them on a cold cache. */
+function createLibraryTransform(parser, platform) {
+  const transform = {
+    react: { runtime: "automatic" },
+    // Expo's Babel preset inlines this.
+    optimizer: { globals: { envs: { EXPO_OS: JSON.stringify(platform) } } },
+  };
+  return ["@swc/jest", { swcrc: false, jsc: { parser, transform, target: "es2022" } }];
+}
+
 function createTransform(platform) {
+  const flowParser = { syntax: "flow", jsx: true, all: true, enums: true, components: true };
+  // Without `engine`, Babel also lowers classes and async functions, which Metro does not.
   const caller = { name: "metro", bundler: "jest", engine: "hermes", platform };
-  // Jest has no UI thread, so the libraries' own worklets run as plain functions.
-  const libraryPreset = ["babel-preset-expo", { worklets: false, reanimated: false }];
   return {
-    "/node_modules/.+\\.[jt]sx?$": [
-      "babel-jest",
-      { caller, configFile: false, presets: [libraryPreset] },
-    ],
+    "/node_modules/.+\\.jsx?$": createLibraryTransform(flowParser, platform),
+    "/node_modules/.+\\.tsx?$": createLibraryTransform({ syntax: "typescript" }, platform),
     "\\.[jt]sx?$": ["babel-jest", { caller }],
   };
 }
