@@ -25,7 +25,7 @@ def test_default_limits_are_the_documented_ones():
         "max_new_devices_per_hour": 120,
         "live_auth_timeout_seconds": 5,
         "live_update_interval_seconds": 2,
-        "live_notifications_per_second": 60,
+        "live_notifications_per_second": 120,
         "live_heartbeat_seconds": 20,
         "max_sockets_per_device": 10,
     }

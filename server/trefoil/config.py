@@ -54,7 +54,7 @@ class Settings(DatabaseSettings):
     max_new_devices_per_hour: PositiveInt = 120
     live_auth_timeout_seconds: float = Field(default=5, gt=0)
     live_update_interval_seconds: float = Field(default=2, gt=0)
-    live_notifications_per_second: float = Field(default=60, gt=0)
+    live_notifications_per_second: float = Field(default=120, gt=0)
     # The app closes a socket after 45 s without a message.
     live_heartbeat_seconds: float = Field(default=20, gt=0, le=30)
     max_sockets_per_device: PositiveInt = 10

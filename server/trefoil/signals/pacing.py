@@ -6,7 +6,8 @@ from weakref import WeakValueDictionary
 
 from fastapi import Request
 
-MAX_ACTIVE_FETCH_COUNT = 2
+# Enough that the worker has work while PostgreSQL answers, and few enough to delay no other route.
+MAX_ACTIVE_FETCH_COUNT = 4
 
 
 class NotificationPacer:
