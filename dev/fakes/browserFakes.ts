@@ -3,6 +3,7 @@ import { reportErrorToDeviceLog } from "@/services/platform/errorLog";
 import { createLocationFinder } from "@/services/platform/location";
 import type { PlatformServices } from "@/services/platform/platformServices";
 
+import { browserDateTimePicker } from "./dateTimePicker";
 import { browserFileSharing } from "./fileSharing";
 import { installFontScale } from "./fontScale";
 import { browserPositionSource } from "./geolocation";
@@ -19,6 +20,7 @@ export async function createBrowserFakes(): Promise<Partial<PlatformServices>> {
     photoFiles: await openBrowserPhotoFiles(),
     openTownConnection: await loadBrowserTownAsset(),
     fileSharing: browserFileSharing,
+    dateTimePicker: browserDateTimePicker,
     interceptBackButton: () => () => {},
     setNativeAppearance: () => {},
     openSystemSettings: async () =>

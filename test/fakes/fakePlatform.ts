@@ -2,6 +2,7 @@ import { createHash, randomUUID } from "node:crypto";
 import { createStore } from "zustand/vanilla";
 
 import { ApiError } from "@/services/api/apiError";
+import type { DateTimePicker } from "@/services/platform/dateTimePicker";
 import type { FileSharing } from "@/services/platform/fileSharing";
 import type { KeyValueStore } from "@/services/platform/keyValueStore";
 import type { Permission, PermissionStatus } from "@/services/platform/permissions";
@@ -95,6 +96,11 @@ function createFakeFileSharing(): FakeFileSharing {
   return fileSharing;
 }
 
+/** A dialog in which the user picks `time`, or which the user dismisses if it is null. */
+export function createFakeDateTimePicker(time: number | null): DateTimePicker {
+  return { type: "dialog", openDialog: async () => time };
+}
+
 export interface FakePlatform extends PlatformServices, FakeSockets {
   /** The files in the cache directories of the camera and the compressor. */
   temporaryUris: Set<string>;
@@ -145,6 +151,7 @@ export function createFakePlatform(): FakePlatform {
     },
     photoFiles: createFakePhotoFiles(temporaryUris),
     fileSharing: createFakeFileSharing(),
+    dateTimePicker: createFakeDateTimePicker(null),
     haptics: { playImpact: () => {}, playSelection: () => {}, playSuccess: () => {} },
     interceptBackButton: () => () => {},
     setNativeAppearance: () => {},

@@ -7,6 +7,7 @@ import { createHttpTransport, type Transport } from "@/services/api/transport";
 import { setNativeAppearance } from "./appearance";
 import { interceptBackButton } from "./backButton";
 import { getCameraZoom } from "./cameraZoom";
+import { nativeDateTimePicker, type DateTimePicker } from "./dateTimePicker";
 import { reportErrorToDeviceLog, type ReportError } from "./errorLog";
 import { expoFileSharing, type FileSharing } from "./fileSharing";
 import { foregroundMonitor } from "./foreground";
@@ -53,6 +54,7 @@ export interface PlatformServices {
   compressPhoto: CompressPhoto;
   photoFiles: PhotoFiles;
   fileSharing: FileSharing;
+  dateTimePicker: DateTimePicker;
   haptics: Haptics;
   interceptBackButton: typeof interceptBackButton;
   setNativeAppearance: typeof setNativeAppearance;
@@ -85,6 +87,7 @@ export function createPlatformServices(apiUrl: string): PlatformServices {
     compressPhoto: compressExpoPhoto,
     photoFiles: expoPhotoFiles,
     fileSharing: expoFileSharing,
+    dateTimePicker: nativeDateTimePicker,
     haptics: expoHaptics,
     interceptBackButton,
     setNativeAppearance,
