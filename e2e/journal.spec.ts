@@ -76,7 +76,7 @@ test("a saved check leads to the check of the next due plant", async ({ page, la
   await pressButton(page, "Save");
 
   await expect(page.getByRole("heading", { name: "Rose", exact: true })).toBeVisible();
-  await expect(page.getByText("Better than last check")).toBeVisible();
+  await expect(page.getByText("Now Watch, was Critical")).toBeVisible();
 });
 
 test("a saved check is in view on a small phone", async ({ page, launchApp }) => {

@@ -7,9 +7,10 @@ import { IconButton } from "@/components/ui/IconButton";
 import { SPACING } from "@/constants/layout";
 import { useToday } from "@/contexts/TodayContext";
 import { formatDay } from "@/domain/dates";
-import { calculateChartPoints, calculateTrend } from "@/domain/healthChart";
+import { calculateChartPoints } from "@/domain/healthChart";
 import type { Check } from "@/domain/records";
 import { capitalizeText } from "@/domain/text";
+import { calculateTrend } from "@/domain/trend";
 
 import { HealthChart } from "./HealthChart";
 import { TrendLabel } from "./TrendLabel";
@@ -31,7 +32,7 @@ export function HealthCard({ checks, isCollapsed }: HealthCardProps): ReactEleme
   if (!latestCheck || !firstPoint) return null;
 
   const trendLabel = previousCheck ? (
-    <TrendLabel trend={calculateTrend(previousCheck.status, latestCheck.status)} />
+    <TrendLabel trend={calculateTrend(previousCheck, latestCheck)} />
   ) : (
     <AppText variant="caption" color="textSecondary">
       First check

@@ -6,23 +6,28 @@ import { Icon, type IconName } from "@/components/ui/Icon";
 import type { Colors } from "@/constants/colors";
 import { SPACING } from "@/constants/layout";
 import { useTheme } from "@/contexts/ThemeContext";
-import type { Trend } from "@/domain/healthChart";
+import { formatTrend, formatTrendChange, type Trend, type TrendDirection } from "@/domain/trend";
 
-/** The arrows follow the chart, where a worse status lies higher. */
-const TRENDS: Record<Trend, { label: string; icon: IconName; color: keyof Colors }> = {
-  better: { label: "Better than last check", icon: "trending-down", color: "primary" },
-  same: { label: "Same as last check", icon: "arrow-forward", color: "textSecondary" },
-  worse: { label: "Worse than last check", icon: "trending-up", color: "error" },
+const DIRECTIONS: Record<TrendDirection, { icon: IconName; color: keyof Colors }> = {
+  better: { icon: "trending-up", color: "primary" },
+  same: { icon: "arrow-forward", color: "textSecondary" },
+  worse: { icon: "trending-down", color: "error" },
 };
 
-export function TrendLabel({ trend }: { trend: Trend }): ReactElement {
+interface TrendLabelProps {
+  trend: Trend;
+  /** Omits the current status, for use beside its badge. */
+  isShort?: boolean;
+}
+
+export function TrendLabel({ trend, isShort = false }: TrendLabelProps): ReactElement {
   const { colors } = useTheme();
-  const { label, icon, color } = TRENDS[trend];
+  const { icon, color } = DIRECTIONS[trend.direction];
   return (
     <View style={styles.trend}>
       <Icon name={icon} color={colors[color]} size={15} />
-      <AppText variant="caption" color={color}>
-        {label}
+      <AppText variant={isShort ? "caption" : "captionStrong"} color={color}>
+        {isShort ? formatTrendChange(trend) : formatTrend(trend)}
       </AppText>
     </View>
   );

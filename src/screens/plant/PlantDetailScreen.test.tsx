@@ -85,7 +85,7 @@ describe("journal", () => {
     await createPastCheck(1);
     await openPlant();
 
-    expect(screen.getByText("Better than last check")).toBeOnTheScreen();
+    expect(screen.getByText("Now Healthy, was Treat")).toBeOnTheScreen();
   });
 
   test("syncing one row re-renders no other", async () => {
