@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/ui/AppText";
+import { ToastSlot } from "@/components/ui/ToastHost";
 import { Touchable } from "@/components/ui/Touchable";
 import { RADII, SPACING } from "@/constants/layout";
 import type { Theme } from "@/constants/theme";
@@ -18,40 +19,43 @@ export function TabBar({
   const { colors } = useTheme();
   const styles = useThemedStyles(createStyles);
   return (
-    <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
-      {state.routes.map(({ key, name }, index) => {
-        const isFocused = index === state.index;
-        const color = isFocused ? "onPrimaryContainer" : "textSecondary";
+    <>
+      <ToastSlot isInset />
+      <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+        {state.routes.map(({ key, name }, index) => {
+          const isFocused = index === state.index;
+          const color = isFocused ? "onPrimaryContainer" : "textSecondary";
 
-        function selectTab(): void {
-          // useScrollToTop listens to this event.
-          navigation.emit({ type: "tabPress", target: key, canPreventDefault: true });
-          navigation.navigate(name);
-        }
+          function selectTab(): void {
+            // useScrollToTop listens to this event.
+            navigation.emit({ type: "tabPress", target: key, canPreventDefault: true });
+            navigation.navigate(name);
+          }
 
-        return (
-          <Touchable
-            key={key}
-            role="tab"
-            aria-label={name}
-            aria-selected={isFocused}
-            onPress={selectTab}
-            style={styles.tab}
-          >
-            <View style={[styles.indicator, isFocused && styles.focusedIndicator]}>
-              {descriptors[key]?.options.tabBarIcon?.({
-                focused: isFocused,
-                color: colors[color],
-                size: 22,
-              })}
-            </View>
-            <AppText variant="micro" color={color} numberOfLines={1} maxFontSizeMultiplier={1.5}>
-              {name}
-            </AppText>
-          </Touchable>
-        );
-      })}
-    </View>
+          return (
+            <Touchable
+              key={key}
+              role="tab"
+              aria-label={name}
+              aria-selected={isFocused}
+              onPress={selectTab}
+              style={styles.tab}
+            >
+              <View style={[styles.indicator, isFocused && styles.focusedIndicator]}>
+                {descriptors[key]?.options.tabBarIcon?.({
+                  focused: isFocused,
+                  color: colors[color],
+                  size: 22,
+                })}
+              </View>
+              <AppText variant="micro" color={color} numberOfLines={1} maxFontSizeMultiplier={1.5}>
+                {name}
+              </AppText>
+            </Touchable>
+          );
+        })}
+      </View>
+    </>
   );
 }
 

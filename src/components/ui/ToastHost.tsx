@@ -1,62 +1,68 @@
-import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { useIsFocused } from "@react-navigation/native";
+import { useEffect, useLayoutEffect, type ReactElement } from "react";
+import { StyleSheet, View, type ViewStyle } from "react-native";
+import Animated, { FadeIn } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import Toast, { type ToastConfig } from "react-native-toast-message";
 
-import { SHADOWS } from "@/constants/colors";
-import { GUTTER, RADII, SPACING } from "@/constants/layout";
+import { GUTTER, RADII, SPACING, TRANSITION_DURATION_MS } from "@/constants/layout";
 import { useTheme } from "@/contexts/ThemeContext";
+import { hideToast, registerToastSlot, useToastStore, type Toast } from "@/hooks/ui/toast";
 
 import { AppText } from "./AppText";
 import { Icon } from "./Icon";
 
-interface ToastMessageProps {
-  message: string | undefined;
-  isVisible: boolean;
-  isError?: boolean;
-}
+// A toast takes a row of the layout instead of lying over it, so it never covers anything.
 
-function ToastMessage({ message, isVisible, isError }: ToastMessageProps): ReactElement | null {
+const VISIBILITY_MS: Record<Toast["type"], number> = { success: 2500, error: 6000 };
+const FADE_IN = FadeIn.duration(TRANSITION_DURATION_MS);
+
+function ToastRow({ style }: { style?: ViewStyle }): ReactElement | null {
   const { colors } = useTheme();
-  if (!message) return null;
+  const toast = useToastStore((state) => state.toast);
+  if (toast === null) return null;
+  const isError = toast.type === "error";
   const color = isError ? "onError" : "onInverseSurface";
   const backgroundColor = isError ? colors.error : colors.inverseSurface;
   return (
-    <View aria-hidden={!isVisible} style={[styles.toast, { backgroundColor }]}>
-      <Icon name={isError ? "alert-circle" : "checkmark-circle"} color={colors[color]} />
-      <AppText variant="label" color={color}>
-        {message}
-      </AppText>
+    <View style={[{ backgroundColor: colors.background }, style]}>
+      <Animated.View entering={FADE_IN} style={[styles.toast, { backgroundColor }]}>
+        <Icon name={isError ? "alert-circle" : "checkmark-circle"} color={colors[color]} />
+        <AppText variant="label" color={color}>
+          {toast.message}
+        </AppText>
+      </Animated.View>
     </View>
   );
 }
 
-const TOAST_CONFIG: ToastConfig = {
-  success: ({ text1, isVisible }) => <ToastMessage message={text1} isVisible={isVisible} />,
-  error: ({ text1, isVisible }) => <ToastMessage message={text1} isVisible={isVisible} isError />,
-};
+/** Shows the toast while its screen is focused. Put it above a bottom bar, which then stays put. */
+export function ToastSlot({ isInset = false }: { isInset?: boolean }): ReactElement | null {
+  const isFocused = useIsFocused();
+  useLayoutEffect(() => (isFocused ? registerToastSlot() : undefined), [isFocused]);
+  return isFocused ? <ToastRow style={isInset ? styles.insetRow : undefined} /> : null;
+}
 
-export function ToastHost(): ReactElement {
-  const { top } = useSafeAreaInsets();
-  return (
-    // Touches pass through, so a toast never blocks the header buttons beneath it.
-    <View style={styles.host}>
-      <Toast config={TOAST_CONFIG} topOffset={top + SPACING.sm} visibilityTime={2500} />
-    </View>
-  );
+/** Times each toast, and shows it at the window's bottom edge if the screen has no slot. */
+export function ToastHost(): ReactElement | null {
+  const { toast, slotCount } = useToastStore();
+  const paddingBottom = useSafeAreaInsets().bottom + SPACING.sm;
+  useEffect(() => {
+    if (toast === null) return;
+    const timeout = setTimeout(hideToast, VISIBILITY_MS[toast.type]);
+    return () => clearTimeout(timeout);
+  }, [toast]);
+  useEffect(() => hideToast, []);
+  return slotCount === 0 ? <ToastRow style={{ ...styles.insetRow, paddingBottom }} /> : null;
 }
 
 const styles = StyleSheet.create({
-  host: { ...StyleSheet.absoluteFill, pointerEvents: "none" },
+  insetRow: { paddingHorizontal: GUTTER, paddingVertical: SPACING.sm },
   toast: {
     flexDirection: "row",
     alignItems: "center",
     gap: SPACING.sm,
-    marginHorizontal: GUTTER,
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.md,
-    borderRadius: RADII.summary,
-    boxShadow: SHADOWS.floating,
-    pointerEvents: "none",
+    borderRadius: RADII.input,
   },
 });

@@ -1,9 +1,9 @@
 import { MutationObserver } from "@tanstack/react-query";
-import Toast from "react-native-toast-message";
 
 import { createFakePlatform, type FakePlatform } from "@test/fakes/fakePlatform";
 
 import { createQueryClient } from "./queryClient";
+import { useToastStore } from "../ui/toast";
 
 const error = new TypeError("x is undefined");
 
@@ -37,10 +37,9 @@ test.each([
   [false, "Couldn't save the plant. Try again."],
   [true, "Couldn't save the plant. Free up some storage and try again."],
 ])("with isStorageFull %s, a failed mutation shows: %s", async (isFull, expected) => {
-  const showSpy = jest.spyOn(Toast, "show");
   const platform = createFakePlatform();
   platform.photoFiles.isStorageFull = () => isFull;
   await runFailingMutation(platform);
 
-  expect(showSpy).toHaveBeenLastCalledWith(expect.objectContaining({ text1: expected }));
+  expect(useToastStore.getState().toast).toEqual({ type: "error", message: expected });
 });

@@ -1,14 +1,38 @@
 import { AccessibilityInfo } from "react-native";
-import Toast from "react-native-toast-message";
+import { create } from "zustand";
 
-const ERROR_VISIBILITY_MS = 6000;
+export interface Toast {
+  type: "success" | "error";
+  message: string;
+}
+
+interface ToastState {
+  toast: Toast | null;
+  /** The number of `ToastSlot`s on the focused screen. */
+  slotCount: number;
+}
+
+export const useToastStore = create<ToastState>(() => ({ toast: null, slotCount: 0 }));
+
+function showToast(toast: Toast): void {
+  useToastStore.setState({ toast });
+  AccessibilityInfo.announceForAccessibility(toast.message);
+}
 
 export function showSuccessToast(message: string): void {
-  Toast.show({ type: "success", text1: message });
-  AccessibilityInfo.announceForAccessibility(message);
+  showToast({ type: "success", message });
 }
 
 export function showErrorToast(message: string): void {
-  Toast.show({ type: "error", text1: message, visibilityTime: ERROR_VISIBILITY_MS });
-  AccessibilityInfo.announceForAccessibility(message);
+  showToast({ type: "error", message });
+}
+
+export function hideToast(): void {
+  useToastStore.setState({ toast: null });
+}
+
+/** Returns the function that unregisters the slot. */
+export function registerToastSlot(): () => void {
+  useToastStore.setState(({ slotCount }) => ({ slotCount: slotCount + 1 }));
+  return () => useToastStore.setState(({ slotCount }) => ({ slotCount: slotCount - 1 }));
 }
