@@ -1,4 +1,5 @@
 import type { ExpoConfig } from "expo/config";
+import { withAndroidManifest } from "expo/config-plugins";
 
 import { version } from "./package.json";
 
@@ -15,9 +16,23 @@ function validateReleaseApiUrl(): void {
   }
 }
 
+/** expo-image-picker opens the camera without this permission only from Android 10 (API 29) on. */
+function limitStoragePermission(config: ExpoConfig): ExpoConfig {
+  return withAndroidManifest(config, (modConfig) => {
+    for (const { $: attributes } of modConfig.modResults.manifest["uses-permission"] ?? []) {
+      if (attributes["android:name"] !== "android.permission.WRITE_EXTERNAL_STORAGE") continue;
+      Object.assign(attributes, {
+        "android:maxSdkVersion": "28",
+        "tools:replace": "android:maxSdkVersion",
+      });
+    }
+    return modConfig;
+  });
+}
+
 export default function createConfig(): ExpoConfig {
   validateReleaseApiUrl();
-  return {
+  return limitStoragePermission({
     name: "Trefoil",
     slug: "trefoil",
     scheme: "trefoil",
@@ -41,7 +56,6 @@ export default function createConfig(): ExpoConfig {
         "android.permission.READ_EXTERNAL_STORAGE",
         "android.permission.RECORD_AUDIO",
         "android.permission.SYSTEM_ALERT_WINDOW",
-        "android.permission.WRITE_EXTERNAL_STORAGE",
       ],
     },
     plugins: [
@@ -51,11 +65,19 @@ export default function createConfig(): ExpoConfig {
         "expo-camera",
         {
           cameraPermission:
-            "Trefoil uses the camera to photograph the leaves you check. Photos are never uploaded.",
+            "Trefoil uses the camera to photograph your plants and their leaves. Photos are never uploaded.",
           microphonePermission: false,
           recordAudioAndroid: false,
           // On Android this applies only because package.json builds expo-camera from source.
           barcodeScannerEnabled: false,
+        },
+      ],
+      [
+        "expo-image-picker",
+        {
+          photosPermission:
+            "Trefoil shows the photo that you choose for a plant. Photos are never uploaded.",
+          microphonePermission: false,
         },
       ],
       [
@@ -81,5 +103,5 @@ export default function createConfig(): ExpoConfig {
         },
       ],
     ],
-  };
+  });
 }

@@ -7,7 +7,6 @@ import {
 } from "@/services/platform/platformServices";
 
 import { API_PORT } from "./apiPort";
-import { DEMO_GARDEN } from "./demo/demoGarden";
 import { seedGarden } from "./demo/seedGarden";
 import { createBrowserFakes } from "./fakes/browserFakes";
 import { inertPressGuard } from "./fakes/pressGuard";
@@ -25,8 +24,6 @@ export async function createDevServices(options: LaunchOptions): Promise<Platfor
     ...(Platform.OS === "web" ? await createBrowserFakes() : {}),
     ...(options.skipsTransitions ? { pressGuard: inertPressGuard } : {}),
   };
-  if (options.garden) {
-    await seedGarden(services, options.garden === "demo" ? DEMO_GARDEN : options.garden);
-  }
+  if (options.garden) await seedGarden(services, options.garden);
   return { ...services, ...options.overrideServices?.(services) };
 }

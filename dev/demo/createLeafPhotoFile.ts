@@ -4,6 +4,7 @@ import { ImageManipulator, type ImageRef } from "expo-image-manipulator";
 import { Severity } from "@/domain/severity";
 
 import { drawLeafPhoto } from "./drawLeafPhoto";
+import { drawPlantPhoto } from "./drawPlantPhoto";
 import criticalLeafSvg from "../../assets/illustrations/leaf-critical.svg";
 import healthyLeafSvg from "../../assets/illustrations/leaf-healthy.svg";
 import treatLeafSvg from "../../assets/illustrations/leaf-treat.svg";
@@ -31,4 +32,10 @@ export async function createLeafPhotoFile(severity: Severity, variation: number)
   const image = imagesBySeed.get(seed) ?? renderImage(drawLeafPhoto(LEAF_SVGS[severity], seed));
   imagesBySeed.set(seed, image);
   return (await (await image).saveAsync({ compress: 0.8 })).uri;
+}
+
+/** Returns the URI of a new temporary JPEG that shows a tomato plant. */
+export async function createPlantPhotoFile(): Promise<string> {
+  const image = await renderImage(drawPlantPhoto(healthyLeafSvg));
+  return (await image.saveAsync({ compress: 0.8 })).uri;
 }

@@ -23,7 +23,7 @@ function createHealthyChecks(daysAgo: number, count: number): CheckSeed[] {
   }));
 }
 
-/** Seven Healthy plants, two Watch, one Treat, one Critical and one unchecked. Two are due. */
+/** Seven Healthy plants, two Watch, one Treat, one Critical, one unchecked and one past. Two are due. */
 export const DEMO_GARDEN: PlantSeed[] = [
   {
     name: "Climbing rose",
@@ -49,6 +49,7 @@ export const DEMO_GARDEN: PlantSeed[] = [
     name: "Roma tomato",
     species: "Solanum lycopersicum",
     locationLabel: "Greenhouse",
+    hasCoverPhoto: true,
     checks: [
       createCheck(2, [Healthy, Treat, Watch], "Brown rings on the lower leaves, door side.", [
         "spots",
@@ -134,5 +135,15 @@ export const DEMO_GARDEN: PlantSeed[] = [
     species: "Phaseolus coccineus",
     locationLabel: "South bed",
     checks: createHealthyChecks(10, 3),
+  },
+  {
+    name: "Courgette",
+    species: "Black Beauty",
+    locationLabel: "South bed",
+    archival: { daysAgo: 20, reason: "harvested" },
+    checks: [
+      { daysAgo: 27, leaves: [Watch, Watch, Healthy], symptoms: ["coating"] },
+      { daysAgo: 41, leaves: [Healthy, Healthy, Healthy] },
+    ],
   },
 ];

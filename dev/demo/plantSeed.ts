@@ -1,3 +1,4 @@
+import type { ArchiveReason } from "@/domain/records";
 import type { Severity } from "@/domain/severity";
 import type { Symptom } from "@/domain/symptoms";
 
@@ -22,6 +23,9 @@ export interface PlantSeed {
   name: string;
   species?: string;
   locationLabel?: string;
+  hasCoverPhoto?: boolean;
+  /** Makes it a past plant. */
+  archival?: { daysAgo: number; reason: ArchiveReason };
   checks?: CheckSeed[];
   careNotes?: CareNoteSeed[];
 }

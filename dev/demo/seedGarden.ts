@@ -7,10 +7,15 @@ import { createAppServices, type AppServices } from "@/services/appServices";
 import { systemClock } from "@/services/clock";
 import type { PlatformServices } from "@/services/platform/platformServices";
 
-import { createLeafPhotoFile } from "./createLeafPhotoFile";
+import { BEDS_GARDEN } from "./bedsGarden";
+import { createLargeGarden } from "./createLargeGarden";
+import { createLeafPhotoFile, createPlantPhotoFile } from "./createLeafPhotoFile";
+import { DEMO_GARDEN } from "./demoGarden";
 import { DEMO_COORDINATES } from "./demoLocation";
 import type { CheckSeed, PlantSeed } from "./plantSeed";
+import type { LaunchOptions } from "../launchOptions";
 
+const NAMED_GARDENS = { demo: DEMO_GARDEN, beds: BEDS_GARDEN };
 const SEEDED_KEY = "dev.isGardenSeeded";
 const GPS_ACCURACY_METERS = 12;
 
@@ -34,7 +39,10 @@ async function savePhotos(services: AppServices, seed: CheckSeed) {
 }
 
 /** Stores `garden` through the repositories, once, and only in a journal without plants. */
-export async function seedGarden(platform: PlatformServices, garden: PlantSeed[]): Promise<void> {
+export async function seedGarden(
+  platform: PlatformServices,
+  garden: NonNullable<LaunchOptions["garden"]>,
+): Promise<void> {
   if (await platform.keyValueStore.getItem(SEEDED_KEY)) return;
 
   let time = 0;
@@ -45,7 +53,8 @@ export async function seedGarden(platform: PlatformServices, garden: PlantSeed[]
   async function savePlant(seed: PlantSeed): Promise<void> {
     const { name, species = "", locationLabel = "", checks = [], careNotes = [] } = seed;
     time = getPastTime(Math.max(0, ...[...checks, ...careNotes].map(({ daysAgo }) => daysAgo)));
-    const plantId = await services.plants.createPlant({ name, species, locationLabel });
+    const photoUri = seed.hasCoverPhoto ? await createPlantPhotoFile() : null;
+    const plantId = await services.plants.createPlant({ name, species, locationLabel, photoUri });
 
     for (const check of checks) {
       time = getPastTime(check.daysAgo);
@@ -65,11 +74,20 @@ export async function seedGarden(platform: PlatformServices, garden: PlantSeed[]
       time = getPastTime(daysAgo);
       await services.careNotes.createCareNote(plantId, text);
     }
+    if (seed.archival) {
+      time = getPastTime(seed.archival.daysAgo);
+      await services.plants.updatePlant(plantId, { archiveReason: seed.archival.reason });
+    }
   }
 
-  if ((await services.plants.listGardenPlants()).length === 0) {
-    for (const seed of garden) await savePlant(seed);
+  async function savePlants(): Promise<unknown> {
+    if (garden === "large")
+      return createLargeGarden(services, { plantCount: 500, checksPerPlant: 1 });
+    const seeds = typeof garden === "string" ? NAMED_GARDENS[garden] : garden;
+    for (const seed of seeds) await savePlant(seed);
   }
+
+  if ((await services.plants.listGardenPlants()).length === 0) await savePlants();
   await services.close();
   await platform.keyValueStore.setItem(SEEDED_KEY, "true");
 }

@@ -1,6 +1,7 @@
 import { systemClock } from "@/services/clock";
 import { reportErrorToDeviceLog } from "@/services/platform/errorLog";
 import { createLocationFinder } from "@/services/platform/location";
+import { expoPhotoPicker } from "@/services/platform/photoPicker";
 import type { PlatformServices } from "@/services/platform/platformServices";
 
 import { browserDateTimePicker } from "./dateTimePicker";
@@ -18,6 +19,7 @@ export async function createBrowserFakes(): Promise<Partial<PlatformServices>> {
     findLocation: createLocationFinder(browserPositionSource, systemClock, reportErrorToDeviceLog),
     secureStore: browserSecureStore,
     photoFiles: await openBrowserPhotoFiles(),
+    photoPicker: { ...expoPhotoPicker, recoverPhoto: async () => null },
     openTownConnection: await loadBrowserTownAsset(),
     fileSharing: browserFileSharing,
     dateTimePicker: browserDateTimePicker,

@@ -18,14 +18,17 @@ export async function openBrowserPhotoFiles(): Promise<PhotoFiles> {
     if (blob) urisByPath.set(path, URL.createObjectURL(blob));
   }
 
+  async function copyFile(sourceUri: string, path: string): Promise<void> {
+    await cache.put(`/${path}`, await fetch(sourceUri));
+    await createUri(path);
+  }
+
   const requests = await cache.keys();
   await Promise.all(requests.map(({ url }) => createUri(new URL(url).pathname.slice(1))));
 
   return {
-    saveFile: async (sourceUri, path) => {
-      await cache.put(`/${path}`, await fetch(sourceUri));
-      await createUri(path);
-    },
+    saveFile: copyFile,
+    copyFile,
     getUri: (path) => urisByPath.get(path) ?? MISSING_FILE_URI,
     readBase64: async (path) => {
       const blob = await readBlob(path);

@@ -1,4 +1,8 @@
+import type { PlantSeed } from "@dev/demo/plantSeed";
+
+import { pressButton } from "../support/checkSteps";
 import { addPlant } from "../support/gardenSteps";
+import { openPlant } from "../support/journalSteps";
 import { expect, test } from "../support/screenshotTest";
 
 const LONG_NAME = "Grandmother's extraordinarily vigorous heirloom climbing bean";
@@ -25,17 +29,86 @@ test("garden list", async ({ page, context, launchApp, capture }) => {
   await expect(page.getByText("Roma tomato", { exact: true })).toBeVisible();
   await capture("garden-list");
 
-  await page.getByRole("button", { name: "Sort plants" }).click();
+  await pressButton(page, "Sort plants");
   await capture("garden-sort");
-  await page.getByRole("button", { name: "Close" }).click();
+  await pressButton(page, "Close");
 
   await context.setOffline(true);
-  await page.getByRole("button", { name: "Search" }).click();
-  await page.getByRole("searchbox").fill("tomato");
+  await pressButton(page, "Search");
+  await page.getByRole("searchbox").fill("ro");
+  await expect(page.getByText("Found in notes")).toBeVisible();
   await capture("garden-search-offline");
 
   await page.getByRole("searchbox").fill("cactus");
   await capture("garden-no-match");
+});
+
+test("six beds", async ({ page, launchApp, capture }) => {
+  await launchApp({ garden: "beds" });
+  await pressButton(page, "Sort plants");
+  await page.getByRole("radio", { name: "Place" }).click();
+  await capture("garden-by-place");
+
+  await page.getByRole("radio", { name: "Bed 2" }).click();
+  await pressButton(page, "Add plant");
+  await page.getByLabel("Name").fill("Tomato");
+  await page.getByLabel("Species").fill("San Marzano");
+  await page.getByLabel("How many?").fill("6");
+  await capture("plant-form-several");
+
+  await pressButton(page, "Save");
+  await expect(page.getByRole("button", { name: /^Tomato 6/ })).toBeInViewport();
+  await capture("garden-added");
+});
+
+test("plant photo", async ({ page, launchApp, capture }) => {
+  await launchApp({
+    garden: [
+      {
+        name: "Tomato 1",
+        species: "San Marzano",
+        locationLabel: "Bed 1",
+        hasCoverPhoto: true,
+        checks: [{ daysAgo: 2, leaves: [2, 0, 0] }],
+      },
+    ],
+  });
+  await openPlant(page, "Tomato 1");
+  await capture("plant-header-photo");
+
+  await pressButton(page, "Edit plant");
+  await capture("plant-form-photo");
+});
+
+test("past plant", async ({ page, launchApp, capture }) => {
+  await launchApp({
+    garden: [
+      {
+        name: "Courgette",
+        species: "Black Beauty",
+        locationLabel: "Bed 2",
+        checks: [{ daysAgo: 7, leaves: [1, 1, 0] }],
+      },
+    ],
+  });
+  await openPlant(page, "Courgette");
+  await pressButton(page, "Edit plant");
+  await pressButton(page, "Delete plant");
+  await capture("plant-delete");
+
+  await pressButton(page, "Keep as a past plant");
+  await expect(page.getByText("What happened to it?")).toBeVisible();
+  await capture("plant-archive-reason");
+
+  await page.getByRole("radio", { name: "Harvested" }).click();
+  await expect(page.getByRole("button", { name: "Move back" })).toBeVisible();
+  await capture("plant-past");
+
+  await page.getByRole("button", { name: "Back", exact: true }).click();
+  await capture("garden-only-past");
+
+  await page.getByRole("radio", { name: "Past plants" }).click();
+  await capture("garden-past");
 });
 
 test("garden with the longest text", async ({ page, launchApp, capture }) => {
@@ -47,9 +120,14 @@ test("garden with the longest text", async ({ page, launchApp, capture }) => {
         locationLabel: "The raised bed behind the old shed, next to the compost heap",
         checks: [{ daysAgo: 3, leaves: [0, 0, 0] }],
       },
+      ...Array.from({ length: 2 }, (): PlantSeed => ({
+        name: "Cherry tomato Sungold F1 12",
+        locationLabel: "Bed 11",
+        checks: [{ daysAgo: 1, leaves: [2, 0, 0] }],
+      })),
     ],
   });
-  await expect(page.getByText("1 plant", { exact: true })).toBeVisible();
+  await expect(page.getByText("3 plants", { exact: true })).toBeVisible();
   await capture("garden-long-text");
 
   await page.getByRole("radio", { name: "Due" }).click();

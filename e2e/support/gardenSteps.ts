@@ -4,6 +4,6 @@ import { pressButton } from "./checkSteps";
 
 export async function addPlant(page: Page, name: string): Promise<void> {
   await pressButton(page, "Add plant");
-  await page.getByLabel("Name").fill(name);
+  await page.getByRole("textbox", { name: "Name" }).fill(name);
   await pressButton(page, "Save");
 }

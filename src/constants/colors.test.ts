@@ -1,6 +1,6 @@
 import { SEVERITIES } from "@/domain/severity";
 
-import { COLORS, FOREST_GRADIENT, OVERLAY_COLORS, SEVERITY_COLORS } from "./colors";
+import { COLORS, FOREST_GRADIENT, OVERLAY_COLORS, PLANT_TINTS, SEVERITY_COLORS } from "./colors";
 
 const MINIMUM_CONTRAST = 4.5;
 
@@ -48,6 +48,13 @@ describe.each(["light", "dark"] as const)("the %s palette", (scheme) => {
       MINIMUM_CONTRAST,
     );
   });
+
+  test.each(PLANT_TINTS[scheme])(
+    "has readable text on the leaves of tint $background",
+    ({ text, leaf }) => {
+      expect(calculateContrast(text, leaf)).toBeGreaterThanOrEqual(MINIMUM_CONTRAST);
+    },
+  );
 
   test.each(SEVERITIES)("has readable text on the container of severity %d", (severity) => {
     const { text, container } = SEVERITY_COLORS[scheme][severity];

@@ -75,6 +75,29 @@ export const SEVERITY_COLORS: Record<"light" | "dark", Record<Severity, Severity
   },
 };
 
+export interface PlantTint {
+  background: string;
+  text: string;
+  /** The leaves drawn on the background of a plant's header. */
+  leaf: string;
+}
+
+/** A plant without a photo takes one of these, chosen by its id. */
+export const PLANT_TINTS: Record<"light" | "dark", [PlantTint, ...PlantTint[]]> = {
+  light: [
+    { background: "#DCEFD9", text: "#1B5E20", leaf: "#BADDB8" },
+    { background: "#D9ECEA", text: "#14544D", leaf: "#B4D9CB" },
+    { background: "#EFEBD3", text: "#574C0E", leaf: "#D6D8A8" },
+    { background: "#E6E2F1", text: "#45377D", leaf: "#CCC8E4" },
+  ],
+  dark: [
+    { background: "#223A24", text: "#B7E2B8", leaf: "#2F4F31" },
+    { background: "#1B3835", text: "#AADDD6", leaf: "#274D47" },
+    { background: "#37331A", text: "#E3DAA0", leaf: "#4B4826" },
+    { background: "#2E2944", text: "#D2C9F3", leaf: "#413A5F" },
+  ],
+};
+
 /** Colours for content on a photo, the camera preview or the forest gradient, in both themes. */
 export const OVERLAY_COLORS = {
   background: "#08110A",

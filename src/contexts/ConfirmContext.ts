@@ -6,6 +6,8 @@ export interface Confirmation {
   confirmLabel: string;
   cancelLabel?: string;
   isDestructive?: boolean;
+  /** A third button, which declines. `onPress` runs once the dialog has closed, so it can open a sheet. */
+  alternative?: { label: string; onPress: () => void };
 }
 
 type RequestConfirmation = (confirmation: Confirmation) => Promise<boolean>;

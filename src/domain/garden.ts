@@ -1,36 +1,50 @@
+import { formatDate } from "./dates";
+import { countCalendarDays } from "./localTime";
+import { compareNaturally } from "./naturalOrder";
 import { calculateDueState, calculateNextCheckWindow } from "./nextCheck";
+import { isPastPlant, listCurrentPlants } from "./pastPlants";
+import { listLocationLabels } from "./places";
 import type { GardenPlant, Timestamp } from "./records";
-import { createSearch, foldText } from "./search";
-import type { SeverityCounts } from "./severity";
+import { foldText } from "./search";
+import { Severity, type SeverityCounts } from "./severity";
+import { formatCount } from "./text";
 
-export type GardenSortOrder = "priority" | "name" | "lastCheck";
+export const GARDEN_SORT_ORDERS = ["priority", "place", "name", "lastCheck"] as const;
+export type GardenSortOrder = (typeof GARDEN_SORT_ORDERS)[number];
 
-export type GardenFilter = { type: "all" } | { type: "due" } | { type: "location"; label: string };
+export type GardenFilter =
+  { type: "all" } | { type: "due" } | { type: "location"; label: string } | { type: "past" };
 
 export interface GardenSummary {
   statusCounts: SeverityCounts;
   dueCount: number;
   uncheckedCount: number;
-  /** The first plant in priority order. */
-  nextPlant: GardenPlant;
+  /** The first day on which a checked plant is due. Null if none has been checked. */
+  nextDueDay: Timestamp | null;
 }
 
-const NAME_COLLATOR = new Intl.Collator(undefined, { numeric: true });
-
-/** A plant without a check has no next-check date, so it is not due. */
-export function isPlantDue({ latestCheck }: GardenPlant, today: Timestamp): boolean {
-  return latestCheck !== null && calculateDueState(latestCheck, today).type !== "upcoming";
+/** A past plant is never due. Nor is one without a check, which has no next-check date. */
+export function isPlantDue(plant: GardenPlant, today: Timestamp): boolean {
+  if (plant.latestCheck === null || isPastPlant(plant)) return false;
+  return calculateDueState(plant.latestCheck, today).type !== "upcoming";
 }
 
-/** Due plants come first, the worst on top; then unchecked plants; then the rest by due date. */
+export function needsAttention(plant: GardenPlant, today: Timestamp): boolean {
+  const status = plant.latestCheck?.status ?? Severity.Healthy;
+  return status >= Severity.Treat || isPlantDue(plant, today);
+}
+
+/** Plants that need attention, the worst first; then unchecked plants; then the rest by due date. */
 function calculatePriorityKey(plant: GardenPlant, today: Timestamp): [number, number] {
   if (plant.latestCheck === null) return [1, -plant.createdAt];
   const { firstDay } = calculateNextCheckWindow(plant.latestCheck, today);
-  return [isPlantDue(plant, today) ? -plant.latestCheck.status : 2, firstDay];
+  return [needsAttention(plant, today) ? -plant.latestCheck.status : 2, firstDay];
 }
 
 const SORT_KEYS: Record<GardenSortOrder, typeof calculatePriorityKey> = {
   priority: calculatePriorityKey,
+  // The order within one place.
+  place: calculatePriorityKey,
   name: () => [0, 0],
   lastCheck: ({ latestCheck }) => (latestCheck === null ? [1, 0] : [0, -latestCheck.checkedAt]),
 };
@@ -47,72 +61,85 @@ export function sortPlants(
       (first, second) =>
         first.key[0] - second.key[0] ||
         first.key[1] - second.key[1] ||
-        NAME_COLLATOR.compare(first.plant.name, second.plant.name),
+        compareNaturally(first.plant.name, second.plant.name),
     )
     .map(({ plant }) => plant);
 }
 
 export function listDuePlants(plants: readonly GardenPlant[], today: Timestamp): GardenPlant[] {
-  return sortPlants(filterPlants(plants, { type: "due" }, today), "priority", today);
+  return sortPlants(
+    plants.filter((plant) => isPlantDue(plant, today)),
+    "priority",
+    today,
+  );
 }
 
+/** "due" also keeps the plants that wait for their first check. Only "past" keeps past plants. */
 export function filterPlants(
   plants: readonly GardenPlant[],
   filter: GardenFilter,
   today: Timestamp,
-): readonly GardenPlant[] {
+): GardenPlant[] {
+  const currentPlants = listCurrentPlants(plants);
   switch (filter.type) {
     case "all":
-      return plants;
+      return currentPlants;
     case "due":
-      return plants.filter((plant) => isPlantDue(plant, today));
+      return currentPlants.filter(
+        (plant) => plant.latestCheck === null || isPlantDue(plant, today),
+      );
     case "location":
-      return plants.filter((plant) => areLabelsEqual(plant.locationLabel ?? "", filter.label));
+      return currentPlants.filter((plant) =>
+        areLabelsEqual(plant.locationLabel ?? "", filter.label),
+      );
+    case "past":
+      return plants.filter(isPastPlant);
   }
 }
 
-export function createPlantSearch(
-  plants: readonly GardenPlant[],
-): (query: string) => GardenPlant[] {
-  return createSearch(plants, ({ name, species, locationLabel }) =>
-    [name, species, locationLabel].join(" "),
-  );
+/** Returns the filter of each chip. Only current plants give a place its chip. */
+export function listFilters(plants: readonly GardenPlant[]): GardenFilter[] {
+  const labels = listLocationLabels(listCurrentPlants(plants));
+  return [
+    { type: "all" },
+    { type: "due" },
+    ...labels.map((label) => ({ type: "location" as const, label })),
+    ...(plants.some(isPastPlant) ? [{ type: "past" as const }] : []),
+  ];
 }
 
 export function areLabelsEqual(first: string, second: string): boolean {
   return foldText(first) === foldText(second);
 }
 
-/** Returns the labels in use, the most used first. Each has its earliest spelling. */
-export function listLocationLabels(plants: readonly GardenPlant[]): string[] {
-  const usages = new Map<string, { label: string; count: number }>();
-  for (const { locationLabel } of plants) {
-    if (locationLabel === null) continue;
-    const key = foldText(locationLabel);
-    const { label, count } = usages.get(key) ?? { label: locationLabel, count: 0 };
-    usages.set(key, { label, count: count + 1 });
-  }
-  return [...usages.values()]
-    .sort((first, second) => second.count - first.count)
-    .map(({ label }) => label);
-}
-
-/** Returns null for an empty garden. */
-export function summarizeGarden(
-  plants: readonly GardenPlant[],
-  today: Timestamp,
-): GardenSummary | null {
-  const [nextPlant] = sortPlants(plants, "priority", today);
-  if (nextPlant === undefined) return null;
-
+/** Counts the current plants among `plants`. */
+export function summarizeGarden(plants: readonly GardenPlant[], today: Timestamp): GardenSummary {
+  const currentPlants = listCurrentPlants(plants);
+  const latestChecks = currentPlants.flatMap(({ latestCheck }) => latestCheck ?? []);
   const statusCounts: SeverityCounts = { 0: 0, 1: 0, 2: 0, 3: 0 };
-  for (const { latestCheck } of plants) {
-    if (latestCheck !== null) statusCounts[latestCheck.status] += 1;
-  }
+  for (const { status } of latestChecks) statusCounts[status] += 1;
+  const dueDays = latestChecks.map((check) => calculateNextCheckWindow(check, today).firstDay);
   return {
     statusCounts,
-    dueCount: plants.filter((plant) => isPlantDue(plant, today)).length,
-    uncheckedCount: plants.filter((plant) => plant.latestCheck === null).length,
-    nextPlant,
+    dueCount: currentPlants.filter((plant) => isPlantDue(plant, today)).length,
+    uncheckedCount: currentPlants.length - latestChecks.length,
+    nextDueDay: dueDays.length > 0 ? Math.min(...dueDays) : null,
   };
+}
+
+/** Returns "5 plants are due today", or what comes next if none is. */
+export function formatSummaryHeadline(
+  { dueCount, uncheckedCount, nextDueDay }: GardenSummary,
+  today: Timestamp,
+): string {
+  if (dueCount > 0) {
+    return `${formatCount(dueCount, "plant")} ${dueCount === 1 ? "is" : "are"} due today`;
+  }
+  if (uncheckedCount > 0) {
+    const verb = uncheckedCount === 1 ? "needs" : "need";
+    return `${formatCount(uncheckedCount, "plant")} ${verb} a first check`;
+  }
+  if (nextDueDay === null) return "Nothing is due";
+  const dayCount = countCalendarDays(today, nextDueDay);
+  return `Nothing is due until ${dayCount === 1 ? "tomorrow" : formatDate(nextDueDay, today)}`;
 }

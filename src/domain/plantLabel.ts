@@ -1,10 +1,29 @@
-import type { Plant } from "./records";
+import type { GardenPlant, Plant } from "./records";
 
-export type NamedPlant = Pick<Plant, "name" | "locationLabel">;
+export type NamedPlant = Pick<GardenPlant, "name" | "locationLabel" | "duplicateNumber">;
+
+/** Sets `duplicateNumber` on each plant that repeats the name and the place of an earlier one. */
+export function numberDuplicates(plants: readonly GardenPlant[]): GardenPlant[] {
+  const countsByKey = new Map<string, number>();
+  return plants.map((plant) => {
+    const key = [plant.name, plant.locationLabel, plant.archivedAt === null]
+      .join("\n")
+      .toLowerCase();
+    const count = (countsByKey.get(key) ?? 0) + 1;
+    countsByKey.set(key, count);
+    return count === 1 ? plant : { ...plant, duplicateNumber: count };
+  });
+}
+
+/** Returns "Tomato", or "Tomato #2" for the second plant of that name in one place. */
+export function formatPlantName({ name, duplicateNumber }: NamedPlant): string {
+  return duplicateNumber === undefined ? name : `${name} #${duplicateNumber}`;
+}
 
 /** Returns "Tomato (Bed 1)". Plants can share a name, so an action names its plant this way. */
-export function formatPlantLabel({ name, locationLabel }: NamedPlant): string {
-  return locationLabel === null ? name : `${name} (${locationLabel})`;
+export function formatPlantLabel(plant: NamedPlant): string {
+  const name = formatPlantName(plant);
+  return plant.locationLabel === null ? name : `${name} (${plant.locationLabel})`;
 }
 
 /** Returns "Bed 1 · San Marzano", or "". A narrow line loses its end, so where it grows is first. */

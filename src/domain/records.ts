@@ -80,6 +80,8 @@ export type LatestCheck = Pick<
 >;
 
 export interface GardenPlant extends Plant {
+  /** From 2, if older plants have the same name in the same place. */
+  duplicateNumber?: number;
   latestCheck: LatestCheck | null;
   /** The worst leaf of the latest check that has photos. */
   latestPhotoPath: string | null;

@@ -1,8 +1,4 @@
-import { createSearch } from "./search";
-
-function matchesQuery(text: string, query: string) {
-  return createSearch([text], String)(query).length === 1;
-}
+import { matchesQuery } from "./search";
 
 test.each([
   ["Jalapeño", "JALAPENO"],
@@ -12,6 +8,10 @@ test.each([
   ["Süßkartoffel", "susskartoffel"],
   ["Томат", "томат"],
   ["Rosa 'New Dawn'", "‘new dawn’"],
+  ["Bed 2", "bed2"],
+  ["Bed 02", "Bed-2"],
+  ["Bed 2", "ｂｅｄ ２"],
+  ["Strawberries", "berries"],
   ["Roma tomato Greenhouse", "  green  roma "],
 ])("%s matches the query %s", (text, query) => {
   expect(matchesQuery(text, query)).toBe(true);
@@ -23,4 +23,8 @@ test("a query with one missing word does not match", () => {
 
 test("pattern characters in a query are literal", () => {
   expect(matchesQuery("Basil", "b.*%")).toBe(false);
+});
+
+test.each(["Bed 12", "Bed 20"])("the number 2 does not match %s", (text) => {
+  expect(matchesQuery(text, "2")).toBe(false);
 });

@@ -1,4 +1,11 @@
-import { cleanMultilineText, cleanSingleLineText, countCharacters, formatCount } from "./text";
+import {
+  getInitial,
+  splitEnding,
+  cleanMultilineText,
+  cleanSingleLineText,
+  countCharacters,
+  formatCount,
+} from "./text";
 
 test("an emoji outside the basic plane counts as one character", () => {
   expect(countCharacters("🌿🌿")).toBe(2);
@@ -26,4 +33,20 @@ test.each([
   [2, "2 plants"],
 ])("a count of %d is formatted as %s", (count, expected) => {
   expect(formatCount(count, "plant")).toBe(expected);
+});
+
+test.each([
+  ["épinard", "É"],
+  ["'New Dawn'", "N"],
+  ["🍅", "🍅"],
+])("the initial of %s is %s", (text, expected) => {
+  expect(getInitial(text)).toBe(expected);
+});
+
+test.each([
+  ["Cherry tomato Sungold 12", " 12"],
+  ["Cherry tomato Sungold #2", " Sungold #2"],
+  ["Stangenbohnenkreuzung", "euzung"],
+])("the ending of %s is %j", (text, expected) => {
+  expect(splitEnding(text)[1]).toBe(expected);
 });

@@ -3,6 +3,8 @@ const CONTROL_CHARACTERS = /(?![\n\t])\p{Cc}/gu;
 // In a Unicode-aware pattern this class matches unpaired surrogates only.
 const LONE_SURROGATES = /[\uD800-\uDFFF]/gu;
 const INVISIBLE_TEXT = /^[\s\p{Cf}]*$/u;
+const LETTER_OR_DIGIT = /[\p{L}\p{N}]/u;
+const ENDING = / \S{1,10}( #\d+)?$|\S{6}$/u;
 // Hermes builds a native formatter on each `toLocaleString` call.
 const COUNT_FORMATTER = new Intl.NumberFormat();
 
@@ -38,4 +40,16 @@ export function capitalizeText(text: string): string {
 /** Replaces each space with a no-break space. */
 export function preventLineBreaks(text: string): string {
   return text.replace(/ /g, "\u00A0");
+}
+
+/** Returns the first letter or digit of `text` in upper case, or else its first character. */
+export function getInitial(text: string): string {
+  const [initial = ""] = LETTER_OR_DIGIT.exec(text) ?? Array.from(text);
+  return capitalizeText(initial);
+}
+
+/** Splits off the last word with its space, or the last six characters if that word is long. */
+export function splitEnding(text: string): [start: string, ending: string] {
+  const index = ENDING.exec(text)?.index ?? 0;
+  return [text.slice(0, index), text.slice(index)];
 }

@@ -2,9 +2,11 @@ import type { NavigatorScreenParams } from "@react-navigation/native";
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
 
 import type { LeafIndex } from "@/domain/checkResult";
+import type { GardenRequest } from "@/hooks/garden/useGardenView";
+import type { PlantFormParams } from "@/hooks/garden/usePlantForm";
 
 export type TabParamList = {
-  Garden: undefined;
+  Garden: GardenRequest | undefined;
   Signals: undefined;
   Settings: undefined;
 };
@@ -17,7 +19,7 @@ export type PlantTabParamList = {
 export type RootStackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
 
-  PlantForm: { plantId: string } | undefined;
+  PlantForm: PlantFormParams | undefined;
 
   /** `savedCheckId` is set when a check has just been saved, and the Journal offers the next plant. */
   PlantDetail: { plantId: string; savedCheckId?: string };

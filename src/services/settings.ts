@@ -2,7 +2,7 @@ import { boolean, number, string, type Schema } from "yup";
 import { createJSONStorage, persist } from "zustand/middleware";
 import { createStore, type Mutate, type StoreApi } from "zustand/vanilla";
 
-import type { GardenSortOrder } from "@/domain/garden";
+import { GARDEN_SORT_ORDERS, type GardenSortOrder } from "@/domain/garden";
 import type { Timestamp } from "@/domain/records";
 
 import type { PlatformServices } from "./platform/platformServices";
@@ -36,7 +36,7 @@ const SETTING_SCHEMAS: { [Key in keyof Settings]: Schema<Settings[Key]> } = {
   shareSignals: boolean().required(),
   backUpLocations: boolean().required(),
   appearance: string().oneOf(["system", "light", "dark"]).required(),
-  gardenSortOrder: string().oneOf(["priority", "name", "lastCheck"]).required(),
+  gardenSortOrder: string().oneOf(GARDEN_SORT_ORDERS).required(),
   hasAskedForLocation: boolean().required(),
   hasOfferedSharing: boolean().required(),
   lastSyncAt: number().nullable().defined(),

@@ -67,17 +67,34 @@ test("Android asks only for the camera, foreground location, network and vibrati
     "android.permission.CAMERA",
     "android.permission.INTERNET",
     "android.permission.VIBRATE",
+    "android.permission.WRITE_EXTERNAL_STORAGE",
   ]);
 });
 
-test("iOS has purpose strings only for the camera, foreground location, motion and the local network", async () => {
+test("Android limits the storage permission to the versions whose photo picker needs it", async () => {
+  const { manifest } = await AndroidConfig.Manifest.readAndroidManifestAsync(
+    path.join(projectDirectory, "android/app/src/main/AndroidManifest.xml"),
+  );
+
+  expect(manifest["uses-permission"]).toContainEqual({
+    $: {
+      "android:name": "android.permission.WRITE_EXTERNAL_STORAGE",
+      "android:maxSdkVersion": "28",
+      "tools:replace": "android:maxSdkVersion",
+    },
+  });
+});
+
+test("iOS has purpose strings only for the camera, photos, foreground location, motion and the local network", async () => {
   expect(await readUsageDescriptions()).toEqual({
     NSCameraUsageDescription:
-      "Trefoil uses the camera to photograph the leaves you check. Photos are never uploaded.",
+      "Trefoil uses the camera to photograph your plants and their leaves. Photos are never uploaded.",
     NSLocationWhenInUseUsageDescription:
       "Trefoil notes where you made each check and shows plant signals for your area.",
     NSMotionUsageDescription:
       "Trefoil does not use motion data. Its location library includes this feature, but Trefoil never turns it on.",
+    NSPhotoLibraryUsageDescription:
+      "Trefoil shows the photo that you choose for a plant. Photos are never uploaded.",
     NSLocalNetworkUsageDescription: expect.stringContaining("Expo Dev Launcher"),
   });
 });

@@ -63,6 +63,7 @@ function createFakePhotoFiles(temporaryUris: Set<string>): PhotoFiles {
       temporaryUris.delete(sourceUri);
       files.set(path, sourceUri);
     },
+    copyFile: async (sourceUri, path) => void files.set(path, sourceUri),
     getUri: (path) => `file:///documents/photos/${path}`,
     readBase64: async (path) => {
       const content = files.get(path);
@@ -150,6 +151,13 @@ export function createFakePlatform(): FakePlatform {
       return uri;
     },
     photoFiles: createFakePhotoFiles(temporaryUris),
+    photoPicker: {
+      pickPhoto: async (source) => {
+        temporaryUris.add(source);
+        return source;
+      },
+      recoverPhoto: async () => null,
+    },
     fileSharing: createFakeFileSharing(),
     dateTimePicker: createFakeDateTimePicker(null),
     haptics: { playImpact: () => {}, playSelection: () => {}, playSuccess: () => {} },

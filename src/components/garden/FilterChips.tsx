@@ -1,50 +1,22 @@
 import type { ReactElement } from "react";
-import { ScrollView, StyleSheet } from "react-native";
+import { shallow } from "zustand/shallow";
 
-import { Chip } from "@/components/ui/Chip";
-import { GUTTER, SPACING } from "@/constants/layout";
+import { ChipRow } from "@/components/ui/ChipRow";
 import type { GardenFilter } from "@/domain/garden";
+import type { GardenView } from "@/hooks/garden/useGardenView";
 
-interface FilterChipsProps {
-  locationLabels: string[];
-  filter: GardenFilter;
-  onChange: (filter: GardenFilter) => void;
+const LABELS = { all: "All", due: "Due", past: "Past plants" };
+
+function getLabel(filter: GardenFilter): string {
+  return filter.type === "location" ? filter.label : LABELS[filter.type];
 }
 
-export function FilterChips({ locationLabels, filter, onChange }: FilterChipsProps): ReactElement {
-  return (
-    <ScrollView
-      horizontal
-      role="radiogroup"
-      aria-label="Filter plants"
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={styles.scrollView}
-      contentContainerStyle={styles.content}
-    >
-      <Chip
-        label="All"
-        isSelected={filter.type === "all"}
-        onPress={() => onChange({ type: "all" })}
-      />
-      <Chip
-        label="Due"
-        isSelected={filter.type === "due"}
-        onPress={() => onChange({ type: "due" })}
-      />
-      {locationLabels.map((label) => (
-        <Chip
-          key={label}
-          label={label}
-          isSelected={filter.type === "location" && filter.label === label}
-          onPress={() => onChange({ type: "location", label })}
-        />
-      ))}
-    </ScrollView>
-  );
+export function FilterChips({ view }: { view: GardenView }): ReactElement {
+  const chips = view.filters.map((filter) => ({
+    key: `${filter.type} ${getLabel(filter)}`,
+    label: getLabel(filter),
+    isSelected: shallow(filter, view.filter),
+    onPress: () => view.setFilter(filter),
+  }));
+  return <ChipRow label="Filter plants" chips={chips} />;
 }
-
-const styles = StyleSheet.create({
-  scrollView: { marginHorizontal: -GUTTER },
-  content: { gap: SPACING.sm, paddingHorizontal: GUTTER },
-});

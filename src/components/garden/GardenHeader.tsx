@@ -1,3 +1,4 @@
+import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
@@ -7,9 +8,12 @@ import { ErrorCard } from "@/components/ui/ErrorCard";
 import { IconButton } from "@/components/ui/IconButton";
 import { TitleHeader } from "@/components/ui/TitleHeader";
 import { SPACING } from "@/constants/layout";
+import { listCurrentPlants } from "@/domain/pastPlants";
+import type { GardenPlant } from "@/domain/records";
 import { formatCount } from "@/domain/text";
 import { useGardenPlants } from "@/hooks/garden/plantQueries";
 import type { GardenView } from "@/hooks/garden/useGardenView";
+import { useIsCompact } from "@/hooks/ui/useIsCompact";
 
 import { FilterChips } from "./FilterChips";
 import { SearchField } from "./SearchField";
@@ -17,48 +21,74 @@ import { SortButton } from "./SortButton";
 import { SummaryCard } from "./SummaryCard";
 
 interface GardenHeaderProps {
-  plantCount: number;
+  plants: readonly GardenPlant[];
   view: GardenView;
 }
 
-export function GardenHeader({ plantCount, view }: GardenHeaderProps): ReactElement {
-  const { summary, query, setQuery, visiblePlants } = view;
+function formatSubtitle({ plants, view }: GardenHeaderProps): string {
+  const visibleCount = view.items.filter(({ type }) => type === "plant").length;
+  if (view.query?.trim()) return `${formatCount(visibleCount, "plant")} found`;
+  if (view.query === null && view.filter.type === "past")
+    return formatCount(visibleCount, "past plant");
+  const currentCount = listCurrentPlants(plants).length;
+  const totalText = formatCount(currentCount, "plant");
+  return visibleCount < currentCount ? `${visibleCount} of ${totalText}` : totalText;
+}
+
+export function GardenHeader({ plants, view }: GardenHeaderProps): ReactElement {
+  const navigation = useNavigation();
   const { isRefetchError, refetch } = useGardenPlants();
-  const totalText = formatCount(plantCount, "plant");
-  const isFiltered = visiblePlants.length < plantCount;
-  const searchButton =
+  const { query, setQuery, selectedPlace } = view;
+  const actions =
     query === null ? (
-      <IconButton icon="search" label="Search" onPress={() => setQuery("")} />
+      <>
+        <IconButton icon="search" label="Search" onPress={() => setQuery("")} />
+        <SortButton />
+        <IconButton
+          icon="add"
+          label="Add plant"
+          variant="primary"
+          onPress={() => navigation.navigate("PlantForm", { locationLabel: selectedPlace ?? "" })}
+        />
+      </>
     ) : (
       <IconButton icon="close" label="Close search" onPress={() => setQuery(null)} />
     );
 
   return (
-    <View style={styles.header}>
+    <View style={[styles.header, view.items[0]?.type !== "header" && styles.spacedHeader]}>
       <TitleHeader
         title="My garden"
-        subtitle={isFiltered ? `${visiblePlants.length} of ${totalText}` : totalText}
-        actions={
-          <>
-            <SortButton />
-            {searchButton}
-          </>
-        }
+        isTitleReduced={useIsCompact()}
+        subtitle={formatSubtitle({ plants, view })}
+        actions={actions}
       />
       {isRefetchError && (
         <ErrorCard title="Couldn't refresh your garden" onRetry={() => void refetch()} />
       )}
-      {query !== null && <SearchField query={query} onChange={setQuery} />}
-      {query === null && <SyncNoticeList />}
-      {query === null && <DraftBanner />}
-      {query === null && summary && <SummaryCard summary={summary} />}
-      <FilterChips
-        locationLabels={view.locationLabels}
-        filter={view.filter}
-        onChange={view.setFilter}
-      />
+      {query === null ? (
+        <>
+          <SyncNoticeList />
+          <DraftBanner />
+          <SummaryCard plants={plants} view={view} />
+          <FilterChips view={view} />
+        </>
+      ) : (
+        <>
+          <SearchField query={query} onChange={setQuery} />
+          {view.notesQuery.isError && (
+            <ErrorCard
+              title="Couldn't search your notes"
+              onRetry={() => void view.notesQuery.refetch()}
+            />
+          )}
+        </>
+      )}
     </View>
   );
 }
 
-const styles = StyleSheet.create({ header: { gap: SPACING.md, paddingBottom: 10 } });
+const styles = StyleSheet.create({
+  header: { gap: 10 },
+  spacedHeader: { paddingBottom: SPACING.md },
+});

@@ -3,26 +3,22 @@ import { memo, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/ui/AppText";
-import { PressableCard } from "@/components/ui/Card";
 import { Icon } from "@/components/ui/Icon";
 import { SeverityBadge } from "@/components/ui/SeverityBadge";
-import { Thumbnail } from "@/components/ui/Thumbnail";
+import { Touchable } from "@/components/ui/Touchable";
+import { TruncatedText } from "@/components/ui/TruncatedText";
 import { SPACING } from "@/constants/layout";
 import { useTheme } from "@/contexts/ThemeContext";
 import { useToday } from "@/contexts/TodayContext";
-import { formatAge } from "@/domain/dates";
-import { isPlantDue } from "@/domain/garden";
-import { formatDueDate } from "@/domain/nextCheck";
-import { formatPlantDetails } from "@/domain/plantLabel";
-import type { GardenPlant, SyncStatus } from "@/domain/records";
-import { SEVERITY_LABELS } from "@/domain/severity";
+import { isPastPlant } from "@/domain/pastPlants";
+import { formatPlantName } from "@/domain/plantLabel";
+import { describePlantRow } from "@/domain/plantRowText";
+import type { PlantMatch } from "@/domain/plantSearch";
+import type { SyncStatus } from "@/domain/records";
+import { preventLineBreaks } from "@/domain/text";
 import { useIsCompact } from "@/hooks/ui/useIsCompact";
 
-const SYNC_LABELS: Record<SyncStatus, string | null> = {
-  pending: "Waiting to sync",
-  failed: "Sync failed",
-  synced: null,
-};
+import { PlantThumbnail } from "./PlantThumbnail";
 
 function SyncDot({ syncStatus }: { syncStatus: SyncStatus }): ReactElement | null {
   const { colors } = useTheme();
@@ -31,81 +27,90 @@ function SyncDot({ syncStatus }: { syncStatus: SyncStatus }): ReactElement | nul
   return <View style={[styles.dot, { backgroundColor: colors.pending }]} />;
 }
 
-export const PlantRow = memo(function PlantRow({ plant }: { plant: GardenPlant }): ReactElement {
+interface PlantRowProps extends PlantMatch {
+  /** False if a header or the selected chip names the place. */
+  showsPlace: boolean;
+}
+
+export const PlantRow = memo(function PlantRow({
+  showsPlace,
+  ...match
+}: PlantRowProps): ReactElement {
   const navigation = useNavigation();
-  const today = useToday();
   const isCompact = useIsCompact();
-  const { name, latestCheck } = plant;
-  const description = formatPlantDetails(plant) || plant.latestNote;
-  const checkedText = latestCheck
-    ? `Checked ${formatAge(latestCheck.checkedAt, today)}`
-    : "Not checked yet";
-  const dueText = latestCheck && formatDueDate(latestCheck, today);
-  const isDue = isPlantDue(plant, today);
-  const labelParts = [
-    name,
-    description,
-    latestCheck && SEVERITY_LABELS[latestCheck.status],
-    checkedText,
-    dueText,
-    SYNC_LABELS[plant.overallSyncStatus],
-  ];
+  const { plant, noteExcerpt } = match;
+  const { description, dateText, dueText, isDue, label } = describePlantRow(match, useToday());
 
   return (
-    <PressableCard
-      label={labelParts.filter(Boolean).join(", ")}
+    <Touchable
+      aria-label={label}
       onPress={() => navigation.navigate("PlantDetail", { plantId: plant.id })}
-      style={styles.card}
+      style={styles.row}
     >
-      <Thumbnail path={plant.latestPhotoPath} severity={latestCheck?.status ?? null} size={68} />
+      <PlantThumbnail plant={plant} size={48} />
       <View style={[styles.body, isCompact && styles.compactBody]}>
         <View style={[styles.text, !isCompact && styles.growingText]}>
-          <View style={styles.nameRow}>
-            <AppText variant="subheading" numberOfLines={2}>
-              {name}
-            </AppText>
-            <SyncDot syncStatus={plant.overallSyncStatus} />
+          <View style={styles.titleLine}>
+            <View style={styles.name}>
+              <TruncatedText variant="label" text={formatPlantName(plant)} />
+              <SyncDot syncStatus={plant.overallSyncStatus} />
+            </View>
+            {showsPlace && plant.locationLabel !== null && (
+              <TruncatedText variant="caption" color="textSecondary" text={plant.locationLabel} />
+            )}
           </View>
-          {description !== null && (
-            <AppText variant="caption" color="textSecondary" numberOfLines={1}>
-              {description}
+          <View style={[styles.captionLine, isCompact && styles.wrappingLine]}>
+            {description !== null && (
+              <AppText variant="caption" color="textSecondary" numberOfLines={1}>
+                {description}
+              </AppText>
+            )}
+            <AppText variant="caption" color="textSecondary" style={!isCompact && styles.date}>
+              {description !== null && !isCompact && preventLineBreaks(" · ")}
+              {dateText}
+            </AppText>
+          </View>
+          {noteExcerpt !== undefined && (
+            <AppText variant="caption" numberOfLines={2}>
+              {noteExcerpt}
             </AppText>
           )}
-          <AppText variant="caption" color="textSecondary">
-            {checkedText}
-          </AppText>
         </View>
-        {latestCheck && (
+        {plant.latestCheck && !isPastPlant(plant) && (
           <View style={isCompact ? styles.compactStatus : styles.status}>
-            <SeverityBadge severity={latestCheck.status} />
-            <AppText
-              variant={isDue ? "captionStrong" : "caption"}
-              color={isDue ? "text" : "textSecondary"}
-            >
-              {dueText}
-            </AppText>
+            <SeverityBadge severity={plant.latestCheck.status} />
+            {dueText !== null && (
+              <AppText
+                variant={isDue ? "captionStrong" : "caption"}
+                color={isDue ? "text" : "textSecondary"}
+              >
+                {dueText}
+              </AppText>
+            )}
           </View>
         )}
       </View>
-    </PressableCard>
+    </Touchable>
   );
 });
 
 const styles = StyleSheet.create({
-  card: {
-    flexDirection: "row",
-    alignItems: "center",
-    gap: SPACING.md,
-    marginBottom: 10,
-    padding: 10,
-    paddingRight: 14,
-  },
+  row: { flexDirection: "row", alignItems: "center", gap: SPACING.md, paddingVertical: SPACING.sm },
   body: { flex: 1, flexDirection: "row", alignItems: "center", gap: SPACING.sm },
   compactBody: { flexDirection: "column", alignItems: "stretch", gap: SPACING.xs },
-  text: { gap: 2 },
+  text: { gap: 1 },
   growingText: { flex: 1 },
-  nameRow: { flexDirection: "row", alignItems: "center", gap: 6 },
+  titleLine: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    columnGap: SPACING.sm,
+  },
+  name: { flexDirection: "row", alignItems: "center", gap: 6, maxWidth: "100%" },
   dot: { width: 9, height: 9, borderRadius: 5 },
-  status: { alignItems: "flex-end", gap: 6 },
+  captionLine: { flexDirection: "row" },
+  wrappingLine: { flexWrap: "wrap", columnGap: SPACING.sm },
+  date: { flexShrink: 0 },
+  status: { alignItems: "flex-end", gap: 2 },
   compactStatus: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: 8 },
 });

@@ -21,7 +21,7 @@ export function SearchField({ query, onChange }: SearchFieldProps): ReactElement
       <TextInput
         role="searchbox"
         aria-label="Search plants"
-        placeholder="Name, species or place"
+        placeholder="Name, place or note"
         value={query}
         onChangeText={onChange}
         autoFocus

@@ -6,7 +6,8 @@ import type { GardenSortOrder } from "@/domain/garden";
 import { useSetting, useUpdatePreferences } from "@/hooks/app/useSettings";
 
 const SORT_OPTIONS: Option<GardenSortOrder>[] = [
-  { value: "priority", label: "Due first", icon: "alarm-outline" },
+  { value: "priority", label: "Priority", icon: "alarm-outline" },
+  { value: "place", label: "Place", icon: "location-outline" },
   { value: "name", label: "Name", icon: "text-outline" },
   { value: "lastCheck", label: "Last check", icon: "time-outline" },
 ];

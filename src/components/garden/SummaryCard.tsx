@@ -1,95 +1,113 @@
 import { useNavigation } from "@react-navigation/native";
 import { LinearGradient } from "expo-linear-gradient";
-import type { ReactElement } from "react";
+import { useMemo, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/ui/AppText";
 import { Icon } from "@/components/ui/Icon";
-import { Illustration } from "@/components/ui/Illustration";
 import { SeverityBar } from "@/components/ui/SeverityBar";
 import { SeverityLegend } from "@/components/ui/SeverityLegend";
 import { Touchable } from "@/components/ui/Touchable";
-import { FOREST_GRADIENT, FOREST_SEVERITY_FILLS, OVERLAY_COLORS } from "@/constants/colors";
-import { RADII, SPACING } from "@/constants/layout";
-import type { GardenSummary } from "@/domain/garden";
+import { COLORS, FOREST_GRADIENT, FOREST_SEVERITY_FILLS, OVERLAY_COLORS } from "@/constants/colors";
+import { MIN_TARGET_SIZE, RADII, SPACING } from "@/constants/layout";
+import { useToday } from "@/contexts/TodayContext";
+import { filterPlants, formatSummaryHeadline, summarizeGarden } from "@/domain/garden";
+import { listCurrentPlants } from "@/domain/pastPlants";
 import { formatPlantLabel } from "@/domain/plantLabel";
-import { formatSeverityCounts } from "@/domain/severity";
+import type { GardenPlant } from "@/domain/records";
 import { formatCount } from "@/domain/text";
+import type { GardenView } from "@/hooks/garden/useGardenView";
 import { useIsCompact } from "@/hooks/ui/useIsCompact";
 
-function describeSummary({ dueCount, uncheckedCount, nextPlant }: GardenSummary): {
-  headline: string;
-  action: string;
-} {
-  const plantLabel = formatPlantLabel(nextPlant);
-  const action = `Start with ${plantLabel}`;
-  if (dueCount > 0) {
-    const verb = dueCount === 1 ? "is" : "are";
-    return { headline: `${formatCount(dueCount, "plant")} ${verb} due for a check`, action };
-  }
-  if (uncheckedCount > 0) {
-    const verb = uncheckedCount === 1 ? "needs" : "need";
-    return { headline: `${formatCount(uncheckedCount, "plant")} ${verb} a first check`, action };
-  }
-  return { headline: "No plant is due for a check", action: `Next up: ${plantLabel}` };
+interface StartButtonProps {
+  plants: GardenPlant[];
+  locationLabel: string | null;
 }
 
-export function SummaryCard({ summary }: { summary: GardenSummary }): ReactElement {
+function StartButton({ plants, locationLabel }: StartButtonProps): ReactElement | null {
   const navigation = useNavigation();
-  const isCompact = useIsCompact();
-  const { statusCounts, nextPlant } = summary;
-  const { headline, action } = describeSummary(summary);
-  const hasChecks = Object.values(statusCounts).some((count) => count > 0);
-
+  const [firstPlant] = plants;
+  if (firstPlant === undefined) return null;
+  const [label, subject] =
+    plants.length === 1
+      ? ["Start check", formatPlantLabel(firstPlant)]
+      : ["Start round", formatCount(plants.length, "plant")];
   return (
     <Touchable
-      aria-label={`${headline}. ${formatSeverityCounts(statusCounts)}. ${action}`}
-      onPress={() => navigation.navigate("Check", { plantId: nextPlant.id })}
+      aria-label={`${label} of ${subject}${firstPlant.latestCheck ? "" : ", first check"}`}
+      onPress={() => navigation.navigate("Check", { plantId: firstPlant.id })}
+      style={styles.button}
     >
-      <LinearGradient colors={FOREST_GRADIENT} end={{ x: 1, y: 1 }} style={styles.card}>
-        <View style={styles.topRow}>
-          <View style={styles.text}>
-            <AppText style={styles.secondaryText}>Today</AppText>
-            <AppText variant="heading" style={[styles.primaryText, !isCompact && styles.headline]}>
-              {headline}
-            </AppText>
-            <View style={styles.actionRow}>
-              <Icon name="camera" color={OVERLAY_COLORS.textSecondary} size={15} />
-              <AppText
-                variant="captionStrong"
-                numberOfLines={isCompact ? 4 : 2}
-                style={styles.secondaryText}
-              >
-                {action}
-              </AppText>
-            </View>
-          </View>
-          <View style={styles.logo}>
-            <Illustration name="logo" size={isCompact ? 84 : 128} />
-          </View>
-        </View>
-        {hasChecks && (
-          <>
-            <SeverityBar counts={statusCounts} fills={FOREST_SEVERITY_FILLS} height={8} />
-            <SeverityLegend
-              counts={statusCounts}
-              fills={FOREST_SEVERITY_FILLS}
-              textColor={OVERLAY_COLORS.text}
-            />
-          </>
-        )}
-      </LinearGradient>
+      <Icon name="camera" color={COLORS.light.onPrimaryContainer} size={18} />
+      <AppText variant="label" style={styles.buttonText}>
+        {label}
+      </AppText>
     </Touchable>
   );
 }
 
+interface SummaryCardProps {
+  plants: readonly GardenPlant[];
+  view: GardenView;
+}
+
+/** Sums up the selected place, or else the whole garden, and starts its round. */
+export function SummaryCard({ plants, view }: SummaryCardProps): ReactElement | null {
+  const today = useToday();
+  const isCompact = useIsCompact();
+  const { filter, selectedPlace } = view;
+  const { summary, roundPlants } = useMemo(() => {
+    const scope = filter.type === "location" ? filter : ({ type: "all" } as const);
+    return {
+      summary: summarizeGarden(filterPlants(plants, scope, today), today),
+      roundPlants: filterPlants(
+        plants,
+        scope.type === "all" ? { type: "due" } : scope,
+        today,
+      ).slice(0, 1),
+    };
+  }, [plants, filter, today]);
+  if (listCurrentPlants(plants).length === 0) return null;
+
+  const counts = {
+    counts: summary.statusCounts,
+    uncheckedCount: summary.uncheckedCount,
+    fills: FOREST_SEVERITY_FILLS,
+  };
+  return (
+    <LinearGradient colors={FOREST_GRADIENT} end={{ x: 1, y: 1 }} style={styles.card}>
+      <View style={isCompact ? styles.column : styles.row}>
+        <AppText variant="heading" style={[styles.headline, !isCompact && styles.growingHeadline]}>
+          {formatSummaryHeadline(summary, today)}
+        </AppText>
+        <StartButton plants={roundPlants} locationLabel={selectedPlace} />
+      </View>
+      {summary.nextDueDay !== null && (
+        <>
+          <SeverityBar {...counts} height={8} />
+          <SeverityLegend {...counts} textColor={OVERLAY_COLORS.text} />
+        </>
+      )}
+    </LinearGradient>
+  );
+}
+
 const styles = StyleSheet.create({
-  card: { gap: 10, padding: 18, paddingVertical: SPACING.lg, borderRadius: RADII.summary },
-  topRow: { flexDirection: "row", alignItems: "center" },
-  text: { flex: 1, gap: 2 },
-  headline: { maxWidth: 190 },
-  primaryText: { color: OVERLAY_COLORS.text },
-  secondaryText: { color: OVERLAY_COLORS.textSecondary },
-  actionRow: { flexDirection: "row", alignItems: "center", gap: 6, marginTop: SPACING.xs },
-  logo: { marginVertical: -SPACING.md, marginRight: -SPACING.sm },
+  card: { gap: SPACING.md, padding: SPACING.lg, borderRadius: RADII.summary },
+  row: { flexDirection: "row", alignItems: "center", gap: SPACING.lg, minHeight: 50 },
+  column: { gap: SPACING.md },
+  headline: { color: OVERLAY_COLORS.text, fontSize: 20, lineHeight: 25 },
+  growingHeadline: { flex: 1 },
+  button: {
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "center",
+    gap: 6,
+    minHeight: MIN_TARGET_SIZE,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.sm,
+    borderRadius: RADII.pill,
+    backgroundColor: COLORS.light.card,
+  },
+  buttonText: { color: COLORS.light.onPrimaryContainer },
 });

@@ -3,6 +3,7 @@ import { useMemo, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { DraftBanner } from "@/components/check/DraftBanner";
+import { PastPlantBanner } from "@/components/plant/PastPlantBanner";
 import { SharingOffer } from "@/components/signals/SharingOffer";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { ErrorCard } from "@/components/ui/ErrorCard";
@@ -52,6 +53,7 @@ export function JournalTab({ plant, savedCheckId, onScroll }: JournalTabProps): 
 
   const listHeader = (
     <View style={styles.header}>
+      <PastPlantBanner plant={plant} />
       {isRefetchError && <ErrorCard title="Couldn't refresh your checks" onRetry={refetchChecks} />}
       <DraftBanner plantId={plant.id} />
       {savedCheckId !== undefined && <NextPlantCard plantId={plant.id} />}

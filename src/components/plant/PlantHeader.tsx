@@ -10,8 +10,10 @@ import { AppText } from "@/components/ui/AppText";
 import { SeverityBadge } from "@/components/ui/SeverityBadge";
 import { OVERLAY_COLORS } from "@/constants/colors";
 import { GUTTER, SPACING, TRANSITION_DURATION_MS } from "@/constants/layout";
-import { formatPlantDetails } from "@/domain/plantLabel";
+import { isPastPlant } from "@/domain/pastPlants";
+import { formatPlantDetails, formatPlantName } from "@/domain/plantLabel";
 import type { GardenPlant } from "@/domain/records";
+import { usePlantPicture } from "@/hooks/garden/usePlantPicture";
 import type { CollapsibleHeader } from "@/hooks/journal/useCollapsibleHeader";
 import { useIsTall } from "@/hooks/ui/useIsTall";
 
@@ -33,6 +35,9 @@ export function PlantHeader({ plant, header }: PlantHeaderProps): ReactElement {
   const isFocused = useIsFocused();
   const { isCollapsed, collapsibleHeight, setCollapsibleHeight } = header;
   const isTall = useIsTall();
+  const picture = usePlantPicture(plant);
+  const tint = picture.uri === null ? picture.tint : null;
+  const shadeColor = tint ? transparent : control;
   const collapseStyle = useAnimatedStyle(() => ({
     marginTop: withTiming(isCollapsed ? -collapsibleHeight : 0, TIMING),
     opacity: withTiming(isCollapsed ? 0 : 1, TIMING),
@@ -40,42 +45,50 @@ export function PlantHeader({ plant, header }: PlantHeaderProps): ReactElement {
 
   return (
     <View style={{ paddingTop: top }}>
-      {isFocused && <StatusBar style="light" />}
-      <PlantBackdrop plant={plant} isProminent={isTall && !isCollapsed} />
-      <PlantToolbar plant={plant} hasTitle={isCollapsed} />
+      {isFocused && !tint && <StatusBar style="light" />}
+      <PlantBackdrop picture={picture} isProminent={isTall && !isCollapsed} />
+      <PlantToolbar plant={plant} tint={tint} hasTitle={isCollapsed} />
       <Animated.View
         aria-hidden={isCollapsed}
         onLayout={({ nativeEvent }) => setCollapsibleHeight(nativeEvent.layout.height)}
         style={[styles.details, collapseStyle]}
       >
-        {isTall && <LinearGradient colors={[transparent, control]} style={styles.photoSpace} />}
-        <LinearGradient colors={isTall ? [control, shade] : [transparent, control]}>
-          <PlantIdentity plant={plant} isTall={isTall} />
+        {isTall && <LinearGradient colors={[transparent, shadeColor]} style={styles.photoSpace} />}
+        <LinearGradient colors={isTall && !tint ? [control, shade] : [transparent, shadeColor]}>
+          <PlantIdentity plant={plant} isTall={isTall} color={tint?.text ?? OVERLAY_COLORS.text} />
         </LinearGradient>
       </Animated.View>
     </View>
   );
 }
 
-function PlantIdentity({ plant, isTall }: { plant: GardenPlant; isTall: boolean }): ReactElement {
+interface PlantIdentityProps {
+  plant: GardenPlant;
+  isTall: boolean;
+  color: string;
+}
+
+function PlantIdentity({ plant, isTall, color }: PlantIdentityProps): ReactElement {
   const description = formatPlantDetails(plant);
-  const badge = plant.latestCheck && <SeverityBadge severity={plant.latestCheck.status} />;
+  const badge = plant.latestCheck && !isPastPlant(plant) && (
+    <SeverityBadge severity={plant.latestCheck.status} />
+  );
   return (
     <View style={styles.identity}>
       <View style={styles.row}>
         <AppText
           variant={isTall && plant.name.length <= MAX_TITLE_LENGTH ? "title" : "heading"}
           role="heading"
-          numberOfLines={2}
-          style={styles.text}
+          numberOfLines={isTall ? 3 : 2}
+          style={[styles.text, { color }]}
         >
-          {plant.name}
+          {formatPlantName(plant)}
         </AppText>
         {description === "" && badge}
       </View>
       {description !== "" && (
         <View style={styles.row}>
-          <AppText numberOfLines={isTall ? 2 : 1} style={styles.text}>
+          <AppText numberOfLines={isTall ? 2 : 1} style={[styles.text, { color }]}>
             {description}
           </AppText>
           {badge}
@@ -88,8 +101,8 @@ function PlantIdentity({ plant, isTall }: { plant: GardenPlant; isTall: boolean 
 const styles = StyleSheet.create({
   // While collapsed, the transparent details lie over the toolbar's buttons.
   details: { pointerEvents: "none" },
-  photoSpace: { height: 52 },
+  photoSpace: { height: 36 },
   identity: { gap: 2, paddingHorizontal: GUTTER, paddingBottom: SPACING.md },
   row: { flexDirection: "row", alignItems: "center", gap: SPACING.sm },
-  text: { flex: 1, color: OVERLAY_COLORS.text },
+  text: { flex: 1 },
 });

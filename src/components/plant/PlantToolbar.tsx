@@ -4,31 +4,35 @@ import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/ui/AppText";
 import { IconButton } from "@/components/ui/IconButton";
-import { OVERLAY_COLORS } from "@/constants/colors";
+import { OVERLAY_COLORS, type PlantTint } from "@/constants/colors";
 import { GUTTER, SPACING } from "@/constants/layout";
 import { formatPlantLabel } from "@/domain/plantLabel";
-import type { Plant } from "@/domain/records";
+import type { GardenPlant } from "@/domain/records";
 import { useSharePlantReport } from "@/hooks/export/useSharePlantReport";
 
 interface PlantToolbarProps {
-  plant: Plant;
+  plant: GardenPlant;
+  /** Null on a photo. */
+  tint: PlantTint | null;
   hasTitle: boolean;
 }
 
-export function PlantToolbar({ plant, hasTitle }: PlantToolbarProps): ReactElement {
+export function PlantToolbar({ plant, tint, hasTitle }: PlantToolbarProps): ReactElement {
   const navigation = useNavigation();
   const { shareReport, isSharing } = useSharePlantReport(plant.id);
+  const color = tint?.text ?? OVERLAY_COLORS.text;
+  const buttonProps = { color, variant: tint ? "card" : "overlay" } as const;
   return (
     <View style={styles.toolbar}>
       <IconButton
         icon="chevron-back"
         label="Back"
-        variant="overlay"
+        {...buttonProps}
         onPress={() => navigation.goBack()}
       />
       <View style={styles.titleSlot}>
         {hasTitle && (
-          <AppText variant="subheading" role="heading" numberOfLines={1} style={styles.title}>
+          <AppText variant="subheading" role="heading" numberOfLines={1} style={{ color }}>
             {formatPlantLabel(plant)}
           </AppText>
         )}
@@ -36,14 +40,14 @@ export function PlantToolbar({ plant, hasTitle }: PlantToolbarProps): ReactEleme
       <IconButton
         icon="share-outline"
         label="Share report"
-        variant="overlay"
+        {...buttonProps}
         isLoading={isSharing}
         onPress={shareReport}
       />
       <IconButton
         icon="create-outline"
         label="Edit plant"
-        variant="overlay"
+        {...buttonProps}
         onPress={() => navigation.navigate("PlantForm", { plantId: plant.id })}
       />
     </View>
@@ -59,5 +63,4 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.sm,
   },
   titleSlot: { flex: 1 },
-  title: { color: OVERLAY_COLORS.text },
 });

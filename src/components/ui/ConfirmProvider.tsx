@@ -16,6 +16,7 @@ interface DialogState extends Confirmation {
   /** The content stays in the state after closing, so that it can fade out. */
   isVisible: boolean;
   resolve: (isConfirmed: boolean) => void;
+  onDismiss?: () => void;
 }
 
 /** Renders the app's only confirmation dialog, which `useConfirm` opens. */
@@ -38,8 +39,8 @@ export function ConfirmProvider({ children }: { children: ReactNode }): ReactEle
       {dialog && (
         <ConfirmDialog
           dialog={dialog}
-          onAnswer={(isConfirmed) => {
-            setDialog({ ...dialog, isVisible: false });
+          onAnswer={(isConfirmed, onDismiss) => {
+            setDialog({ ...dialog, isVisible: false, onDismiss });
             dialog.resolve(isConfirmed);
           }}
         />
@@ -50,16 +51,18 @@ export function ConfirmProvider({ children }: { children: ReactNode }): ReactEle
 
 interface ConfirmDialogProps {
   dialog: DialogState;
-  onAnswer: (isConfirmed: boolean) => void;
+  onAnswer: (isConfirmed: boolean, onDismiss?: () => void) => void;
 }
 
 function ConfirmDialog({ dialog, onAnswer }: ConfirmDialogProps): ReactElement {
   const styles = useThemedStyles(createStyles);
+  const { alternative } = dialog;
   const { top, bottom } = useSafeAreaInsets();
   return (
     <ModalBackdrop
       isVisible={dialog.isVisible}
       onClose={() => onAnswer(false)}
+      onDismiss={dialog.onDismiss}
       style={[styles.backdrop, { paddingVertical: Math.max(top, bottom, SPACING.xxl) }]}
     >
       <View style={styles.dialog}>
@@ -75,9 +78,16 @@ function ConfirmDialog({ dialog, onAnswer }: ConfirmDialogProps): ReactElement {
             variant={dialog.isDestructive ? "danger" : "primary"}
             onPress={() => onAnswer(true)}
           />
+          {alternative && (
+            <Button
+              label={alternative.label}
+              variant="secondary"
+              onPress={() => onAnswer(false, alternative.onPress)}
+            />
+          )}
           <Button
             label={dialog.cancelLabel ?? "Cancel"}
-            variant="secondary"
+            variant={alternative ? "text" : "secondary"}
             onPress={() => onAnswer(false)}
           />
         </ScrollView>

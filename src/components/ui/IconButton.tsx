@@ -13,7 +13,9 @@ interface IconButtonProps {
   label: string;
   onPress: () => void;
   /** "overlay" is for use on a photo or the camera preview. */
-  variant?: "card" | "overlay" | "plain";
+  variant?: "card" | "overlay" | "plain" | "primary" | "tonal";
+  /** Replaces the icon colour of `variant`. */
+  color?: string;
   isDisabled?: boolean;
   isLoading?: boolean;
 }
@@ -23,15 +25,19 @@ export function IconButton({
   label,
   onPress,
   variant = "card",
+  color: customColor,
   isDisabled = false,
   isLoading = false,
 }: IconButtonProps): ReactElement {
   const { colors } = useTheme();
-  const { color, ...fillStyle } = {
+  const { color: variantColor, ...fillStyle } = {
     card: { color: colors.text, backgroundColor: colors.card, boxShadow: SHADOWS.card },
     overlay: { color: OVERLAY_COLORS.text, backgroundColor: OVERLAY_COLORS.control },
     plain: { color: colors.textSecondary },
+    primary: { color: colors.onPrimary, backgroundColor: colors.primary },
+    tonal: { color: colors.onPrimaryContainer, backgroundColor: colors.primaryContainer },
   }[variant];
+  const color = customColor ?? variantColor;
   return (
     <Touchable
       aria-label={label}

@@ -1,7 +1,8 @@
-import { useEffect, type ReactElement, type ReactNode } from "react";
+import { useEffect, useEffectEvent, type ReactElement, type ReactNode } from "react";
 import {
   Keyboard,
   Modal,
+  Platform,
   Pressable,
   StyleSheet,
   View,
@@ -18,6 +19,8 @@ interface ModalBackdropProps {
   isVisible: boolean;
   /** Called on Android Back, the VoiceOver escape gesture and a tap outside the content. */
   onClose: () => void;
+  /** Called once another modal can be presented. */
+  onDismiss?: () => void;
   style: StyleProp<ViewStyle>;
   children: ReactNode;
 }
@@ -25,6 +28,7 @@ interface ModalBackdropProps {
 export function ModalBackdrop({
   isVisible,
   onClose,
+  onDismiss,
   style,
   children,
 }: ModalBackdropProps): ReactElement {
@@ -32,6 +36,11 @@ export function ModalBackdrop({
   usePressGuard(isVisible ? "modal" : null);
   useEffect(() => {
     if (isVisible) Keyboard.dismiss();
+  }, [isVisible]);
+  // Android has no dismissal event, and needs none: it stacks dialogs.
+  const handleHide = useEffectEvent(() => Platform.OS === "android" && onDismiss?.());
+  useEffect(() => {
+    if (!isVisible) handleHide();
   }, [isVisible]);
 
   return (
@@ -42,6 +51,7 @@ export function ModalBackdrop({
       navigationBarTranslucent
       animationType="fade"
       onRequestClose={onClose}
+      onDismiss={onDismiss}
     >
       <View style={[styles.backdrop, { backgroundColor }, style]} onAccessibilityEscape={onClose}>
         <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />

@@ -19,8 +19,9 @@ export interface Option<Value> {
 
 interface OptionSheetProps<Value> {
   title: string;
+  subtitle?: string;
   options: readonly Option<Value>[];
-  selectedValue: Value;
+  selectedValue?: Value;
   isVisible: boolean;
   onSelect: (value: Value) => void;
   onClose: () => void;

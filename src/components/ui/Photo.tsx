@@ -18,6 +18,8 @@ interface PhotoProps {
   isZoomable?: boolean;
   /** Receives the size of the photo in pixels. */
   onLoad?: (size: { width: number; height: number }) => void;
+  /** Called when the file of `uri` is missing or unreadable. */
+  onError?: () => void;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -29,6 +31,7 @@ export function Photo({
   contentFit = "cover",
   isZoomable = false,
   onLoad,
+  onError,
   style,
 }: PhotoProps): ReactElement {
   const backgroundColor = useTheme().colors.primaryContainer;
@@ -49,7 +52,10 @@ export function Photo({
           cachePolicy="memory"
           transition={TRANSITION_DURATION_MS}
           onLoad={({ source: { width, height } }) => onLoad?.({ width, height })}
-          onError={() => setFailedUri(uri)}
+          onError={() => {
+            setFailedUri(uri);
+            onError?.();
+          }}
           style={StyleSheet.absoluteFill}
         />
       )}

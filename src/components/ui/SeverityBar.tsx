@@ -2,18 +2,26 @@ import { useEffect, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
 
+import { OVERLAY_COLORS } from "@/constants/colors";
 import { RADII, TRANSITION_DURATION_MS } from "@/constants/layout";
 import { useTheme } from "@/contexts/ThemeContext";
 import { SEVERITIES, type Severity, type SeverityCounts } from "@/domain/severity";
 
 interface SeverityBarProps {
   counts: SeverityCounts;
+  /** Adds a last, translucent segment. For use on the forest gradient. */
+  uncheckedCount?: number;
   height?: number;
   fills?: Record<Severity, string>;
 }
 
 /** A bar split in proportion to `counts`. It is decorative: pair it with `SeverityLegend`. */
-export function SeverityBar({ counts, height = 10, fills }: SeverityBarProps): ReactElement {
+export function SeverityBar({
+  counts,
+  uncheckedCount = 0,
+  height = 10,
+  fills,
+}: SeverityBarProps): ReactElement {
   const { severityColors } = useTheme();
   const scale = useSharedValue(0);
   const growStyle = useAnimatedStyle(() => ({ transform: [{ scaleX: scale.get() }] }));
@@ -31,6 +39,15 @@ export function SeverityBar({ counts, height = 10, fills }: SeverityBarProps): R
           }}
         />
       ))}
+      {uncheckedCount > 0 && (
+        <View
+          style={{
+            flex: uncheckedCount,
+            minWidth: height / 2,
+            backgroundColor: OVERLAY_COLORS.track,
+          }}
+        />
+      )}
     </Animated.View>
   );
 }

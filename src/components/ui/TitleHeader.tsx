@@ -8,18 +8,25 @@ import { OfflineBanner } from "./OfflineBanner";
 
 interface TitleHeaderProps {
   title: string;
+  /** Leaves room for three `actions` in a narrow window. */
+  isTitleReduced?: boolean;
   subtitle?: string;
   actions?: ReactNode;
 }
 
 /** The large title of a tab, below the offline banner. It scrolls with the tab's content. */
-export function TitleHeader({ title, subtitle, actions }: TitleHeaderProps): ReactElement {
+export function TitleHeader({
+  title,
+  isTitleReduced = false,
+  subtitle,
+  actions,
+}: TitleHeaderProps): ReactElement {
   return (
     <View style={styles.header}>
       <OfflineBanner />
       <View style={styles.row}>
         <View style={styles.text}>
-          <AppText variant="title" role="heading">
+          <AppText variant={isTitleReduced ? "heading" : "title"} role="heading">
             {title}
           </AppText>
           {subtitle !== undefined && <AppText color="textSecondary">{subtitle}</AppText>}

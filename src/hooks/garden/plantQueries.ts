@@ -1,8 +1,8 @@
 import { useQuery, type UseQueryResult } from "@tanstack/react-query";
 
 import { useServices } from "@/contexts/ServicesContext";
+import { indexNotes, type NoteIndex } from "@/domain/plantSearch";
 import type { GardenPlant } from "@/domain/records";
-import type { PlantFormValues } from "@/domain/validation";
 
 import { GARDEN_KEY, usePublishChange } from "../app/journalQueries";
 import { useExclusiveMutation, type ExclusiveMutation } from "../app/useExclusiveMutation";
@@ -21,33 +21,26 @@ export function usePlant(plantId: string | undefined): UseQueryResult<GardenPlan
   });
 }
 
-function pickChangedValues(
-  values: PlantFormValues,
-  initialValues: PlantFormValues,
-): Partial<PlantFormValues> {
-  const initialEntries = new Map(Object.entries(initialValues));
-  return Object.fromEntries(
-    Object.entries(values).filter(([name, value]) => value !== initialEntries.get(name)),
-  );
+/** Reads every note, so enable it only while the search is open. */
+export function useNoteIndex(isEnabled: boolean): UseQueryResult<NoteIndex> {
+  const { plants } = useServices();
+  return useQuery({
+    queryKey: [...GARDEN_KEY, "notes"],
+    queryFn: async () => indexNotes(await plants.listPlantNotes()),
+    enabled: isEnabled,
+  });
 }
 
-/** Updates the fields that differ from `initialValues`, or creates a plant if `plantId` is undefined. */
-export function useSavePlant(
-  plantId: string | undefined,
-  initialValues: PlantFormValues,
-): ExclusiveMutation<PlantFormValues> {
+export function useUnarchivePlant(): ExclusiveMutation<string> {
   const { plants } = useServices();
   const publishChange = usePublishChange();
   return useExclusiveMutation({
-    mutationKey: ["savePlant"],
-    mutationFn: async (values: PlantFormValues) => {
-      if (plantId === undefined) await plants.createPlant(values);
-      else await plants.updatePlant(plantId, pickChangedValues(values, initialValues));
-    },
+    mutationKey: ["unarchivePlant"],
+    mutationFn: (id: string) => plants.updatePlant(id, { archiveReason: null }),
     onSuccess: () => {
       publishChange("plants");
-      if (plantId === undefined) showSuccessToast("Added to your garden");
+      showSuccessToast("Back in your garden");
     },
-    meta: { failureMessage: "Couldn't save the plant." },
+    meta: { failureMessage: "Couldn't move the plant back." },
   });
 }

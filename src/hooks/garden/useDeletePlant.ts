@@ -1,7 +1,8 @@
 import { useConfirm, type Confirmation } from "@/contexts/ConfirmContext";
 import { useServices } from "@/contexts/ServicesContext";
+import { isPastPlant } from "@/domain/pastPlants";
 import { formatPlantLabel } from "@/domain/plantLabel";
-import type { Plant } from "@/domain/records";
+import type { GardenPlant } from "@/domain/records";
 import { formatCount } from "@/domain/text";
 
 import { usePublishChange } from "../app/journalQueries";
@@ -16,23 +17,32 @@ interface RecordCounts {
 }
 
 function createConfirmation(
-  plant: Plant,
+  plant: GardenPlant,
   { checkCount, careNoteCount }: RecordCounts,
+  onArchive: () => void,
 ): Confirmation {
-  const records = `${formatCount(checkCount, "check")} and ${formatCount(careNoteCount, "care note")}`;
-  return {
+  const confirmation = {
     title: `Delete ${formatPlantLabel(plant)}?`,
-    message:
-      checkCount + careNoteCount === 0
-        ? "It has no checks or notes yet. This can't be undone."
-        : `Its ${records} go with it, photos too. This can't be undone.`,
     confirmLabel: "Delete",
     isDestructive: true,
+  };
+  if (checkCount + careNoteCount === 0) {
+    return { ...confirmation, message: "It has no checks or notes yet. This can't be undone." };
+  }
+  const records = `${formatCount(checkCount, "check")} and ${formatCount(careNoteCount, "care note")}`;
+  const message = `Its ${records} go with it, photos too. This can't be undone.`;
+  if (isPastPlant(plant)) return { ...confirmation, message };
+  return {
+    ...confirmation,
+    message: `${message} To keep its history, move it to past plants instead.`,
+    alternative: { label: "Keep as a past plant", onPress: onArchive },
   };
 }
 
 /** Returns a function that asks for confirmation, deletes a plant and calls `onDeleted`. */
-export function useDeletePlant(onDeleted: () => void): (plant: Plant) => void {
+export function useDeletePlant(
+  onDeleted: () => void,
+): (plant: GardenPlant, onArchive: () => void) => void {
   const { plants } = useServices();
   const requestConfirmation = useConfirm();
   const publishChange = usePublishChange();
@@ -51,10 +61,13 @@ export function useDeletePlant(onDeleted: () => void): (plant: Plant) => void {
     meta: FAILURE_META,
   });
 
-  async function confirmDeletion(plant: Plant, counts: RecordCounts): Promise<void> {
-    const isConfirmed = await requestConfirmation(createConfirmation(plant, counts));
-    if (isConfirmed) deleteMutation.mutate(plant.id, onDeleted);
+  async function confirmDeletion(id: string, confirmation: Confirmation): Promise<void> {
+    if (await requestConfirmation(confirmation)) deleteMutation.mutate(id, onDeleted);
   }
 
-  return (plant) => countMutation.mutate(plant.id, (counts) => void confirmDeletion(plant, counts));
+  return (plant, onArchive) =>
+    countMutation.mutate(
+      plant.id,
+      (counts) => void confirmDeletion(plant.id, createConfirmation(plant, counts, onArchive)),
+    );
 }

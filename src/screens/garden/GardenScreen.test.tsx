@@ -3,16 +3,21 @@ import { addDays } from "date-fns/addDays";
 import { subDays } from "date-fns/subDays";
 
 import { Severity } from "@/domain/severity";
-import * as gardenQuery from "@/services/database/gardenQuery";
 import { createCareNote, createCheck, createPlant } from "@test/factories";
-import type { FakePlatform } from "@test/fakes/fakePlatform";
-import { createPhone, enterText, pressControl, renderApp } from "@test/renderApp";
+import { createPhoneWithGardenHook } from "@test/gardenReads";
+import {
+  createPhone,
+  enterText,
+  pressControl,
+  renderApp,
+  type PhoneFixture,
+} from "@test/renderApp";
 
 const { Healthy, Critical } = Severity;
 
 /** Rose is due; Basil is not. */
-async function renderGarden(overrides: Partial<FakePlatform> = {}) {
-  const phone = await createPhone(overrides);
+async function renderGarden(givenPhone?: PhoneFixture) {
+  const phone = givenPhone ?? (await createPhone());
   const { services } = phone;
   const basilId = await createPlant(services, { name: "Basil", locationLabel: "Balcón" });
   const roseId = await createPlant(services, { name: "Rose", species: "Rosa canina" });
@@ -57,12 +62,34 @@ test("a plant without a species or a location shows its latest note", async () =
   expect(await screen.findByText("Repotted")).toBeOnTheScreen();
 });
 
-test("the summary card names the most urgent plant", async () => {
-  await renderGarden();
+test("the priority order has a heading for each kind of plant", async () => {
+  const phone = await createPhone();
+  await createPlant(phone.services, { name: "Lemon" });
+  await renderGarden(phone);
 
-  expect(
-    screen.getByRole("button", { name: /^1 plant is due for a check.*Start with Rose$/ }),
-  ).toBeOnTheScreen();
+  expect(screen.getAllByRole("heading").map(({ children }) => children[0])).toEqual([
+    "My garden",
+    "Needs attention",
+    "Not checked yet",
+    "Later",
+  ]);
+});
+
+test("the top card counts the unchecked plants", async () => {
+  const phone = await createPhone();
+  await createPlant(phone.services, { name: "Lemon" });
+  await renderGarden(phone);
+
+  expect(screen.getByLabelText("1 Not checked")).toBeOnTheScreen();
+});
+
+test("a second plant of one name in one place is numbered", async () => {
+  const phone = await createPhone();
+  await createPlant(phone.services, { name: "Tomato" });
+  await createPlant(phone.services, { name: "Tomato" });
+  await renderApp(phone);
+
+  expect(await screen.findByText("Tomato #2")).toBeOnTheScreen();
 });
 
 test("the Due chip hides plants that are not due", async () => {
@@ -85,6 +112,28 @@ test("search ignores case and accents", async () => {
   await enterText("Search plants", "BALCON");
 
   expect(getPlantNames()).toEqual(["Basil"]);
+});
+
+test("search looks past the selected chip", async () => {
+  await renderGarden();
+  await pressControl("Balcón", "radio");
+  await pressControl("Search");
+  await enterText("Search plants", "rose");
+
+  expect(getPlantNames()).toEqual(["Rose"]);
+});
+
+test("search shows the note that matches", async () => {
+  const phone = await createPhone();
+  const plantId = await createPlant(phone.services, { name: "Potato", species: "Charlotte" });
+  await createCheck(phone.services, plantId, { note: "Sprayed with copper" });
+  await renderGarden(phone);
+  await pressControl("Search");
+  await enterText("Search plants", "copper");
+
+  expect(
+    await screen.findByRole("button", { name: /^Potato.*Note: Sprayed with copper$/ }),
+  ).toBeOnTheScreen();
 });
 
 test("a search without results leads back to all plants", async () => {
@@ -113,7 +162,7 @@ test("due dates roll over when the app returns on a later day", async () => {
   jest.spyOn(Date, "now").mockReturnValue(addDays(new Date(), 14).getTime());
   act(() => platform.isInForeground.setValue(true));
 
-  expect(screen.getByText("2 plants are due for a check")).toBeOnTheScreen();
+  expect(screen.getByText("2 plants are due today")).toBeOnTheScreen();
 });
 
 test("the offline banner shows without a connection", async () => {
@@ -124,32 +173,33 @@ test("the offline banner shows without a connection", async () => {
 
 test("Android's Back closes the search", async () => {
   const interceptBackButton = jest.fn((_listener: () => void) => () => {});
-  await renderGarden({ interceptBackButton });
+  await renderGarden(await createPhone({ interceptBackButton }));
   await pressControl("Search");
   act(() => interceptBackButton.mock.lastCall?.[0]());
 
   expect(screen.queryByLabelText("Search plants")).not.toBeOnTheScreen();
 });
 
-test("a plant added while a chip is selected shows in the list", async () => {
+test("a plant added to another place than the selected one shows in the list", async () => {
   await renderGarden();
-  await pressControl("Due", "radio");
+  await pressControl("Balcón", "radio");
   await pressControl("Add plant");
   await enterText("Name", "Fig");
+  await enterText("Where it grows", "");
   await pressControl("Save");
 
   expect(await screen.findByRole("button", { name: /^Fig, Not checked yet/ })).toBeOnTheScreen();
 });
 
 test("Retry after a failed refresh shows the change", async () => {
-  const selectSpy = jest.spyOn(gardenQuery, "selectGardenPlants");
-  await renderGarden();
+  const onGardenRead = jest.fn(async () => {});
+  await renderGarden(await createPhoneWithGardenHook(onGardenRead));
   await pressControl("Add plant");
   await enterText("Name", "Fig");
-  selectSpy.mockRejectedValue(new Error("SQLITE_IOERR"));
+  onGardenRead.mockRejectedValue(new Error("SQLITE_IOERR"));
   await pressControl("Save");
   await screen.findByText("Couldn't refresh your garden");
-  selectSpy.mockRestore();
+  onGardenRead.mockResolvedValue();
   await pressControl("Retry");
 
   expect(await screen.findByText("3 plants")).toBeOnTheScreen();

@@ -1,3 +1,4 @@
+import type { BottomTabScreenProps } from "@react-navigation/bottom-tabs";
 import type { ReactElement } from "react";
 
 import { EmptyGarden } from "@/components/garden/EmptyGarden";
@@ -10,7 +11,9 @@ import { ScrollScreen } from "@/components/ui/ScrollScreen";
 import { Skeleton } from "@/components/ui/Skeleton";
 import { TitleHeader } from "@/components/ui/TitleHeader";
 import { useGardenPlants } from "@/hooks/garden/plantQueries";
+import { usePlantFormRecovery } from "@/hooks/garden/usePlantFormRecovery";
 import { useSyncNotice, useSyncNotices } from "@/hooks/settings/syncQueries";
+import type { TabParamList } from "@/navigation/paramLists";
 
 /** A garden whose plants are still being downloaded is not empty. */
 function EmptyGardenContent(): ReactElement {
@@ -25,20 +28,23 @@ function EmptyGardenContent(): ReactElement {
   );
 }
 
-export function GardenScreen(): ReactElement {
+export function GardenScreen({
+  route,
+}: BottomTabScreenProps<TabParamList, "Garden">): ReactElement {
   const { data: plants, status, refetch } = useGardenPlants();
+  usePlantFormRecovery(plants !== undefined);
 
   if (plants !== undefined && plants.length > 0) {
     return (
       <Screen>
-        <GardenList plants={plants} />
+        <GardenList plants={plants} request={route.params} />
       </Screen>
     );
   }
   return (
     <ScrollScreen>
       <TitleHeader title="My garden" />
-      {status === "pending" && <Skeleton label="Loading plants" heights={[180, 88, 88, 88]} />}
+      {status === "pending" && <Skeleton label="Loading plants" heights={[130, 40, 260]} />}
       {status === "error" && (
         <ErrorState title="Couldn't load your garden" onRetry={() => void refetch()} />
       )}

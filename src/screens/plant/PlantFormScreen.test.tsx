@@ -1,8 +1,10 @@
-import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { fireEvent, render, screen, waitFor } from "@testing-library/react-native";
 import { AccessibilityInfo } from "react-native";
 
+import { App } from "@/App";
 import { createCareNote, createCheck, createPlant } from "@test/factories";
-import { createFakePlatform } from "@test/fakes/fakePlatform";
+import { createFakePermission } from "@test/fakes/fakePlatform";
+import { createPhoneWithGardenHook } from "@test/gardenReads";
 import {
   createPhone,
   enterText,
@@ -26,20 +28,6 @@ async function openBasilForm(phone: PhoneFixture) {
   await renderApp(phone);
   await pressControl(/^Basil/);
   await pressControl("Edit plant");
-}
-
-/** Returns a phone that calls `onGardenRead`, and waits for it, before each garden query. */
-async function createPhoneWithGardenHook(onGardenRead: () => Promise<void>) {
-  const connection = await createFakePlatform().openConnection();
-  return createPhone({
-    openConnection: async () => ({
-      ...connection,
-      executeStatement: async (sql, parameters) => {
-        if (sql.includes("latest_check")) await onGardenRead();
-        return connection.executeStatement(sql, parameters);
-      },
-    }),
-  });
 }
 
 test("a saved plant appears in the garden with its text cleaned", async () => {
@@ -183,4 +171,156 @@ test("Delete plant works again after another question replaced its confirmation"
   await pressControl("Delete plant");
 
   expect(await screen.findByText("Delete Basil?")).toBeOnTheScreen();
+});
+
+describe("adding plants", () => {
+  test("the form starts with the selected place", async () => {
+    const phone = await createPhone();
+    await createPlant(phone.services, { locationLabel: "Bed 1" });
+    await renderApp(phone);
+    await pressControl("Bed 1", "radio");
+    await pressControl("Add plant");
+
+    expect(await screen.findByLabelText("Where it grows")).toHaveDisplayValue("Bed 1");
+  });
+
+  test("How many names the plants before they are saved", async () => {
+    await openNewPlantForm(await createPhone());
+    await enterText("Name", "Tomato");
+    await enterText("How many?", "5");
+    await pressControl("More plants");
+
+    expect(await screen.findByText("Tomato 1 to Tomato 6")).toBeOnTheScreen();
+  });
+
+  test("Save adds that many plants", async () => {
+    await openNewPlantForm(await createPhone());
+    await enterText("Name", "Tomato");
+    await enterText("How many?", "6");
+    await pressControl("Save");
+
+    expect(await screen.findByRole("button", { name: /^Tomato 6/ })).toBeOnTheScreen();
+  });
+
+  test.each([
+    ["Tomato", "51", "Enter a number from 1 to 50."],
+    ["x".repeat(59), "2", "With its number, this is 1 character too long."],
+  ])("%s times %s is refused with: %s", async (name, count, expected) => {
+    await openNewPlantForm(await createPhone());
+    await enterText("Name", name);
+    await enterText("How many?", count);
+    await pressControl("Save");
+
+    expect(await screen.findByRole("alert")).toHaveTextContent(expected);
+  });
+});
+
+describe("the plant's photo", () => {
+  async function readCoverPhoto({ services }: PhoneFixture) {
+    const [path = ""] = await services.plants.listCoverPhotoPaths();
+    return atob((await services.photoFiles.readBase64(path)) ?? "");
+  }
+
+  async function pickLibraryPhoto(phone: PhoneFixture) {
+    await openNewPlantForm(phone);
+    await enterText("Name", "Basil");
+    await pressControl("Choose from your library");
+    await screen.findByLabelText("Photo of the plant");
+    return phone;
+  }
+
+  test("is stored compressed", async () => {
+    const phone = await pickLibraryPhoto(await createPhone());
+    await pressControl("Save");
+    await screen.findByText("1 plant");
+
+    expect(await readCoverPhoto(phone)).toBe("library.compressed");
+  });
+
+  test("leaves no temporary file after the form is discarded", async () => {
+    const { platform } = await pickLibraryPhoto(await createPhone());
+    await pressControl("Close");
+    await pressControl("Discard");
+
+    await waitFor(() => expect([...platform.temporaryUris]).toEqual([]));
+  });
+
+  test("leads to the settings if the camera is blocked", async () => {
+    const openSystemSettings = jest.fn(async () => {});
+    await openNewPlantForm(
+      await createPhone({ cameraPermission: createFakePermission("blocked"), openSystemSettings }),
+    );
+    await pressControl("Take a photo");
+    await pressControl("Open settings");
+
+    await waitFor(() => expect(openSystemSettings).toHaveBeenCalled());
+  });
+
+  test("is reported if it cannot be read", async () => {
+    await openNewPlantForm(
+      await createPhone({ compressPhoto: () => Promise.reject(new Error("decode")) }),
+    );
+    await pressControl("Choose from your library");
+
+    expect(await screen.findByText("Couldn't add the photo. Try again.")).toBeOnTheScreen();
+  });
+
+  test("returns with the typed name after the system ended the app behind the camera", async () => {
+    const pickPhoto = jest.fn(() => new Promise<null>(() => {}));
+    const phone = await createPhone({ photoPicker: { pickPhoto, recoverPhoto: async () => null } });
+    await openNewPlantForm(phone);
+    await enterText("Name", "Fig");
+    await pressControl("Take a photo");
+    await waitFor(() => expect(pickPhoto).toHaveBeenCalled());
+    screen.unmount();
+    phone.platform.photoPicker.recoverPhoto = async () => "pending";
+    render(<App services={phone.platform} />);
+    await screen.findByLabelText("Photo of the plant");
+    await pressControl("Save");
+    await screen.findByRole("button", { name: /^Fig/ });
+
+    expect(await readCoverPhoto(phone)).toBe("pending.compressed");
+  });
+});
+
+describe("past plants", () => {
+  async function harvestBasil() {
+    await openBasilForm(await createPhone());
+    await pressControl("Move to past plants");
+    await pressControl("Harvested", "radio");
+    await screen.findByText("Harvested today");
+  }
+
+  test("a past plant is listed under its chip", async () => {
+    await harvestBasil();
+    await pressControl("Back");
+    await screen.findByText("Ready for a new season");
+    await pressControl("Past plants", "radio");
+
+    expect(screen.getByRole("button", { name: /^Basil.*Harvested today/ })).toBeOnTheScreen();
+  });
+
+  test("Move back returns it to the garden", async () => {
+    await harvestBasil();
+    await pressControl("Move back");
+    await pressControl("Back");
+
+    expect(await screen.findByRole("button", { name: /^Basil.*Healthy/ })).toBeOnTheScreen();
+  });
+
+  test("moving a plant also saves the form's edits", async () => {
+    await openBasilForm(await createPhone());
+    await enterText("Name", "Holy basil");
+    await pressControl("Move to past plants");
+    await pressControl("Died", "radio");
+
+    expect(await screen.findByRole("heading", { name: "Holy basil" })).toBeOnTheScreen();
+  });
+
+  test("the delete confirmation suggests past plants", async () => {
+    await openBasilForm(await createPhone());
+    await pressControl("Delete plant");
+
+    expect(await screen.findByRole("button", { name: "Keep as a past plant" })).toBeOnTheScreen();
+  });
 });

@@ -16,6 +16,15 @@ test("only the file that nothing refers to is deleted", async () => {
   expect(await services.photoFiles.listPaths()).toEqual(["saved.jpg"]);
 });
 
+test("a plant's own photo is kept", async () => {
+  const { services, plantId } = await startCheckFlow();
+  await services.plants.updatePlant(plantId, { photoUri: "cover" });
+
+  await recoverPhotos(services);
+
+  expect(await services.photoFiles.listPaths()).toHaveLength(1);
+});
+
 test("the temporary files of an earlier launch are deleted", async () => {
   const { platform, services } = await startCheckFlow();
   platform.temporaryUris.add("capture");

@@ -10,7 +10,7 @@ import type { AppServices } from "../appServices";
  * start. Returns whether it changed a check's photo.
  */
 export async function recoverPhotos(services: AppServices): Promise<boolean> {
-  const { photoFiles, drafts, leafPhotos } = services;
+  const { photoFiles, drafts, leafPhotos, plants } = services;
   // Files are listed first, so that a later capture is never a candidate.
   const [paths, temporaryUris] = await Promise.all([
     photoFiles.listPaths(),
@@ -19,9 +19,10 @@ export async function recoverPhotos(services: AppServices): Promise<boolean> {
   // Drafts are read before checks, because saving moves a path from a draft to a check.
   const draftPaths = new Set((await drafts.listDrafts()).flatMap(listDraftPhotoPaths));
   const savedPaths = new Set(await leafPhotos.listAllPaths());
+  const coverPaths = new Set(await plants.listCoverPhotoPaths());
 
   await photoFiles.deleteFiles(
-    paths.filter((path) => !draftPaths.has(path) && !savedPaths.has(path)),
+    paths.filter((path) => !draftPaths.has(path) && !savedPaths.has(path) && !coverPaths.has(path)),
   );
   for (const uri of temporaryUris) {
     // A draft of release 1.0.0 left its capture in the camera's cache.

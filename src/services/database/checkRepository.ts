@@ -16,6 +16,7 @@ import {
 import { keepUnseenText } from "./conflictNotes";
 import type { Session } from "./database";
 import { deleteChecks } from "./deletion";
+import { unarchivePlant } from "./plantWrites";
 import type { RepositoryContext } from "./repositoryContext";
 import { checks, drafts, leafPhotos, plants, signals } from "./schema";
 import { getEditValues, requireLiveRow } from "./syncedRows";
@@ -40,7 +41,7 @@ export interface CheckPage {
 }
 
 export interface CheckRepository {
-  /** Stores the check, its photo rows and its signal, and deletes the draft, atomically. */
+  /** Atomically stores the check, its photos and signal, deletes the draft and unarchives the plant. */
   saveCheck: (check: NewCheck) => Promise<void>;
   /** A stored note other than `initialText`, which the user edited, is kept as a conflict note. */
   updateCheckNote: (id: string, note: string, initialText?: string) => Promise<void>;
@@ -121,6 +122,7 @@ export function createCheckRepository(context: RepositoryContext): CheckReposito
         if (!row) return;
 
         await insertPhotos(session, row, check.photos);
+        await unarchivePlant(session, plantId, row.updatedAt);
         if (settings.getState().shareSignals && row.geohash !== null) {
           const signal = createSignal(createId(), row.geohash, row.status, checkedAt);
           await session.insert(signals).values({ ...signal, checkId });

@@ -3,8 +3,10 @@ import {
   desc,
   eq,
   exists,
+  isNotNull,
   isNull,
   lte,
+  max,
   sql,
   type Column,
   type SQL,
@@ -13,6 +15,7 @@ import {
 import { alias } from "drizzle-orm/sqlite-core";
 
 import { getMaxPlausibleTime } from "@/domain/futureDates";
+import type { PlantNote } from "@/domain/plantSearch";
 import type { GardenPlant, SyncStatus, Timestamp } from "@/domain/records";
 
 import type { Session } from "./database";
@@ -100,4 +103,28 @@ export function selectGardenPlants(session: Session, time: Timestamp): Promise<G
     .leftJoin(latestCheck, eq(latestCheck.id, latestCheckId))
     .where(isNull(plants.deletedAt))
     .orderBy(plants.createdAt, plants.id);
+}
+
+/** Returns each plant's distinct care notes and field notes, newest first. */
+export function selectPlantNotes(session: Session): Promise<PlantNote[]> {
+  const notes = session
+    .select({ plantId: careNotes.plantId, text: careNotes.text, time: careNotes.performedAt })
+    .from(careNotes)
+    .where(isNull(careNotes.deletedAt))
+    .unionAll(
+      session
+        .select({
+          plantId: checks.plantId,
+          text: sql<string>`${checks.note}`,
+          time: checks.checkedAt,
+        })
+        .from(checks)
+        .where(and(isNull(checks.deletedAt), isNotNull(checks.note))),
+    )
+    .as("notes");
+  return session
+    .select({ plantId: notes.plantId, text: notes.text })
+    .from(notes)
+    .groupBy(notes.plantId, notes.text)
+    .orderBy(desc(max(notes.time)));
 }

@@ -1,7 +1,7 @@
 import { createDraft, updateLeaf } from "@/domain/checkDraft";
 import { createCareNote, createCheck, createPlant } from "@test/factories";
 import { respondWith } from "@test/sync/testNetwork";
-import { createTestPhone, type TestPhone } from "@test/sync/testPhone";
+import { createTestPhone, pairPhone, syncPhones, type TestPhone } from "@test/sync/testPhone";
 
 let phone: TestPhone;
 let plantId: string;
@@ -87,6 +87,149 @@ test("deleting a plant deletes its draft and the draft's files", async () => {
 
   expect(await phone.drafts.listDrafts()).toEqual([]);
   expect(await phone.photoFiles.listPaths()).toEqual([]);
+});
+
+const TOMATO = { name: "Tomato", species: "", locationLabel: "" };
+
+describe("several plants", () => {
+  const listNames = async () =>
+    (await phone.plants.listGardenPlants()).map(({ name }) => name).sort();
+
+  test("are numbered on from the stored ones", async () => {
+    await createPlant(phone, { name: "Tomato 4" });
+
+    await phone.plants.createPlant(TOMATO, 2);
+
+    expect(await listNames()).toEqual(["Basil", "Tomato 4", "Tomato 5", "Tomato 6"]);
+  });
+
+  test("are all refused if the last name is too long", async () => {
+    const values = { ...TOMATO, name: "x".repeat(58) };
+
+    await expect(phone.plants.createPlant(values, 10)).rejects.toThrow("too long");
+
+    expect(await listNames()).toEqual(["Basil"]);
+  });
+
+  test("are refused above 50", async () => {
+    await expect(phone.plants.createPlant(TOMATO, 51)).rejects.toThrow("from 1 to 50");
+  });
+});
+
+describe("a plant's own photo", () => {
+  async function readCoverPhotos() {
+    const paths = await phone.plants.listCoverPhotoPaths();
+    return Promise.all(paths.map(phone.photoFiles.readBase64));
+  }
+
+  test("stays with five of six plants when one is deleted", async () => {
+    const firstId = await phone.plants.createPlant({ ...TOMATO, photoUri: "cover" }, 6);
+
+    await phone.plants.deletePlant(firstId);
+
+    expect(await readCoverPhotos()).toEqual(Array(5).fill(btoa("cover")));
+    expect(await phone.photoFiles.listPaths()).toHaveLength(5);
+  });
+
+  test("leaves no file when the plants cannot be stored", async () => {
+    const values = { ...TOMATO, name: "", photoUri: "cover" };
+
+    await expect(phone.plants.createPlant(values, 3)).rejects.toThrow("Give your plant a name");
+
+    expect(await phone.photoFiles.listPaths()).toEqual([]);
+  });
+
+  test.each([
+    ["new", [btoa("new")]],
+    [null, []],
+  ])("loses its file when photoUri becomes %s", async (photoUri, expectedContents) => {
+    await phone.plants.updatePlant(plantId, { photoUri: "old" });
+
+    await phone.plants.updatePlant(plantId, { photoUri });
+
+    expect(await readCoverPhotos()).toEqual(expectedContents);
+    expect(await phone.photoFiles.listPaths()).toHaveLength(expectedContents.length);
+  });
+
+  test("is kept by an edit of the name", async () => {
+    await phone.plants.updatePlant(plantId, { photoUri: "cover" });
+
+    await phone.plants.updatePlant(plantId, { name: "Holy basil" });
+
+    expect(await readCoverPhotos()).toEqual([btoa("cover")]);
+  });
+
+  test("queues nothing for sync", async () => {
+    await phone.runSync();
+
+    await phone.plants.updatePlant(plantId, { photoUri: "cover" });
+
+    expect(await getGardenPlant()).toMatchObject({ syncStatus: "synced" });
+  });
+
+  test("is deleted when another phone deletes the plant", async () => {
+    await phone.plants.updatePlant(plantId, { photoUri: "cover" });
+    const secondPhone = await pairPhone(phone);
+
+    await secondPhone.plants.deletePlant(plantId);
+    await syncPhones(secondPhone, phone);
+
+    expect(await phone.photoFiles.listPaths()).toEqual([]);
+  });
+});
+
+describe("a past plant", () => {
+  beforeEach(() => phone.plants.updatePlant(plantId, { archiveReason: "harvested" }));
+
+  test("reaches another phone with its reason and time", async () => {
+    const archivedAt = phone.clock.getTime();
+
+    const secondPhone = await pairPhone(phone);
+
+    expect(await secondPhone.plants.getPlant(plantId)).toMatchObject({
+      archiveReason: "harvested",
+      archivedAt,
+    });
+  });
+
+  test("stays one after an edit of its name", async () => {
+    await phone.plants.updatePlant(plantId, { name: "Holy basil" });
+
+    expect(await getGardenPlant()).toMatchObject({ archiveReason: "harvested" });
+  });
+
+  test("is moved back by a saved check", async () => {
+    await phone.runSync();
+
+    await createCheck(phone, plantId);
+
+    expect(await getGardenPlant()).toMatchObject({
+      archivedAt: null,
+      archiveReason: null,
+      syncStatus: "pending",
+    });
+  });
+});
+
+test("a check does not edit a current plant", async () => {
+  await phone.runSync();
+
+  await createCheck(phone, plantId);
+
+  expect(await getGardenPlant()).toMatchObject({ syncStatus: "synced" });
+});
+
+test("the searchable notes are the distinct live care notes and field notes, newest first", async () => {
+  await createCheck(phone, plantId, { checkedAt: 1000, note: "Spots" });
+  await createCheck(phone, plantId, { checkedAt: 2000, note: "Spots" });
+  await createCheck(phone, plantId);
+  await phone.checks.deleteCheck(await createCheck(phone, plantId, { note: "Deleted" }));
+  await createCareNote(phone, plantId, "Copper spray");
+
+  expect(await phone.plants.listPlantNotes()).toEqual([
+    { plantId, text: "Copper spray" },
+    { plantId, text: "Spots" },
+  ]);
 });
 
 describe("the garden list", () => {

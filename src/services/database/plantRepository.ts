@@ -1,70 +1,72 @@
 import { and, eq, isNull } from "drizzle-orm";
 
+import { numberDuplicates } from "@/domain/plantLabel";
+import type { PlantNote } from "@/domain/plantSearch";
 import type { GardenPlant, Plant } from "@/domain/records";
-import { plantFormSchema, type PlantFormValues } from "@/domain/validation";
+import type { PlantFormValues } from "@/domain/validation";
 
+import {
+  clearDeletedPlantCovers,
+  selectCoverPhotoPaths,
+  writeWithCoverPhotos,
+} from "./coverPhotos";
 import { deletePlantChildren } from "./deletion";
-import { PLANT_COLUMNS, selectGardenPlants } from "./gardenQuery";
+import { PLANT_COLUMNS, selectGardenPlants, selectPlantNotes } from "./gardenQuery";
+import { insertPlants, updatePlantRow, type PlantChanges } from "./plantWrites";
 import type { RepositoryContext } from "./repositoryContext";
 import { careNotes, checks, plants } from "./schema";
-import {
-  getEditValues,
-  getTombstoneValues,
-  matchLiveRow,
-  MissingRowError,
-  type ChildTable,
-} from "./syncedRows";
+import { getTombstoneValues, matchLiveRow, type ChildTable } from "./syncedRows";
+
+interface CoverPhotoSource {
+  /** A compressed photo, which is copied. Null means no photo. */
+  photoUri?: string | null;
+}
 
 export interface PlantRepository {
-  /** Returns the new plant's id. */
-  createPlant: (values: PlantFormValues) => Promise<string>;
+  /** Creates `count` plants in one transaction, numbered if several. Returns the first one's id. */
+  createPlant: (values: PlantFormValues & CoverPhotoSource, count?: number) => Promise<string>;
   /** Writes the fields in `changes` only, so that the others keep what sync stored meanwhile. */
-  updatePlant: (id: string, changes: Partial<PlantFormValues>) => Promise<void>;
+  updatePlant: (id: string, changes: PlantChanges & CoverPhotoSource) => Promise<void>;
   /** Also deletes the plant's checks, care notes, photos, draft and unsent signals. */
   deletePlant: (id: string) => Promise<void>;
   getPlant: (id: string) => Promise<Plant | null>;
   countPlantRecords: (id: string) => Promise<{ checkCount: number; careNoteCount: number }>;
-  /** Oldest plant first. */
+  /** Oldest plant first, including past plants. */
   listGardenPlants: () => Promise<GardenPlant[]>;
-}
-
-function parseFormValues(
-  values: PlantFormValues,
-): Pick<Plant, "name" | "species" | "locationLabel"> {
-  const { name, species, locationLabel } = plantFormSchema.validateSync(values);
-  return { name, species: species || null, locationLabel: locationLabel || null };
+  /** The care notes and field notes of every plant, newest first. */
+  listPlantNotes: () => Promise<PlantNote[]>;
+  listCoverPhotoPaths: () => Promise<string[]>;
 }
 
 export function createPlantRepository(context: RepositoryContext): PlantRepository {
-  const { database, clock, createId, photoFiles } = context;
-  return {
-    createPlant: (values) =>
-      database.write(async (session) => {
-        const id = createId();
-        const time = clock.getTime();
-        await session
-          .insert(plants)
-          .values({ id, ...parseFormValues(values), createdAt: time, updatedAt: time });
-        return id;
-      }),
+  const { database, clock, photoFiles, reportError } = context;
 
-    updatePlant: (id, changes) =>
-      database.write(async (session) => {
-        const [plant] = await session.select().from(plants).where(matchLiveRow(plants, id));
-        if (!plant) throw new MissingRowError(id);
-        if (Object.keys(changes).length === 0) return;
-        const { name, species, locationLabel } = plant;
-        const values = {
-          name,
-          species: species ?? "",
-          locationLabel: locationLabel ?? "",
-          ...changes,
-        };
-        await session
-          .update(plants)
-          .set({ ...parseFormValues(values), ...getEditValues(plants, clock.getTime()) })
-          .where(eq(plants.id, id));
-      }),
+  /** The write has committed, so this never rejects. The next launch deletes a remaining file. */
+  const deleteFiles = (paths: string[]): Promise<void> =>
+    photoFiles.deleteFiles(paths).catch((error: unknown) => reportError("deletePhotoFiles", error));
+
+  return {
+    createPlant: ({ photoUri = null, ...values }, count = 1) =>
+      writeWithCoverPhotos(context, { uri: photoUri, count }, (coverPhotoPaths) =>
+        database.write((session) =>
+          insertPlants(context, session, { values, count, coverPhotoPaths }),
+        ),
+      ),
+
+    updatePlant: async (id, { photoUri, ...changes }) => {
+      const source = { uri: photoUri ?? null, count: 1 };
+      const replacedPaths = await writeWithCoverPhotos(context, source, ([coverPhotoPath = null]) =>
+        database.write(async (session) => {
+          await updatePlantRow(session, id, changes, clock.getTime());
+          if (photoUri === undefined) return [];
+          const paths = await selectCoverPhotoPaths(session, eq(plants.id, id));
+          // The column is not synced, so this leaves `updatedAt` as it is.
+          await session.update(plants).set({ coverPhotoPath }).where(eq(plants.id, id));
+          return paths;
+        }),
+      );
+      await deleteFiles(replacedPaths);
+    },
 
     deletePlant: async (id) => {
       const photoPaths = await database.write(async (session) => {
@@ -73,9 +75,12 @@ export function createPlantRepository(context: RepositoryContext): PlantReposito
           .update(plants)
           .set(getTombstoneValues(plants, time))
           .where(matchLiveRow(plants, id));
-        return deletePlantChildren(session, id, time);
+        return [
+          ...(await clearDeletedPlantCovers(session)),
+          ...(await deletePlantChildren(session, id, time)),
+        ];
       });
-      await photoFiles.deleteFiles(photoPaths);
+      await deleteFiles(photoPaths);
     },
 
     getPlant: (id) =>
@@ -94,7 +99,13 @@ export function createPlantRepository(context: RepositoryContext): PlantReposito
         return { checkCount: await countRows(checks), careNoteCount: await countRows(careNotes) };
       }),
 
-    listGardenPlants: () =>
-      database.read((session) => selectGardenPlants(session, clock.getTime())),
+    listGardenPlants: async () =>
+      numberDuplicates(
+        await database.read((session) => selectGardenPlants(session, clock.getTime())),
+      ),
+
+    listPlantNotes: () => database.read(selectPlantNotes),
+
+    listCoverPhotoPaths: () => database.read(selectCoverPhotoPaths),
   };
 }

@@ -31,6 +31,15 @@ test("saving moves a file from the cache to documents", async () => {
   expect(await expoPhotoFiles.listTemporaryUris()).toEqual([]);
 });
 
+test("one temporary file can be copied twice", async () => {
+  const uri = writeCacheFile("ImageManipulator", "1.jpg");
+
+  await expoPhotoFiles.copyFile(uri, "first.jpg");
+  await expoPhotoFiles.copyFile(uri, "second.jpg");
+
+  expect(await expoPhotoFiles.listPaths()).toEqual(["first.jpg", "second.jpg"]);
+});
+
 test("a photo loads after the app's directory has moved", async () => {
   await savePhoto("leaf.jpg");
   const movedDocuments = new Directory(Paths.document, "container-after-update");

@@ -4,6 +4,8 @@ import { Directory, File, Paths } from "expo-file-system";
 export interface PhotoFiles {
   /** Moves the temporary file at `sourceUri` to `path`. Rejects if it cannot be written. */
   saveFile: (sourceUri: string, path: string) => Promise<void>;
+  /** Like `saveFile`, but keeps the source. */
+  copyFile: (sourceUri: string, path: string) => Promise<void>;
   getUri: (path: string) => string;
   /** Returns null if the file is missing. */
   readBase64: (path: string) => Promise<string | null>;
@@ -42,6 +44,10 @@ export const expoPhotoFiles: PhotoFiles = {
   saveFile: async (sourceUri, path) => {
     getDirectory().create({ idempotent: true });
     await new File(sourceUri).move(getFile(path));
+  },
+  copyFile: async (sourceUri, path) => {
+    getDirectory().create({ idempotent: true });
+    await new File(sourceUri).copy(getFile(path));
   },
   getUri: (path) => getFile(path).uri,
   readBase64: async (path) => {

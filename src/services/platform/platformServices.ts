@@ -20,6 +20,7 @@ import type { Observable } from "./observable";
 import { expoCameraPermission, expoLocationPermission, type Permission } from "./permissions";
 import { compressExpoPhoto, type CompressPhoto } from "./photoCompressor";
 import { expoPhotoFiles, type PhotoFiles } from "./photoFiles";
+import { expoPhotoPicker, type PhotoPicker } from "./photoPicker";
 import { expoPositionSource } from "./positionSource";
 import { openWebSocket, type OpenSocket } from "./socket";
 import { openExpoConnection, type SqlConnection } from "./sqlite";
@@ -53,6 +54,7 @@ export interface PlatformServices {
   getCameraZoom: typeof getCameraZoom;
   compressPhoto: CompressPhoto;
   photoFiles: PhotoFiles;
+  photoPicker: PhotoPicker;
   fileSharing: FileSharing;
   dateTimePicker: DateTimePicker;
   haptics: Haptics;
@@ -86,6 +88,7 @@ export function createPlatformServices(apiUrl: string): PlatformServices {
     getCameraZoom,
     compressPhoto: compressExpoPhoto,
     photoFiles: expoPhotoFiles,
+    photoPicker: expoPhotoPicker,
     fileSharing: expoFileSharing,
     dateTimePicker: nativeDateTimePicker,
     haptics: expoHaptics,

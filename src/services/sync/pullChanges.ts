@@ -1,5 +1,6 @@
 import { getSizeAfterSuccess } from "@/domain/transferSize";
 import type { ChangePage } from "@/services/api/apiTypes";
+import { clearDeletedPlantCovers } from "@/services/database/coverPhotos";
 import type { Session } from "@/services/database/database";
 import { deleteOrphanedDrafts } from "@/services/database/deletion";
 import { checkpoints } from "@/services/database/schema";
@@ -31,7 +32,11 @@ async function applyPage(run: SyncRun, session: Session, page: ChangePage): Prom
   const hasRevivals = await revivePlants(session);
   return {
     hasChanges: hasChanges || hasLocationChanges || hasRevivals,
-    photoPaths: [...photoPaths, ...(await deleteOrphanedDrafts(session))],
+    photoPaths: [
+      ...photoPaths,
+      ...(await deleteOrphanedDrafts(session)),
+      ...(await clearDeletedPlantCovers(session)),
+    ],
   };
 }
 

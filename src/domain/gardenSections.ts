@@ -1,0 +1,103 @@
+import { isPlantDue, needsAttention, sortPlants, type GardenSortOrder } from "./garden";
+import { groupByPlace } from "./places";
+import type { PlantMatch } from "./plantSearch";
+import type { GardenPlant, Timestamp } from "./records";
+
+export interface SectionHeader {
+  title: string;
+  detail: string | null;
+  /** Set if the section is one place. Its `label` is null for the plants without a place. */
+  place?: { label: string | null };
+}
+
+export interface GardenSection {
+  header: SectionHeader | null;
+  rows: PlantMatch[];
+}
+
+export type GardenItem =
+  | ({ type: "header"; key: string } & SectionHeader)
+  | ({
+      type: "plant";
+      key: string;
+      isFirst: boolean;
+      isLast: boolean;
+      isInPlace: boolean;
+    } & PlantMatch);
+
+function toRows(plants: readonly GardenPlant[]): PlantMatch[] {
+  return plants.map((plant) => ({ plant }));
+}
+
+function createCountedSection(title: string, rows: PlantMatch[]): GardenSection {
+  return { header: { title, detail: rows.length.toLocaleString() }, rows };
+}
+
+function groupByPriority(plants: GardenPlant[], today: Timestamp): GardenSection[] {
+  const getTitle = (plant: GardenPlant): string => {
+    if (plant.latestCheck === null) return "Not checked yet";
+    return needsAttention(plant, today) ? "Needs attention" : "Later";
+  };
+  const titles = plants.map(getTitle);
+  return [...new Set(titles)].map((title) =>
+    createCountedSection(title, toRows(plants.filter((_, index) => titles[index] === title))),
+  );
+}
+
+/** Sorts current `plants`. The priority and the place orders have headers. */
+export function listCurrentSections(
+  plants: readonly GardenPlant[],
+  sortOrder: GardenSortOrder,
+  today: Timestamp,
+): GardenSection[] {
+  if (sortOrder === "place") {
+    return groupByPlace(plants).map(({ label, plants: placePlants }) => {
+      const dueCount = placePlants.filter((plant) => isPlantDue(plant, today)).length;
+      const detail = dueCount > 0 ? `${dueCount} due` : null;
+      return {
+        header: { title: label ?? "No place", detail, place: { label } },
+        rows: toRows(sortPlants(placePlants, sortOrder, today)),
+      };
+    });
+  }
+  const sortedPlants = sortPlants(plants, sortOrder, today);
+  if (sortOrder === "priority") return groupByPriority(sortedPlants, today);
+  return [{ header: null, rows: toRows(sortedPlants) }];
+}
+
+/** A past plant has no priority and has left its place, so those orders put the latest first. */
+export function listPastSections(
+  plants: readonly GardenPlant[],
+  sortOrder: GardenSortOrder,
+  today: Timestamp,
+): GardenSection[] {
+  const sortedPlants =
+    sortOrder === "priority" || sortOrder === "place"
+      ? [...plants].sort((first, second) => (second.archivedAt ?? 0) - (first.archivedAt ?? 0))
+      : sortPlants(plants, sortOrder, today);
+  return [{ header: null, rows: toRows(sortedPlants) }];
+}
+
+export function listMatchSections(matches: readonly PlantMatch[]): GardenSection[] {
+  const noteMatches = matches.filter(({ noteExcerpt }) => noteExcerpt !== undefined);
+  return [
+    { header: null, rows: matches.filter(({ noteExcerpt }) => noteExcerpt === undefined) },
+    createCountedSection("Found in notes", noteMatches),
+  ];
+}
+
+/** Returns the items of a flat list. An empty section has none. */
+export function flattenSections(sections: readonly GardenSection[]): GardenItem[] {
+  return sections.flatMap(({ header, rows }, sectionIndex): GardenItem[] => {
+    const plantItems = rows.map((row, index) => ({
+      ...row,
+      type: "plant" as const,
+      key: row.plant.id,
+      isFirst: index === 0,
+      isLast: index === rows.length - 1,
+      isInPlace: header?.place !== undefined,
+    }));
+    if (header === null || rows.length === 0) return plantItems;
+    return [{ ...header, type: "header", key: `header-${sectionIndex}` }, ...plantItems];
+  });
+}

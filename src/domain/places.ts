@@ -1,0 +1,37 @@
+import { compareNaturally } from "./naturalOrder";
+import type { Plant } from "./records";
+import { foldText } from "./search";
+
+type LocatedPlant = Pick<Plant, "locationLabel">;
+
+export interface PlaceGroup<Item> {
+  /** Null for the plants without a `locationLabel`. */
+  label: string | null;
+  plants: Item[];
+}
+
+/**
+ * Groups `plants` by `locationLabel`, ignoring case and accents. The groups are in natural order,
+ * with the unlabelled one last. Each keeps the order of its plants, and the first one's spelling.
+ */
+export function groupByPlace<Item extends LocatedPlant>(
+  plants: readonly Item[],
+): PlaceGroup<Item>[] {
+  const groupsByKey = new Map<string, PlaceGroup<Item>>();
+  for (const plant of plants) {
+    const key = foldText(plant.locationLabel ?? "");
+    const group = groupsByKey.get(key) ?? { label: plant.locationLabel, plants: [] };
+    group.plants.push(plant);
+    groupsByKey.set(key, group);
+  }
+  return [...groupsByKey.values()].sort(
+    (first, second) =>
+      Number(first.label === null) - Number(second.label === null) ||
+      compareNaturally(first.label ?? "", second.label ?? ""),
+  );
+}
+
+/** Returns the labels in use, in natural order. */
+export function listLocationLabels(plants: readonly LocatedPlant[]): string[] {
+  return groupByPlace(plants).flatMap(({ label }) => label ?? []);
+}
