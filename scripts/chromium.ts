@@ -4,6 +4,19 @@ import path from "node:path";
 
 const EXECUTABLE_NAMES = ["chromium", "chromium-browser", "google-chrome"];
 
+const DISABLED_FEATURES = [
+  // Each browser context would otherwise start renderers for the address bar and for a spare tab.
+  "SpareRendererForSitePerProcess",
+  "WebUIOmniboxAimPopup",
+  "WebUIOmniboxPopup",
+  // This list replaces Playwright's, which has these.
+  "DestroyProfileOnBrowserClose",
+  "MediaRouter",
+  "NetworkTimeServiceQuerying",
+  "OptimizationHints",
+  "PaintHolding",
+];
+
 function findChromium(): string {
   if (process.env.CHROMIUM_PATH) return String(process.env.CHROMIUM_PATH);
 
@@ -24,6 +37,7 @@ export function getChromiumOptions(extraArgs: string[] = []): LaunchOptions {
     args: [
       "--disable-background-networking",
       "--disable-component-update",
+      `--disable-features=${DISABLED_FEATURES.join(",")}`,
       "--disable-gpu",
       "--disable-quic",
       "--disable-sync",
