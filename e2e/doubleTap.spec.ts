@@ -22,11 +22,11 @@ test("a second tap on a note's Save does not press Start check beneath it", asyn
   await openPlant(page, "Rose");
   await openTab(page, "Care plan");
   await pressButton(page, "Add note");
-  await page.getByRole("textbox", { name: "Care note" }).fill("Fed");
+  await page.getByRole("textbox", { name: "Note" }).fill("Fed");
   await page.getByRole("button", { name: "Save" }).evaluate(tapPositionAfterRemoval);
   await pressButton(page, "Save");
 
   // The note can be pressed only if the plant's screen is on top once the transition has ended.
   await page.getByRole("button", { name: /^Edit note/ }).click();
-  await expect(page.getByRole("textbox", { name: "Care note" })).toHaveValue("Fed");
+  await expect(page.getByRole("textbox", { name: "Note" })).toHaveValue("Fed");
 });

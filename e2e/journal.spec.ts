@@ -112,13 +112,42 @@ test("a care note reaches the server", async ({ page, launchApp, database }) => 
   await openPlant(page, "Rose");
   await openTab(page, "Care plan");
   await pressButton(page, "Add note");
-  await page.getByRole("textbox", { name: "Care note" }).fill("Mulched 🌹");
+  await page.getByRole("textbox", { name: "Note" }).fill("Mulched 🌹");
+  await page.getByRole("radio", { name: "Fed" }).click();
   await pressButton(page, "Save");
 
-  await expect(page.getByRole("button", { name: /Mulched 🌹.*Synced$/ })).toBeVisible();
-  expect(await database.selectRows("SELECT text FROM care_notes")).toEqual([
-    { text: "Mulched 🌹" },
-  ]);
+  await expect
+    .poll(() => database.selectRows("SELECT text, kind FROM care_notes"))
+    .toEqual([{ text: "Mulched 🌹", kind: "feeding" }]);
+});
+
+test.describe("west of Greenwich", () => {
+  test.use({ timezoneId: "America/Los_Angeles" });
+
+  test("a spray dated the 12th is stored as the 12th, and compared with the next check", async ({
+    page,
+    launchApp,
+    database,
+  }) => {
+    await page.clock.setFixedTime("2026-06-15T20:00-07:00");
+    await launchApp({ garden: [{ name: "Tomato", checks: [{ daysAgo: 3, leaves: [2, 2, 2] }] }] });
+    await openPlant(page, "Tomato");
+    await openTab(page, "Care plan");
+    await pressButton(page, "Add note");
+    await page.getByRole("radio", { name: "Treated" }).click();
+    await page.getByRole("radio", { name: "Earlier" }).click();
+    await page.getByLabel("Date", { exact: true }).fill("2026-06-12");
+    await pressButton(page, "Done");
+    await pressButton(page, "Save");
+    await runCheck(page, ["Treat", "Healthy", "Healthy"]);
+
+    await expect(page.getByText(/on (12 June|June 12): 3 affected leaves, now 1/)).toBeVisible();
+    await expect
+      .poll(() =>
+        database.selectRows("SELECT (performed_at AT TIME ZONE 'UTC') AS time FROM care_notes"),
+      )
+      .toEqual([{ time: "2026-06-12T19:00:00" }]);
+  });
 });
 
 test.describe("a journal of 120 checks", () => {
@@ -129,7 +158,7 @@ test.describe("a journal of 120 checks", () => {
     }));
     await launchApp({ garden: [{ name: "Rose", checks }] });
     await openPlant(page, "Rose");
-    await page.getByText("Last 12 checks").waitFor();
+    await page.getByText("Leaf by leaf").waitFor();
   });
 
   test("scrolls to its oldest check with few rows mounted", async ({ page }) => {

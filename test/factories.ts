@@ -1,3 +1,4 @@
+import type { CareNoteValues } from "@/domain/careNotes";
 import { Severity } from "@/domain/severity";
 import type { PlantFormValues } from "@/domain/validation";
 import type { AppServices } from "@/services/appServices";
@@ -42,10 +43,13 @@ export async function createCheck(
   return check.id;
 }
 
-export function createCareNote(
+export async function createCareNote(
   services: AppServices,
   plantId: string,
   text = "Water in the morning",
+  overrides: Partial<CareNoteValues> = {},
 ): Promise<string> {
-  return services.careNotes.createCareNote(plantId, text);
+  const values = { text, kind: null, day: services.clock.getTime(), ...overrides };
+  const [id = ""] = await services.careNotes.createCareNotes([plantId], values);
+  return id;
 }

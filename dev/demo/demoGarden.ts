@@ -51,20 +51,21 @@ export const DEMO_GARDEN: PlantSeed[] = [
     locationLabel: "Greenhouse",
     hasCoverPhoto: true,
     checks: [
-      createCheck(2, [Healthy, Treat, Watch], "Brown rings on the lower leaves, door side.", [
+      createCheck(2, [Treat, Healthy, Healthy], "New growth is clean.", ["spots"]),
+      createCheck(5, [Treat, Watch, Watch]),
+      createCheck(9, [Treat, Treat, Treat], "Brown rings up to the top, door side.", [
         "spots",
         "yellowing",
       ]),
-      createCheck(6, [Watch, Watch, Healthy]),
-      createCheck(10, [Watch, Healthy, Healthy], "A few pale specks near the soil.", ["spots"]),
-      ...createHealthyChecks(24, 2),
-      createCheck(43, [Healthy, Watch, Healthy], "Cold night, one leaf curled.", ["wilting"]),
-      ...createHealthyChecks(57, 3),
+      createCheck(12, [Treat, Watch, Watch]),
+      createCheck(16, [Watch, Watch, Healthy]),
+      createCheck(20, [Watch, Healthy, Healthy], "A few pale specks near the soil.", ["spots"]),
+      ...createHealthyChecks(34, 3),
     ],
     careNotes: [
-      { daysAgo: 2, text: "Removed the four lowest leaves and opened the roof vent." },
-      { daysAgo: 9, text: "Watering at the base now, mornings only." },
-      { daysAgo: 40, text: "First tomato feed. Repeat every two weeks." },
+      { daysAgo: 8, kind: "treatment", text: "Removed the low leaves, sprayed." },
+      { daysAgo: 15, kind: "watering", text: "At the base now, mornings only." },
+      { daysAgo: 40, kind: "feeding", text: "First tomato feed. Repeat every two weeks." },
     ],
   },
   {
@@ -72,7 +73,7 @@ export const DEMO_GARDEN: PlantSeed[] = [
     species: "Ocimum basilicum",
     locationLabel: "Balcony",
     checks: createHealthyChecks(8, 5),
-    careNotes: [{ daysAgo: 8, text: "Pinched out the flower buds." }],
+    careNotes: [{ daysAgo: 8, kind: "pruning", text: "Pinched out the flower buds." }],
   },
   { name: "Lemon tree", locationLabel: "Balcony" },
   {
@@ -93,7 +94,9 @@ export const DEMO_GARDEN: PlantSeed[] = [
       createCheck(5, [Treat, Watch, Watch], "Rust on the old leaves.", ["spots", "edges"]),
       ...createHealthyChecks(19, 8),
     ],
-    careNotes: [{ daysAgo: 5, text: "Thinned the middle to let the air through." }],
+    careNotes: [
+      { daysAgo: 4, kind: "pruning", text: "Thinned the middle to let the air through." },
+    ],
   },
   {
     name: "Sweet pepper",

@@ -1,3 +1,4 @@
+import type { CareKind } from "@/domain/careNotes";
 import type { ArchiveReason } from "@/domain/records";
 import type { Severity } from "@/domain/severity";
 import type { Symptom } from "@/domain/symptoms";
@@ -16,6 +17,7 @@ export interface CheckSeed {
 interface CareNoteSeed {
   daysAgo: number;
   text: string;
+  kind?: CareKind;
 }
 
 /** A plant and its history, with times relative to the launch. */

@@ -70,9 +70,9 @@ export async function seedGarden(
         photos: check.hasPhotos ? await savePhotos(services, check) : [],
       });
     }
-    for (const { daysAgo, text } of careNotes) {
+    for (const { daysAgo, text, kind = null } of careNotes) {
       time = getPastTime(daysAgo);
-      await services.careNotes.createCareNote(plantId, text);
+      await services.careNotes.createCareNotes([plantId], { text, kind, day: time });
     }
     if (seed.archival) {
       time = getPastTime(seed.archival.daysAgo);

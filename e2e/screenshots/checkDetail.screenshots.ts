@@ -58,7 +58,7 @@ test("first check, with every symptom and an approximate fix", async ({
     }),
   });
   await openPlant(page, "Tomato");
-  await page.getByText("Health over time").waitFor();
+  await page.getByRole("button", { name: "confidence" }).first().waitFor();
   await capture("journal-all-symptoms");
   await openLatestCheck(page);
   await page.getByText("Near Kidlington").waitFor();
@@ -72,7 +72,7 @@ test("check without photos, dated in the future", async ({ page, launchApp, capt
     garden: createGarden({ daysAgo: -30, leaves: [0, 0, 0] }, { daysAgo: -20, leaves: [3, 0, 0] }),
   });
   await openPlant(page, "Tomato");
-  await page.getByText("Health over time").waitFor();
+  await page.getByRole("button", { name: "confidence" }).first().waitFor();
   await capture("journal-future-date");
   await openLatestCheck(page);
   await page.getByText("No location").waitFor();

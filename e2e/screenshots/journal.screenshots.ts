@@ -73,7 +73,7 @@ test("plant without checks", async ({ page, launchApp, capture }) => {
 
   await pressButton(page, "Add note");
   await pressButton(page, "Save");
-  await expect(page.getByText("Write something first.")).toBeVisible();
+  await expect(page.getByText("Write a note, or choose what you did.")).toBeVisible();
   await capture("care-note-new");
 });
 
@@ -144,7 +144,7 @@ test("journal of 1,000 checks", async ({ page, launchApp, capture }) => {
   }));
   await launchApp({ garden: [{ name: "Old apple tree", species: "Malus domestica", checks }] });
   await openPlant(page, "Old apple tree");
-  await page.getByText("Last 12 checks").waitFor();
+  await page.getByText("Leaf by leaf").waitFor();
   await capture("journal-long");
 
   await scrollList(page, 1100);
@@ -181,7 +181,7 @@ test("unreadable checks and notes", async ({ page, launchApp, capture }) => {
     }),
   });
   await openPlant(page, "Basil");
-  await expect(page.getByText("Couldn't load your checks")).toBeVisible();
+  await expect(page.getByText("Couldn't load the journal")).toBeVisible();
   await capture("journal-error");
 
   await openTab(page, "Care plan");

@@ -38,6 +38,8 @@ describe.each(["light", "dark"] as const)("the %s palette", (scheme) => {
     ["primary", "card"],
     ["onPrimary", "primary"],
     ["onPrimaryContainer", "primaryContainer"],
+    ["treatment", "card"],
+    ["treatment", "treatmentContainer"],
     ["error", "background"],
     ["error", "card"],
     ["error", "errorContainer"],

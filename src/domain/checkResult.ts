@@ -3,6 +3,9 @@ import type { Severity } from "./severity";
 export type LeafIndex = 1 | 2 | 3;
 export const LEAF_INDEXES: readonly LeafIndex[] = [1, 2, 3];
 
+/** The height on the plant from which a check asks for each leaf. */
+export const LEAF_HEIGHT_LABELS: Record<LeafIndex, string> = { 1: "Low", 2: "Middle", 3: "Top" };
+
 export type LeafSeverities = readonly [Severity, Severity, Severity];
 
 export type ConfidenceLabel = "Low" | "Medium" | "High";

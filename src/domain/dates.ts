@@ -48,6 +48,12 @@ export function formatDay(time: Timestamp, today: Timestamp): string {
   return formatDate(time, today);
 }
 
+/** Returns "today", "yesterday" or "on 12 June", for use after a verb or a noun. */
+export function formatDayPhrase(time: Timestamp, today: Timestamp): string {
+  const dayText = formatDay(time, today);
+  return dayText === formatDate(time, today) ? `on ${dayText}` : dayText;
+}
+
 /** Returns "today, 9:41" or "12 June, 9:41", for use inside a sentence. */
 export function formatDayAndTime(time: Timestamp, today: Timestamp): string {
   return `${formatDay(time, today)}, ${formatTime(time)}`;

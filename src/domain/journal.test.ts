@@ -1,4 +1,9 @@
-import { findWorstLeafPhoto, listJournalItems } from "./journal";
+import {
+  findWorstLeafPhoto,
+  listJournalItems,
+  summarizeObservations,
+  type JournalEntry,
+} from "./journal";
 import type { CheckWithPhotos } from "./records";
 import { Severity } from "./severity";
 
@@ -27,11 +32,24 @@ function buildCheck(overrides: Partial<CheckWithPhotos>): CheckWithPhotos {
 
 /** A time without an offset is local. */
 function listItemTypes(...localTimes: string[]) {
-  const checks = localTimes.map((time) => buildCheck({ checkedAt: Date.parse(time) }));
-  return listJournalItems(checks).map(({ type }) => type);
+  const entries = localTimes.map((time): JournalEntry => ({
+    type: "check",
+    id: time,
+    time: Date.parse(time),
+    check: buildCheck({}),
+  }));
+  return listJournalItems(entries, Date.parse("2026-08-15T00:00")).map(({ type }) => type);
 }
 
 describe("listJournalItems", () => {
+  test("gives the current month no heading", () => {
+    expect(listItemTypes("2026-08-02T12:00", "2026-07-30T12:00")).toEqual([
+      "check",
+      "month",
+      "check",
+    ]);
+  });
+
   test("gives the checks of one month one heading", () => {
     expect(listItemTypes("2026-06-30T23:30", "2026-06-01T00:30")).toEqual([
       "month",
@@ -68,4 +86,13 @@ test("findWorstLeafPhoto skips a worse leaf that has no photo", () => {
   });
 
   expect(findWorstLeafPhoto(check)?.path).toBe("watch.jpg");
+});
+
+test("summarizeObservations gives the symptoms and the first line of the note", () => {
+  const check = buildCheck({
+    symptoms: ["spots", "holes"],
+    note: "New growth is clean\nDoor side",
+  });
+
+  expect(summarizeObservations(check)).toBe("Spots, Holes · New growth is clean");
 });

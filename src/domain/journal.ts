@@ -1,20 +1,40 @@
 import { LEAF_INDEXES, type LeafIndex } from "./checkResult";
 import { isSameMonth } from "./localTime";
-import type { Check, CheckWithPhotos, LeafPhoto, Timestamp } from "./records";
+import type { CareNote, Check, CheckWithPhotos, LeafPhoto, Timestamp } from "./records";
 import type { Severity } from "./severity";
+import { formatSymptoms } from "./symptomLabels";
 
-export type JournalItem =
-  | { type: "month"; key: string; time: Timestamp }
-  | { type: "check"; key: string; check: CheckWithPhotos };
+/** A journal is ordered by `time` and then by `id`. */
+export interface JournalPosition {
+  time: Timestamp;
+  id: string;
+}
 
-/** Inserts a heading before the first check of each local month. `checks` is newest first. */
-export function listJournalItems(checks: readonly CheckWithPhotos[]): JournalItem[] {
-  return checks.flatMap((check, index): JournalItem[] => {
-    const row: JournalItem = { type: "check", key: check.id, check };
-    const newerCheck = checks[index - 1];
-    if (newerCheck && isSameMonth(newerCheck.checkedAt, check.checkedAt)) return [row];
-    return [{ type: "month", key: `month-${check.id}`, time: check.checkedAt }, row];
+export type JournalEntry = JournalPosition &
+  ({ type: "check"; check: CheckWithPhotos } | { type: "careNote"; careNote: CareNote });
+
+export type JournalItem = JournalEntry | (JournalPosition & { type: "month" });
+
+/**
+ * Inserts a heading wherever the local month changes, counting from `today`, so that the current
+ * month has none. `entries` is newest first.
+ */
+export function listJournalItems(
+  entries: readonly JournalEntry[],
+  today: Timestamp,
+): JournalItem[] {
+  return entries.flatMap((entry, index): JournalItem[] => {
+    if (isSameMonth(entries[index - 1]?.time ?? today, entry.time)) return [entry];
+    return [{ type: "month", id: `month-${entry.id}`, time: entry.time }, entry];
   });
+}
+
+/** Returns the symptoms and the first line of the note, as "Spots · New growth is clean", or "". */
+export function summarizeObservations({
+  symptoms,
+  note,
+}: Pick<Check, "symptoms" | "note">): string {
+  return [formatSymptoms(symptoms), note?.split("\n")[0]].filter(Boolean).join(" · ");
 }
 
 export function getLeafSeverity(check: Check, leafIndex: LeafIndex): Severity {

@@ -1,4 +1,4 @@
-import { formatDate, formatDay } from "./dates";
+import { formatDayPhrase } from "./dates";
 import type { ArchiveReason, Plant, Timestamp } from "./records";
 
 export const ARCHIVE_REASON_LABELS: Record<ArchiveReason, string> = {
@@ -22,7 +22,5 @@ export function formatArchival(
   today: Timestamp,
 ): string | null {
   if (archivedAt === null || archiveReason === null) return null;
-  const day = formatDay(archivedAt, today);
-  const preposition = day === formatDate(archivedAt, today) ? " on" : "";
-  return `${ARCHIVE_REASON_LABELS[archiveReason]}${preposition} ${day}`;
+  return `${ARCHIVE_REASON_LABELS[archiveReason]} ${formatDayPhrase(archivedAt, today)}`;
 }

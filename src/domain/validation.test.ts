@@ -25,5 +25,5 @@ test("a check note may be empty", () => {
 });
 
 test("a care note may not be empty", () => {
-  expect(() => careNoteSchema.validateSync("\n")).toThrow("Write something first.");
+  expect(() => careNoteSchema.validateSync("\n")).toThrow("Write a note, or choose what you did.");
 });

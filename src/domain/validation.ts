@@ -43,8 +43,11 @@ export type PlantFormValues = InferType<typeof plantFormSchema>;
 
 export const checkNoteSchema = createTextSchema(cleanMultilineText, MAX_LENGTHS.checkNote);
 
-export const careNoteSchema = createTextSchema(cleanMultilineText, MAX_LENGTHS.careNote).required(
-  "Write something first.",
+/** The text of a care note that has a kind. */
+export const optionalCareNoteSchema = createTextSchema(cleanMultilineText, MAX_LENGTHS.careNote);
+
+export const careNoteSchema = optionalCareNoteSchema.required(
+  "Write a note, or choose what you did.",
 );
 
 /** Returns the message for an invalid `text`, or undefined for a valid one. */

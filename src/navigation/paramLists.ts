@@ -2,6 +2,7 @@ import type { NavigatorScreenParams } from "@react-navigation/native";
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
 
 import type { LeafIndex } from "@/domain/checkResult";
+import type { CareNote } from "@/domain/records";
 import type { GardenRequest } from "@/hooks/garden/useGardenView";
 import type { PlantFormParams } from "@/hooks/garden/usePlantForm";
 
@@ -23,7 +24,8 @@ export type RootStackParamList = {
 
   /** `savedCheckId` is set when a check has just been saved, and the Journal offers the next plant. */
   PlantDetail: { plantId: string; savedCheckId?: string };
-  CareNoteForm: { plantId: string; careNoteId?: string };
+  /** `careNote` is the version that an edit starts from. */
+  CareNoteForm: { plantId: string; careNote?: CareNote };
   CheckDetail: { checkId: string };
   CheckNoteForm: { checkId: string };
   PhotoViewer: { checkId: string; leafIndex: LeafIndex };

@@ -5,6 +5,7 @@ import { createCareNoteRepository, type CareNoteRepository } from "./database/ca
 import { createCheckRepository, type CheckRepository } from "./database/checkRepository";
 import { openDatabase, type Database } from "./database/database";
 import { createDraftRepository, type DraftRepository } from "./database/draftRepository";
+import { createJournalRepository, type JournalRepository } from "./database/journalRepository";
 import {
   createLeafPhotoRepository,
   type LeafPhotoRepository,
@@ -28,6 +29,7 @@ export interface AppServices extends PlatformServices {
   checks: CheckRepository;
   leafPhotos: LeafPhotoRepository;
   careNotes: CareNoteRepository;
+  journal: JournalRepository;
   drafts: DraftRepository;
   regionCache: RegionCache;
   towns: TownLookup;
@@ -64,6 +66,7 @@ export async function createAppServices(
     checks: createCheckRepository(context),
     leafPhotos: createLeafPhotoRepository(context),
     careNotes: createCareNoteRepository(context),
+    journal: createJournalRepository(context),
     drafts: createDraftRepository(context),
     regionCache,
     towns: createTownLookup(platform.openTownConnection),

@@ -42,7 +42,7 @@ async function applyEdit(phone: TestPhone, { action, targetIndex }: Edit, text: 
     updateCheck: () => phone.checks.updateCheckNote(id, text),
     deleteCheck: () => phone.checks.deleteCheck(id),
     createCareNote: () => createCareNote(phone, id, text),
-    updateCareNote: () => phone.careNotes.updateCareNote(id, text),
+    updateCareNote: () => phone.careNotes.updateCareNote(id, { text }),
     deleteCareNote: () => phone.careNotes.deleteCareNote(id),
   }[action]();
 }

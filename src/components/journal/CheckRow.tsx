@@ -10,15 +10,14 @@ import { SPACING } from "@/constants/layout";
 import { useToday } from "@/contexts/TodayContext";
 import { getConfidenceLabel, getLeafSeverities } from "@/domain/checkResult";
 import { formatDayAndTime } from "@/domain/dates";
-import { findWorstLeafPhoto } from "@/domain/journal";
+import { findWorstLeafPhoto, summarizeObservations } from "@/domain/journal";
 import type { CheckWithPhotos } from "@/domain/records";
 import { SEVERITY_LABELS } from "@/domain/severity";
-import { formatSymptoms } from "@/domain/symptomLabels";
 import { capitalizeText } from "@/domain/text";
 import { useIsDatedInFuture } from "@/hooks/journal/useIsDatedInFuture";
 import { useIsCompact } from "@/hooks/ui/useIsCompact";
 
-import { RecordCard } from "./RecordCard";
+import { getThumbnailSize, RecordCard } from "./RecordCard";
 
 const FUTURE_DATE_TEXT = "Dated in the future";
 
@@ -31,16 +30,16 @@ export const CheckRow = memo(function CheckRow({
   const isCompact = useIsCompact();
   const timeText = formatDayAndTime(check.checkedAt, useToday());
   const leaves = getLeafSeverities(check);
-  const confidenceLabel = getConfidenceLabel(check.confidence);
+  const confidenceText = `${getConfidenceLabel(check.confidence)} confidence`;
   const isDatedInFuture = useIsDatedInFuture(check);
-  const symptomsText = formatSymptoms(check.symptoms);
+  const observations = summarizeObservations(check);
   const labelParts = [
     capitalizeText(timeText),
     isDatedInFuture && FUTURE_DATE_TEXT,
     SEVERITY_LABELS[check.status],
-    `${confidenceLabel} confidence`,
+    confidenceText,
     `leaves ${leaves.map((severity) => SEVERITY_LABELS[severity]).join(" ")}`,
-    symptomsText,
+    observations,
   ];
 
   return (
@@ -54,8 +53,14 @@ export const CheckRow = memo(function CheckRow({
         <Thumbnail
           path={findWorstLeafPhoto(check)?.path ?? null}
           severity={check.status}
-          size={isCompact ? 44 : 56}
+          size={getThumbnailSize(isCompact)}
         />
+      }
+      heading={
+        <View style={styles.titleRow}>
+          <AppText variant="label">{capitalizeText(timeText)}</AppText>
+          <SeverityBadge severity={check.status} />
+        </View>
       }
       caption={
         <View style={styles.leaves}>
@@ -63,23 +68,19 @@ export const CheckRow = memo(function CheckRow({
             <SeverityMark key={index} severity={severity} />
           ))}
           <AppText variant="caption" color="textSecondary" style={styles.confidence}>
-            {confidenceLabel}
+            {confidenceText}
           </AppText>
         </View>
       }
     >
-      <View style={styles.titleRow}>
-        <AppText variant="label">{capitalizeText(timeText)}</AppText>
-        <SeverityBadge severity={check.status} />
-      </View>
+      {observations !== "" && (
+        <AppText variant="caption" numberOfLines={isCompact ? 2 : 1}>
+          {observations}
+        </AppText>
+      )}
       {isDatedInFuture && (
         <AppText variant="caption" color="error">
           {FUTURE_DATE_TEXT}
-        </AppText>
-      )}
-      {symptomsText !== "" && (
-        <AppText variant="caption" numberOfLines={2}>
-          {symptomsText}
         </AppText>
       )}
     </RecordCard>
@@ -94,6 +95,6 @@ const styles = StyleSheet.create({
     justifyContent: "space-between",
     gap: SPACING.xs,
   },
-  leaves: { flexDirection: "row", alignItems: "center", gap: 3 },
+  leaves: { flexDirection: "row", flexShrink: 1, alignItems: "center", gap: 3 },
   confidence: { marginLeft: SPACING.xs },
 });

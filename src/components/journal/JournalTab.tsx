@@ -22,8 +22,9 @@ import type { ScrollHandler } from "@/hooks/journal/useCollapsibleHeader";
 import { useJournal } from "@/hooks/journal/useJournal";
 import { useIsTall } from "@/hooks/ui/useIsTall";
 
+import { CareNoteRow } from "./CareNoteRow";
 import { CheckRow } from "./CheckRow";
-import { HealthCard } from "./HealthCard";
+import { LeafHistoryCard } from "./LeafHistoryCard";
 import { NextPlantCard } from "./NextPlantCard";
 import { SyncRow } from "./SyncRow";
 
@@ -35,8 +36,16 @@ function MonthHeading({ time }: { time: Timestamp }): ReactElement {
   );
 }
 
-const renderItem: ListRenderItem<JournalItem> = ({ item }) =>
-  item.type === "month" ? <MonthHeading time={item.time} /> : <CheckRow check={item.check} />;
+const renderItem: ListRenderItem<JournalItem> = ({ item }) => {
+  switch (item.type) {
+    case "month":
+      return <MonthHeading time={item.time} />;
+    case "check":
+      return <CheckRow check={item.check} />;
+    case "careNote":
+      return <CareNoteRow careNote={item.careNote} isBrief />;
+  }
+};
 
 interface JournalTabProps {
   plant: Plant;
@@ -46,15 +55,19 @@ interface JournalTabProps {
 
 export function JournalTab({ plant, savedCheckId, onScroll }: JournalTabProps): ReactElement {
   const isTall = useIsTall();
-  const { checks, status, isRefetchError, requestNextPage, refetchChecks } = useJournal(plant.id);
-  const items = useMemo(() => listJournalItems(checks), [checks]);
+  const today = useToday();
+  const journal = useJournal(plant.id);
+  const { entries, leafHistory, status, isRefetchError, refetchJournal } = journal;
+  const items = useMemo(() => listJournalItems(entries, today), [entries, today]);
   // In a short window, the chart would push the row of a check that was just saved out of view.
   const isChartCollapsed = savedCheckId !== undefined && !isTall;
 
   const listHeader = (
     <View style={styles.header}>
       <PastPlantBanner plant={plant} />
-      {isRefetchError && <ErrorCard title="Couldn't refresh your checks" onRetry={refetchChecks} />}
+      {isRefetchError && (
+        <ErrorCard title="Couldn't refresh the journal" onRetry={refetchJournal} />
+      )}
       <DraftBanner plantId={plant.id} />
       {savedCheckId !== undefined && <NextPlantCard plantId={plant.id} />}
       {savedCheckId !== undefined && (
@@ -65,16 +78,16 @@ export function JournalTab({ plant, savedCheckId, onScroll }: JournalTabProps): 
           <SyncRow kind="plant" record={plant} title="Plant not synced" />
         </ListGroup>
       )}
-      <HealthCard checks={checks} isCollapsed={isChartCollapsed} />
+      {leafHistory && <LeafHistoryCard history={leafHistory} isCollapsed={isChartCollapsed} />}
     </View>
   );
   const listFooter = (
     <>
-      {status === "pending" && <Skeleton label="Loading checks" heights={[160, 76, 76]} />}
+      {status === "pending" && <Skeleton label="Loading the journal" heights={[160, 76, 76]} />}
       {status === "error" && !isRefetchError && (
-        <ErrorState title="Couldn't load your checks" onRetry={refetchChecks} />
+        <ErrorState title="Couldn't load the journal" onRetry={refetchJournal} />
       )}
-      {status === "success" && checks.length === 0 && (
+      {journal.hasNoChecks && (
         <EmptyState
           illustration={<LeafEmblem icon="camera" size={112} />}
           title="No checks yet."
@@ -88,11 +101,11 @@ export function JournalTab({ plant, savedCheckId, onScroll }: JournalTabProps): 
     <FlashList
       data={items}
       renderItem={renderItem}
-      keyExtractor={({ key }) => key}
+      keyExtractor={({ id }) => id}
       getItemType={({ type }) => type}
       ListHeaderComponent={listHeader}
       ListFooterComponent={listFooter}
-      onEndReached={requestNextPage}
+      onEndReached={journal.requestNextPage}
       onEndReachedThreshold={2}
       // By default the list would scroll past a new first row, to keep the old one in place.
       maintainVisibleContentPosition={{ disabled: true }}

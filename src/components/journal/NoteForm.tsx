@@ -1,35 +1,32 @@
 import type { ReactElement, ReactNode } from "react";
-import { StyleSheet } from "react-native";
 
+import { PlantCaption } from "@/components/check/PlantCaption";
 import { Button } from "@/components/ui/Button";
 import { ErrorCard } from "@/components/ui/ErrorCard";
-import { FormTextField } from "@/components/ui/FormTextField";
 import { NavigationHeader } from "@/components/ui/NavigationHeader";
 import { ScrollScreen } from "@/components/ui/ScrollScreen";
-import type { TextSchema } from "@/domain/validation";
-import type { EditForm } from "@/hooks/ui/useEditForm";
+import type { NamedPlant } from "@/domain/plantLabel";
 
 interface NoteFormProps {
-  editForm: EditForm<{ text: string }>;
-  schema: TextSchema;
   title: string;
-  subtitle: ReactElement | undefined;
-  label: string;
-  placeholder: string;
-  characterLimit: number;
+  plant: NamedPlant | null | undefined;
   /** Set if the note's plant or check has been deleted, which leaves nothing to save to. */
   deletedNoun: "plant" | "check" | undefined;
-  children?: ReactNode;
+  isSaving: boolean;
+  onSave: () => void;
+  children: ReactNode;
 }
 
+/** The screen around the fields of a field note or a care note. */
 export function NoteForm({
-  editForm: { form, isSaving, submitForm },
   title,
-  subtitle,
+  plant,
   deletedNoun,
+  isSaving,
+  onSave,
   children,
-  ...fieldProps
 }: NoteFormProps): ReactElement {
+  const subtitle = plant ? <PlantCaption plant={plant} /> : undefined;
   return (
     <ScrollScreen
       header={<NavigationHeader title={title} subtitle={subtitle} leadingButton="close" />}
@@ -38,7 +35,7 @@ export function NoteForm({
           label="Save"
           isLoading={isSaving}
           isDisabled={deletedNoun !== undefined}
-          onPress={submitForm}
+          onPress={onSave}
         />
       }
     >
@@ -48,17 +45,7 @@ export function NoteForm({
           message={`The ${deletedNoun} is gone. Copy what you need.`}
         />
       )}
-      <FormTextField
-        control={form.control}
-        name="text"
-        multiline
-        autoFocus
-        style={styles.input}
-        {...fieldProps}
-      />
       {children}
     </ScrollScreen>
   );
 }
-
-const styles = StyleSheet.create({ input: { minHeight: 160 } });

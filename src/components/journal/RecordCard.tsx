@@ -14,49 +14,81 @@ import { useFontScale } from "@/hooks/ui/useFontScale";
 
 import { SYNC_STATES } from "./syncStates";
 
-const BODY_PADDING = 14;
+const CARD_PADDING = 10;
+const END_PADDING = 14;
 const RETRY_TEXT_WIDTH = 44;
+
+export function getThumbnailSize(isCompact: boolean): number {
+  return isCompact ? 44 : 56;
+}
 
 interface RecordCardProps {
   kind: RecordKind;
   record: { id: string; syncStatus: SyncStatus };
-  /** The sync state is appended to it. */
+  /** The sync state is appended to it, if it is shown. */
   label: string;
   retryLabel: string;
   onPress: () => void;
-  thumbnail?: ReactElement;
-  /** Shares the last line with the sync state. */
+  thumbnail: ReactElement;
+  heading?: ReactElement;
+  /** Shares its line with the sync state. */
   caption: ReactElement;
+  /** Stands below the caption. */
   children: ReactNode;
+  /** Lies on the screen's background, with no card. */
+  isPlain?: boolean;
+  isSyncedStateHidden?: boolean;
 }
 
 /** A list row that shows the sync state of its record, with Retry if it has failed. */
 export function RecordCard(props: RecordCardProps): ReactElement {
-  const { record, thumbnail } = props;
+  const { syncStatus } = props.record;
+  const hasFailed = syncStatus === "failed";
+  const isStateShown = syncStatus !== "synced" || !props.isSyncedStateHidden;
+  const label = isStateShown ? `${props.label}, ${SYNC_STATES[syncStatus].label}` : props.label;
+
+  const content = (
+    <>
+      {props.thumbnail}
+      <View style={styles.body}>
+        {props.heading}
+        <View style={styles.captionRow}>
+          {props.caption}
+          {isStateShown && !hasFailed && <SyncState syncStatus={syncStatus} />}
+        </View>
+        {props.children}
+        {hasFailed && <SyncState syncStatus={syncStatus} />}
+      </View>
+    </>
+  );
+  return (
+    <View style={props.isPlain ? styles.plainRow : styles.row}>
+      {props.isPlain ? (
+        <Touchable aria-label={label} onPress={() => props.onPress()} style={styles.card}>
+          {content}
+        </Touchable>
+      ) : (
+        <PressableCard label={label} onPress={props.onPress} style={styles.card}>
+          {content}
+        </PressableCard>
+      )}
+      {hasFailed && <RetryButton {...props} />}
+    </View>
+  );
+}
+
+function SyncState({ syncStatus }: { syncStatus: SyncStatus }): ReactElement {
   const { colors } = useTheme();
   const retryWidth = RETRY_TEXT_WIDTH * useFontScale();
-  const { label, icon } = SYNC_STATES[record.syncStatus];
-  const hasFailed = record.syncStatus === "failed";
+  const { label, icon } = SYNC_STATES[syncStatus];
+  const hasFailed = syncStatus === "failed";
   const color = hasFailed ? "error" : "textSecondary";
-
   return (
-    <View style={styles.row}>
-      <PressableCard label={`${props.label}, ${label}`} onPress={props.onPress} style={styles.card}>
-        {thumbnail && <View style={styles.thumbnail}>{thumbnail}</View>}
-        <View style={styles.body}>
-          {props.children}
-          <View style={styles.captionRow}>
-            {props.caption}
-            <View style={[styles.syncState, hasFailed && { paddingRight: retryWidth }]}>
-              <Icon name={icon} color={colors[color]} size={16} />
-              <AppText variant="caption" color={color}>
-                {label}
-              </AppText>
-            </View>
-          </View>
-        </View>
-      </PressableCard>
-      {hasFailed && <RetryButton {...props} />}
+    <View style={[styles.syncState, hasFailed && { paddingRight: retryWidth }]}>
+      <Icon name={icon} color={colors[color]} size={16} />
+      <AppText variant="caption" color={color}>
+        {label}
+      </AppText>
     </View>
   );
 }
@@ -75,16 +107,24 @@ function RetryButton({ kind, record, retryLabel }: RecordCardProps): ReactElemen
 
 const styles = StyleSheet.create({
   row: { marginBottom: 10 },
-  card: { flexDirection: "row", padding: 0 },
-  thumbnail: { padding: 10, paddingRight: 0 },
-  body: { flex: 1, justifyContent: "space-between", gap: SPACING.xs, padding: BODY_PADDING },
-  captionRow: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.xs },
+  plainRow: { marginTop: -SPACING.sm, marginBottom: 2 },
+  card: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: SPACING.md,
+    padding: CARD_PADDING,
+    paddingRight: END_PADDING,
+  },
+  body: { flex: 1, gap: 3 },
+  captionRow: { flexDirection: "row", flexWrap: "wrap", columnGap: SPACING.xs },
   syncState: { flexDirection: "row", alignItems: "center", gap: SPACING.xs, marginLeft: "auto" },
   retryButton: {
     position: "absolute",
     right: 0,
     bottom: 0,
+    justifyContent: "flex-end",
     minHeight: MIN_TARGET_SIZE,
-    padding: BODY_PADDING,
+    paddingHorizontal: END_PADDING,
+    paddingBottom: CARD_PADDING,
   },
 });

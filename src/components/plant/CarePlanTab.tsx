@@ -3,6 +3,7 @@ import { FlashList, type ListRenderItem } from "@shopify/flash-list";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { CareNoteRow } from "@/components/journal/CareNoteRow";
 import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
 import { ErrorCard } from "@/components/ui/ErrorCard";
@@ -11,11 +12,11 @@ import { ListGroup, ListRow } from "@/components/ui/ListRow";
 import { Skeleton } from "@/components/ui/Skeleton";
 import { GUTTER, SPACING } from "@/constants/layout";
 import { DISCLAIMER } from "@/domain/carePlan";
+import { isPastPlant } from "@/domain/pastPlants";
 import type { CareNote, GardenPlant } from "@/domain/records";
 import { useCareNotes } from "@/hooks/journal/careNoteQueries";
 import type { ScrollHandler } from "@/hooks/journal/useCollapsibleHeader";
 
-import { CareNoteRow } from "./CareNoteRow";
 import { GuidanceCard, NoGuidanceCard } from "./GuidanceCard";
 import { SymptomSection } from "./SymptomSection";
 
@@ -32,7 +33,11 @@ export function CarePlanTab({ plant, onScroll }: CarePlanTabProps): ReactElement
 
   const listHeader = (
     <View style={styles.header}>
-      {plant.latestCheck ? <GuidanceCard check={plant.latestCheck} /> : <NoGuidanceCard />}
+      {plant.latestCheck ? (
+        <GuidanceCard check={plant.latestCheck} hasNextCheck={!isPastPlant(plant)} />
+      ) : (
+        <NoGuidanceCard />
+      )}
       <Footnote text={DISCLAIMER} />
       {plant.latestCheck && <SymptomSection check={plant.latestCheck} />}
       <View style={styles.notesHeading}>

@@ -17,7 +17,13 @@ import { preventLineBreaks } from "@/domain/text";
 import { NextCheckBanner } from "./NextCheckBanner";
 import { NumberedSteps } from "./NumberedSteps";
 
-export function GuidanceCard({ check }: { check: LatestCheck }): ReactElement {
+interface GuidanceCardProps {
+  check: LatestCheck;
+  /** False for a past plant, which is never due. */
+  hasNextCheck: boolean;
+}
+
+export function GuidanceCard({ check, hasNextCheck }: GuidanceCardProps): ReactElement {
   const today = useToday();
   const advice = formatSingleLeafAdvice(getLeafSeverities(check));
   const { title, steps } = CARE_GUIDANCE[check.status];
@@ -33,7 +39,7 @@ export function GuidanceCard({ check }: { check: LatestCheck }): ReactElement {
       </View>
       <NumberedSteps steps={steps} severity={check.status} />
       {advice !== null && <SingleLeafAdvice text={advice} />}
-      <NextCheckBanner check={check} />
+      {hasNextCheck && <NextCheckBanner check={check} />}
     </Card>
   );
 }

@@ -3,18 +3,22 @@ import { StyleSheet, View } from "react-native";
 
 import { MIN_TARGET_SIZE, RADII, SPACING } from "@/constants/layout";
 import type { Theme } from "@/constants/theme";
-import { useThemedStyles } from "@/contexts/ThemeContext";
+import { useTheme, useThemedStyles } from "@/contexts/ThemeContext";
 
 import { AppText } from "./AppText";
+import { Icon, type IconName } from "./Icon";
 import { Touchable } from "./Touchable";
 
 interface ChipProps {
   label: string;
+  icon?: IconName;
   isSelected: boolean;
   onPress: () => void;
 }
 
-export function Chip({ label, isSelected, onPress }: ChipProps): ReactElement {
+export function Chip({ label, icon, isSelected, onPress }: ChipProps): ReactElement {
+  const { colors } = useTheme();
+  const color = isSelected ? "onPrimary" : "text";
   const styles = useThemedStyles(createStyles);
   return (
     <Touchable
@@ -25,7 +29,8 @@ export function Chip({ label, isSelected, onPress }: ChipProps): ReactElement {
       style={styles.target}
     >
       <View style={[styles.chip, isSelected && styles.selectedChip]}>
-        <AppText variant="label" color={isSelected ? "onPrimary" : "text"} numberOfLines={1}>
+        {icon && <Icon name={icon} color={colors[color]} size={16} />}
+        <AppText variant="label" color={color} numberOfLines={1}>
           {label}
         </AppText>
       </View>
@@ -37,6 +42,9 @@ const createStyles = ({ colors }: Theme) =>
   StyleSheet.create({
     target: { minHeight: MIN_TARGET_SIZE, maxWidth: 240, justifyContent: "center" },
     chip: {
+      flexDirection: "row",
+      alignItems: "center",
+      gap: 6,
       paddingHorizontal: SPACING.lg,
       paddingVertical: SPACING.sm,
       borderRadius: RADII.pill,

@@ -1,10 +1,13 @@
 import { useQuery, type UseQueryResult } from "@tanstack/react-query";
 
 import { useServices } from "@/contexts/ServicesContext";
+import { pickCareNoteChanges, type CareNoteValues } from "@/domain/careNotes";
 import type { CareNote } from "@/domain/records";
+import { formatCount } from "@/domain/text";
 
 import { CARE_NOTES_KEY, usePublishChange } from "../app/journalQueries";
 import { useExclusiveMutation, type ExclusiveMutation } from "../app/useExclusiveMutation";
+import { showSuccessToast } from "../ui/toast";
 
 export function useCareNotes(plantId: string): UseQueryResult<CareNote[]> {
   const { careNotes } = useServices();
@@ -14,21 +17,29 @@ export function useCareNotes(plantId: string): UseQueryResult<CareNote[]> {
   });
 }
 
-/** Updates the note with `careNoteId`, or creates one if it is undefined. */
+/** Saves the changes to `careNote`. If it is undefined, creates a note for each of `plantIds`. */
 export function useSaveCareNote(
-  plantId: string,
-  careNoteId: string | undefined,
-  initialText: string,
-): ExclusiveMutation<{ text: string }> {
+  careNote: CareNote | undefined,
+  plantIds: readonly string[],
+): ExclusiveMutation<CareNoteValues> {
   const { careNotes } = useServices();
   const publishChange = usePublishChange();
   return useExclusiveMutation({
     mutationKey: ["saveCareNote"],
-    mutationFn: async ({ text }) => {
-      if (careNoteId === undefined) await careNotes.createCareNote(plantId, text);
-      else await careNotes.updateCareNote(careNoteId, text, initialText);
+    mutationFn: async (values) => {
+      if (careNote === undefined) {
+        await careNotes.createCareNotes(plantIds, values);
+      } else {
+        const changes = pickCareNoteChanges(careNote, values);
+        await careNotes.updateCareNote(careNote.id, changes, careNote.text);
+      }
     },
-    onSuccess: () => publishChange("careNotes"),
+    onSuccess: () => {
+      publishChange("careNotes");
+      if (plantIds.length > 1) {
+        showSuccessToast(`Note added to ${formatCount(plantIds.length, "plant")}`);
+      }
+    },
     meta: { failureMessage: "Couldn't save the note." },
   });
 }

@@ -1,39 +1,10 @@
-import {
-  useInfiniteQuery,
-  useQuery,
-  useQueryClient,
-  type InfiniteData,
-  type UseInfiniteQueryResult,
-  type UseQueryResult,
-} from "@tanstack/react-query";
+import { useQuery, useQueryClient, type UseQueryResult } from "@tanstack/react-query";
 
 import { useServices } from "@/contexts/ServicesContext";
 import type { Check, CheckWithPhotos } from "@/domain/records";
-import type { CheckPage } from "@/services/database/checkRepository";
 
-import { CHECKS_KEY, DRAFTS_KEY, usePublishChange } from "../app/journalQueries";
+import { CHECKS_KEY, DRAFTS_KEY, JOURNAL_PAGES_KEY, usePublishChange } from "../app/journalQueries";
 import { useExclusiveMutation, type ExclusiveMutation } from "../app/useExclusiveMutation";
-
-function getPagesKey(plantId: string): string[] {
-  return [...CHECKS_KEY, "pages", plantId];
-}
-
-function flattenPages({ pages }: InfiniteData<CheckPage>): CheckWithPhotos[] {
-  return pages.flatMap((page) => page.checks);
-}
-
-/** Newest first. A refetch keeps the identity of each unchanged check, so its row is not redrawn. */
-export function usePagedChecks(plantId: string): UseInfiniteQueryResult<CheckWithPhotos[]> {
-  const { checks } = useServices();
-  return useInfiniteQuery({
-    queryKey: getPagesKey(plantId),
-    queryFn: ({ pageParam }: { pageParam: CheckPage["nextCursor"] }) =>
-      checks.listChecks(plantId, pageParam),
-    initialPageParam: null,
-    getNextPageParam: (page) => page.nextCursor,
-    select: flattenPages,
-  });
-}
 
 export interface CheckDetail {
   check: CheckWithPhotos;
@@ -75,7 +46,7 @@ export function usePublishNewCheck(): (plantId: string) => void {
   const publishChange = usePublishChange();
   return (plantId) => {
     publishChange("checks");
-    void queryClient.resetQueries({ queryKey: getPagesKey(plantId) });
+    void queryClient.resetQueries({ queryKey: [...JOURNAL_PAGES_KEY, plantId] });
     void queryClient.resetQueries({ queryKey: DRAFTS_KEY });
   };
 }

@@ -1,11 +1,17 @@
 import { useNavigation } from "@react-navigation/native";
-import { useForm, useWatch, type DefaultValues, type UseFormReturn } from "react-hook-form";
+import {
+  useForm,
+  useWatch,
+  type DefaultValues,
+  type FieldValues,
+  type UseFormReturn,
+} from "react-hook-form";
 import { shallow } from "zustand/shallow";
 
 import { useDiscardGuard } from "./useDiscardGuard";
 import type { ExclusiveMutation } from "../app/useExclusiveMutation";
 
-export interface EditForm<Values extends Record<string, string>> {
+export interface EditForm<Values extends FieldValues> {
   form: UseFormReturn<Values>;
   isSaving: boolean;
   /** Validates the fields, saves them and closes the form. */
@@ -19,7 +25,7 @@ export interface EditForm<Values extends Record<string, string>> {
  * The state of a screen that edits one record and asks before it drops unsaved text.
  * `leaveScreen` replaces going back after a save.
  */
-export function useEditForm<Values extends Record<string, string>>(
+export function useEditForm<Values extends FieldValues>(
   defaultValues: DefaultValues<Values>,
   saveMutation: ExclusiveMutation<Values>,
   leaveScreen?: () => void,

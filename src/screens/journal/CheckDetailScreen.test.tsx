@@ -88,7 +88,10 @@ test("a deleted check leaves the journal", async () => {
   await pressControl("Delete check");
   await pressControl("Delete");
 
-  expect(await screen.findByText("First check")).toBeOnTheScreen();
+  await screen.findByRole("tab", { name: "Journal" });
+  await waitFor(() =>
+    expect(screen.getAllByRole("button", { name: /confidence/ })).toHaveLength(1),
+  );
   expect(screen.queryByRole("button", { name: /^Today, / })).not.toBeOnTheScreen();
 });
 

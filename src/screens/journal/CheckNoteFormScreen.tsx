@@ -1,7 +1,8 @@
 import { useState, type ReactElement } from "react";
+import { StyleSheet } from "react-native";
 
-import { PlantCaption } from "@/components/check/PlantCaption";
 import { NoteForm } from "@/components/journal/NoteForm";
+import { FormTextField } from "@/components/ui/FormTextField";
 import { checkNoteSchema, MAX_LENGTHS } from "@/domain/validation";
 import { usePlant } from "@/hooks/garden/plantQueries";
 import { useCheckDetail, useSaveCheckNote } from "@/hooks/journal/checkQueries";
@@ -14,18 +15,30 @@ export function CheckNoteFormScreen({ route }: RootScreenProps<"CheckNoteForm">)
   const check = useCheckDetail(checkId).data?.check;
   const plant = usePlant(check?.plantId).data;
   const [initialText] = useState(check?.note ?? "");
-  const editForm = useEditForm({ text: initialText }, useSaveCheckNote(checkId, initialText));
+  const saveMutation = useSaveCheckNote(checkId, initialText);
+  const { form, isSaving, submitForm } = useEditForm({ text: initialText }, saveMutation);
 
   return (
     <NoteForm
-      editForm={editForm}
-      schema={checkNoteSchema}
       title="Edit note"
-      subtitle={plant ? <PlantCaption plant={plant} /> : undefined}
-      label="Field note"
-      placeholder="What did you notice?"
-      characterLimit={MAX_LENGTHS.checkNote}
+      plant={plant}
       deletedNoun={check ? undefined : "check"}
-    />
+      isSaving={isSaving}
+      onSave={submitForm}
+    >
+      <FormTextField
+        control={form.control}
+        name="text"
+        schema={checkNoteSchema}
+        label="Field note"
+        placeholder="What did you notice?"
+        characterLimit={MAX_LENGTHS.checkNote}
+        multiline
+        autoFocus
+        style={styles.input}
+      />
+    </NoteForm>
   );
 }
+
+const styles = StyleSheet.create({ input: { minHeight: 160 } });

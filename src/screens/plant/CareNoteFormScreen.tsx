@@ -1,45 +1,77 @@
-import { useState, type ReactElement } from "react";
+import type { ReactElement } from "react";
+import { useController } from "react-hook-form";
+import { StyleSheet, View } from "react-native";
 
-import { PlantCaption } from "@/components/check/PlantCaption";
+import { CareKindPicker } from "@/components/journal/CareKindPicker";
+import { DayPicker } from "@/components/journal/DayPicker";
 import { NoteForm } from "@/components/journal/NoteForm";
+import { SwitchRow } from "@/components/settings/SwitchRow";
 import { Button } from "@/components/ui/Button";
-import { careNoteSchema, MAX_LENGTHS } from "@/domain/validation";
-import { usePlant } from "@/hooks/garden/plantQueries";
-import { useCareNotes, useSaveCareNote } from "@/hooks/journal/careNoteQueries";
-import { useDeleteRecord } from "@/hooks/journal/useDeleteRecord";
-import { useEditForm } from "@/hooks/ui/useEditForm";
+import { FormTextField } from "@/components/ui/FormTextField";
+import { ListGroup } from "@/components/ui/ListRow";
+import { SPACING } from "@/constants/layout";
+import { formatCount } from "@/domain/text";
+import { MAX_LENGTHS } from "@/domain/validation";
+import { useCareNoteForm } from "@/hooks/journal/useCareNoteForm";
 import type { RootScreenProps } from "@/navigation/paramLists";
 
-/** Opens from the care plan, which has loaded the notes. */
 export function CareNoteFormScreen({ route }: RootScreenProps<"CareNoteForm">): ReactElement {
-  const { plantId, careNoteId } = route.params;
-  const plant = usePlant(plantId).data;
-  // If sync deletes the note during editing, the text is saved as a new note.
-  const careNote = useCareNotes(plantId).data?.find(({ id }) => id === careNoteId);
-  const [initialText] = useState(careNote?.text ?? "");
-  const saveMutation = useSaveCareNote(plantId, careNote?.id, initialText);
-  const editForm = useEditForm({ text: initialText }, saveMutation);
-  const deleteCareNote = useDeleteRecord("careNote", editForm.closeForm);
+  const { plantId, careNote } = route.params;
+  const { form, plant, textSchema, addToAll, isSaving, submitForm, deleteCareNote } =
+    useCareNoteForm(plantId, careNote);
+  const { control } = form;
+  const { value: kind, onChange: setKind } = useController({ control, name: "kind" }).field;
+  const { value: day, onChange: setDay } = useController({ control, name: "day" }).field;
 
   return (
     <NoteForm
-      editForm={editForm}
-      schema={careNoteSchema}
-      title={careNoteId === undefined ? "New note" : "Edit note"}
-      subtitle={plant ? <PlantCaption plant={plant} /> : undefined}
-      label="Care note"
-      placeholder="Watered, fed, moved, pruned…"
-      characterLimit={MAX_LENGTHS.careNote}
+      title={careNote ? "Edit note" : "New note"}
+      plant={plant}
       deletedNoun={plant === null ? "plant" : undefined}
+      isSaving={isSaving}
+      onSave={submitForm}
     >
-      {careNote && (
+      <View style={styles.fields}>
+        <CareKindPicker value={kind} onChange={setKind} />
+        <FormTextField
+          control={control}
+          name="text"
+          schema={textSchema}
+          label="Note"
+          isOptional={kind !== null}
+          placeholder="What you used, and how much"
+          characterLimit={MAX_LENGTHS.careNote}
+          multiline
+          style={styles.input}
+        />
+        <DayPicker value={day} onChange={setDay} />
+      </View>
+      {addToAll && (
+        <ListGroup>
+          <SwitchRow
+            icon="albums-outline"
+            title={`Add to all of ${addToAll.locationLabel}`}
+            subtitle={formatCount(addToAll.plantCount, "plant")}
+            isOn={addToAll.isOn}
+            onChange={addToAll.setIsOn}
+          />
+        </ListGroup>
+      )}
+      {deleteCareNote && (
         <Button
           label="Delete note"
           icon="trash-outline"
           variant="dangerText"
-          onPress={() => deleteCareNote(careNote.id)}
+          onPress={deleteCareNote}
+          style={styles.deleteButton}
         />
       )}
     </NoteForm>
   );
 }
+
+const styles = StyleSheet.create({
+  fields: { gap: SPACING.lg },
+  input: { minHeight: 120 },
+  deleteButton: { marginTop: "auto" },
+});

@@ -2,11 +2,9 @@ import { act, screen, waitFor } from "@testing-library/react-native";
 import { subDays } from "date-fns/subDays";
 
 import { DISCLAIMER } from "@/domain/carePlan";
-import * as journal from "@/domain/journal";
 import { Severity } from "@/domain/severity";
-import * as checkSelection from "@/services/database/checkSelection";
 import { createCareNote, createCheck, createPlant } from "@test/factories";
-import { createFakePlatform } from "@test/fakes/fakePlatform";
+import { createFakeDateTimePicker, createFakePlatform } from "@test/fakes/fakePlatform";
 import { enterText, pressControl, renderApp } from "@test/renderApp";
 import { createTestClock } from "@test/sync/testClock";
 import { respondWith } from "@test/sync/testNetwork";
@@ -30,8 +28,6 @@ beforeEach(async () => {
   );
   plantId = await createPlant(phone);
 });
-
-afterEach(() => jest.restoreAllMocks());
 
 function createPastCheck(daysAgo: number, severity: Severity = Healthy) {
   return createCheck(phone, plantId, {
@@ -58,6 +54,11 @@ async function openCarePlan() {
   await waitUntilLoaded();
 }
 
+async function openNewNote() {
+  await openCarePlan();
+  await pressControl("Add note");
+}
+
 function goOnline() {
   act(() => phone.platform.isOnline.setValue(true));
 }
@@ -80,27 +81,67 @@ describe("journal", () => {
     ).toBeOnTheScreen();
   });
 
-  test("the trend compares the two latest checks", async () => {
-    await createPastCheck(5, Treat);
-    await createPastCheck(1);
+  test("a row shows its symptoms and the first line of its note", async () => {
+    await createCheck(phone, plantId, {
+      symptoms: ["spots"],
+      note: "New growth is clean\nDoor side",
+    });
     await openPlant();
 
-    expect(screen.getByText("Now Healthy, was Treat")).toBeOnTheScreen();
+    expect(screen.getByText("Spots · New growth is clean")).toBeOnTheScreen();
   });
 
-  test("syncing one row re-renders no other", async () => {
-    await createPastCheck(3);
+  test("one check has no chart", async () => {
     await createPastCheck(1);
-    await phone.runSync();
-    const pendingCheckId = await createPastCheck(2);
     await openPlant();
-    // Each render of a row calls this function once.
-    const renderSpy = jest.spyOn(journal, "findWorstLeafPhoto");
+
+    expect(screen.queryByText("Leaf by leaf")).not.toBeOnTheScreen();
+  });
+
+  describe("of a plant that went from three Treat leaves to one after a spray", () => {
+    beforeEach(async () => {
+      const checkedAt = subDays(Date.now(), 1).getTime();
+      await createCheck(phone, plantId, { leaves: [Treat, Treat, Treat], checkedAt });
+      await createCareNote(phone, plantId, "Sprayed", { kind: "treatment", day: checkedAt });
+      await createPastCheck(0, Treat);
+      await openPlant();
+    });
+
+    test("says that two leaves are better", () => {
+      expect(screen.getByText("Still Treat, 2 leaves better")).toBeOnTheScreen();
+    });
+
+    test("compares the check before the treatment with the latest", () => {
+      expect(
+        screen.getByText("Since treatment yesterday: 3 affected leaves, now 1"),
+      ).toBeOnTheScreen();
+    });
+
+    test("reads the chart to a screen reader", () => {
+      expect(screen.getByRole("img", { name: /^Checked yesterday: low Treat/ })).toBeOnTheScreen();
+    });
+
+    test("lists the note between the checks", () => {
+      expect(screen.getAllByRole("button", { name: /confidence|^Edit note/ })).toEqual([
+        screen.getByRole("button", { name: /^Today/ }),
+        screen.getByRole("button", { name: /^Edit note: Treated, Sprayed, yesterday/ }),
+        screen.getByRole("button", { name: /^Yesterday/ }),
+      ]);
+    });
+  });
+
+  test("syncing one row renders no other again", async () => {
+    await createPastCheck(3);
+    await phone.runSync();
+    await createPastCheck(1, Treat);
+    await openPlant();
+    const syncedRowProps = screen.getByText("High confidence").props;
 
     goOnline();
-    await waitFor(() => expect(screen.getAllByText("Synced")).toHaveLength(3));
+    await waitFor(() => expect(screen.getAllByText("Synced")).toHaveLength(2));
 
-    expect(renderSpy.mock.calls.map(([check]) => check.id)).toEqual([pendingCheckId]);
+    // Each render creates new props.
+    expect(screen.getByText("High confidence").props).toBe(syncedRowProps);
   });
 
   test("Retry re-queues a failed check", async () => {
@@ -116,12 +157,12 @@ describe("journal", () => {
   test("a failed refresh is reported above the rows that were loaded", async () => {
     await createPastCheck(1);
     await openPlant();
-    jest
-      .spyOn(checkSelection, "selectChecksWithPhotos")
-      .mockRejectedValue(new Error("SQLITE_IOERR"));
+    await phone.database.write((session) =>
+      session.run("UPDATE checks SET symptoms = 'not JSON', sync_status = 'synced'"),
+    );
     goOnline();
 
-    expect(await screen.findByText("Couldn't refresh your checks")).toBeOnTheScreen();
+    expect(await screen.findByText("Couldn't refresh the journal")).toBeOnTheScreen();
     expect(screen.getByRole("button", { name: /^Yesterday/ })).toBeOnTheScreen();
   });
 
@@ -158,10 +199,23 @@ describe("care plan", () => {
     expect(screen.getByText("3 days overdue")).toBeOnTheScreen();
   });
 
+  test("a past plant has no next check", async () => {
+    await createPastCheck(5, Treat);
+    await phone.plants.updatePlant(plantId, { archiveReason: "died" });
+    await renderApp(phone);
+    await pressControl(/^Past plants/, "radio");
+    await pressControl(/^Basil/);
+    await pressControl("Care plan", "tab");
+    await screen.findByText(/^From your check/);
+
+    expect(screen.queryByText(/overdue/)).not.toBeOnTheScreen();
+  });
+});
+
+describe("care notes", () => {
   test("a note can be added before the first check", async () => {
-    await openCarePlan();
-    await pressControl("Add note");
-    await enterText("Care note", "  Repotted ");
+    await openNewNote();
+    await enterText("Note", "  Repotted ");
     await pressControl("Save");
 
     expect(
@@ -170,18 +224,17 @@ describe("care plan", () => {
   });
 
   test("a note of only spaces is refused", async () => {
-    await openCarePlan();
-    await pressControl("Add note");
-    await enterText("Care note", "   ");
+    await openNewNote();
+    await enterText("Note", "   ");
 
-    expect(await screen.findByText("Write something first.")).toBeOnTheScreen();
+    expect(await screen.findByText("Write a note, or choose what you did.")).toBeOnTheScreen();
   });
 
   test("an edit replaces the note's text", async () => {
     await createCareNote(phone, plantId, "Fed");
     await openCarePlan();
     await pressControl(/^Edit note: Fed/);
-    await enterText("Care note", "Fed twice");
+    await enterText("Note", "Fed twice");
     await pressControl("Save");
 
     expect(await screen.findByText("Fed twice")).toBeOnTheScreen();
@@ -199,9 +252,8 @@ describe("care plan", () => {
   });
 
   test("typed text survives a stray tap on Close", async () => {
-    await openCarePlan();
-    await pressControl("Add note");
-    await enterText("Care note", "Half a thought");
+    await openNewNote();
+    await enterText("Note", "Half a thought");
     await pressControl("Close");
     await pressControl("Keep editing");
 
@@ -215,12 +267,14 @@ describe("care plan", () => {
     await secondPhone.runSync();
     await openCarePlan();
     await pressControl(/^Edit note: Fed/);
-    await enterText("Care note", "Fed twice");
+    await enterText("Note", "Fed twice");
     goOnline();
     await waitFor(() => expect(screen.queryByText("Delete note")).not.toBeOnTheScreen());
     await pressControl("Save");
 
-    expect(await screen.findByRole("button", { name: /Fed twice.*Synced$/ })).toBeOnTheScreen();
+    expect(
+      await screen.findByRole("button", { name: "Edit note: Fed twice, today" }),
+    ).toBeOnTheScreen();
   });
 
   test("Retry re-queues a failed note", async () => {
@@ -231,5 +285,46 @@ describe("care plan", () => {
     await pressControl(/^Retry syncing the note/);
 
     expect(await screen.findByText("Pending")).toBeOnTheScreen();
+  });
+
+  test("a kind needs no text", async () => {
+    await openNewNote();
+    await pressControl("Save");
+    await screen.findByText("Write a note, or choose what you did.");
+    await pressControl("Watered", "radio");
+    await waitFor(() => expect(screen.queryByRole("alert")).not.toBeOnTheScreen());
+    await pressControl("Save");
+
+    expect(await screen.findByText("Watered · Today")).toBeOnTheScreen();
+  });
+
+  test("the day from the date picker is stored and shown", async () => {
+    phone.platform.dateTimePicker = createFakeDateTimePicker(Date.parse("2020-06-12T23:30"));
+    await openNewNote();
+    await pressControl("Pruned", "radio");
+    await pressControl("Earlier", "radio");
+    await screen.findByRole("radio", { name: "Jun 12, 2020", checked: true });
+    await pressControl("Save");
+
+    expect(await screen.findByText("Pruned · Jun 12, 2020")).toBeOnTheScreen();
+  });
+
+  test("Add to all writes a note for each plant that grows there", async () => {
+    await phone.plants.updatePlant(plantId, { locationLabel: "Bed 1" });
+    await createPlant(phone, { name: "Kale", locationLabel: "Bed 1" });
+    await createPlant(phone, { name: "Leek", locationLabel: "Bed 2" });
+    await openNewNote();
+    await pressControl("Fed", "radio");
+    await pressControl("Add to all of Bed 1, 2 plants", "switch");
+    await pressControl("Save");
+
+    await screen.findByText("Note added to 2 plants");
+    expect(await phone.plants.listGardenPlants()).toEqual(
+      expect.arrayContaining([
+        expect.objectContaining({ name: "Basil", latestNote: "Fed" }),
+        expect.objectContaining({ name: "Kale", latestNote: "Fed" }),
+        expect.objectContaining({ name: "Leek", latestNote: null }),
+      ]),
+    );
   });
 });

@@ -261,7 +261,7 @@ test("an open plant form saves only the field that the user changed", async () =
 
 test("a conflict note says where it came from", async () => {
   const noteId = await createCareNote(phone, plantId, "Sprayed");
-  await phone.careNotes.updateCareNote(noteId, "Sprayed with soap", "An earlier text");
+  await phone.careNotes.updateCareNote(noteId, { text: "Sprayed with soap" }, "An earlier text");
   await renderApp(phone);
 
   await pressControl(/^Basil/);

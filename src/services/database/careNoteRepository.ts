@@ -1,58 +1,99 @@
-import { desc, eq } from "drizzle-orm";
+import { and, eq, isNull, lt, max } from "drizzle-orm";
 
-import type { CareNote } from "@/domain/records";
+import { getMidday, resolveCareNoteText, type CareNoteValues } from "@/domain/careNotes";
+import { countCalendarDays, getStartOfDay } from "@/domain/localTime";
+import type { CareNote, Timestamp } from "@/domain/records";
 import { careNoteSchema } from "@/domain/validation";
 
+import { selectCareNotes } from "./careNoteSelection";
 import { keepUnseenText } from "./conflictNotes";
+import type { Session } from "./database";
 import type { RepositoryContext } from "./repositoryContext";
-import { careNotes, plants } from "./schema";
+import { careNotes, checks, plants } from "./schema";
 import {
   getEditValues,
   getTombstoneValues,
-  matchLivePlant,
   matchLiveRow,
+  MissingRowError,
   requireLiveRow,
-  selectSyncStatus,
 } from "./syncedRows";
 
 export interface CareNoteRepository {
-  /** Returns the new note's id. */
-  createCareNote: (plantId: string, text: string) => Promise<string>;
-  /** A stored text other than `initialText`, which the user edited, is kept as a conflict note. */
-  updateCareNote: (id: string, text: string, initialText?: string) => Promise<void>;
+  /** Writes one note for each plant, in one transaction. Returns the notes' ids. */
+  createCareNotes: (plantIds: readonly string[], values: CareNoteValues) => Promise<string[]>;
+  /**
+   * Writes the fields in `changes` only, so that the others keep what sync stored meanwhile. A
+   * stored text other than `initialText`, which the user edited, is kept as a conflict note.
+   */
+  updateCareNote: (
+    id: string,
+    changes: Partial<CareNoteValues>,
+    initialText?: string,
+  ) => Promise<void>;
   deleteCareNote: (id: string) => Promise<void>;
   /** Newest first. Without `plantId`, the notes of every plant. */
   listCareNotes: (plantId?: string) => Promise<CareNote[]>;
 }
 
+/**
+ * A note for today gets `time`. One for an earlier `day` gets midday, or follows the plant's last
+ * check of that day if it is later, because care answers what a check found.
+ */
+async function resolvePerformedAt(
+  session: Session,
+  plantId: string,
+  day: Timestamp,
+  time: Timestamp,
+): Promise<Timestamp> {
+  if (countCalendarDays(day, time) <= 0) return time;
+  const endOfDay = getStartOfDay(day, 1) - 1;
+  const [lastCheck] = await session
+    .select({ checkedAt: max(checks.checkedAt) })
+    .from(checks)
+    .where(
+      and(eq(checks.plantId, plantId), isNull(checks.deletedAt), lt(checks.checkedAt, endOfDay)),
+    );
+  return Math.max(getMidday(day), (lastCheck?.checkedAt ?? 0) + 1);
+}
+
 export function createCareNoteRepository(context: RepositoryContext): CareNoteRepository {
   const { database, clock, createId } = context;
   return {
-    createCareNote: (plantId, text) =>
+    createCareNotes: (plantIds, values) =>
       database.write(async (session) => {
-        await requireLiveRow(session, plants, plantId);
-        const id = createId();
+        const text = careNoteSchema.validateSync(resolveCareNoteText(values));
         const time = clock.getTime();
-        await session.insert(careNotes).values({
-          id,
-          plantId,
-          text: careNoteSchema.validateSync(text),
-          performedAt: time,
-          createdAt: time,
-          updatedAt: time,
-        });
-        return id;
+        const fields = { text, kind: values.kind, createdAt: time, updatedAt: time };
+        const ids: string[] = [];
+        for (const plantId of plantIds) {
+          await requireLiveRow(session, plants, plantId);
+          const id = createId();
+          const performedAt = await resolvePerformedAt(session, plantId, values.day, time);
+          await session.insert(careNotes).values({ id, plantId, performedAt, ...fields });
+          ids.push(id);
+        }
+        return ids;
       }),
 
-    updateCareNote: (id, input, initialText) =>
+    updateCareNote: (id, changes, initialText) =>
       database.write(async (session) => {
-        await requireLiveRow(session, careNotes, id);
-        const text = careNoteSchema.validateSync(input);
-        if (text === initialText) return;
+        const [careNote] = await session
+          .select()
+          .from(careNotes)
+          .where(matchLiveRow(careNotes, id));
+        if (!careNote) throw new MissingRowError(id);
+        if (Object.keys(changes).length === 0) return;
+
+        const time = clock.getTime();
+        const text = careNoteSchema.validateSync(changes.text ?? careNote.text);
+        const performedAt =
+          changes.day === undefined
+            ? careNote.performedAt
+            : await resolvePerformedAt(session, careNote.plantId, changes.day, time);
         await keepUnseenText(context, session, careNotes, { id, text, initialText });
         await session
           .update(careNotes)
-          .set({ text, ...getEditValues(careNotes, clock.getTime()) })
+          .set({ text, kind: changes.kind, performedAt, ...getEditValues(careNotes, time) })
           .where(eq(careNotes.id, id));
       }),
 
@@ -65,22 +106,6 @@ export function createCareNoteRepository(context: RepositoryContext): CareNoteRe
       }),
 
     listCareNotes: (plantId) =>
-      database.read((session) =>
-        session
-          .select({
-            id: careNotes.id,
-            plantId: careNotes.plantId,
-            text: careNotes.text,
-            kind: careNotes.kind,
-            performedAt: careNotes.performedAt,
-            createdAt: careNotes.createdAt,
-            updatedAt: careNotes.updatedAt,
-            syncStatus: selectSyncStatus(careNotes),
-          })
-          .from(careNotes)
-          .innerJoin(plants, matchLivePlant(careNotes))
-          .where(plantId === undefined ? undefined : eq(careNotes.plantId, plantId))
-          .orderBy(desc(careNotes.performedAt), desc(careNotes.id)),
-      ),
+      database.read((session) => selectCareNotes(session, { plantId }, clock.getTime())),
   };
 }

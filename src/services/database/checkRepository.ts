@@ -2,17 +2,13 @@ import { eq } from "drizzle-orm";
 
 import { calculateConfidence, calculateStatus, type LeafSeverities } from "@/domain/checkResult";
 import { encodeGeohash, type Coordinates } from "@/domain/geohash";
+import type { JournalPosition } from "@/domain/journal";
 import type { Check, CheckWithPhotos, LeafPhoto, Timestamp } from "@/domain/records";
 import { createSignal } from "@/domain/signal";
 import type { Symptom } from "@/domain/symptoms";
 import { checkNoteSchema } from "@/domain/validation";
 
-import {
-  selectChecks,
-  selectChecksWithPhotos,
-  type CheckCursor,
-  type CheckFilter,
-} from "./checkSelection";
+import { selectChecks, selectChecksWithPhotos, type CheckFilter } from "./checkSelection";
 import { keepUnseenText } from "./conflictNotes";
 import type { Session } from "./database";
 import { deleteChecks } from "./deletion";
@@ -37,7 +33,7 @@ export interface NewCheck {
 export interface CheckPage {
   checks: CheckWithPhotos[];
   /** Null on the last page. */
-  nextCursor: CheckCursor | null;
+  nextCursor: JournalPosition | null;
 }
 
 export interface CheckRepository {
@@ -47,9 +43,15 @@ export interface CheckRepository {
   updateCheckNote: (id: string, note: string, initialText?: string) => Promise<void>;
   deleteCheck: (id: string) => Promise<void>;
   getCheck: (id: string) => Promise<CheckWithPhotos | null>;
-  getPreviousCheck: (check: CheckCursor & { plantId: string }) => Promise<CheckWithPhotos | null>;
+  getPreviousCheck: (
+    check: Pick<Check, "id" | "plantId" | "checkedAt">,
+  ) => Promise<CheckWithPhotos | null>;
   /** Newest first, and then those dated in the future. */
-  listChecks: (plantId: string, cursor?: CheckCursor | null, limit?: number) => Promise<CheckPage>;
+  listChecks: (
+    plantId: string,
+    cursor?: JournalPosition | null,
+    limit?: number,
+  ) => Promise<CheckPage>;
   /** In the same order, without photos. Without `plantId`, the checks of every plant. */
   listAllChecks: (plantId?: string) => Promise<Check[]>;
 }
@@ -152,7 +154,8 @@ export function createCheckRepository(context: RepositoryContext): CheckReposito
 
     getCheck: (id) => findCheck({ id }),
 
-    getPreviousCheck: (check) => findCheck({ plantId: check.plantId, cursor: check }),
+    getPreviousCheck: ({ id, plantId, checkedAt }) =>
+      findCheck({ plantId, cursor: { time: checkedAt, id } }),
 
     listChecks: (plantId, cursor = null, limit = PAGE_SIZE) =>
       database.read(async (session) => {
@@ -161,7 +164,7 @@ export function createCheckRepository(context: RepositoryContext): CheckReposito
         const lastCheck = rows.length > limit ? rows[limit - 1] : undefined;
         return {
           checks: rows.slice(0, limit),
-          nextCursor: lastCheck ? { checkedAt: lastCheck.checkedAt, id: lastCheck.id } : null,
+          nextCursor: lastCheck ? { time: lastCheck.checkedAt, id: lastCheck.id } : null,
         };
       }),
 

@@ -1,15 +1,12 @@
-import { and, desc, eq, gt, inArray, lte, sql, type SQL } from "drizzle-orm";
+import { and, eq, inArray } from "drizzle-orm";
 
-import { getMaxPlausibleTime, isDatedInFuture } from "@/domain/futureDates";
 import type { Check, CheckWithPhotos, Timestamp } from "@/domain/records";
 
 import type { Session } from "./database";
+import { selectInJournalOrder, type PageRange } from "./journalOrder";
 import { selectLeafPhotos } from "./leafPhotoRepository";
 import { checks, leafPhotos, plants } from "./schema";
 import { matchLivePlant, selectSyncStatus } from "./syncedRows";
-
-/** A position in a journal, which is ordered by `checkedAt` and then by `id`. */
-export type CheckCursor = Pick<Check, "checkedAt" | "id">;
 
 const CHECK_COLUMNS = {
   id: checks.id,
@@ -30,61 +27,36 @@ const CHECK_COLUMNS = {
   syncStatus: selectSyncStatus(checks),
 };
 
-export interface CheckFilter {
+export interface CheckFilter extends PageRange {
   id?: string;
   plantId?: string;
-  /** Selects the checks that follow this one. */
-  cursor?: CheckCursor | null;
-  limit?: number;
 }
 
-function selectNewestFirst(
+/** Returns the visible checks in journal order. */
+export function selectChecks(
   session: Session,
-  { id, plantId, cursor, limit }: CheckFilter & { limit: number },
-  timeRange: SQL,
-): Promise<Check[]> {
-  return session
-    .select(CHECK_COLUMNS)
-    .from(checks)
-    .innerJoin(plants, matchLivePlant(checks))
-    .where(
-      and(
-        id === undefined ? undefined : eq(checks.id, id),
-        plantId === undefined ? undefined : eq(checks.plantId, plantId),
-        cursor
-          ? sql`(${checks.checkedAt}, ${checks.id}) < (${cursor.checkedAt}, ${cursor.id})`
-          : undefined,
-        timeRange,
-      ),
-    )
-    .orderBy(desc(checks.checkedAt), desc(checks.id))
-    .limit(limit);
-}
-
-/**
- * Returns the visible checks, newest first. Those dated after `time` come last, because their date
- * is wrong. Two queries, so that each reads the index in order.
- */
-export async function selectChecks(
-  session: Session,
-  filter: CheckFilter,
+  { id, plantId, ...pageRange }: CheckFilter,
   time: Timestamp,
 ): Promise<Check[]> {
-  const { cursor, limit = Number.MAX_SAFE_INTEGER } = filter;
-  const maxTime = getMaxPlausibleTime(time);
-  const isFuture = gt(checks.checkedAt, maxTime);
-  if (cursor && isDatedInFuture(cursor, time)) {
-    return selectNewestFirst(session, { ...filter, limit }, isFuture);
-  }
-
-  const pastChecks = await selectNewestFirst(
-    session,
-    { ...filter, limit },
-    lte(checks.checkedAt, maxTime),
+  return selectInJournalOrder(
+    { time: checks.checkedAt, id: checks.id },
+    pageRange,
+    time,
+    (range, order, rowCount) =>
+      session
+        .select(CHECK_COLUMNS)
+        .from(checks)
+        .innerJoin(plants, matchLivePlant(checks))
+        .where(
+          and(
+            id === undefined ? undefined : eq(checks.id, id),
+            plantId === undefined ? undefined : eq(checks.plantId, plantId),
+            range,
+          ),
+        )
+        .orderBy(...order)
+        .limit(rowCount),
   );
-  if (pastChecks.length === limit) return pastChecks;
-  const futureFilter = { ...filter, cursor: null, limit: limit - pastChecks.length };
-  return [...pastChecks, ...(await selectNewestFirst(session, futureFilter, isFuture))];
 }
 
 export async function selectChecksWithPhotos(

@@ -1,4 +1,5 @@
 import type { LeafIndex } from "@/domain/checkResult";
+import type { LeafHistory } from "@/domain/leafHistory";
 import type { CareNote, Check, CheckWithPhotos, Plant, Timestamp } from "@/domain/records";
 import type { AppServices } from "@/services/appServices";
 
@@ -13,6 +14,7 @@ export interface PlantReport {
   /** Newest first, as are `careNotes`. */
   checks: Check[];
   careNotes: CareNote[];
+  leafHistory: LeafHistory | null;
   /** From the latest check that has a photo on this phone. */
   photos: ReportPhotos | null;
   createdAt: Timestamp;
@@ -52,6 +54,7 @@ export async function readPlantReport(
     plant,
     checks: await services.checks.listAllChecks(plantId),
     careNotes: await services.careNotes.listCareNotes(plantId),
+    leafHistory: await services.journal.getLeafHistory(plantId),
     photos: await findLatestPhotos(services, plantId),
     createdAt: services.clock.getTime(),
   };

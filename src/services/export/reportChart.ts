@@ -1,52 +1,74 @@
-import { calculateChartPoints } from "@/domain/healthChart";
-import type { Check } from "@/domain/records";
-import { SEVERITIES, SEVERITY_LABELS, Severity } from "@/domain/severity";
+import { LEAF_HEIGHT_LABELS } from "@/domain/checkResult";
+import {
+  calculateLeafChartLayout,
+  CELL_GAP,
+  createTreatmentPath,
+  LEAF_INDEXES_FROM_TOP,
+  listSeverityPaths,
+  TREATMENT_LABEL,
+  type LeafChartLayout,
+} from "@/domain/leafChartLayout";
+import { summarizeTreatment, type LeafHistory } from "@/domain/leafHistory";
+import { SEVERITIES, SEVERITY_LABELS } from "@/domain/severity";
+import { formatTrend } from "@/domain/trend";
 
 import { html, type Html } from "./html";
-import { formatFullDate, renderSectionTitle } from "./reportParts";
+import { formatFullDate, renderMark, renderSectionTitle } from "./reportParts";
 
-const PLOT = { left: 62, right: 332, top: 10, rowHeight: 24 };
-const DATE_BASELINE = 106;
+const AXIS_WIDTH = 44;
+const PLOT_WIDTH = 280;
+const ROW_HEIGHT = 24;
+const FONT_SIZE = 11;
+const LINE_HEIGHT = 14;
 
-function getY(severity: Severity): number {
-  return PLOT.top + (Severity.Critical - severity) * PLOT.rowHeight;
-}
-
-function renderGridLine(severity: Severity): Html {
-  const y = getY(severity);
+function renderGrid(layout: LeafChartLayout): Html {
   return html`
-    <text x="0" y="${y + 4}">${SEVERITY_LABELS[severity]}</text>
-    <line x1="${PLOT.left - 8}" x2="${PLOT.right + 8}" y1="${y}" y2="${y}" />
+    ${LEAF_INDEXES_FROM_TOP.map((leafIndex, rowIndex) => {
+      const y = rowIndex * (ROW_HEIGHT + CELL_GAP) + ROW_HEIGHT / 2;
+      return html`<text x="${-AXIS_WIDTH}" y="${y}" dy="0.35em"
+        >${LEAF_HEIGHT_LABELS[leafIndex]}</text
+      >`;
+    })}
+    ${listSeverityPaths(layout).map(
+      ({ severity, cellPath, markPath }) => html`
+        <path class="cell severity-${severity}" d="${cellPath}" />
+        <path class="mark severity-${severity}" d="${markPath}" />
+      `,
+    )}
+    <path class="treatment" d="${createTreatmentPath(layout)}" />
   `;
 }
 
-/** `checks` is newest first. Returns null for fewer than two. */
-export function renderChart(checks: Check[]): Html | null {
-  const points = calculateChartPoints(checks).map((point) => ({
-    ...point,
-    x: PLOT.left + point.x * (PLOT.right - PLOT.left),
-    y: getY(point.status),
-  }));
-  const [oldest] = points;
-  const newest = points.at(-1);
-  if (!oldest || !newest || oldest === newest) return null;
+function renderDrawing(history: LeafHistory): Html {
+  const layout = calculateLeafChartLayout(history, {
+    width: PLOT_WIDTH,
+    rowHeight: ROW_HEIGHT,
+    fontSize: FONT_SIZE,
+    formatDate: formatFullDate,
+  });
+  const { treatmentLabel: label, dateLabels } = layout;
+  const labelY = layout.height + LINE_HEIGHT - 2;
+  const dateY = label && !label.fitsBetweenDates ? labelY + LINE_HEIGHT : labelY;
+  const viewBox = `${-AXIS_WIDTH} 0 ${AXIS_WIDTH + PLOT_WIDTH} ${dateY + CELL_GAP}`;
+  return html`
+    <svg class="chart" viewBox="${viewBox}" font-size="${FONT_SIZE}">
+      ${renderGrid(layout)}
+      ${label && html`<text class="treatment-label" x="${label.left + label.width / 2}" y="${labelY}">${TREATMENT_LABEL}</text>`}
+      <text x="0" y="${dateY}">${dateLabels[0]}</text>
+      <text x="${PLOT_WIDTH}" y="${dateY}" text-anchor="end">${dateLabels[1]}</text>
+    </svg>
+  `;
+}
 
-  const caption = checks.length > points.length ? `Last ${points.length} checks` : null;
+export function renderChart(history: LeafHistory): Html {
+  const treatment = summarizeTreatment(history, (time) => `on ${formatFullDate(time)}`);
   return html`
     <section class="card">
-      ${renderSectionTitle("Health over time", caption)}
-      <svg class="chart" viewBox="0 0 340 110">
-        ${SEVERITIES.map(renderGridLine)}
-        <polyline points="${points.map(({ x, y }) => `${x},${y}`).join(" ")}" />
-        ${points.map(
-          ({ status, x, y }) =>
-            html`<circle class="severity-${status}" cx="${x}" cy="${y}" r="5" />`,
-        )}
-        <text x="${PLOT.left - 8}" y="${DATE_BASELINE}">${formatFullDate(oldest.checkedAt)}</text>
-        <text x="${PLOT.right + 8}" y="${DATE_BASELINE}" text-anchor="end">
-          ${formatFullDate(newest.checkedAt)}
-        </text>
-      </svg>
+      ${renderSectionTitle("Leaf by leaf", formatTrend(history.trend))} ${renderDrawing(history)}
+      <p class="legend secondary">
+        ${SEVERITIES.map((severity) => html`<span>${renderMark(severity)}${SEVERITY_LABELS[severity]}</span>`)}
+      </p>
+      ${treatment && html`<p class="treatment-summary">${treatment.title}: <b>${treatment.result}</b></p>`}
     </section>
   `;
 }

@@ -1,4 +1,5 @@
 import { DISCLAIMER } from "@/domain/carePlan";
+import { ARCHIVE_REASON_LABELS } from "@/domain/pastPlants";
 
 import { html, type Html } from "./html";
 import type { PlantReport } from "./plantReport";
@@ -9,7 +10,12 @@ import { renderCareNotes, renderHistory } from "./reportTables";
 import logo from "../../../assets/illustrations/logo.svg";
 
 function renderHeader({ plant, createdAt }: PlantReport): Html {
-  const details = [plant.species, plant.locationLabel].filter((detail) => detail !== null);
+  const { species, locationLabel, archivedAt, archiveReason } = plant;
+  const archival =
+    archivedAt === null || archiveReason === null
+      ? null
+      : `${ARCHIVE_REASON_LABELS[archiveReason]} on ${formatFullDate(archivedAt)}`;
+  const details = [species, locationLabel, archival].filter((detail) => detail !== null);
   return html`
     <header>
       <div class="header-text">

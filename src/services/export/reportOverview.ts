@@ -3,11 +3,13 @@ import { formatCheckArea } from "@/domain/checkLocationText";
 import {
   getConfidenceLabel,
   getLeafSeverities,
+  LEAF_HEIGHT_LABELS,
   LEAF_INDEXES,
   type LeafIndex,
 } from "@/domain/checkResult";
 import { getLeafSeverity } from "@/domain/journal";
 import { calculateNextCheckWindow } from "@/domain/nextCheck";
+import { isPastPlant } from "@/domain/pastPlants";
 import type { Check, Timestamp } from "@/domain/records";
 
 import { html, type Html } from "./html";
@@ -27,28 +29,30 @@ function formatNextCheck(check: Check, today: Timestamp): string {
   return [...new Set([firstDay, lastDay])].map(formatFullDate).join(" – ");
 }
 
-function renderFacts(latestCheck: Check, area: string | null, today: Timestamp): Html {
+function renderFacts({ plant, checks, createdAt }: PlantReport, latestCheck: Check): Html {
+  const area = checks.map(formatCheckArea).find((checkArea) => checkArea !== null) ?? null;
   return html`
     <dl class="card facts">
       ${renderFact("Latest status", renderBadge(latestCheck.status))}
       ${renderFact("Confidence", getConfidenceLabel(latestCheck.confidence))}
       ${renderFact("Checked", formatFullDate(latestCheck.checkedAt))}
-      ${renderFact("Next check", formatNextCheck(latestCheck, today))}
+      ${isPastPlant(plant) ? null : renderFact("Next check", formatNextCheck(latestCheck, createdAt))}
       ${area === null ? null : renderFact("5 km area (geohash)", area)}
     </dl>
   `;
 }
 
 function renderLeaf({ check, base64ByLeafIndex }: ReportPhotos, leafIndex: LeafIndex): Html {
+  const label = `${LEAF_HEIGHT_LABELS[leafIndex]} leaf`;
   const base64 = base64ByLeafIndex.get(leafIndex);
   const photo =
     base64 === undefined
       ? html`<div class="no-photo">No photo</div>`
-      : html`<img alt="Leaf ${leafIndex}" src="data:image/jpeg;base64,${base64}" />`;
+      : html`<img alt="${label}" src="data:image/jpeg;base64,${base64}" />`;
   return html`
     <figure>
       ${photo}
-      <figcaption>Leaf ${leafIndex} ${renderBadge(getLeafSeverity(check, leafIndex))}</figcaption>
+      <figcaption>${label} ${renderBadge(getLeafSeverity(check, leafIndex))}</figcaption>
     </figure>
   `;
 }
@@ -79,7 +83,8 @@ function renderCarePlan(check: Check): Html {
 }
 
 /** The plant's current state. */
-export function renderOverview({ checks, photos, createdAt }: PlantReport): Html {
+export function renderOverview(report: PlantReport): Html {
+  const { checks, photos, leafHistory } = report;
   const [latestCheck] = checks;
   if (!latestCheck) {
     return html`
@@ -91,9 +96,10 @@ export function renderOverview({ checks, photos, createdAt }: PlantReport): Html
       </section>
     `;
   }
-  const latestArea = checks.map(formatCheckArea).find((area) => area !== null) ?? null;
   return html`
-    ${renderFacts(latestCheck, latestArea, createdAt)} ${photos && renderPhotos(photos)}
-    <div class="columns">${renderChart(checks)} ${renderCarePlan(latestCheck)}</div>
+    ${renderFacts(report, latestCheck)} ${photos && renderPhotos(photos)}
+    <div class="columns">
+      ${leafHistory && renderChart(leafHistory)} ${renderCarePlan(latestCheck)}
+    </div>
   `;
 }

@@ -1,6 +1,7 @@
 import { formatDateWithYear } from "@/domain/dates";
 import type { Timestamp } from "@/domain/records";
 import { SEVERITY_LABELS, type Severity } from "@/domain/severity";
+import { createMarkPath } from "@/domain/shapePaths";
 
 import { html, type Html } from "./html";
 
@@ -11,6 +12,14 @@ export function formatFullDate(time: Timestamp): string {
 
 export function renderBadge(severity: Severity): Html {
   return html`<span class="badge severity-${severity}">${SEVERITY_LABELS[severity]}</span>`;
+}
+
+/** The severity's shape, which a page printed without colour keeps. */
+export function renderMark(severity: Severity): Html {
+  const path = createMarkPath(severity, { x: 0, y: 0, width: 12, height: 12 });
+  return html`<svg class="inline-mark" viewBox="0 0 12 12">
+    <path class="mark severity-${severity}" d="${path}" />
+  </svg>`;
 }
 
 /** Keeps the line breaks of `text`, and lays it out in the direction of its own script. */

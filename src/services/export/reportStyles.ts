@@ -47,11 +47,15 @@ figcaption { display: flex; justify-content: space-between; align-items: center;
 .advice { margin-top: 10px; }
 .disclaimer { padding: 10px 16px; border-radius: 12px; font-size: 11px; background: ${colors.background}; }
 
-.chart { display: block; width: 100%; font-size: 11px; }
+.chart { display: block; width: 100%; overflow: visible; }
 .chart text { fill: ${colors.textSecondary}; }
-.chart line { stroke: ${colors.border}; }
-.chart polyline { fill: none; stroke: ${colors.inputBorder}; stroke-width: 1.5; stroke-linejoin: round; }
-.chart circle { fill: var(--fill); stroke: ${colors.card}; stroke-width: 1.5; }
+.chart .cell { fill: var(--container); }
+.chart .treatment { stroke: ${colors.treatment}; stroke-width: 2; stroke-dasharray: 4 3; }
+.chart .treatment-label { fill: ${colors.treatment}; font-weight: 600; text-anchor: middle; }
+.mark { fill: var(--fill); stroke: var(--fill); stroke-width: 1.6; stroke-linejoin: round; }
+.inline-mark { width: 10px; height: 10px; margin-right: 5px; vertical-align: -1px; }
+.legend { display: flex; gap: 14px; margin-top: 6px; font-size: 11px; }
+.treatment-summary { margin-top: 8px; padding-top: 8px; border-top: 1px solid ${colors.border}; }
 
 .table-title { margin-top: 22px; break-inside: avoid; break-after: avoid; }
 table { width: 100%; margin-top: 8px; border-collapse: collapse; table-layout: fixed; }
@@ -60,7 +64,6 @@ th, td { padding: 5px 0; text-align: left; vertical-align: baseline; }
 th { font-size: 11px; font-weight: 600; }
 .time { width: 165px; }
 .time b { margin-right: 4px; color: ${colors.text}; }
-.dot { display: inline-block; width: 8px; height: 8px; margin-right: 6px; border-radius: 4px; background: var(--fill); }
 .check-note { padding-top: 0; }
 .user-text { white-space: pre-wrap; }
 `;

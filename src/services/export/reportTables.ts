@@ -1,4 +1,10 @@
-import { getConfidenceLabel, getLeafSeverities, LEAF_INDEXES } from "@/domain/checkResult";
+import { CARE_NOTE_KIND_LABELS, getTypedText, hasTimeOfDay } from "@/domain/careNotes";
+import {
+  getConfidenceLabel,
+  getLeafSeverities,
+  LEAF_HEIGHT_LABELS,
+  LEAF_INDEXES,
+} from "@/domain/checkResult";
 import { formatTime } from "@/domain/dates";
 import type { CareNote, Check, Timestamp } from "@/domain/records";
 import { SEVERITY_LABELS, type Severity } from "@/domain/severity";
@@ -6,14 +12,21 @@ import { formatSymptoms } from "@/domain/symptomLabels";
 import { formatCount } from "@/domain/text";
 
 import { html, type Html } from "./html";
-import { formatFullDate, renderBadge, renderSectionTitle, renderUserText } from "./reportParts";
+import {
+  formatFullDate,
+  renderBadge,
+  renderMark,
+  renderSectionTitle,
+  renderUserText,
+} from "./reportParts";
 
-function renderTimeCell(time: Timestamp): Html {
-  return html`<td class="time"><b>${formatFullDate(time)}</b> ${formatTime(time)}</td>`;
+function renderTimeCell(time: Timestamp, hasTime = true): Html {
+  const timeText = hasTime ? formatTime(time) : null;
+  return html`<td class="time"><b>${formatFullDate(time)}</b> ${timeText}</td>`;
 }
 
 function renderLeafCell(severity: Severity): Html {
-  return html`<td><i class="dot severity-${severity}"></i>${SEVERITY_LABELS[severity]}</td>`;
+  return html`<td>${renderMark(severity)}${SEVERITY_LABELS[severity]}</td>`;
 }
 
 function renderDetailRow(content: Html): Html {
@@ -54,7 +67,7 @@ export function renderHistory(checks: Check[]): Html | null {
         <tr>
           <th class="time">Date</th>
           <th>Status</th>
-          ${LEAF_INDEXES.map((leafIndex) => html`<th>Leaf ${leafIndex}</th>`)}
+          ${LEAF_INDEXES.map((leafIndex) => html`<th>${LEAF_HEIGHT_LABELS[leafIndex]} leaf</th>`)}
           <th>Confidence</th>
         </tr>
       </thead>
@@ -63,11 +76,12 @@ export function renderHistory(checks: Check[]): Html | null {
   `;
 }
 
-function renderCareNote({ createdAt, text }: CareNote): Html {
+function renderCareNote(careNote: CareNote): Html {
+  const kindLabel = careNote.kind && html`<b>${CARE_NOTE_KIND_LABELS[careNote.kind]}</b>`;
   return html`<tbody>
     <tr>
-      ${renderTimeCell(createdAt)}
-      <td>${renderUserText(text)}</td>
+      ${renderTimeCell(careNote.performedAt, hasTimeOfDay(careNote))}
+      <td>${kindLabel}${renderUserText(getTypedText(careNote))}</td>
     </tr>
   </tbody>`;
 }

@@ -23,7 +23,7 @@ beforeEach(async () => {
 });
 
 const editNote = (editingPhone: TestPhone, text: string) =>
-  editingPhone.careNotes.updateCareNote(noteId, text);
+  editingPhone.careNotes.updateCareNote(noteId, { text });
 
 async function listNotes(readingPhone: TestPhone) {
   const notes = await readingPhone.careNotes.listCareNotes();
@@ -152,7 +152,7 @@ test("a text that arrives while its form is open is kept when the form saves", a
   await editNote(otherPhone, "Sprayed, then it rained");
   await syncPhones(otherPhone, phone);
 
-  await phone.careNotes.updateCareNote(noteId, "Sprayed with soap", "Sprayed");
+  await phone.careNotes.updateCareNote(noteId, { text: "Sprayed with soap" }, "Sprayed");
 
   expect(await listNotes(phone)).toEqual([
     "Conflict: Sprayed, then it rained",

@@ -5,43 +5,30 @@ import { AppText } from "@/components/ui/AppText";
 import { Card } from "@/components/ui/Card";
 import { IconButton } from "@/components/ui/IconButton";
 import { SPACING } from "@/constants/layout";
+import { useTheme } from "@/contexts/ThemeContext";
 import { useToday } from "@/contexts/TodayContext";
-import { formatDay } from "@/domain/dates";
-import { calculateChartPoints } from "@/domain/healthChart";
-import type { Check } from "@/domain/records";
-import { capitalizeText } from "@/domain/text";
-import { calculateTrend } from "@/domain/trend";
+import { formatDayPhrase } from "@/domain/dates";
+import { summarizeTreatment, type LeafHistory } from "@/domain/leafHistory";
 
-import { HealthChart } from "./HealthChart";
+import { LeafChart } from "./LeafChart";
 import { TrendLabel } from "./TrendLabel";
 
-interface HealthCardProps {
-  /** Newest first. */
-  checks: readonly Check[];
+interface LeafHistoryCardProps {
+  history: LeafHistory;
   /** Shows only the trend, until the user asks for the chart. */
   isCollapsed: boolean;
 }
 
-/** Renders nothing without a check. */
-export function HealthCard({ checks, isCollapsed }: HealthCardProps): ReactElement | null {
+export function LeafHistoryCard({ history, isCollapsed }: LeafHistoryCardProps): ReactElement {
   const [isChartRequested, setIsChartRequested] = useState(false);
+  const { colors } = useTheme();
   const today = useToday();
-  const points = calculateChartPoints(checks);
-  const [latestCheck, previousCheck] = checks;
-  const [firstPoint] = points;
-  if (!latestCheck || !firstPoint) return null;
+  const treatment = summarizeTreatment(history, (time) => formatDayPhrase(time, today));
 
-  const trendLabel = previousCheck ? (
-    <TrendLabel trend={calculateTrend(previousCheck, latestCheck)} />
-  ) : (
-    <AppText variant="caption" color="textSecondary">
-      First check
-    </AppText>
-  );
   if (isCollapsed && !isChartRequested) {
     return (
       <Card style={styles.collapsedCard}>
-        {trendLabel}
+        <TrendLabel trend={history.trend} />
         <IconButton
           icon="chevron-down"
           label="Show chart"
@@ -55,21 +42,24 @@ export function HealthCard({ checks, isCollapsed }: HealthCardProps): ReactEleme
     <Card style={styles.card}>
       <View style={styles.titleRow}>
         <AppText variant="label" role="heading">
-          {points.length < checks.length ? `Last ${points.length} checks` : "Health over time"}
+          Leaf by leaf
         </AppText>
-        {trendLabel}
+        <TrendLabel trend={history.trend} />
       </View>
-      <HealthChart
-        points={points}
-        startLabel={previousCheck ? capitalizeText(formatDay(firstPoint.checkedAt, today)) : ""}
-        endLabel={capitalizeText(formatDay(latestCheck.checkedAt, today))}
-      />
+      <LeafChart history={history} />
+      {treatment && (
+        <View style={[styles.treatment, { borderColor: colors.border }]}>
+          <AppText variant="caption" color="textSecondary">
+            {treatment.title}: <AppText variant="captionStrong">{treatment.result}</AppText>
+          </AppText>
+        </View>
+      )}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: SPACING.sm, paddingVertical: 14 },
+  card: { gap: 10, paddingVertical: SPACING.md },
   collapsedCard: {
     flexDirection: "row",
     alignItems: "center",
@@ -84,4 +74,5 @@ const styles = StyleSheet.create({
     justifyContent: "space-between",
     columnGap: SPACING.sm,
   },
+  treatment: { borderTopWidth: 1, paddingTop: SPACING.sm },
 });

@@ -1,0 +1,76 @@
+import { useEffect, useState } from "react";
+import { useWatch } from "react-hook-form";
+
+import { useToday } from "@/contexts/TodayContext";
+import {
+  getCareKind,
+  getMidday,
+  getTypedText,
+  listPlantsAtLocation,
+  type CareNoteValues,
+} from "@/domain/careNotes";
+import type { CareNote, Plant } from "@/domain/records";
+import { careNoteSchema, optionalCareNoteSchema, type TextSchema } from "@/domain/validation";
+
+import { useCareNotes, useSaveCareNote } from "./careNoteQueries";
+import { useDeleteRecord } from "./useDeleteRecord";
+import { useGardenPlants, usePlant } from "../garden/plantQueries";
+import { useEditForm, type EditForm } from "../ui/useEditForm";
+
+interface AddToAll {
+  locationLabel: string;
+  plantCount: number;
+  isOn: boolean;
+  setIsOn: (isOn: boolean) => void;
+}
+
+interface CareNoteForm extends EditForm<CareNoteValues> {
+  /** Null if it has been deleted, and undefined while it loads. */
+  plant: Plant | null | undefined;
+  textSchema: TextSchema;
+  /** Null for an edit, and for a plant that grows alone. */
+  addToAll: AddToAll | null;
+  /** Null unless the note is stored. */
+  deleteCareNote: (() => void) | null;
+}
+
+/** Edits `initialNote`, or a new note. If sync deletes the note meanwhile, it is saved as new. */
+export function useCareNoteForm(plantId: string, initialNote?: CareNote): CareNoteForm {
+  const today = useToday();
+  const plant = usePlant(plantId).data;
+  const plants = useGardenPlants().data ?? [];
+  const isNoteDeleted = useCareNotes(plantId).data?.every(({ id }) => id !== initialNote?.id);
+  const careNote = isNoteDeleted ? undefined : initialNote;
+
+  const [isOn, setIsOn] = useState(false);
+  const locationPlantIds = plant ? listPlantsAtLocation(plants, plant).map(({ id }) => id) : [];
+  const addToAll =
+    plant?.locationLabel && !initialNote && locationPlantIds.length > 1
+      ? { locationLabel: plant.locationLabel, plantCount: locationPlantIds.length, isOn, setIsOn }
+      : null;
+
+  const editForm = useEditForm(
+    {
+      text: initialNote ? getTypedText(initialNote) : "",
+      kind: initialNote ? getCareKind(initialNote) : null,
+      day: getMidday(initialNote?.performedAt ?? today),
+    },
+    useSaveCareNote(careNote, addToAll?.isOn ? locationPlantIds : [plantId]),
+  );
+  const deleteRecord = useDeleteRecord("careNote", editForm.closeForm);
+
+  const { control, getFieldState, trigger } = editForm.form;
+  const hasKind = useWatch({ control, name: "kind" }) !== null;
+  // The field has its new schema only after the render, so its error is revalidated here.
+  useEffect(() => {
+    if (hasKind && getFieldState("text").invalid) void trigger("text");
+  }, [hasKind, getFieldState, trigger]);
+
+  return {
+    ...editForm,
+    plant,
+    textSchema: hasKind ? optionalCareNoteSchema : careNoteSchema,
+    addToAll,
+    deleteCareNote: careNote ? () => deleteRecord(careNote.id) : null,
+  };
+}
