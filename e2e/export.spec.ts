@@ -1,6 +1,7 @@
 import { readFile } from "node:fs/promises";
 
 import type { PlantSeed } from "@dev/demo/plantSeed";
+import { listWorkbookTexts } from "@test/spreadsheet";
 
 import { pressButton } from "./support/checkSteps";
 import { openPlant } from "./support/journalSteps";
@@ -28,7 +29,7 @@ test("a report made offline embeds the three photos", async ({ page, context, la
   await expect.poll(listLoadStates).toEqual([true, true, true]);
 });
 
-test("the spreadsheet is a UTF-8 file with the journal's rows", async ({ page, launchApp }) => {
+test("the spreadsheet is a workbook with the journal's rows", async ({ page, launchApp }) => {
   await launchApp({ garden: [BASIL] });
   await openMainTab(page, "Settings");
   const downloadPromise = page.waitForEvent("download");
@@ -36,5 +37,7 @@ test("the spreadsheet is a UTF-8 file with the journal's rows", async ({ page, l
   await pressButton(page, "Export as a spreadsheet");
 
   const download = await downloadPromise;
-  expect(await readFile(await download.path(), "utf8")).toMatch(/"Basil","紫蘇 <b>",.*"Check"/);
+  expect(listWorkbookTexts(await readFile(await download.path()))).toEqual(
+    expect.arrayContaining(["Basil", "紫蘇 &lt;b&gt;", "Check"]),
+  );
 });

@@ -6,7 +6,7 @@ async function removePrintFrame(): Promise<void> {
   document.getElementById(PRINT_FRAME_ID)?.remove();
 }
 
-/** A PDF opens in the browser's print dialog, and a CSV file downloads. */
+/** A PDF opens in the browser's print dialog, and a workbook downloads. */
 export const browserFileSharing: FileSharing = {
   sharePdf: async (fileName, html) => {
     await removePrintFrame();
@@ -19,8 +19,8 @@ export const browserFileSharing: FileSharing = {
     });
     document.body.append(frame);
   },
-  shareCsv: async (fileName, csv) => {
-    const href = URL.createObjectURL(new Blob([csv], { type: "text/csv" }));
+  shareXlsx: async (fileName, workbook) => {
+    const href = URL.createObjectURL(new Blob([workbook]));
     Object.assign(document.createElement("a"), { href, download: fileName }).click();
   },
   deleteFiles: removePrintFrame,

@@ -3,7 +3,7 @@ import { formatJournalFileName, formatReportFileName } from "./exportFileName";
 const TIME = new Date(2026, 5, 20, 0, 30).getTime();
 
 test("the journal's file name has the local date", () => {
-  expect(formatJournalFileName(TIME)).toBe("Trefoil journal 2026-06-20.csv");
+  expect(formatJournalFileName(TIME)).toBe("Trefoil journal 2026-06-20.xlsx");
 });
 
 test.each([

@@ -14,5 +14,5 @@ export function formatReportFileName(plantName: string, time: Timestamp): string
 }
 
 export function formatJournalFileName(time: Timestamp): string {
-  return `Trefoil journal ${formatIsoDate(time)}.csv`;
+  return `Trefoil journal ${formatIsoDate(time)}.xlsx`;
 }

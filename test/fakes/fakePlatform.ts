@@ -13,6 +13,7 @@ import { inertPressGuard } from "@dev/fakes/pressGuard";
 import { createFakeSockets, type FakeSockets } from "./fakeSocket";
 import { openNodeConnection } from "./nodeConnection";
 import { openTestTownConnection } from "./testTowns";
+import { listWorkbookTexts } from "../spreadsheet";
 
 function createFakeObservable(initialValue: boolean) {
   const store = createStore(() => initialValue);
@@ -78,7 +79,7 @@ function createFakePhotoFiles(temporaryUris: Set<string>): PhotoFiles {
 }
 
 interface FakeFileSharing extends FileSharing {
-  /** The latest export. The content of a PDF is its HTML. */
+  /** The latest export. The content of a PDF is its HTML, and that of a workbook its texts. */
   sharedFile: { fileName: string; content: string } | null;
 }
 
@@ -89,7 +90,7 @@ function createFakeFileSharing(): FakeFileSharing {
   const fileSharing: FakeFileSharing = {
     sharedFile: null,
     sharePdf: shareFile,
-    shareCsv: shareFile,
+    shareXlsx: (fileName, workbook) => shareFile(fileName, listWorkbookTexts(workbook).join("\n")),
     deleteFiles: async () => {
       fileSharing.sharedFile = null;
     },

@@ -1,12 +1,12 @@
 import { useServices } from "@/contexts/ServicesContext";
-import { shareJournalCsv } from "@/services/export/shareExports";
+import { shareJournalWorkbook } from "@/services/export/shareExports";
 
 import { useExport } from "./useExport";
 
 export function useShareJournal(): { shareJournal: () => void; isSharing: boolean } {
   const services = useServices();
   const { startExport, isSharing } = useExport(
-    () => shareJournalCsv(services),
+    () => shareJournalWorkbook(services),
     "Couldn't share the spreadsheet.",
   );
   return { shareJournal: startExport, isSharing };

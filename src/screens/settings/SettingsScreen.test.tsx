@@ -92,12 +92,12 @@ test("the spreadsheet is shared while offline", async () => {
 
   await pressControl("Export as a spreadsheet");
 
-  await waitFor(() => expect(phone.platform.fileSharing.sharedFile?.content).toContain('"Basil"'));
+  await waitFor(() => expect(phone.platform.fileSharing.sharedFile?.content).toContain("Basil"));
 });
 
 test("a failed export says what to do", async () => {
   const phone = await createPhone();
-  phone.platform.fileSharing.shareCsv = () => Promise.reject(new Error("disk full"));
+  phone.platform.fileSharing.shareXlsx = () => Promise.reject(new Error("disk full"));
   await openSettings(phone);
 
   await pressControl("Export as a spreadsheet");

@@ -3,7 +3,7 @@ import { Severity } from "@/domain/severity";
 import { createCareNote, createCheck, createPlant } from "@test/factories";
 import { createTestPhone, type TestPhone } from "@test/sync/testPhone";
 
-import { shareJournalCsv, sharePlantReport } from "./shareExports";
+import { shareJournalWorkbook, sharePlantReport } from "./shareExports";
 
 const COORDINATES = { lat: 57.64911, lon: 10.40744 };
 
@@ -21,7 +21,7 @@ async function exportReport(plantId: string) {
 }
 
 async function exportJournal() {
-  await shareJournalCsv(phone);
+  await shareJournalWorkbook(phone);
   return phone.platform.fileSharing.sharedFile?.content ?? "";
 }
 
@@ -67,6 +67,36 @@ test.each([
   await createCheck(phone, plantId, { symptoms: ["yellowing", "webbing"] });
 
   expect(await exportFile(plantId)).toContain("Yellowing, Webbing");
+});
+
+test("a report compares the leaves before a treatment with the latest", async () => {
+  const plantId = await createPlant(phone);
+  const { Healthy, Treat } = Severity;
+  await createCheck(phone, plantId, { checkedAt: 1000, leaves: [Treat, Treat, Treat] });
+  await createCareNote(phone, plantId, "", { kind: "treatment", day: 1000 });
+  await createCheck(phone, plantId, { leaves: [Treat, Healthy, Healthy] });
+
+  expect(await exportReport(plantId)).toMatch(
+    /Still Treat, 2 leaves better[^]*3 affected leaves, now 1/,
+  );
+});
+
+test("the report of a past plant suggests no next check", async () => {
+  const plantId = await createPlant(phone);
+  await createCheck(phone, plantId);
+  await phone.plants.updatePlant(plantId, { archiveReason: "harvested" });
+
+  expect(await exportReport(plantId)).not.toContain("Next check");
+});
+
+test.each([
+  ["report", exportReport],
+  ["spreadsheet", exportJournal],
+])("the %s says what became of a past plant", async (_name, exportFile) => {
+  const plantId = await createPlant(phone);
+  await phone.plants.updatePlant(plantId, { archiveReason: "harvested" });
+
+  expect(await exportFile(plantId)).toContain("Harvested");
 });
 
 test("a report says that the area of an approximate fix is approximate", async () => {

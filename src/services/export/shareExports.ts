@@ -1,7 +1,8 @@
 import { formatJournalFileName, formatReportFileName } from "@/domain/exportFileName";
-import { formatJournalCsv, getCsvDelimiter } from "@/domain/journalCsv";
+import { listSheetRows } from "@/domain/journalSheet";
 import type { AppServices } from "@/services/appServices";
 
+import { createJournalWorkbook } from "./journalWorkbook";
 import { readPlantReport } from "./plantReport";
 import { renderReport } from "./reportDocument";
 
@@ -11,12 +12,12 @@ export async function sharePlantReport(services: AppServices, plantId: string): 
   await services.fileSharing.sharePdf(fileName, renderReport(report));
 }
 
-export async function shareJournalCsv(services: AppServices): Promise<void> {
+export async function shareJournalWorkbook(services: AppServices): Promise<void> {
   const journal = {
     plants: await services.plants.listGardenPlants(),
     checks: await services.checks.listAllChecks(),
     careNotes: await services.careNotes.listCareNotes(),
   };
-  const csv = formatJournalCsv(journal, getCsvDelimiter());
-  await services.fileSharing.shareCsv(formatJournalFileName(services.clock.getTime()), csv);
+  const workbook = await createJournalWorkbook(listSheetRows(journal));
+  await services.fileSharing.shareXlsx(formatJournalFileName(services.clock.getTime()), workbook);
 }

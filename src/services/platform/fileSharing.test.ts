@@ -8,6 +8,8 @@ import { expoFileSharing } from "./fileSharing";
 jest.mock("expo-print");
 jest.mock("expo-sharing");
 
+const WORKBOOK = Uint8Array.of(0x50, 0x4b, 0x00, 0xff);
+
 /** Like expo-print on iOS and Android, writes a file with a generated name to the cache's Print directory. */
 async function printToFile({ html = "" } = {}) {
   new Directory(Paths.cache, "Print").create({ idempotent: true });
@@ -38,23 +40,23 @@ test("a PDF is shared under its own name", async () => {
   );
 });
 
-test("a CSV file is shared with its type", async () => {
-  await expoFileSharing.shareCsv("journal.csv", "Plant");
+test("a workbook is shared with its type", async () => {
+  await expoFileSharing.shareXlsx("journal.xlsx", WORKBOOK);
 
-  expect(shareAsync).toHaveBeenCalledWith("file:///mock/cache/exports/journal.csv", {
-    mimeType: "text/csv",
+  expect(shareAsync).toHaveBeenCalledWith("file:///mock/cache/exports/journal.xlsx", {
+    mimeType: "application/vnd.openxmlformats-officedocument.spreadsheetml.sheet",
   });
 });
 
-test("a CSV file stays readable, as UTF-8, after the share sheet closes", async () => {
-  await expoFileSharing.shareCsv("journal.csv", "\uFEFFé");
+test("a workbook stays readable, byte for byte, after the share sheet closes", async () => {
+  await expoFileSharing.shareXlsx("journal.xlsx", WORKBOOK);
 
-  const bytes = await new File(Paths.cache, "exports", "journal.csv").bytes();
-  expect(Array.from(bytes)).toEqual([0xef, 0xbb, 0xbf, 0xc3, 0xa9]);
+  const bytes = await new File(Paths.cache, "exports", "journal.xlsx").bytes();
+  expect(Array.from(bytes)).toEqual([0x50, 0x4b, 0x00, 0xff]);
 });
 
 test("only the latest export stays in the cache", async () => {
-  await expoFileSharing.shareCsv("journal.csv", "Plant");
+  await expoFileSharing.shareXlsx("journal.xlsx", WORKBOOK);
   await expoFileSharing.sharePdf("report.pdf", "<p>First</p>");
   await expoFileSharing.sharePdf("report.pdf", "<p>Second</p>");
 

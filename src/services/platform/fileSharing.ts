@@ -4,10 +4,12 @@ import { shareAsync } from "expo-sharing";
 
 import { PAGE_MARGIN, PAGE_SIZE } from "@/constants/print";
 
+const XLSX_MIME_TYPE = "application/vnd.openxmlformats-officedocument.spreadsheetml.sheet";
+
 /** Each share function resolves when the share sheet closes. `fileName` includes the extension. */
 export interface FileSharing {
   sharePdf: (fileName: string, html: string) => Promise<void>;
-  shareCsv: (fileName: string, csv: string) => Promise<void>;
+  shareXlsx: (fileName: string, workbook: Uint8Array<ArrayBuffer>) => Promise<void>;
   deleteFiles: () => Promise<void>;
 }
 
@@ -43,10 +45,10 @@ export const expoFileSharing: FileSharing = {
     await new File(uri).move(file);
     await shareAsync(file.uri, { mimeType: "application/pdf" });
   },
-  shareCsv: async (fileName, csv) => {
+  shareXlsx: async (fileName, workbook) => {
     const file = await replaceFile(fileName);
-    file.write(csv);
-    await shareAsync(file.uri, { mimeType: "text/csv" });
+    file.write(workbook);
+    await shareAsync(file.uri, { mimeType: XLSX_MIME_TYPE });
   },
   deleteFiles,
 };
