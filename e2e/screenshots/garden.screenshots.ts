@@ -35,7 +35,7 @@ test("garden list", async ({ page, context, launchApp, capture }) => {
 
   await context.setOffline(true);
   await pressButton(page, "Search");
-  await page.getByRole("searchbox").fill("ro");
+  await page.getByRole("searchbox").fill("mi");
   await expect(page.getByText("Found in notes")).toBeVisible();
   await capture("garden-search-offline");
 
@@ -108,6 +108,7 @@ test("past plant", async ({ page, launchApp, capture }) => {
   await capture("garden-only-past");
 
   await page.getByRole("radio", { name: "Past plants" }).click();
+  await expect(page.getByRole("button", { name: /^Courgette/ })).toBeVisible();
   await capture("garden-past");
 });
 

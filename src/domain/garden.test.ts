@@ -78,7 +78,7 @@ test("the summary counts plants by status", () => {
 });
 
 test.each([
-  ["2 plants are due today", PLANTS],
+  ["2 plants are due\u00A0today", PLANTS],
   ["1 plant needs a first check", [buildPlant("Lemon")]],
   ["Nothing is due until tomorrow", [buildCheckedPlant("Rose", Severity.Critical, 20)]],
   ["Nothing is due until June 26", [buildCheckedPlant("Basil", Severity.Healthy, 12)]],

@@ -7,7 +7,7 @@ import { listLocationLabels } from "./places";
 import type { GardenPlant, Timestamp } from "./records";
 import { foldText } from "./search";
 import { Severity, type SeverityCounts } from "./severity";
-import { formatCount } from "./text";
+import { formatCount, preventLineBreaks } from "./text";
 
 export const GARDEN_SORT_ORDERS = ["priority", "place", "name", "lastCheck"] as const;
 export type GardenSortOrder = (typeof GARDEN_SORT_ORDERS)[number];
@@ -133,7 +133,7 @@ export function formatSummaryHeadline(
   today: Timestamp,
 ): string {
   if (dueCount > 0) {
-    return `${formatCount(dueCount, "plant")} ${dueCount === 1 ? "is" : "are"} due today`;
+    return `${formatCount(dueCount, "plant")} ${dueCount === 1 ? "is" : "are"} ${preventLineBreaks("due today")}`;
   }
   if (uncheckedCount > 0) {
     const verb = uncheckedCount === 1 ? "needs" : "need";

@@ -13,7 +13,9 @@ import type { GardenPlant } from "@/domain/records";
 import { formatCount } from "@/domain/text";
 import { useGardenPlants } from "@/hooks/garden/plantQueries";
 import type { GardenView } from "@/hooks/garden/useGardenView";
+import { useAnnouncement } from "@/hooks/ui/useAnnouncement";
 import { useIsCompact } from "@/hooks/ui/useIsCompact";
+import { usePressGuard } from "@/hooks/ui/usePressGuard";
 
 import { FilterChips } from "./FilterChips";
 import { SearchField } from "./SearchField";
@@ -39,6 +41,10 @@ export function GardenHeader({ plants, view }: GardenHeaderProps): ReactElement 
   const navigation = useNavigation();
   const { isRefetchError, refetch } = useGardenPlants();
   const { query, setQuery, selectedPlace } = view;
+  const subtitle = formatSubtitle({ plants, view });
+  useAnnouncement(query?.trim() ? subtitle : null);
+  // Add plant takes the position of Close search.
+  usePressGuard(query === null ? null : "search");
   const actions =
     query === null ? (
       <>
@@ -60,7 +66,7 @@ export function GardenHeader({ plants, view }: GardenHeaderProps): ReactElement 
       <TitleHeader
         title="My garden"
         isTitleReduced={useIsCompact()}
-        subtitle={formatSubtitle({ plants, view })}
+        subtitle={subtitle}
         actions={actions}
       />
       {isRefetchError && (

@@ -1,6 +1,6 @@
-import { useIsFocused, useNavigation, useScrollToTop } from "@react-navigation/native";
+import { useNavigation, useScrollToTop } from "@react-navigation/native";
 import { FlashList, type FlashListRef, type ListRenderItem } from "@shopify/flash-list";
-import { useEffect, useEffectEvent, useRef, type ReactElement } from "react";
+import { useRef, type ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
 import { CardSegment } from "@/components/ui/CardSegment";
@@ -8,11 +8,17 @@ import { GUTTER } from "@/constants/layout";
 import type { GardenItem } from "@/domain/gardenSections";
 import type { GardenPlant } from "@/domain/records";
 import { useGardenView, type GardenRequest } from "@/hooks/garden/useGardenView";
+import { useScrollToRequest } from "@/hooks/garden/useScrollToRequest";
 
 import { GardenHeader } from "./GardenHeader";
 import { GardenSectionHeader } from "./GardenSectionHeader";
 import { NoMatch } from "./NoMatch";
 import { PlantRow } from "./PlantRow";
+
+type ListItem = GardenItem | { type: "empty"; key: string };
+
+// A FlashList that becomes empty while its screen is hidden keeps row heights of 0, and stays blank.
+const EMPTY_ITEMS: ListItem[] = [{ type: "empty", key: "empty" }];
 
 interface GardenListProps {
   plants: GardenPlant[];
@@ -22,23 +28,11 @@ interface GardenListProps {
 export function GardenList({ plants, request }: GardenListProps): ReactElement {
   const view = useGardenView(plants, request);
   const navigation = useNavigation();
-  const listRef = useRef<FlashListRef<GardenItem>>(null);
+  const listRef = useRef<FlashListRef<ListItem>>(null);
   useScrollToTop(listRef);
 
-  const { items, scrollTarget } = view;
-  const targetIndex = items.findIndex(({ key }) => key === scrollTarget?.plantId);
-  const isTargetReady =
-    useIsFocused() &&
-    scrollTarget !== null &&
-    (scrollTarget.plantId === undefined || targetIndex >= 0);
-  const scrollToTarget = useEffectEvent(() => {
-    if (targetIndex < 0) listRef.current?.scrollToTop();
-    else void listRef.current?.scrollToIndex({ index: targetIndex, viewPosition: 0.5 });
-    view.clearScrollTarget();
-  });
-  useEffect(() => {
-    if (isTargetReady) scrollToTarget();
-  }, [isTargetReady]);
+  const { items } = view;
+  useScrollToRequest(listRef, view);
 
   function checkPlace(locationLabel: string | null): void {
     const listedPlants = items.flatMap((item) => (item.type === "plant" ? item.plant : []));
@@ -46,28 +40,33 @@ export function GardenList({ plants, request }: GardenListProps): ReactElement {
     if (plant) navigation.navigate("Check", { plantId: plant.id });
   }
 
-  const renderItem: ListRenderItem<GardenItem> = ({ item }) =>
-    item.type === "header" ? (
-      <GardenSectionHeader header={item} onCheckPlace={checkPlace} />
-    ) : (
-      <CardSegment isFirst={item.isFirst} isLast={item.isLast}>
-        <PlantRow
-          plant={item.plant}
-          noteExcerpt={item.noteExcerpt}
-          showsPlace={!item.isInPlace && view.selectedPlace === null}
-        />
-      </CardSegment>
-    );
+  const renderItem: ListRenderItem<ListItem> = ({ item }) => {
+    switch (item.type) {
+      case "empty":
+        return <NoMatch view={view} />;
+      case "header":
+        return <GardenSectionHeader header={item} onCheckPlace={checkPlace} />;
+      case "plant":
+        return (
+          <CardSegment isFirst={item.isFirst} isLast={item.isLast}>
+            <PlantRow
+              plant={item.plant}
+              noteExcerpt={item.noteExcerpt}
+              showsPlace={!item.isInPlace && view.selectedPlace === null}
+            />
+          </CardSegment>
+        );
+    }
+  };
 
   return (
     <FlashList
       ref={listRef}
-      data={items}
+      data={items.length > 0 ? items : EMPTY_ITEMS}
       renderItem={renderItem}
       keyExtractor={({ key }) => key}
       getItemType={({ type }) => type}
       ListHeaderComponent={<GardenHeader plants={plants} view={view} />}
-      ListEmptyComponent={<NoMatch view={view} />}
       // By default the list would scroll after a row that sorting has moved.
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardDismissMode="on-drag"

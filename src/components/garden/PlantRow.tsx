@@ -16,9 +16,13 @@ import { describePlantRow } from "@/domain/plantRowText";
 import type { PlantMatch } from "@/domain/plantSearch";
 import type { SyncStatus } from "@/domain/records";
 import { preventLineBreaks } from "@/domain/text";
+import { useFontScale } from "@/hooks/ui/useFontScale";
 import { useIsCompact } from "@/hooks/ui/useIsCompact";
 
 import { PlantThumbnail } from "./PlantThumbnail";
+
+/** Above this text size, the description and the date each take a line. */
+const MAX_SHARED_LINE_SCALE = 1.3;
 
 function SyncDot({ syncStatus }: { syncStatus: SyncStatus }): ReactElement | null {
   const { colors } = useTheme();
@@ -38,6 +42,7 @@ export const PlantRow = memo(function PlantRow({
 }: PlantRowProps): ReactElement {
   const navigation = useNavigation();
   const isCompact = useIsCompact();
+  const hasLargeText = useFontScale() > MAX_SHARED_LINE_SCALE;
   const { plant, noteExcerpt } = match;
   const { description, dateText, dueText, isDue, label } = describePlantRow(match, useToday());
 
@@ -59,14 +64,14 @@ export const PlantRow = memo(function PlantRow({
               <TruncatedText variant="caption" color="textSecondary" text={plant.locationLabel} />
             )}
           </View>
-          <View style={[styles.captionLine, isCompact && styles.wrappingLine]}>
+          <View style={!hasLargeText && styles.captionLine}>
             {description !== null && (
               <AppText variant="caption" color="textSecondary" numberOfLines={1}>
                 {description}
               </AppText>
             )}
-            <AppText variant="caption" color="textSecondary" style={!isCompact && styles.date}>
-              {description !== null && !isCompact && preventLineBreaks(" · ")}
+            <AppText variant="caption" color="textSecondary" style={styles.date}>
+              {description !== null && !hasLargeText && preventLineBreaks(" · ")}
               {dateText}
             </AppText>
           </View>
@@ -109,7 +114,6 @@ const styles = StyleSheet.create({
   name: { flexDirection: "row", alignItems: "center", gap: 6, maxWidth: "100%" },
   dot: { width: 9, height: 9, borderRadius: 5 },
   captionLine: { flexDirection: "row" },
-  wrappingLine: { flexWrap: "wrap", columnGap: SPACING.sm },
   date: { flexShrink: 0 },
   status: { alignItems: "flex-end", gap: 2 },
   compactStatus: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: 8 },

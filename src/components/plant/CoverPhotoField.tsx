@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { ActivityIndicator, StyleSheet, View } from "react-native";
+import { ActivityIndicator, Pressable, StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/ui/AppText";
 import { IconButton } from "@/components/ui/IconButton";
@@ -7,11 +7,13 @@ import { Photo } from "@/components/ui/Photo";
 import { RADII, SPACING } from "@/constants/layout";
 import { useTheme } from "@/contexts/ThemeContext";
 import type { CoverPhotoControl } from "@/hooks/garden/useCoverPhoto";
+import { usePressGuard } from "@/hooks/ui/usePressGuard";
 
 /** Both sources are buttons, because iOS cannot present its picker while a sheet is closing. */
 export function CoverPhotoField({ photo }: { photo: CoverPhotoControl }): ReactElement {
   const { colors } = useTheme();
   const { uri, isLoading, pickPhoto, removePhoto } = photo;
+  usePressGuard(uri === null ? null : "photo");
   const buttonProps = {
     isDisabled: isLoading,
     ...(uri === null ? { color: colors.primary } : ({ variant: "overlay" } as const)),
@@ -35,7 +37,12 @@ export function CoverPhotoField({ photo }: { photo: CoverPhotoControl }): ReactE
 
   if (uri === null) {
     return (
-      <View style={[styles.emptyField, { backgroundColor: colors.primaryContainer }]}>
+      <Pressable
+        accessible={false}
+        tabIndex={-1}
+        onPress={() => pickPhoto("camera")}
+        style={[styles.emptyField, { backgroundColor: colors.primaryContainer }]}
+      >
         <View style={styles.buttons}>{sourceButtons}</View>
         <View style={styles.caption}>
           {isLoading && <ActivityIndicator aria-hidden color={colors.onPrimaryContainer} />}
@@ -43,7 +50,7 @@ export function CoverPhotoField({ photo }: { photo: CoverPhotoControl }): ReactE
             Add a photo of the plant
           </AppText>
         </View>
-      </View>
+      </Pressable>
     );
   }
   return (
@@ -74,7 +81,7 @@ const styles = StyleSheet.create({
     borderRadius: RADII.card,
   },
   caption: { flexDirection: "row", gap: SPACING.sm, maxWidth: "100%" },
-  photo: { height: 168, borderRadius: RADII.card },
+  photo: { height: 148, borderRadius: RADII.card },
   buttons: { flexDirection: "row", gap: SPACING.md },
   overlayButtons: { position: "absolute", right: SPACING.sm, bottom: SPACING.sm, gap: SPACING.sm },
 });

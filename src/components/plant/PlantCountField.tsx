@@ -98,6 +98,8 @@ const styles = StyleSheet.create({
   input: {
     minHeight: MIN_TARGET_SIZE,
     padding: 0,
+    outlineStyle: "solid",
+    outlineWidth: 0,
     textAlign: "center",
     fontFamily: FONT_FAMILIES.semibold,
     fontSize: 17,

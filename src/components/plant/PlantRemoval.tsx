@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 
 import { Button } from "@/components/ui/Button";
 import { OptionSheet } from "@/components/ui/OptionSheet";
+import { SPACING } from "@/constants/layout";
 import { ARCHIVE_REASON_LABELS, isPastPlant } from "@/domain/pastPlants";
 import { ARCHIVE_REASONS, type ArchiveReason, type GardenPlant } from "@/domain/records";
 
@@ -53,4 +54,4 @@ export function PlantRemoval({ plant, onArchive, onDelete }: PlantRemovalProps):
   );
 }
 
-const styles = StyleSheet.create({ actions: { marginTop: "auto", paddingTop: 8 } });
+const styles = StyleSheet.create({ actions: { marginTop: "auto", paddingTop: SPACING.sm } });

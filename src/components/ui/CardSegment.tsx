@@ -15,7 +15,9 @@ interface CardSegmentProps {
 export function CardSegment({ isFirst, isLast, children }: CardSegmentProps): ReactElement {
   const styles = useThemedStyles(createStyles);
   return (
-    <View style={[styles.segment, isFirst && styles.first, isLast && styles.last]}>
+    <View
+      style={[styles.segment, isFirst && styles.first, isLast ? styles.last : styles.continued]}
+    >
       {children}
       {!isLast && <View style={styles.divider} />}
     </View>
@@ -31,5 +33,7 @@ const createStyles = ({ colors }: Theme) =>
       borderBottomLeftRadius: RADII.card,
       borderBottomRightRadius: RADII.card,
     },
+    // Rows at fractional offsets would leave a seam, so each extends under the next.
+    continued: { paddingBottom: 1, marginBottom: -1 },
     divider: { height: 1, backgroundColor: colors.border },
   });

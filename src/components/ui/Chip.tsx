@@ -30,7 +30,7 @@ export function Chip({ label, icon, isSelected, onPress }: ChipProps): ReactElem
     >
       <View style={[styles.chip, isSelected && styles.selectedChip]}>
         {icon && <Icon name={icon} color={colors[color]} size={16} />}
-        <AppText variant="label" color={color} numberOfLines={1}>
+        <AppText variant="label" color={color} numberOfLines={1} ellipsizeMode="middle">
           {label}
         </AppText>
       </View>

@@ -1,5 +1,11 @@
 import { useEffect, useRef, useState, type ReactElement } from "react";
-import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
+import {
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type LayoutRectangle,
+} from "react-native";
 
 import { GUTTER, SPACING } from "@/constants/layout";
 
@@ -14,13 +20,17 @@ interface ChipRowProps {
 export function ChipRow({ label, chips }: ChipRowProps): ReactElement {
   const scrollViewRef = useRef<ScrollView>(null);
   const { width } = useWindowDimensions();
-  const [centersByKey, setCentersByKey] = useState<Record<string, number>>({});
+  const scrollOffset = useRef(0);
+  const [layoutsByKey, setLayoutsByKey] = useState<Record<string, LayoutRectangle>>({});
   const selectedChip = chips.find(({ isSelected }) => isSelected);
-  const selectedCenter = selectedChip && centersByKey[selectedChip.key];
+  const selectedLayout = selectedChip && layoutsByKey[selectedChip.key];
   useEffect(() => {
-    if (selectedCenter === undefined) return;
-    scrollViewRef.current?.scrollTo({ x: Math.max(selectedCenter - width / 2, 0) });
-  }, [selectedCenter, width]);
+    if (selectedLayout === undefined) return;
+    // It scrolls no further than needed, so that a tapped chip stays under the finger.
+    const minOffset = selectedLayout.x + selectedLayout.width + GUTTER - width;
+    const x = Math.min(Math.max(scrollOffset.current, minOffset), selectedLayout.x - GUTTER);
+    scrollViewRef.current?.scrollTo({ x });
+  }, [selectedLayout, width]);
 
   return (
     <ScrollView
@@ -30,6 +40,8 @@ export function ChipRow({ label, chips }: ChipRowProps): ReactElement {
       aria-label={label}
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
+      onScroll={({ nativeEvent }) => (scrollOffset.current = nativeEvent.contentOffset.x)}
+      scrollEventThrottle={16}
       style={styles.scrollView}
       contentContainerStyle={styles.content}
     >
@@ -37,7 +49,7 @@ export function ChipRow({ label, chips }: ChipRowProps): ReactElement {
         <View
           key={key}
           onLayout={({ nativeEvent: { layout } }) =>
-            setCentersByKey((centers) => ({ ...centers, [key]: layout.x + layout.width / 2 }))
+            setLayoutsByKey((layouts) => ({ ...layouts, [key]: layout }))
           }
         >
           <Chip {...chipProps} />

@@ -29,8 +29,12 @@ function createConfirmation(
   if (checkCount + careNoteCount === 0) {
     return { ...confirmation, message: "It has no checks or notes yet. This can't be undone." };
   }
-  const records = `${formatCount(checkCount, "check")} and ${formatCount(careNoteCount, "care note")}`;
-  const message = `Its ${records} go with it, photos too. This can't be undone.`;
+  const records = [
+    checkCount > 0 && formatCount(checkCount, "check"),
+    careNoteCount > 0 && formatCount(careNoteCount, "care note"),
+  ].filter(Boolean);
+  const verb = checkCount + careNoteCount === 1 ? "goes" : "go";
+  const message = `Its ${records.join(" and ")} ${verb} with it, photos too. This can't be undone.`;
   if (isPastPlant(plant)) return { ...confirmation, message };
   return {
     ...confirmation,

@@ -1,24 +1,15 @@
 import { useNavigation } from "@react-navigation/native";
-import {
-  useForm,
-  useWatch,
-  type DefaultValues,
-  type FieldValues,
-  type UseFormReturn,
-} from "react-hook-form";
-import { shallow } from "zustand/shallow";
+import type { DefaultValues, FieldValues } from "react-hook-form";
 
-import { useDiscardGuard } from "./useDiscardGuard";
+import { useGuardedForm, type GuardedForm } from "./useGuardedForm";
 import type { ExclusiveMutation } from "../app/useExclusiveMutation";
 
-export interface EditForm<Values extends FieldValues> {
-  form: UseFormReturn<Values>;
+export interface EditForm<Values extends FieldValues> extends GuardedForm<Values> {
   isSaving: boolean;
   /** Validates the fields, saves them and closes the form. */
   submitForm: () => void;
   /** Leaves the screen without asking about unsaved text. */
   closeForm: () => void;
-  disableDiscardGuard: () => void;
 }
 
 /**
@@ -31,12 +22,7 @@ export function useEditForm<Values extends FieldValues>(
   leaveScreen?: () => void,
 ): EditForm<Values> {
   const navigation = useNavigation();
-  const form = useForm<Values>({ mode: "onChange", defaultValues });
-  // formState.isDirty changes only after the asynchronous validation.
-  const values = useWatch({ control: form.control });
-  const disableDiscardGuard = useDiscardGuard(
-    !shallow<unknown>(values, form.formState.defaultValues),
-  );
+  const { form, disableDiscardGuard } = useGuardedForm(defaultValues);
 
   function closeForm(): void {
     disableDiscardGuard();
