@@ -53,8 +53,11 @@ export default function createConfig(): ExpoConfig {
         monochromeImage: "./assets/images/adaptive-icon-monochrome.png",
       },
       blockedPermissions: [
+        "android.permission.ACCESS_NOTIFICATION_POLICY",
+        "android.permission.FOREGROUND_SERVICE",
         "android.permission.READ_EXTERNAL_STORAGE",
         "android.permission.RECORD_AUDIO",
+        "android.permission.SCHEDULE_EXACT_ALARM",
         "android.permission.SYSTEM_ALERT_WINDOW",
       ],
     },
@@ -100,6 +103,20 @@ export default function createConfig(): ExpoConfig {
           imageWidth: 200,
           backgroundColor: LIGHT_BACKGROUND,
           dark: { image: "./assets/images/splash.png", backgroundColor: DARK_BACKGROUND },
+        },
+      ],
+      [
+        "react-native-notify-kit",
+        {
+          android: {
+            icons: [
+              {
+                name: "notification_icon",
+                path: "./assets/images/notification-icon.png",
+                type: "small",
+              },
+            ],
+          },
         },
       ],
     ],

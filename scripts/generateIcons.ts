@@ -23,6 +23,10 @@ function drawLogo(logoSvg: string, scale: number): string {
   return logoSvg.replace("<svg ", `<svg ${frame} `);
 }
 
+function drawSilhouette(content: string): string {
+  return `<g style="filter: brightness(0) invert(1)">${content}</g>`;
+}
+
 async function generateIcons(): Promise<void> {
   const logoSvg = await readFile(path.join(ASSET_DIRECTORY, "illustrations/logo.svg"), "utf8");
   // Android masks everything outside the central circle, 61% of an adaptive icon's width.
@@ -31,7 +35,8 @@ async function generateIcons(): Promise<void> {
     icon: BACKGROUND + drawLogo(logoSvg, 0.86),
     "adaptive-icon-background": BACKGROUND,
     "adaptive-icon-foreground": adaptiveLogo,
-    "adaptive-icon-monochrome": `<g style="filter: brightness(0) invert(1)">${adaptiveLogo}</g>`,
+    "adaptive-icon-monochrome": drawSilhouette(adaptiveLogo),
+    "notification-icon": drawSilhouette(drawLogo(logoSvg, 1.1)),
     splash: drawLogo(logoSvg, 0.95),
   };
 

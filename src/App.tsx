@@ -19,6 +19,7 @@ import { useAppServices } from "@/hooks/app/useAppServices";
 import { useAppearance } from "@/hooks/app/useAppearance";
 import { useBackgroundSync } from "@/hooks/app/useBackgroundSync";
 import { usePhotoRecovery } from "@/hooks/check/usePhotoRecovery";
+import { useReminderSchedule } from "@/hooks/reminders/useReminderSchedule";
 import { AppNavigator } from "@/navigation/AppNavigator";
 import { FailureScreen } from "@/screens/startup/FailureScreen";
 import type { PlatformServices } from "@/services/platform/platformServices";
@@ -60,6 +61,12 @@ export function App({ services }: { services: PlatformServices }): ReactElement 
   );
 }
 
+/** A component of its own, so that a change to the garden does not render the navigator again. */
+function ReminderSchedule(): null {
+  useReminderSchedule();
+  return null;
+}
+
 function AppContent(): ReactElement {
   const { reportError } = useServices();
   const appearance = useAppearance();
@@ -74,6 +81,7 @@ function AppContent(): ReactElement {
         )}
       >
         <TodayProvider>
+          <ReminderSchedule />
           <ConfirmProvider>
             <OperationBlocker>
               <AppNavigator />

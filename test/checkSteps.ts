@@ -12,7 +12,7 @@ export async function createPhoneWithBasil(overrides?: Partial<FakePlatform>) {
 /** Launches the app and starts a check from the garden's summary card. */
 export async function startCheck(phone: PhoneFixture): Promise<void> {
   await renderApp(phone);
-  await pressControl(/first check/);
+  await pressControl(/^Start check of/);
 }
 
 export function selectSeverity(label: string): Promise<void> {

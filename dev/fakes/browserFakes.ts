@@ -1,6 +1,6 @@
 import { systemClock } from "@/services/clock";
 import { reportErrorToDeviceLog } from "@/services/platform/errorLog";
-import { createLocationFinder } from "@/services/platform/location";
+import { createLocationServices } from "@/services/platform/locationWatch";
 import { expoPhotoPicker } from "@/services/platform/photoPicker";
 import type { PlatformServices } from "@/services/platform/platformServices";
 
@@ -8,6 +8,7 @@ import { browserDateTimePicker } from "./dateTimePicker";
 import { browserFileSharing } from "./fileSharing";
 import { installFontScale } from "./fontScale";
 import { browserPositionSource } from "./geolocation";
+import { createFakeNotifications, grantedPermission } from "./notifications";
 import { openBrowserPhotoFiles } from "./photoFiles";
 import { browserSecureStore } from "./secureStore";
 import { loadBrowserTownAsset } from "./townAsset";
@@ -15,8 +16,11 @@ import { loadBrowserTownAsset } from "./townAsset";
 /** Returns replacements for the services that a browser lacks. */
 export async function createBrowserFakes(): Promise<Partial<PlatformServices>> {
   installFontScale();
+  globalThis.trefoilNotifications = createFakeNotifications();
   return {
-    findLocation: createLocationFinder(browserPositionSource, systemClock, reportErrorToDeviceLog),
+    notifications: globalThis.trefoilNotifications,
+    notificationPermission: grantedPermission,
+    ...createLocationServices(browserPositionSource, systemClock, reportErrorToDeviceLog),
     secureStore: browserSecureStore,
     photoFiles: await openBrowserPhotoFiles(),
     photoPicker: { ...expoPhotoPicker, recoverPhoto: async () => null },

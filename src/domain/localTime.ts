@@ -1,4 +1,4 @@
-import { millisecondsInDay } from "date-fns/constants";
+import { millisecondsInDay, millisecondsInMinute, minutesInHour } from "date-fns/constants";
 
 import type { Timestamp } from "./records";
 
@@ -71,15 +71,29 @@ export function countCalendarDays(startTime: Timestamp, endTime: Timestamp): num
   return getLocalDay(endTime) - getLocalDay(startTime);
 }
 
+/** Returns the first instant at which the local clock reads `localTime`, given as if it were UTC. */
+function findInstant(localTime: number): Timestamp {
+  // A change of offset can skip or repeat a time, so the offsets on both sides are tried.
+  const candidates = [localTime - millisecondsInDay, localTime + millisecondsInDay]
+    .map((sampleTime) => localTime - getOffset(sampleTime))
+    .filter((candidate) => toLocalFields(candidate).getTime() >= localTime);
+  return Math.min(...candidates);
+}
+
 /** Returns the first instant of the local day that is `dayCount` days after the one of `time`. */
 export function getStartOfDay(time: Timestamp, dayCount = 0): Timestamp {
-  const localDay = getLocalDay(time) + dayCount;
-  const midnight = localDay * millisecondsInDay;
-  // A change of offset can skip or repeat midnight, so the offsets on both sides are tried.
-  const candidates = [midnight - millisecondsInDay, midnight + millisecondsInDay]
-    .map((sampleTime) => midnight - getOffset(sampleTime))
-    .filter((candidate) => getLocalDay(candidate) >= localDay);
-  return Math.min(...candidates);
+  return findInstant((getLocalDay(time) + dayCount) * millisecondsInDay);
+}
+
+/** Returns the minutes that the local clock shows since midnight. */
+export function getMinuteOfDay(time: Timestamp): number {
+  const fields = toLocalFields(time);
+  return fields.getUTCHours() * minutesInHour + fields.getUTCMinutes();
+}
+
+/** Returns that time of the local day of `time`. One that a change of offset skips moves forward. */
+export function setMinuteOfDay(time: Timestamp, minuteOfDay: number): Timestamp {
+  return findInstant(getLocalDay(time) * millisecondsInDay + minuteOfDay * millisecondsInMinute);
 }
 
 /** Returns the local date as "2027-06-12". */

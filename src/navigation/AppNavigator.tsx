@@ -1,8 +1,14 @@
-import { DarkTheme, DefaultTheme, NavigationContainer } from "@react-navigation/native";
+import {
+  DarkTheme,
+  DefaultTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+} from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import type { ReactElement } from "react";
 
 import { useTheme } from "@/contexts/ThemeContext";
+import { useReminderPresses } from "@/hooks/reminders/useReminderPresses";
 import { CheckScreen } from "@/screens/check/CheckScreen";
 import { CheckDetailScreen } from "@/screens/journal/CheckDetailScreen";
 import { CheckNoteFormScreen } from "@/screens/journal/CheckNoteFormScreen";
@@ -10,6 +16,7 @@ import { PhotoViewerScreen } from "@/screens/journal/PhotoViewerScreen";
 import { CareNoteFormScreen } from "@/screens/plant/CareNoteFormScreen";
 import { PlantDetailScreen } from "@/screens/plant/PlantDetailScreen";
 import { PlantFormScreen } from "@/screens/plant/PlantFormScreen";
+import { RoundScreen } from "@/screens/round/RoundScreen";
 import { AboutScreen } from "@/screens/settings/AboutScreen";
 import { FontLicenseScreen } from "@/screens/settings/FontLicenseScreen";
 import { PrivacyScreen } from "@/screens/settings/PrivacyScreen";
@@ -43,8 +50,19 @@ const CHECK_OPTIONS = { ...SLIDE_UP_OPTIONS, fullScreenGestureEnabled: false } a
 export function AppNavigator(): ReactElement {
   const { scheme, colors } = useTheme();
   const baseTheme = scheme === "dark" ? DarkTheme : DefaultTheme;
+  const navigationRef = useNavigationContainerRef();
+  useReminderPresses(() =>
+    navigationRef.navigate(
+      "Tabs",
+      { screen: "Garden", params: { filter: { type: "due" } } },
+      { pop: true },
+    ),
+  );
   return (
-    <NavigationContainer theme={{ ...baseTheme, colors: { ...baseTheme.colors, ...colors } }}>
+    <NavigationContainer
+      ref={navigationRef}
+      theme={{ ...baseTheme, colors: { ...baseTheme.colors, ...colors } }}
+    >
       <Stack.Navigator
         layout={(props) => <StackLayout {...props} />}
         screenOptions={{ headerShown: false }}
@@ -68,6 +86,7 @@ export function AppNavigator(): ReactElement {
           options={SLIDE_UP_OPTIONS}
         />
         <Stack.Screen name="Check" component={CheckScreen} options={CHECK_OPTIONS} />
+        <Stack.Screen name="Round" component={RoundScreen} options={CHECK_OPTIONS} />
         <Stack.Screen name="PlantForm" component={PlantFormScreen} options={SLIDE_UP_OPTIONS} />
         <Stack.Screen name="RecoveryCode" component={RecoveryCodeScreen} />
         <Stack.Screen name="RestoreJournal" component={RestoreJournalScreen} />

@@ -22,7 +22,7 @@ export type RootStackParamList = {
 
   PlantForm: PlantFormParams | undefined;
 
-  /** `savedCheckId` is set when a check has just been saved, and the Journal offers the next plant. */
+  /** `savedCheckId` is set when a check has just been saved, and the Journal can show an offer. */
   PlantDetail: { plantId: string; savedCheckId?: string };
   /** `careNote` is the version that an edit starts from. */
   CareNoteForm: { plantId: string; careNote?: CareNote };
@@ -32,6 +32,8 @@ export type RootStackParamList = {
 
   /** If the plant has a draft, offers to resume or discard it, unless `isResuming`. */
   Check: { plantId: string; isResuming?: boolean };
+  /** Shows the stored round, from its first pending plant. */
+  Round: undefined;
 
   RecoveryCode: undefined;
   RestoreJournal: undefined;

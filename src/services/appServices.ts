@@ -11,8 +11,10 @@ import {
   type LeafPhotoRepository,
 } from "./database/leafPhotoRepository";
 import { createPlantRepository, type PlantRepository } from "./database/plantRepository";
+import { createRoundRepository, type RoundRepository } from "./database/roundRepository";
 import type { PlatformServices } from "./platform/platformServices";
 import { createRegionCache, type RegionCache } from "./regionCache";
+import { createReminderScheduler, type ReminderScheduler } from "./reminders/reminderScheduler";
 import { loadSettings, type SettingsStore } from "./settings";
 import { createErase, type Erase } from "./sync/erase";
 import { createPrivacy, type Privacy } from "./sync/privacy";
@@ -31,6 +33,8 @@ export interface AppServices extends PlatformServices {
   careNotes: CareNoteRepository;
   journal: JournalRepository;
   drafts: DraftRepository;
+  rounds: RoundRepository;
+  reminders: ReminderScheduler;
   regionCache: RegionCache;
   towns: TownLookup;
   settings: SettingsStore;
@@ -68,6 +72,8 @@ export async function createAppServices(
     careNotes: createCareNoteRepository(context),
     journal: createJournalRepository(context),
     drafts: createDraftRepository(context),
+    rounds: createRoundRepository(context),
+    reminders: createReminderScheduler(context),
     regionCache,
     towns: createTownLookup(platform.openTownConnection),
     settings,

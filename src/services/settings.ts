@@ -1,4 +1,5 @@
-import { boolean, number, string, type Schema } from "yup";
+import { minutesInDay } from "date-fns/constants";
+import { array, boolean, number, string, type Schema } from "yup";
 import { createJSONStorage, persist } from "zustand/middleware";
 import { createStore, type Mutate, type StoreApi } from "zustand/vanilla";
 
@@ -16,6 +17,11 @@ export interface Settings {
   gardenSortOrder: GardenSortOrder;
   hasAskedForLocation: boolean;
   hasOfferedSharing: boolean;
+  hasOfferedReminders: boolean;
+  areRemindersOn: boolean;
+  reminderMinuteOfDay: number;
+  /** The time of the last reminder sent, then those of the pending ones. */
+  reminderTimes: Timestamp[];
   lastSyncAt: Timestamp | null;
 }
 
@@ -29,6 +35,10 @@ export const DEFAULT_SETTINGS: Settings = {
   gardenSortOrder: "priority",
   hasAskedForLocation: false,
   hasOfferedSharing: false,
+  hasOfferedReminders: false,
+  areRemindersOn: false,
+  reminderMinuteOfDay: 9 * 60,
+  reminderTimes: [],
   lastSyncAt: null,
 };
 
@@ -39,6 +49,10 @@ const SETTING_SCHEMAS: { [Key in keyof Settings]: Schema<Settings[Key]> } = {
   gardenSortOrder: string().oneOf(GARDEN_SORT_ORDERS).required(),
   hasAskedForLocation: boolean().required(),
   hasOfferedSharing: boolean().required(),
+  hasOfferedReminders: boolean().required(),
+  areRemindersOn: boolean().required(),
+  reminderMinuteOfDay: number().integer().min(0).lessThan(minutesInDay).required(),
+  reminderTimes: array(number().required()).required(),
   lastSyncAt: number().nullable().defined(),
 };
 

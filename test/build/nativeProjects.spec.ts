@@ -58,7 +58,7 @@ async function readUsageDescriptions() {
   return Object.fromEntries([...matches].map(([, key, text]) => [String(key), text]));
 }
 
-test("Android asks only for the camera, foreground location, network and vibration", async () => {
+test("Android asks only for the camera, foreground location, network, reminders and vibration", async () => {
   expect(await listAndroidPermissions()).toEqual([
     "android.permission.ACCESS_COARSE_LOCATION",
     "android.permission.ACCESS_FINE_LOCATION",
@@ -66,7 +66,10 @@ test("Android asks only for the camera, foreground location, network and vibrati
     "android.permission.ACCESS_WIFI_STATE",
     "android.permission.CAMERA",
     "android.permission.INTERNET",
+    "android.permission.POST_NOTIFICATIONS",
+    "android.permission.RECEIVE_BOOT_COMPLETED",
     "android.permission.VIBRATE",
+    "android.permission.WAKE_LOCK",
     "android.permission.WRITE_EXTERNAL_STORAGE",
   ]);
 });
@@ -83,6 +86,12 @@ test("Android limits the storage permission to the versions whose photo picker n
       "tools:replace": "android:maxSdkVersion",
     },
   });
+});
+
+test("Android has the status bar icon that the reminders name", () => {
+  const iconPath = "android/app/src/main/res/drawable-xhdpi/notification_icon.png";
+
+  expect(existsSync(path.join(projectDirectory, iconPath))).toBe(true);
 });
 
 test("iOS has purpose strings only for the camera, photos, foreground location, motion and the local network", async () => {

@@ -8,6 +8,7 @@ import type { KeyValueStore } from "@/services/platform/keyValueStore";
 import type { Permission, PermissionStatus } from "@/services/platform/permissions";
 import type { PhotoFiles } from "@/services/platform/photoFiles";
 import type { PlatformServices } from "@/services/platform/platformServices";
+import { createFakeNotifications, type FakeNotifications } from "@dev/fakes/notifications";
 import { inertPressGuard } from "@dev/fakes/pressGuard";
 
 import { createFakeSockets, type FakeSockets } from "./fakeSocket";
@@ -109,6 +110,7 @@ export interface FakePlatform extends PlatformServices, FakeSockets {
   /** The arguments of each call to `reportError`. */
   reportedErrors: { operation: string; error: unknown }[];
   fileSharing: FakeFileSharing;
+  notifications: FakeNotifications;
   isOnline: ReturnType<typeof createFakeObservable>;
   isInForeground: ReturnType<typeof createFakeObservable>;
 }
@@ -136,6 +138,8 @@ export function createFakePlatform(): FakePlatform {
     isInForeground: createFakeObservable(true),
     cameraPermission: createFakePermission("granted"),
     locationPermission: createFakePermission("granted"),
+    notificationPermission: createFakePermission("undetermined", "granted"),
+    notifications: createFakeNotifications(),
     openSystemSettings: async () => {},
     areLocationServicesEnabled: async () => true,
     findLocation: async () => ({
@@ -143,6 +147,7 @@ export function createFakePlatform(): FakePlatform {
       coordinates: { lat: 57.64911, lon: 10.40744 },
       accuracyMeters: 12,
     }),
+    watchLocation: () => () => {},
     getDistanceUnit: () => "km",
     getTimeSettings: () => ({}),
     getCameraZoom: (magnification) => (magnification - 1) / 5,

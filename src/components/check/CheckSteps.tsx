@@ -1,6 +1,8 @@
 import { Fragment, useState, type ReactElement } from "react";
 import { useStore } from "zustand";
 
+import { useRoundVisit } from "@/contexts/RoundVisitContext";
+import { formatPlantLabel } from "@/domain/plantLabel";
 import type { GardenPlant } from "@/domain/records";
 import { useCancelCheck } from "@/hooks/check/useCancelCheck";
 import type { CheckFlow } from "@/hooks/check/useCheckFlow";
@@ -25,6 +27,7 @@ interface CheckStepsProps {
 /** One plant's check, one step at a time. The caller decides where each of its ends leads. */
 export function CheckSteps({ flow, plant, onSaved, onDiscarded }: CheckStepsProps): ReactElement {
   const draft = useStore(flow.store, (state) => state.draft);
+  const isInRound = useRoundVisit() !== null;
   const location = useLocationAccess(flow);
   const cancelCheck = useCancelCheck(flow, onDiscarded);
   const [isTorchOn, setIsTorchOn] = useState(false);
@@ -34,7 +37,8 @@ export function CheckSteps({ flow, plant, onSaved, onDiscarded }: CheckStepsProp
   const title = formatStepTitle(draft);
   const stepKey = location.shouldAsk ? "locationPrompt" : `${step.type} ${title}`;
   usePressGuard(stepKey);
-  useAnnouncement(location.shouldAsk ? null : title);
+  const announcement = isInRound ? `${formatPlantLabel(plant)}, ${title}` : title;
+  useAnnouncement(location.shouldAsk ? null : announcement);
 
   const stepProps = { flow, draft, plant, onCancel: cancelCheck };
 

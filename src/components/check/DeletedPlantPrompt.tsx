@@ -4,6 +4,7 @@ import { useStore } from "zustand";
 
 import { Button } from "@/components/ui/Button";
 import { NavigationHeader } from "@/components/ui/NavigationHeader";
+import { useRoundVisit } from "@/contexts/RoundVisitContext";
 import type { CheckFlow } from "@/hooks/check/useCheckFlow";
 import { useCopyText } from "@/hooks/ui/useCopyText";
 
@@ -14,6 +15,7 @@ const EXPLANATION = "It was deleted on another phone, so this check can't be sav
 /** The draft was deleted with the plant, so `flow` holds the only copy of the note. */
 export function DeletedPlantPrompt({ flow }: { flow: CheckFlow }): ReactElement {
   const navigation = useNavigation();
+  const visit = useRoundVisit();
   const copyNote = useCopyText("Note copied", "Couldn't copy the note. Try again.");
   const note = useStore(flow.store, (state) => state.draft.note.trim());
   const hasNote = note !== "";
@@ -28,9 +30,9 @@ export function DeletedPlantPrompt({ flow }: { flow: CheckFlow }): ReactElement 
         <Button label="Copy my note" icon="copy-outline" onPress={() => copyNote(note)} />
       )}
       <Button
-        label="Back to my garden"
+        label={visit ? "Continue round" : "Back to my garden"}
         variant={hasNote ? "secondary" : "primary"}
-        onPress={() => navigation.dispatch(StackActions.popToTop())}
+        onPress={visit?.skipPlant ?? (() => navigation.dispatch(StackActions.popToTop()))}
       />
     </PromptLayout>
   );

@@ -1,12 +1,15 @@
 import type { ReactElement } from "react";
 
+import { SkipButton } from "@/components/round/SkipButton";
 import { Button } from "@/components/ui/Button";
 import { NavigationHeader } from "@/components/ui/NavigationHeader";
+import { useRoundVisit } from "@/contexts/RoundVisitContext";
 import { useToday } from "@/contexts/TodayContext";
 import { formatDraftProgress, type CheckDraft } from "@/domain/checkDraft";
 import { formatDayAndTime } from "@/domain/dates";
 import type { NamedPlant } from "@/domain/plantLabel";
 import { useDiscardDraft } from "@/hooks/check/draftQueries";
+import { usePressGuard } from "@/hooks/ui/usePressGuard";
 
 import { PlantCaption } from "./PlantCaption";
 import { PromptLayout } from "./PromptLayout";
@@ -25,11 +28,17 @@ export function ResumePrompt({
   onDiscard,
 }: ResumePromptProps): ReactElement {
   const today = useToday();
+  const visit = useRoundVisit();
   const discardDraft = useDiscardDraft();
+  usePressGuard("resumePrompt");
   return (
     <PromptLayout
       header={
-        <NavigationHeader title="Unfinished check" subtitle={<PlantCaption plant={plant} />} />
+        <NavigationHeader
+          title="Unfinished check"
+          subtitle={<PlantCaption plant={plant} />}
+          action={visit ? <SkipButton onPress={visit.skipPlant} /> : undefined}
+        />
       }
       icon="time"
       title="Pick up where you left off?"

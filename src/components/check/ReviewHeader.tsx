@@ -1,7 +1,9 @@
 import type { ReactElement } from "react";
 
 import { AppText } from "@/components/ui/AppText";
+import { IconButton } from "@/components/ui/IconButton";
 import { NavigationHeader } from "@/components/ui/NavigationHeader";
+import { useRoundVisit } from "@/contexts/RoundVisitContext";
 import { useToday } from "@/contexts/TodayContext";
 import type { CheckDraft } from "@/domain/checkDraft";
 import { formatDayAndTime } from "@/domain/dates";
@@ -18,6 +20,7 @@ interface ReviewHeaderProps {
 
 export function ReviewHeader({ draft, plant }: ReviewHeaderProps): ReactElement {
   const today = useToday();
+  const visit = useRoundVisit();
   const subtitle = (
     <>
       <PlantCaption plant={plant} />
@@ -26,5 +29,8 @@ export function ReviewHeader({ draft, plant }: ReviewHeaderProps): ReactElement 
       </AppText>
     </>
   );
-  return <NavigationHeader title={formatStepTitle(draft)} subtitle={subtitle} />;
+  const action = visit ? (
+    <IconButton icon="close" label="Leave round" onPress={visit.leaveRound} />
+  ) : undefined;
+  return <NavigationHeader title={formatStepTitle(draft)} subtitle={subtitle} action={action} />;
 }

@@ -6,6 +6,7 @@ import { Button } from "@/components/ui/Button";
 import { ScrollScreen } from "@/components/ui/ScrollScreen";
 import { TextField } from "@/components/ui/TextField";
 import { PRIMARY_BUTTON_HEIGHT, SPACING } from "@/constants/layout";
+import { useRoundVisit, type RoundVisit } from "@/contexts/RoundVisitContext";
 import { getDraftSeverities, hasAffectedLeaf, type CheckDraft } from "@/domain/checkDraft";
 import { LEAF_INDEXES } from "@/domain/checkResult";
 import type { GardenPlant } from "@/domain/records";
@@ -28,6 +29,11 @@ interface ReviewStepProps {
   onSaved: () => void;
 }
 
+function getSaveLabel(visit: RoundVisit | null): string {
+  if (visit === null) return "Save";
+  return visit.plantNumber < visit.plantCount ? "Save and next" : "Save and finish";
+}
+
 export function ReviewStep({
   flow,
   draft,
@@ -37,6 +43,7 @@ export function ReviewStep({
   onSaved,
 }: ReviewStepProps): ReactElement {
   const { saveCheck, isSaving } = useSaveCheck(flow, onSaved);
+  const visit = useRoundVisit();
   const noteInput = useRef<TextInput>(null);
   const noteError = getValidationMessage(checkNoteSchema, draft.note);
   // Saving makes this check the latest, while the step is still on screen.
@@ -44,10 +51,15 @@ export function ReviewStep({
 
   const footer = (
     <View style={styles.actions}>
-      <Button label="Cancel" variant="secondary" onPress={onCancel} style={styles.cancel} />
       <Button
-        label="Save"
-        icon="checkmark"
+        label={visit ? "Skip" : "Cancel"}
+        variant="secondary"
+        onPress={onCancel}
+        style={styles.cancel}
+      />
+      <Button
+        label={getSaveLabel(visit)}
+        icon={visit ? undefined : "checkmark"}
         isLoading={isSaving}
         onPress={() => (noteError === undefined ? saveCheck() : noteInput.current?.focus())}
         style={styles.save}
@@ -93,6 +105,6 @@ export function ReviewStep({
 const styles = StyleSheet.create({
   emptyNote: { minHeight: PRIMARY_BUTTON_HEIGHT },
   actions: { flexDirection: "row", gap: 10 },
-  cancel: { flexGrow: 1, flexShrink: 1, paddingHorizontal: SPACING.lg },
-  save: { flexGrow: 4, paddingHorizontal: SPACING.lg },
+  cancel: { flexGrow: 1, paddingHorizontal: SPACING.lg },
+  save: { flexGrow: 4, flexShrink: 1, paddingHorizontal: SPACING.lg },
 });

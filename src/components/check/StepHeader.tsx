@@ -1,10 +1,12 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { SkipButton } from "@/components/round/SkipButton";
 import { IconButton } from "@/components/ui/IconButton";
 import { NavigationHeader } from "@/components/ui/NavigationHeader";
 import { OVERLAY_COLORS } from "@/constants/colors";
 import { GUTTER, RADII, SPACING } from "@/constants/layout";
+import { useRoundVisit } from "@/contexts/RoundVisitContext";
 import { useTheme } from "@/contexts/ThemeContext";
 import type { CheckDraft, LeafStep } from "@/domain/checkDraft";
 import { LEAF_INDEXES } from "@/domain/checkResult";
@@ -25,7 +27,7 @@ interface StepHeaderProps extends LeafStepProps {
   variant?: "card" | "overlay";
 }
 
-/** The first step has only Close, which leads through `useStepBack` to `onCancel`. */
+/** Close and Back lead through `useStepBack`. In a round, `onCancel` skips the plant. */
 export function StepHeader({
   draft,
   step,
@@ -34,13 +36,24 @@ export function StepHeader({
   variant = "card",
 }: StepHeaderProps): ReactElement {
   const { colors } = useTheme();
+  const visit = useRoundVisit();
   const isOverlay = variant === "overlay";
   const [fillColor, trackColor] = isOverlay
     ? [OVERLAY_COLORS.text, OVERLAY_COLORS.track]
     : [colors.primary, colors.neutralContainer];
   const hasBack = canRevertStep(draft);
-  // During a change, Back is the way out, and a Close beside it would read as the same.
-  const hasCancel = hasBack && draft.change === null;
+
+  function renderAction(): ReactElement | undefined {
+    if (!hasBack) return visit ? <SkipButton variant={variant} onPress={onCancel} /> : undefined;
+    // During a change, Back is the way out, and a Close beside it would read as the same.
+    if (draft.change !== null) return undefined;
+    return visit ? (
+      <IconButton icon="close" label="Leave round" variant={variant} onPress={visit.leaveRound} />
+    ) : (
+      <IconButton icon="close" label="Cancel check" variant={variant} onPress={onCancel} />
+    );
+  }
+
   return (
     <View>
       <NavigationHeader
@@ -48,11 +61,7 @@ export function StepHeader({
         subtitle={<PlantCaption plant={plant} style={isOverlay && styles.overlayText} />}
         variant={variant}
         leadingButton={hasBack ? "back" : "close"}
-        action={
-          hasCancel ? (
-            <IconButton icon="close" label="Cancel check" variant={variant} onPress={onCancel} />
-          ) : undefined
-        }
+        action={renderAction()}
       />
       <View style={styles.progress}>
         {LEAF_INDEXES.map((index) => {

@@ -3,8 +3,8 @@ import { useMemo, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { DraftBanner } from "@/components/check/DraftBanner";
+import { OfferSlot } from "@/components/offers/OfferSlot";
 import { PastPlantBanner } from "@/components/plant/PastPlantBanner";
-import { SharingOffer } from "@/components/signals/SharingOffer";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { ErrorCard } from "@/components/ui/ErrorCard";
 import { ErrorState } from "@/components/ui/ErrorState";
@@ -25,7 +25,6 @@ import { useIsTall } from "@/hooks/ui/useIsTall";
 import { CareNoteRow } from "./CareNoteRow";
 import { CheckRow } from "./CheckRow";
 import { LeafHistoryCard } from "./LeafHistoryCard";
-import { NextPlantCard } from "./NextPlantCard";
 import { SyncRow } from "./SyncRow";
 
 function MonthHeading({ time }: { time: Timestamp }): ReactElement {
@@ -69,10 +68,7 @@ export function JournalTab({ plant, savedCheckId, onScroll }: JournalTabProps): 
         <ErrorCard title="Couldn't refresh the journal" onRetry={refetchJournal} />
       )}
       <DraftBanner plantId={plant.id} />
-      {savedCheckId !== undefined && <NextPlantCard plantId={plant.id} />}
-      {savedCheckId !== undefined && (
-        <SharingOffer key={savedCheckId} savedCheckId={savedCheckId} />
-      )}
+      {savedCheckId !== undefined && <OfferSlot key={savedCheckId} savedCheckId={savedCheckId} />}
       {plant.syncStatus === "failed" && (
         <ListGroup>
           <SyncRow kind="plant" record={plant} title="Plant not synced" />

@@ -1,6 +1,6 @@
 import { screen, waitFor } from "@testing-library/react-native";
 
-import { loadSettings } from "@/services/settings";
+import { loadSettings, saveSettings } from "@/services/settings";
 import { createPhoneWithBasil, openReview, photographAndRate, saveCheck } from "@test/checkSteps";
 import { createFakePermission } from "@test/fakes/fakePlatform";
 import { pressControl } from "@test/renderApp";
@@ -8,7 +8,9 @@ import { createCachedPhone, openSignals, rejectWrites } from "@test/signalSteps"
 
 const OFFER = /^Help gardeners near you/;
 
+/** Reminders have been offered already, so sharing is next. */
 async function runCheck(phone: Awaited<ReturnType<typeof createPhoneWithBasil>>) {
+  await saveSettings(phone.services.settings, { hasOfferedReminders: true });
   await openReview(phone);
   await saveCheck(phone);
 }
@@ -21,6 +23,20 @@ describe("the offer after a check", () => {
     await pressControl("Start sharing");
 
     expect(await screen.findByText("Sharing is on for your next checks")).toBeOnTheScreen();
+  });
+
+  test("waits for the check after the one that offered reminders", async () => {
+    const phone = await createPhoneWithBasil();
+    await openReview(phone);
+    await saveCheck(phone);
+    await screen.findByText("Remind me of due plants");
+    expect(screen.queryByText(OFFER)).toBeNull();
+
+    await pressControl("Start check");
+    await pressControl("All three look healthy");
+    await pressControl("Save");
+
+    expect(await screen.findByText(OFFER)).toBeOnTheScreen();
   });
 
   test("is not repeated, even if it was ignored", async () => {

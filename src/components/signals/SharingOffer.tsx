@@ -5,14 +5,13 @@ import { Card } from "@/components/ui/Card";
 import { IconButton } from "@/components/ui/IconButton";
 import { ListRow } from "@/components/ui/ListRow";
 import { SPACING } from "@/constants/layout";
-import { useSharingOffer } from "@/hooks/signals/useSharingOffer";
 
 import { SharingConsentSheet } from "./SharingConsentSheet";
 
-/** Belongs in the journal where a check has just been saved, and shows at most once. */
-export function SharingOffer({ savedCheckId }: { savedCheckId: string }): ReactElement {
-  const { isOffered, dismissOffer } = useSharingOffer(savedCheckId);
+export function SharingOffer(): ReactElement {
+  const [isOffered, setIsOffered] = useState(true);
   const [isConsentVisible, setIsConsentVisible] = useState(false);
+  const dismissOffer = (): void => setIsOffered(false);
 
   function closeConsent(): void {
     setIsConsentVisible(false);

@@ -10,14 +10,16 @@ export const CHECKS_KEY = [JOURNAL_KEY, "checks"];
 export const CARE_NOTES_KEY = [JOURNAL_KEY, "careNotes"];
 export const JOURNAL_PAGES_KEY = [JOURNAL_KEY, "pages"];
 export const DRAFTS_KEY = [JOURNAL_KEY, "drafts"];
+export const ROUND_KEY = [JOURNAL_KEY, "round"];
 export const SYNC_SUMMARY_KEY = [JOURNAL_KEY, "syncSummary"];
 
 /** The key prefixes of the queries that read each resource. */
 const QUERY_KEYS_BY_RESOURCE = {
   plants: [GARDEN_KEY, SYNC_SUMMARY_KEY],
-  checks: [JOURNAL_PAGES_KEY, CHECKS_KEY, GARDEN_KEY, SYNC_SUMMARY_KEY],
+  checks: [JOURNAL_PAGES_KEY, CHECKS_KEY, GARDEN_KEY, ROUND_KEY, SYNC_SUMMARY_KEY],
   careNotes: [JOURNAL_PAGES_KEY, CARE_NOTES_KEY, GARDEN_KEY, SYNC_SUMMARY_KEY],
   drafts: [DRAFTS_KEY],
+  round: [ROUND_KEY],
   privacy: [SYNC_SUMMARY_KEY],
 };
 

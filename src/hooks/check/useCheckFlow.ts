@@ -1,6 +1,7 @@
 import { useQueryClient } from "@tanstack/react-query";
 import { useEffect, useState } from "react";
 
+import { useRoundVisit } from "@/contexts/RoundVisitContext";
 import { useServices } from "@/contexts/ServicesContext";
 import { createDraft, type CheckDraft } from "@/domain/checkDraft";
 import { resumeDraft } from "@/domain/draftLocation";
@@ -18,12 +19,13 @@ export function useCheckFlow(
 ): CheckFlow {
   const services = useServices();
   const queryClient = useQueryClient();
+  const isInRound = useRoundVisit() !== null;
   const [flow] = useState(() => {
     const time = services.clock.getTime();
     const draft = storedDraft
       ? resumeDraft(storedDraft, time)
       : createDraft(services.createId(), plantId, time);
-    return createCheckFlow(services, draft);
+    return createCheckFlow(services, draft, { isInRound });
   });
 
   useEffect(() => {

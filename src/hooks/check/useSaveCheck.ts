@@ -1,5 +1,6 @@
 import { useQueryClient } from "@tanstack/react-query";
 
+import { useRoundVisit } from "@/contexts/RoundVisitContext";
 import { listDraftPhotoPaths } from "@/domain/checkDraft";
 import { isCapturePath } from "@/domain/draftPhotos";
 import { formatMissingPhotos } from "@/domain/storageMessages";
@@ -20,6 +21,7 @@ export function useSaveCheck(flow: CheckFlow, onSaved: () => void): SaveControl 
   const queryClient = useQueryClient();
   const publishNewCheck = usePublishNewCheck();
   const haptics = useHaptics();
+  const isInRound = useRoundVisit() !== null;
 
   const { mutate, isPending } = useExclusiveMutation({
     mutationKey: ["saveCheck"],
@@ -34,8 +36,9 @@ export function useSaveCheck(flow: CheckFlow, onSaved: () => void): SaveControl 
 
       haptics.playSuccess();
       const warning = formatMissingPhotos(state);
-      if (warning === null) showSuccessToast("Check saved");
-      else showErrorToast(warning);
+      if (warning !== null) showErrorToast(warning);
+      // In a round, the toast would cover the next plant's controls.
+      else if (!isInRound) showSuccessToast("Check saved");
     },
     meta: { failureMessage: "Couldn't save. Your check is still here." },
   });

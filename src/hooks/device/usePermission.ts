@@ -15,7 +15,9 @@ export interface PermissionControl {
 const READ_TIMEOUT_MS = 10_000;
 
 /** Reads the status again on each return to the foreground, such as from the system settings. */
-export function usePermission(name: "cameraPermission" | "locationPermission"): PermissionControl {
+export function usePermission(
+  name: "cameraPermission" | "locationPermission" | "notificationPermission",
+): PermissionControl {
   const services = useServices();
   const queryClient = useQueryClient();
   const queryKey = ["permission", name];

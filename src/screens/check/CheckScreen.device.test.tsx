@@ -181,7 +181,7 @@ describe("location", () => {
       await declineLocation();
       await pressControl("Close");
 
-      await pressControl(/first check/);
+      await pressControl(/^Start check of/);
 
       expect(await findHeading("Leaf 1 of 3")).toBeOnTheScreen();
     });

@@ -18,9 +18,9 @@ test("Retry starts a check whose draft could not be read", async () => {
   const phone = await createPhoneWithBasil();
   const connection = await phone.platform.openConnection();
   await renderApp(phone);
-  await screen.findByRole("button", { name: /first check/ });
+  await screen.findByRole("button", { name: /^Start check of/ });
   await connection.executeScript("ALTER TABLE drafts RENAME TO unreadable_drafts");
-  await pressControl(/first check/);
+  await pressControl(/^Start check of/);
   await screen.findByText("Couldn't start the check");
   await connection.executeScript("ALTER TABLE unreadable_drafts RENAME TO drafts");
 
@@ -127,7 +127,7 @@ describe("after the app is killed on leaf 2", () => {
   test("starting a check offers to start over", async () => {
     await relaunchWithDraft();
 
-    await pressControl(/first check/);
+    await pressControl(/^Start check of/);
     await pressControl("Discard and start over");
     await pressControl("Discard check");
 

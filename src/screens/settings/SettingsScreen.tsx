@@ -2,12 +2,14 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 
 import { SyncNoticeList } from "@/components/notices/SyncNoticeList";
+import { ReminderCard } from "@/components/reminders/ReminderCard";
 import { AppearanceRow } from "@/components/settings/AppearanceRow";
 import { JournalSection } from "@/components/settings/JournalSection";
 import { PrivacySection } from "@/components/settings/PrivacySection";
 import { SyncSection } from "@/components/settings/SyncSection";
 import { ListGroup, ListRow } from "@/components/ui/ListRow";
 import { ScrollScreen } from "@/components/ui/ScrollScreen";
+import { SectionHeading } from "@/components/ui/SectionHeading";
 import { TitleHeader } from "@/components/ui/TitleHeader";
 
 export function SettingsScreen(): ReactElement {
@@ -17,6 +19,8 @@ export function SettingsScreen(): ReactElement {
       <TitleHeader title="Settings" />
       <SyncNoticeList types={["unknownResult", "unfinishedRestore", "credentialsLost"]} />
       <SyncSection />
+      <SectionHeading title="Reminders" />
+      <ReminderCard />
       <PrivacySection />
       <JournalSection />
       <ListGroup>

@@ -1,4 +1,5 @@
 import {
+  countRatedLeaves,
   getDraftSeverities,
   hasAffectedLeaf,
   listDraftPhotoPaths,
@@ -50,7 +51,16 @@ export async function deleteDraftWithPhotos(
   await services.drafts.deleteDraft(draft.plantId);
 }
 
-export function createCheckFlow(services: AppServices, initialDraft: CheckDraft): CheckFlow {
+interface CheckFlowOptions {
+  /** In a round, a check starts at the previous plant, so its first rating requests a new fix. */
+  isInRound: boolean;
+}
+
+export function createCheckFlow(
+  services: AppServices,
+  initialDraft: CheckDraft,
+  { isInRound }: CheckFlowOptions = { isInRound: false },
+): CheckFlow {
   const store = createCheckStore(services, initialDraft);
   const { dispatch, getState } = store;
   const { addCapture, compressCaptures, waitForPhotos } = createPhotoQueue(services, store);
@@ -78,9 +88,15 @@ export function createCheckFlow(services: AppServices, initialDraft: CheckDraft)
     deactivate: () => void dispatch({ type: "statusChanged", transition: "deactivate" }),
 
     editDraft: (edit) => {
-      const { location } = getState().draft;
-      void dispatch({ type: "draftEdited", edit, time: services.clock.getTime() });
-      if (getState().draft.location !== location) readPendingLocation();
+      const previousDraft = getState().draft;
+      const time = services.clock.getTime();
+      void dispatch({ type: "draftEdited", edit, time });
+      const isFirstRating =
+        countRatedLeaves(previousDraft) === 0 && countRatedLeaves(getState().draft) > 0;
+      if (isInRound && isFirstRating) {
+        void dispatch({ type: "draftEdited", edit: { type: "locationRequested" }, time });
+      }
+      if (getState().draft.location !== previousDraft.location) readPendingLocation();
     },
 
     saveCheck: async () => {

@@ -14,6 +14,7 @@ import type { Session } from "./database";
 import { deleteChecks } from "./deletion";
 import { unarchivePlant } from "./plantWrites";
 import type { RepositoryContext } from "./repositoryContext";
+import { completeVisit } from "./roundRepository";
 import { checks, drafts, leafPhotos, plants, signals } from "./schema";
 import { getEditValues, requireLiveRow } from "./syncedRows";
 
@@ -37,7 +38,10 @@ export interface CheckPage {
 }
 
 export interface CheckRepository {
-  /** Atomically stores the check, its photos and signal, deletes the draft and unarchives the plant. */
+  /**
+   * Atomically stores the check, its photos and signal, completes its visit in a round, deletes the
+   * draft and unarchives the plant.
+   */
   saveCheck: (check: NewCheck) => Promise<void>;
   /** A stored note other than `initialText`, which the user edited, is kept as a conflict note. */
   updateCheckNote: (id: string, note: string, initialText?: string) => Promise<void>;
@@ -129,6 +133,7 @@ export function createCheckRepository(context: RepositoryContext): CheckReposito
           const signal = createSignal(createId(), row.geohash, row.status, checkedAt);
           await session.insert(signals).values({ ...signal, checkId });
         }
+        await completeVisit(session, plantId, checkId);
         await session.delete(drafts).where(eq(drafts.plantId, plantId));
       }),
 

@@ -123,6 +123,22 @@ export const drafts = sqliteTable("drafts", {
   document: text({ mode: "json" }).notNull(),
 });
 
+/** Has one row while a round is unfinished, and none otherwise. */
+export const rounds = sqliteTable("rounds", {
+  id: integer().primaryKey(),
+  locationLabel: text(),
+  startedAt: integer().notNull(),
+});
+
+/** The plants of that round. */
+export const roundVisits = sqliteTable("round_visits", {
+  plantId: definePlantId().primaryKey(),
+  visitIndex: integer().notNull(),
+  /** The plant's latest check that this phone saved since the round started. */
+  checkId: text().references(() => checks.id),
+  isSkipped: integer({ mode: "boolean" }).notNull().default(false),
+});
+
 /** Signals not yet sent. `checkId` stays on the phone. */
 export const signals = sqliteTable("signals", {
   id: text().primaryKey(),

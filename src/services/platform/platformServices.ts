@@ -14,8 +14,9 @@ import { foregroundMonitor } from "./foreground";
 import { expoHaptics, type Haptics } from "./haptics";
 import { asyncKeyValueStore, expoSecureStore, type KeyValueStore } from "./keyValueStore";
 import { getDistanceUnit, getTimeSettings } from "./locale";
-import { createLocationFinder, type FindLocation } from "./location";
+import { createLocationServices, type LocationServices } from "./locationWatch";
 import { createOnlineMonitor } from "./network";
+import { createNotifications, notificationPermission, type Notifications } from "./notifications";
 import type { Observable } from "./observable";
 import { expoCameraPermission, expoLocationPermission, type Permission } from "./permissions";
 import { compressExpoPhoto, type CompressPhoto } from "./photoCompressor";
@@ -29,7 +30,7 @@ import { systemClock } from "../clock";
 import { createPressGuard, type PressGuard } from "../pressGuard";
 
 /** Everything that touches the device. An entry point passes these to `<App>`. */
-export interface PlatformServices {
+export interface PlatformServices extends LocationServices {
   apiUrl: string;
   transport: Transport;
   openSocket: OpenSocket;
@@ -46,9 +47,10 @@ export interface PlatformServices {
   isInForeground: Observable<boolean>;
   cameraPermission: Permission;
   locationPermission: Permission;
+  notificationPermission: Permission;
+  notifications: Notifications;
   openSystemSettings: () => Promise<void>;
   areLocationServicesEnabled: () => Promise<boolean>;
-  findLocation: FindLocation;
   getDistanceUnit: typeof getDistanceUnit;
   getTimeSettings: typeof getTimeSettings;
   getCameraZoom: typeof getCameraZoom;
@@ -80,9 +82,11 @@ export function createPlatformServices(apiUrl: string): PlatformServices {
     isInForeground: foregroundMonitor,
     cameraPermission: expoCameraPermission,
     locationPermission: expoLocationPermission,
+    notificationPermission,
+    notifications: createNotifications(reportErrorToDeviceLog),
     openSystemSettings: openSettings,
     areLocationServicesEnabled: expoPositionSource.areServicesEnabled,
-    findLocation: createLocationFinder(expoPositionSource, systemClock, reportErrorToDeviceLog),
+    ...createLocationServices(expoPositionSource, systemClock, reportErrorToDeviceLog),
     getDistanceUnit,
     getTimeSettings,
     getCameraZoom,

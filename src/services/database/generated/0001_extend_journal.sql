@@ -4,6 +4,21 @@ CREATE TABLE `notices` (
 	PRIMARY KEY(`type`, `plant_id`)
 );
 
+CREATE TABLE `round_visits` (
+	`plant_id` text PRIMARY KEY NOT NULL,
+	`visit_index` integer NOT NULL,
+	`check_id` text,
+	`is_skipped` integer DEFAULT false NOT NULL,
+	FOREIGN KEY (`plant_id`) REFERENCES `plants`(`id`) ON UPDATE no action ON DELETE no action,
+	FOREIGN KEY (`check_id`) REFERENCES `checks`(`id`) ON UPDATE no action ON DELETE no action
+);
+
+CREATE TABLE `rounds` (
+	`id` integer PRIMARY KEY NOT NULL,
+	`location_label` text,
+	`started_at` integer NOT NULL
+);
+
 DROP INDEX `care_notes_by_plant`;
 ALTER TABLE `care_notes` ADD `replaced_texts` text;
 ALTER TABLE `care_notes` ADD `kind` text;

@@ -1,0 +1,84 @@
+import { filterPlants, sortPlants, type GardenFilter } from "./garden";
+import { countCalendarDays } from "./localTime";
+import { isPastPlant, listCurrentPlants } from "./pastPlants";
+import { groupByPlace } from "./places";
+import type { GardenPlant, Timestamp } from "./records";
+
+export type VisitStatus = "pending" | "checked" | "skipped";
+
+/** One plant's turn in a round. */
+export interface Visit {
+  plantId: string;
+  status: VisitStatus;
+}
+
+export interface Round {
+  /** Null for a round of the due plants, which can span several places. */
+  locationLabel: string | null;
+  startedAt: Timestamp;
+  visits: Visit[];
+}
+
+export interface RoundProgress {
+  checkedCount: number;
+  skippedCount: number;
+  /** In the round's order. */
+  pendingPlantIds: string[];
+}
+
+/** After this many midnights, the plants that a round began with are no longer the due ones. */
+const MAX_ROUND_AGE_IN_DAYS = 1;
+
+/** Returns every plant of a location `filter`, or else the due and unchecked ones, place by place. */
+export function listRoundPlants(
+  plants: readonly GardenPlant[],
+  filter: GardenFilter,
+  today: Timestamp,
+): GardenPlant[] {
+  const roundFilter: GardenFilter = filter.type === "all" ? { type: "due" } : filter;
+  const roundPlants = listCurrentPlants(filterPlants(plants, roundFilter, today));
+  return groupByPlace(sortPlants(roundPlants, "name", today)).flatMap((group) => group.plants);
+}
+
+/** A deleted plant leaves the round, and so does a past plant unless the round has checked it. */
+export function calculateRoundProgress(
+  round: Round,
+  plants: readonly GardenPlant[],
+): RoundProgress {
+  const plantsById = new Map(plants.map((plant) => [plant.id, plant]));
+  const visits = round.visits.filter(({ plantId, status }) => {
+    const plant = plantsById.get(plantId);
+    return plant !== undefined && (status === "checked" || !isPastPlant(plant));
+  });
+  const listPlantIds = (status: VisitStatus): string[] =>
+    visits.filter((visit) => visit.status === status).map(({ plantId }) => plantId);
+  return {
+    checkedCount: listPlantIds("checked").length,
+    skippedCount: listPlantIds("skipped").length,
+    pendingPlantIds: listPlantIds("pending"),
+  };
+}
+
+export function countCompletedVisits({ checkedCount, skippedCount }: RoundProgress): number {
+  return checkedCount + skippedCount;
+}
+
+/** A round without a completed visit is not resumable, because starting again is the same. */
+export function isRoundResumable(round: Round, progress: RoundProgress, today: Timestamp): boolean {
+  const ageInDays = Math.abs(countCalendarDays(round.startedAt, today));
+  return ageInDays <= MAX_ROUND_AGE_IN_DAYS && countCompletedVisits(progress) > 0;
+}
+
+export function setVisitStatus(round: Round, plantId: string, status: VisitStatus): Round {
+  const visits = round.visits.map((visit) =>
+    visit.plantId === plantId ? { plantId, status } : visit,
+  );
+  return { ...round, visits };
+}
+
+export function reopenSkippedVisits(round: Round): Round {
+  const visits = round.visits.map((visit): Visit =>
+    visit.status === "skipped" ? { ...visit, status: "pending" } : visit,
+  );
+  return { ...round, visits };
+}
