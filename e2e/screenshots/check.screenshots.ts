@@ -2,6 +2,7 @@ import type { Page } from "@playwright/test";
 
 import { pressButton, rateLeaves, selectSeverity } from "../support/checkSteps";
 import { openPlant } from "../support/journalSteps";
+import { keepInView } from "../support/keepInView";
 import { expect, test } from "../support/screenshotTest";
 
 const PLANT = { name: "Roma tomato", locationLabel: "Bed 1" };
@@ -15,14 +16,6 @@ async function startCheck(page: Page) {
 async function openReview(page: Page) {
   await startCheck(page);
   await rateLeaves(page, ["Healthy", "Treat", "Watch"]);
-}
-
-/** Keeps the element with `text` in view while the variants change the layout. */
-async function keepInView(page: Page, text: string | RegExp) {
-  await page
-    .getByText(text)
-    .last()
-    .evaluate((element) => setInterval(() => element.scrollIntoView({ block: "start" }), 100));
 }
 
 function showReviewDetails(page: Page) {

@@ -68,6 +68,8 @@ test("the offer to share", async ({ page, launchApp, capture }) => {
   await launchApp({ garden: [{ name: "Basil" }] });
   await page.getByRole("button", { name: /^Basil/ }).click();
   await runCheck(page, ["Healthy", "Treat", "Watch"]);
+  await expectText(page, "Remind me of due plants");
+  await runCheck(page, ["Healthy", "Treat", "Watch"]);
   await expectText(page, "Help gardeners near you");
   await capture("signals-offer");
 });
