@@ -1,12 +1,15 @@
 import type { Page } from "@playwright/test";
 
+type Collection = "plants" | "checks";
+
 /**
- * Call it before `launchApp`. Returns a function that deletes the first uploaded record of
+ * Call it before `launchApp`. Returns a function that changes the first uploaded record of
  * `collection` on the server, as another phone would, and makes the app sync.
  */
-export function prepareRemoteDeletion(
+export function prepareRemoteChange(
   page: Page,
-  collection: "plants" | "checks",
+  collection: Collection,
+  getFields: (time: string) => object,
 ): () => Promise<void> {
   const upload = page.waitForRequest(
     (request) => request.method() === "PUT" && request.url().includes(`/${collection}/`),
@@ -16,11 +19,15 @@ export function prepareRemoteDeletion(
   return async () => {
     const request = await upload;
     const record: unknown = request.postDataJSON();
-    const deletedAt = new Date().toISOString();
+    const updatedAt = new Date().toISOString();
     // The upload's `baseUpdatedAt` predates the stored row, so the server would ignore the write.
-    const changes = { updatedAt: deletedAt, deletedAt, baseUpdatedAt: undefined };
+    const changes = { ...getFields(updatedAt), updatedAt, baseUpdatedAt: undefined };
     await page.request.fetch(request, { data: Object.assign({}, record, changes) });
     await page.context().setOffline(true);
     await page.context().setOffline(false);
   };
+}
+
+export function prepareRemoteDeletion(page: Page, collection: Collection): () => Promise<void> {
+  return prepareRemoteChange(page, collection, (deletedAt) => ({ deletedAt }));
 }
