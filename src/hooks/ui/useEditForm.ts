@@ -1,10 +1,11 @@
 import { useNavigation } from "@react-navigation/native";
-import type { DefaultValues, FieldValues } from "react-hook-form";
+import type { DefaultValues, FieldValues, UseFormReturn } from "react-hook-form";
 
-import { useGuardedForm, type GuardedForm } from "./useGuardedForm";
+import { useGuardedForm } from "./useGuardedForm";
 import type { ExclusiveMutation } from "../app/useExclusiveMutation";
 
-export interface EditForm<Values extends FieldValues> extends GuardedForm<Values> {
+export interface EditForm<Values extends FieldValues> {
+  form: UseFormReturn<Values>;
   isSaving: boolean;
   /** Validates the fields, saves them and closes the form. */
   submitForm: () => void;
@@ -12,22 +13,17 @@ export interface EditForm<Values extends FieldValues> extends GuardedForm<Values
   closeForm: () => void;
 }
 
-/**
- * The state of a screen that edits one record and asks before it drops unsaved text.
- * `leaveScreen` replaces going back after a save.
- */
+/** The state of a screen that edits one record and asks before it drops unsaved text. */
 export function useEditForm<Values extends FieldValues>(
   defaultValues: DefaultValues<Values>,
   saveMutation: ExclusiveMutation<Values>,
-  leaveScreen?: () => void,
 ): EditForm<Values> {
   const navigation = useNavigation();
   const { form, disableDiscardGuard } = useGuardedForm(defaultValues);
 
   function closeForm(): void {
     disableDiscardGuard();
-    if (leaveScreen) leaveScreen();
-    else navigation.goBack();
+    navigation.goBack();
   }
 
   const submitForm = form.handleSubmit((validValues) =>
@@ -39,6 +35,5 @@ export function useEditForm<Values extends FieldValues>(
     isSaving: saveMutation.isPending,
     submitForm: () => void submitForm(),
     closeForm,
-    disableDiscardGuard,
   };
 }

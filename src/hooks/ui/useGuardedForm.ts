@@ -9,7 +9,7 @@ import { shallow } from "zustand/shallow";
 
 import { useDiscardGuard } from "./useDiscardGuard";
 
-export interface GuardedForm<Values extends FieldValues> {
+interface GuardedForm<Values extends FieldValues> {
   form: UseFormReturn<Values>;
   disableDiscardGuard: () => void;
 }
