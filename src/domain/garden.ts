@@ -66,14 +66,6 @@ export function sortPlants(
     .map(({ plant }) => plant);
 }
 
-export function listDuePlants(plants: readonly GardenPlant[], today: Timestamp): GardenPlant[] {
-  return sortPlants(
-    plants.filter((plant) => isPlantDue(plant, today)),
-    "priority",
-    today,
-  );
-}
-
 /** "due" also keeps the plants that wait for their first check. Only "past" keeps past plants. */
 export function filterPlants(
   plants: readonly GardenPlant[],

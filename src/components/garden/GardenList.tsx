@@ -1,14 +1,17 @@
-import { useNavigation, useScrollToTop } from "@react-navigation/native";
+import { useScrollToTop } from "@react-navigation/native";
 import { FlashList, type FlashListRef, type ListRenderItem } from "@shopify/flash-list";
 import { useRef, type ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
 import { CardSegment } from "@/components/ui/CardSegment";
 import { GUTTER } from "@/constants/layout";
+import { useToday } from "@/contexts/TodayContext";
 import type { GardenItem } from "@/domain/gardenSections";
 import type { GardenPlant } from "@/domain/records";
+import { listRoundPlants } from "@/domain/round";
 import { useGardenView, type GardenRequest } from "@/hooks/garden/useGardenView";
 import { useScrollToRequest } from "@/hooks/garden/useScrollToRequest";
+import { useStartRound } from "@/hooks/round/useStartRound";
 
 import { GardenHeader } from "./GardenHeader";
 import { GardenSectionHeader } from "./GardenSectionHeader";
@@ -27,17 +30,17 @@ interface GardenListProps {
 
 export function GardenList({ plants, request }: GardenListProps): ReactElement {
   const view = useGardenView(plants, request);
-  const navigation = useNavigation();
+  const today = useToday();
+  const startRound = useStartRound();
   const listRef = useRef<FlashListRef<ListItem>>(null);
   useScrollToTop(listRef);
-
-  const { items } = view;
   useScrollToRequest(listRef, view);
+  const { items } = view;
 
   function checkPlace(locationLabel: string | null): void {
     const listedPlants = items.flatMap((item) => (item.type === "plant" ? item.plant : []));
-    const plant = listedPlants.find((candidate) => candidate.locationLabel === locationLabel);
-    if (plant) navigation.navigate("Check", { plantId: plant.id });
+    const filter = { type: "location", label: locationLabel ?? "" } as const;
+    startRound({ plants: listRoundPlants(listedPlants, filter, today), locationLabel });
   }
 
   const renderItem: ListRenderItem<ListItem> = ({ item }) => {

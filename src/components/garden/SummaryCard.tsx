@@ -1,8 +1,8 @@
-import { useNavigation } from "@react-navigation/native";
 import { LinearGradient } from "expo-linear-gradient";
 import { useMemo, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { RoundResumeRow } from "@/components/round/RoundResumeRow";
 import { AppText } from "@/components/ui/AppText";
 import { Icon } from "@/components/ui/Icon";
 import { SeverityBar } from "@/components/ui/SeverityBar";
@@ -15,8 +15,11 @@ import { filterPlants, formatSummaryHeadline, summarizeGarden } from "@/domain/g
 import { listCurrentPlants } from "@/domain/pastPlants";
 import { formatPlantLabel } from "@/domain/plantLabel";
 import type { GardenPlant } from "@/domain/records";
+import { listRoundPlants } from "@/domain/round";
 import { formatCount } from "@/domain/text";
 import type { GardenView } from "@/hooks/garden/useGardenView";
+import { useUnfinishedRound } from "@/hooks/round/roundQueries";
+import { useStartRound } from "@/hooks/round/useStartRound";
 import { useIsCompact } from "@/hooks/ui/useIsCompact";
 
 interface StartButtonProps {
@@ -25,7 +28,7 @@ interface StartButtonProps {
 }
 
 function StartButton({ plants, locationLabel }: StartButtonProps): ReactElement | null {
-  const navigation = useNavigation();
+  const startRound = useStartRound();
   const [firstPlant] = plants;
   if (firstPlant === undefined) return null;
   const [label, subject] =
@@ -34,8 +37,8 @@ function StartButton({ plants, locationLabel }: StartButtonProps): ReactElement 
       : ["Start round", formatCount(plants.length, "plant")];
   return (
     <Touchable
-      aria-label={`${label} of ${subject}${firstPlant.latestCheck ? "" : ", first check"}`}
-      onPress={() => navigation.navigate("Check", { plantId: firstPlant.id })}
+      aria-label={`${label} of ${subject}`}
+      onPress={() => startRound({ plants, locationLabel })}
       style={styles.button}
     >
       <Icon name="camera" color={COLORS.light.onPrimaryContainer} size={18} />
@@ -56,15 +59,12 @@ export function SummaryCard({ plants, view }: SummaryCardProps): ReactElement | 
   const today = useToday();
   const isCompact = useIsCompact();
   const { filter, selectedPlace } = view;
+  const round = useUnfinishedRound(selectedPlace);
   const { summary, roundPlants } = useMemo(() => {
     const scope = filter.type === "location" ? filter : ({ type: "all" } as const);
     return {
       summary: summarizeGarden(filterPlants(plants, scope, today), today),
-      roundPlants: filterPlants(
-        plants,
-        scope.type === "all" ? { type: "due" } : scope,
-        today,
-      ).slice(0, 1),
+      roundPlants: listRoundPlants(plants, scope, today),
     };
   }, [plants, filter, today]);
   if (listCurrentPlants(plants).length === 0) return null;
@@ -76,12 +76,19 @@ export function SummaryCard({ plants, view }: SummaryCardProps): ReactElement | 
   };
   return (
     <LinearGradient colors={FOREST_GRADIENT} end={{ x: 1, y: 1 }} style={styles.card}>
-      <View style={isCompact ? styles.column : styles.row}>
-        <AppText variant="heading" style={[styles.headline, !isCompact && styles.growingHeadline]}>
-          {formatSummaryHeadline(summary, today)}
-        </AppText>
-        <StartButton plants={roundPlants} locationLabel={selectedPlace} />
-      </View>
+      {round ? (
+        <RoundResumeRow round={round} />
+      ) : (
+        <View style={isCompact ? styles.column : styles.row}>
+          <AppText
+            variant="heading"
+            style={[styles.headline, !isCompact && styles.growingHeadline]}
+          >
+            {formatSummaryHeadline(summary, today)}
+          </AppText>
+          <StartButton plants={roundPlants} locationLabel={selectedPlace} />
+        </View>
+      )}
       {summary.nextDueDay !== null && (
         <>
           <SeverityBar {...counts} height={8} />

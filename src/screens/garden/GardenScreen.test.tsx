@@ -83,6 +83,27 @@ test("the top card counts the unchecked plants", async () => {
   expect(screen.getByLabelText("1 Not checked")).toBeOnTheScreen();
 });
 
+test("the top card checks the plant of the selected place, not a namesake", async () => {
+  const phone = await createPhone();
+  await createPlant(phone.services, { name: "Tomato", locationLabel: "Bed 1" });
+  await createPlant(phone.services, { name: "Tomato", locationLabel: "Bed 2" });
+  await renderApp(phone);
+  await pressControl("Bed 2", "radio");
+
+  expect(screen.getByRole("button", { name: "Start check of Tomato (Bed 2)" })).toBeOnTheScreen();
+});
+
+test("Check all starts a round of that place", async () => {
+  const phone = await createPhone();
+  await createPlant(phone.services, { name: "Fig", locationLabel: "Balcón" });
+  await renderGarden(phone);
+  await pressControl("Sort plants");
+  await pressControl("Place", "radio");
+  await pressControl("Check all in Balcón");
+
+  expect(await screen.findByText(/plant 1 of 2/)).toBeOnTheScreen();
+});
+
 test("a second plant of one name in one place is numbered", async () => {
   const phone = await createPhone();
   await createPlant(phone.services, { name: "Tomato" });
