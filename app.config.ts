@@ -95,7 +95,8 @@ export default function createConfig(): ExpoConfig {
             "Trefoil does not use motion data. Its location library includes this feature, but Trefoil never turns it on.",
         },
       ],
-      ["expo-secure-store", { faceIDPermission: false }],
+      ["expo-secure-store", { faceIDPermission: false, configureAndroidBackup: false }],
+      "./plugins/withAndroidBackupRules",
       [
         "expo-splash-screen",
         {

@@ -3,21 +3,13 @@ import type { Page } from "@playwright/test";
 import { pressButton, runCheck } from "./support/checkSteps";
 import { openPlant } from "./support/journalSteps";
 import {
+  openBackupScreen,
   openMainTab,
   readRecoveryCode,
   submitRecoveryCode,
   waitUntilSynced,
 } from "./support/settingsSteps";
-import { expect, test as serverTest } from "./support/test";
-
-/** `secondPage` is a phone that has not been launched. */
-const test = serverTest.extend<{ secondPage: Page }>({
-  secondPage: async ({ browser }, provide) => {
-    const context = await browser.newContext();
-    await provide(await context.newPage());
-    await context.close();
-  },
-});
+import { expect, twoPhoneTest as test } from "./support/test";
 
 test.beforeEach(async ({ page, launchApp }) => {
   await launchApp({ garden: [{ name: "Basil" }] });
@@ -108,8 +100,8 @@ test("a phone with its own plants asks before it joins the journal", async ({
   database,
 }) => {
   await launchApp({ garden: [{ name: "Mint" }] }, secondPage);
-  await openMainTab(secondPage, "Settings");
-  await pressButton(secondPage, "Restore a journal");
+  await openBackupScreen(secondPage);
+  await pressButton(secondPage, "Enter a recovery code");
 
   await submitRecoveryCode(secondPage, (await readRecoveryCode(page)).toLowerCase());
   await pressButton(secondPage, "Merge and restore");

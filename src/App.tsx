@@ -18,6 +18,7 @@ import { createQueryClient } from "@/hooks/app/queryClient";
 import { useAppServices } from "@/hooks/app/useAppServices";
 import { useAppearance } from "@/hooks/app/useAppearance";
 import { useBackgroundSync } from "@/hooks/app/useBackgroundSync";
+import { useBackupCleanup } from "@/hooks/backup/useBackupCleanup";
 import { usePhotoRecovery } from "@/hooks/check/usePhotoRecovery";
 import { useReminderSchedule } from "@/hooks/reminders/useReminderSchedule";
 import { AppNavigator } from "@/navigation/AppNavigator";
@@ -70,6 +71,7 @@ function ReminderSchedule(): null {
 function AppContent(): ReactElement {
   const { reportError } = useServices();
   const appearance = useAppearance();
+  useBackupCleanup();
   useBackgroundSync();
   usePhotoRecovery();
   return (

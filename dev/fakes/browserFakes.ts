@@ -4,6 +4,7 @@ import { createLocationServices } from "@/services/platform/locationWatch";
 import { expoPhotoPicker } from "@/services/platform/photoPicker";
 import type { PlatformServices } from "@/services/platform/platformServices";
 
+import { browserBackupFiles } from "./backupFiles";
 import { browserDateTimePicker } from "./dateTimePicker";
 import { browserFileSharing } from "./fileSharing";
 import { installFontScale } from "./fontScale";
@@ -21,6 +22,7 @@ export async function createBrowserFakes(): Promise<Partial<PlatformServices>> {
     notifications: globalThis.trefoilNotifications,
     notificationPermission: grantedPermission,
     ...createLocationServices(browserPositionSource, systemClock, reportErrorToDeviceLog),
+    backupFiles: browserBackupFiles,
     secureStore: browserSecureStore,
     photoFiles: await openBrowserPhotoFiles(),
     photoPicker: { ...expoPhotoPicker, recoverPhoto: async () => null },

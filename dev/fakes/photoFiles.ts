@@ -34,6 +34,14 @@ export async function openBrowserPhotoFiles(): Promise<PhotoFiles> {
       const blob = await readBlob(path);
       return blob ? encodeBase64(blob) : null;
     },
+    readBytes: async (path) => {
+      const blob = await readBlob(path);
+      return blob ? new Uint8Array(await blob.arrayBuffer()) : null;
+    },
+    getTotalByteCount: async () => {
+      const blobs = await Promise.all([...urisByPath.keys()].map(readBlob));
+      return blobs.reduce((sum, blob) => sum + (blob?.size ?? 0), 0);
+    },
     listPaths: async () => [...urisByPath.keys()],
     deleteFiles: async (paths) => {
       for (const path of paths) {

@@ -10,6 +10,7 @@ import { openPlant } from "../support/journalSteps";
 import { expect, test } from "../support/screenshotTest";
 import {
   eraseAllData,
+  openBackupScreen,
   openMainTab,
   readRecoveryCode,
   submitRecoveryCode,
@@ -79,6 +80,7 @@ test("pending changes and recovery code", async ({ page, fakeServer, launchApp, 
   await expect(page.getByText("The server had a problem")).toBeVisible();
   await capture("settings-pending");
 
+  await openBackupScreen(page);
   await page.getByRole("button", { name: /^Recovery code/ }).click();
   await capture("recovery-code-hidden");
 
@@ -161,7 +163,8 @@ test("interrupted restore", async ({ page, fakeServer, launchApp, capture }) => 
 test("merge", async ({ page, fakeServer, launchApp, capture }) => {
   await launchApp({ garden: [createPlantSeed("Mint", 3)] });
   await waitUntilSynced(page);
-  await pressButton(page, "Restore a journal");
+  await openBackupScreen(page);
+  await pressButton(page, "Enter a recovery code");
   await submitRecoveryCode(page, storeJournal(fakeServer, 1));
   await expect(page.getByText("Merge the two journals?")).toBeVisible();
   await capture("restore-merge");

@@ -12,12 +12,18 @@ export async function waitUntilSynced(page: Page): Promise<void> {
   await page.getByText("No changes waiting").waitFor();
 }
 
+export async function openBackupScreen(page: Page): Promise<void> {
+  await openMainTab(page, "Settings");
+  await page.getByRole("button", { name: /^Backup,/ }).click();
+}
+
 /** From any tab to the recovery code, which it reads from the screen, and back to Settings. */
 export async function readRecoveryCode(page: Page): Promise<string> {
-  await openMainTab(page, "Settings");
+  await openBackupScreen(page);
   await page.getByRole("button", { name: /^Recovery code/ }).click();
   await pressButton(page, "Show code");
   const code = await page.getByLabel(/^Your code:/).innerText();
+  await pressButton(page, "Back");
   await pressButton(page, "Back");
   return code;
 }

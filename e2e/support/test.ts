@@ -1,3 +1,5 @@
+import type { Page } from "@playwright/test";
+
 import { appTest } from "./appTest";
 import { createServerDatabase, truncateTables, type ServerDatabase } from "./serverDatabase";
 import { startApiServer, type ApiServer } from "../../scripts/startApiServer";
@@ -25,4 +27,13 @@ export const test = appTest.extend<{ database: ServerDatabase }, { apiServer: Ap
   ],
 
   apiUrl: ({ apiServer }, provide) => provide(apiServer.url),
+});
+
+/** `secondPage` is a phone that has not been launched. */
+export const twoPhoneTest = test.extend<{ secondPage: Page }>({
+  secondPage: async ({ browser }, provide) => {
+    const context = await browser.newContext();
+    await provide(await context.newPage());
+    await context.close();
+  },
 });

@@ -28,12 +28,12 @@ export function formatUnfinishedRestore(
   counts: RecordCounts,
   cause: RunFailureCause | "offline" | null,
 ): { title: string; message: string } {
-  const progress =
-    counts.plant === 0 ? "Nothing has arrived yet." : `${formatRecordCounts(counts)} so far.`;
+  const progress = counts.plant > 0 ? `${formatRecordCounts(counts)} so far.` : null;
+  // While the download runs, `counts` can lag behind the garden's list, so zero is not stated.
   return cause === null
-    ? { title: "Bringing your journal back", message: progress }
+    ? { title: "Bringing your journal back", message: progress ?? "This can take a moment." }
     : {
         title: "Restore not finished",
-        message: `${progress} ${FAILURE_MESSAGES[cause]}. It picks up where it stopped.`,
+        message: `${progress ?? "Nothing has arrived yet."} ${FAILURE_MESSAGES[cause]}. It picks up where it stopped.`,
       };
 }

@@ -9,6 +9,8 @@ import type { ReactElement } from "react";
 
 import { useTheme } from "@/contexts/ThemeContext";
 import { useReminderPresses } from "@/hooks/reminders/useReminderPresses";
+import { BackupScreen } from "@/screens/backup/BackupScreen";
+import { OpenBackupScreen } from "@/screens/backup/OpenBackupScreen";
 import { CheckScreen } from "@/screens/check/CheckScreen";
 import { CheckDetailScreen } from "@/screens/journal/CheckDetailScreen";
 import { CheckNoteFormScreen } from "@/screens/journal/CheckNoteFormScreen";
@@ -89,6 +91,8 @@ export function AppNavigator(): ReactElement {
         <Stack.Screen name="Round" component={RoundScreen} options={CHECK_OPTIONS} />
         <Stack.Screen name="PlantForm" component={PlantFormScreen} options={SLIDE_UP_OPTIONS} />
         <Stack.Screen name="RecoveryCode" component={RecoveryCodeScreen} />
+        <Stack.Screen name="Backup" component={BackupScreen} />
+        <Stack.Screen name="OpenBackup" component={OpenBackupScreen} />
         <Stack.Screen name="RestoreJournal" component={RestoreJournalScreen} />
         <Stack.Screen name="About" component={AboutScreen} />
         <Stack.Screen name="FontLicense" component={FontLicenseScreen} />

@@ -36,6 +36,8 @@ export type RootStackParamList = {
   Round: undefined;
 
   RecoveryCode: undefined;
+  Backup: undefined;
+  OpenBackup: undefined;
   RestoreJournal: undefined;
   About: undefined;
   FontLicense: undefined;

@@ -23,6 +23,8 @@ export interface Settings {
   /** The time of the last reminder sent, then those of the pending ones. */
   reminderTimes: Timestamp[];
   lastSyncAt: Timestamp | null;
+  /** When a backup file was last made. Whether the user kept it is unknown. */
+  lastBackupAt: Timestamp | null;
 }
 
 /** Its `setState` returns the promise of the write to storage: use `saveSettings`. */
@@ -40,6 +42,7 @@ export const DEFAULT_SETTINGS: Settings = {
   reminderMinuteOfDay: 9 * 60,
   reminderTimes: [],
   lastSyncAt: null,
+  lastBackupAt: null,
 };
 
 const SETTING_SCHEMAS: { [Key in keyof Settings]: Schema<Settings[Key]> } = {
@@ -54,6 +57,7 @@ const SETTING_SCHEMAS: { [Key in keyof Settings]: Schema<Settings[Key]> } = {
   reminderMinuteOfDay: number().integer().min(0).lessThan(minutesInDay).required(),
   reminderTimes: array(number().required()).required(),
   lastSyncAt: number().nullable().defined(),
+  lastBackupAt: number().nullable().defined(),
 };
 
 /** A setting that is missing or invalid takes its default, and the others are kept. */

@@ -17,7 +17,7 @@ let projectDirectory: string;
 
 test.beforeAll(async () => {
   projectDirectory = await mkdtemp(path.join(tmpdir(), "trefoil-prebuild-"));
-  for (const name of ["app.config.ts", "assets", "package.json"]) {
+  for (const name of ["app.config.ts", "assets", "package.json", "plugins"]) {
     await cp(path.join(ROOT_DIRECTORY, name), path.join(projectDirectory, name), {
       recursive: true,
     });
@@ -92,6 +92,42 @@ test("Android has the status bar icon that the reminders name", () => {
   const iconPath = "android/app/src/main/res/drawable-xhdpi/notification_icon.png";
 
   expect(existsSync(path.join(projectDirectory, iconPath))).toBe(true);
+});
+
+/** Returns the paths in the file domain that `section` of an Android resource includes. */
+async function listIncludedFiles(resourcePath: string, section: string) {
+  const rules = await readFile(
+    path.join(projectDirectory, "android/app/src/main/res", resourcePath),
+  );
+  const [content = ""] = new RegExp(`<${section}>.*</${section}>`, "s").exec(String(rules)) ?? [];
+  return content.match(/(?<=<include domain=)(?!"sharedpref").*(?= \/>)/g) ?? [];
+}
+
+test("Android uses the app's own backup rules", async () => {
+  const manifest = await AndroidConfig.Manifest.readAndroidManifestAsync(
+    path.join(projectDirectory, "android/app/src/main/AndroidManifest.xml"),
+  );
+
+  expect(AndroidConfig.Manifest.getMainApplicationOrThrow(manifest).$).toMatchObject({
+    "android:allowBackup": "true",
+    "android:fullBackupContent": "@xml/backup_rules",
+    "android:dataExtractionRules": "@xml/data_extraction_rules",
+  });
+});
+
+test("Android 12 transfers the database and the photos, and keeps them out of the cloud", async () => {
+  expect(await listIncludedFiles("xml/data_extraction_rules.xml", "device-transfer")).toEqual([
+    '"file" path="SQLite"',
+    '"file" path="photos"',
+  ]);
+  expect(await listIncludedFiles("xml/data_extraction_rules.xml", "cloud-backup")).toEqual([]);
+});
+
+test("Android 9 to 11 include the database and the photos in a transfer only", async () => {
+  expect(await listIncludedFiles("xml-v28/backup_rules.xml", "full-backup-content")).toEqual([
+    '"file" path="SQLite" requireFlags="deviceToDeviceTransfer"',
+    '"file" path="photos" requireFlags="deviceToDeviceTransfer"',
+  ]);
 });
 
 test("iOS has purpose strings only for the camera, photos, foreground location, motion and the local network", async () => {

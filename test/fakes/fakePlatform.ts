@@ -11,6 +11,7 @@ import type { PlatformServices } from "@/services/platform/platformServices";
 import { createFakeNotifications, type FakeNotifications } from "@dev/fakes/notifications";
 import { inertPressGuard } from "@dev/fakes/pressGuard";
 
+import { createFakeBackupFiles, type FakeBackupFiles } from "./fakeBackupFiles";
 import { createFakeSockets, type FakeSockets } from "./fakeSocket";
 import { openNodeConnection } from "./nodeConnection";
 import { openTestTownConnection } from "./testTowns";
@@ -71,6 +72,11 @@ function createFakePhotoFiles(temporaryUris: Set<string>): PhotoFiles {
       const content = files.get(path);
       return content === undefined ? null : btoa(content);
     },
+    readBytes: async (path) => {
+      const content = files.get(path);
+      return content === undefined ? null : Buffer.from(content, "latin1");
+    },
+    getTotalByteCount: async () => [...files.values()].reduce((sum, { length }) => sum + length, 0),
     listPaths: async () => [...files.keys()],
     deleteFiles: async (paths) => paths.forEach((path) => files.delete(path)),
     deleteTemporaryFile: async (uri) => void temporaryUris.delete(uri),
@@ -111,6 +117,7 @@ export interface FakePlatform extends PlatformServices, FakeSockets {
   reportedErrors: { operation: string; error: unknown }[];
   fileSharing: FakeFileSharing;
   notifications: FakeNotifications;
+  backupFiles: FakeBackupFiles;
   isOnline: ReturnType<typeof createFakeObservable>;
   isInForeground: ReturnType<typeof createFakeObservable>;
 }
@@ -156,6 +163,7 @@ export function createFakePlatform(): FakePlatform {
       temporaryUris.add(uri);
       return uri;
     },
+    backupFiles: createFakeBackupFiles(),
     photoFiles: createFakePhotoFiles(temporaryUris),
     photoPicker: {
       pickPhoto: async (source) => {

@@ -17,6 +17,12 @@ export function EmptyGarden(): ReactElement {
     >
       <Button label="Add plant" icon="add" onPress={() => navigation.navigate("PlantForm")} />
       <Button
+        label="I have a backup file"
+        variant="text"
+        size="small"
+        onPress={() => navigation.navigate("OpenBackup")}
+      />
+      <Button
         label="I have a recovery code"
         variant="text"
         size="small"

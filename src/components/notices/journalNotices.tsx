@@ -46,7 +46,7 @@ export function CredentialsLostNotice(): ReactElement {
       icon="key-outline"
       isError
       title="This phone has a new recovery code"
-      message="It lost the old one. Your journal is safe and still syncs, but the old code and phones that use it get nothing new. Enter the old code to go back to it, or save the new one from Settings."
+      message="The old one was lost, or stayed on your previous phone. Your journal is safe and still syncs, but the old code and phones that use it get nothing new. Enter the old code to go back to it, or save the new one from Backup in Settings."
       mainAction={{ label: "Enter old code", onPress: () => navigation.navigate("RestoreJournal") }}
       otherAction={{ label: "Dismiss", onPress: dismissNotice }}
     />

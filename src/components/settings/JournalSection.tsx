@@ -6,7 +6,6 @@ import { ListGroup, ListRow } from "@/components/ui/ListRow";
 import { SectionHeading } from "@/components/ui/SectionHeading";
 import { useTheme } from "@/contexts/ThemeContext";
 import { useShareJournal } from "@/hooks/export/useShareJournal";
-import { useEraseAllData } from "@/hooks/settings/useEraseAllData";
 
 interface ActionRowProps extends ComponentProps<typeof ListRow> {
   isBusy: boolean;
@@ -22,21 +21,15 @@ function ActionRow({ isBusy, onPress, ...rowProps }: ActionRowProps): ReactEleme
 export function JournalSection(): ReactElement {
   const navigation = useNavigation();
   const { shareJournal, isSharing } = useShareJournal();
-  const eraseAllData = useEraseAllData();
   return (
     <>
       <SectionHeading title="Your journal" />
       <ListGroup>
         <ListRow
-          icon="key-outline"
-          title="Recovery code"
-          subtitle="Move your journal to a new phone"
-          onPress={() => navigation.navigate("RecoveryCode")}
-        />
-        <ListRow
-          icon="cloud-download-outline"
-          title="Restore a journal"
-          onPress={() => navigation.navigate("RestoreJournal")}
+          icon="archive-outline"
+          title="Backup"
+          subtitle="Backup file, recovery code and restoring"
+          onPress={() => navigation.navigate("Backup")}
         />
         <ActionRow
           icon="download-outline"
@@ -44,7 +37,6 @@ export function JournalSection(): ReactElement {
           isBusy={isSharing}
           onPress={shareJournal}
         />
-        <ListRow icon="trash-outline" title="Erase all data" isError onPress={eraseAllData} />
       </ListGroup>
     </>
   );

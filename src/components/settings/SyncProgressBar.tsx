@@ -2,23 +2,17 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/ui/AppText";
-import { RADII, SPACING } from "@/constants/layout";
-import type { Theme } from "@/constants/theme";
-import { useThemedStyles } from "@/contexts/ThemeContext";
+import { ProgressTrack } from "@/components/ui/ProgressTrack";
+import { SPACING } from "@/constants/layout";
 import { formatSyncProgress } from "@/domain/syncMessages";
 import type { SyncProgress } from "@/domain/syncSummary";
 
 /** A download has no known total, so it shows a count without the bar. */
 export function SyncProgressBar({ progress }: { progress: SyncProgress }): ReactElement {
-  const styles = useThemedStyles(createStyles);
   const label = formatSyncProgress(progress);
   return (
     <View accessible role="progressbar" aria-label={label} style={styles.container}>
-      {progress.phase === "upload" && (
-        <View style={styles.track}>
-          <View style={[styles.fill, { flex: progress.completedCount / progress.totalCount }]} />
-        </View>
-      )}
+      {progress.phase === "upload" && <ProgressTrack {...progress} />}
       <AppText variant="caption" color="textSecondary">
         {label}
       </AppText>
@@ -26,14 +20,4 @@ export function SyncProgressBar({ progress }: { progress: SyncProgress }): React
   );
 }
 
-const createStyles = ({ colors }: Theme) =>
-  StyleSheet.create({
-    container: { gap: SPACING.sm, paddingVertical: SPACING.md },
-    track: {
-      flexDirection: "row",
-      height: 6,
-      borderRadius: RADII.pill,
-      backgroundColor: colors.neutralContainer,
-    },
-    fill: { borderRadius: RADII.pill, backgroundColor: colors.primary },
-  });
+const styles = StyleSheet.create({ container: { gap: SPACING.sm, paddingVertical: SPACING.md } });

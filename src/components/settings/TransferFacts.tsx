@@ -17,7 +17,7 @@ export function TransferFacts(): ReactElement {
         <ListRow
           icon="image-outline"
           title="Photos don't move"
-          subtitle="They stay on the phone that took them"
+          subtitle="Only a backup file brings them"
         />
         <ListRow
           icon="location-outline"

@@ -45,6 +45,12 @@ const SECTIONS: FactSection[] = [
         title: "Never your photos",
         subtitle: "Trefoil uploads none. A report that you share yourself can include them.",
       },
+      {
+        icon: "archive",
+        title: "A backup file, when you make one",
+        subtitle:
+          "It holds your journal, photos and exact locations, but not your recovery code. It has no password, and goes only where you send it.",
+      },
     ],
   },
   {
@@ -105,7 +111,7 @@ const SECTIONS: FactSection[] = [
         icon: "cloud-upload",
         title: "Your phone's own backup",
         subtitle:
-          "A backup of your phone, such as iCloud's, may include your photos and exact locations. Your phone's settings decide that.",
+          "A backup of your phone, such as iCloud's, may include your photos and exact locations, and so does a direct transfer to a new phone. Your phone's settings decide that.",
       },
     ],
   },

@@ -23,7 +23,7 @@ export function RestoreJournalScreen({
   const { code, setCode, error, submitCode, isRestoring, acceptedOutcome } = useRestoreForm();
   const download = useSyncNotice("unfinishedRestore");
   const { fontScale } = useWindowDimensions();
-  const header = <NavigationHeader title="Restore a journal" />;
+  const header = <NavigationHeader title="Enter a recovery code" />;
 
   const openGarden = (): void => navigation.popTo("Tabs", { screen: "Garden" });
   const gardenButton = <Button label="Go to my garden" onPress={openGarden} />;
@@ -55,7 +55,7 @@ export function RestoreJournalScreen({
       <SyncNoticeList types={["unknownResult"]} />
       <ScreenIntro
         icon="cloud-download"
-        text="On your other phone, the code is in Settings, under Recovery code."
+        text="On your other phone, the code is in Settings, under Backup."
       />
       <TextField
         label="Recovery code"

@@ -118,7 +118,8 @@ describe("Restore", () => {
   test("changes nothing until the user accepts a merge", async () => {
     await createPlant(newPhone, { name: "Mint" });
     await openSettings(newPhone);
-    await pressControl("Restore a journal");
+    await pressControl(/^Backup,/);
+    await pressControl("Enter a recovery code");
 
     await submitCode();
 
@@ -131,7 +132,8 @@ describe("Restore", () => {
   test("goes on once the user accepts a merge", async () => {
     await createPlant(newPhone, { name: "Mint" });
     await openSettings(newPhone);
-    await pressControl("Restore a journal");
+    await pressControl(/^Backup,/);
+    await pressControl("Enter a recovery code");
     await submitCode();
 
     await pressControl("Merge and restore");

@@ -15,6 +15,11 @@ async function openSettings(phone: { platform: FakePlatform }) {
   await screen.findByRole("button", { name: "Sync now" });
 }
 
+async function openRecoveryCode() {
+  await pressControl(/^Backup,/);
+  await pressControl(/^Recovery code/);
+}
+
 /** An offline phone on which the server has rejected a care note and a plant's deletion. */
 async function createPhoneWithFailures() {
   const phone = await createTestPhone();
@@ -119,9 +124,15 @@ test("erasing while offline is refused", async () => {
   expect(await phone.services.plants.listGardenPlants()).toHaveLength(1);
 });
 
+test("Erase all data is the last control", async () => {
+  await openSettings(await createPhone());
+
+  expect(screen.getAllByRole("button").at(-1)).toHaveAccessibleName("Erase all data");
+});
+
 test("the recovery code is hidden until it is asked for", async () => {
   await openSettings(await createPhone());
-  await pressControl(/^Recovery code/);
+  await openRecoveryCode();
   expect(await screen.findAllByText("••••")).toHaveLength(7);
 
   await pressControl("Show code");
@@ -135,7 +146,7 @@ test("Copy code puts the recovery code on the clipboard", async () => {
   const code = await phone.services.restore.getRecoveryCode();
   await openSettings(phone);
 
-  await pressControl(/^Recovery code/);
+  await openRecoveryCode();
   await pressControl("Copy code");
 
   await screen.findByText("Recovery code copied");
@@ -173,7 +184,7 @@ test("Retry loads a recovery code that could not be read", async () => {
   const readSpy = jest.spyOn(phone.platform.secureStore, "getItem");
   readSpy.mockRejectedValue(new Error("busy"));
   await openSettings(phone);
-  await pressControl(/^Recovery code/);
+  await openRecoveryCode();
   await screen.findByText("Couldn't read your code");
 
   readSpy.mockRestore();

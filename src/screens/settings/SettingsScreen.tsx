@@ -11,9 +11,11 @@ import { ListGroup, ListRow } from "@/components/ui/ListRow";
 import { ScrollScreen } from "@/components/ui/ScrollScreen";
 import { SectionHeading } from "@/components/ui/SectionHeading";
 import { TitleHeader } from "@/components/ui/TitleHeader";
+import { useEraseAllData } from "@/hooks/settings/useEraseAllData";
 
 export function SettingsScreen(): ReactElement {
   const navigation = useNavigation();
+  const eraseAllData = useEraseAllData();
   return (
     <ScrollScreen>
       <TitleHeader title="Settings" />
@@ -30,6 +32,9 @@ export function SettingsScreen(): ReactElement {
           title="About and disclaimer"
           onPress={() => navigation.navigate("About")}
         />
+      </ListGroup>
+      <ListGroup>
+        <ListRow icon="trash-outline" title="Erase all data" isError onPress={eraseAllData} />
       </ListGroup>
     </ScrollScreen>
   );

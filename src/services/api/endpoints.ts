@@ -1,3 +1,4 @@
+import type { Guard } from "@/domain/guards";
 import { MAX_TRANSFER_SIZE } from "@/domain/transferSize";
 
 import { ApiError } from "./apiError";
@@ -24,7 +25,6 @@ import {
   isPlantRecord,
   isRecordBatch,
   isRegionList,
-  type Guard,
 } from "./responseGuards";
 import { buildRequest, type RouteRequest } from "./routes";
 import type { HttpRequest, HttpResponse, Transport } from "./transport";

@@ -1,3 +1,13 @@
+import {
+  allowNull,
+  createArrayGuard,
+  createMemberGuard,
+  createObjectGuard,
+  isBoolean,
+  isNumber,
+  isString,
+  type Predicate,
+} from "@/domain/guards";
 import { SEVERITIES } from "@/domain/severity";
 
 import type {
@@ -10,35 +20,8 @@ import type {
   RegionCounts,
 } from "./apiTypes";
 
-// Plain type guards instead of yup, which is too slow for the hundreds of pages of a restore.
-
-export type Guard<Value> = (value: unknown) => value is Value;
-type Predicate = (value: unknown) => boolean;
-
-const isString: Predicate = (value) => typeof value === "string";
-const isBoolean: Predicate = (value) => typeof value === "boolean";
-const isNumber: Predicate = Number.isFinite;
-const isSeverity: Predicate = (value) => SEVERITIES.some((severity) => severity === value);
-const isDateTime: Predicate = (value) => typeof value === "string" && !isNaN(Date.parse(value));
-
-function isObject(value: unknown): value is Record<string, unknown> {
-  return typeof value === "object" && value !== null;
-}
-
-function allowNull(predicate: Predicate): Predicate {
-  return (value) => value === null || predicate(value);
-}
-
-function createArrayGuard<Item>(isItem: Guard<Item>): Guard<Item[]> {
-  return (value): value is Item[] => Array.isArray(value) && value.every(isItem);
-}
-
-/** `fields` needs a predicate for every key, so a new field in the API fails to compile. */
-function createObjectGuard<Value>(fields: Record<keyof Value, Predicate>): Guard<Value> {
-  const entries = Object.entries<Predicate>(fields);
-  return (value): value is Value =>
-    isObject(value) && entries.every(([key, predicate]) => predicate(value[key]));
-}
+const isSeverity = createMemberGuard(SEVERITIES);
+const isDateTime: Predicate = (value) => isString(value) && !isNaN(Date.parse(value));
 
 /** Every error response of the API has a `detail`. Those about a body's format have no `code`. */
 export const isErrorBody = createObjectGuard<{ detail: unknown; code?: string }>({

@@ -74,6 +74,21 @@ test("a missing photo is read as null", async () => {
   expect(await expoPhotoFiles.readBase64("missing.jpg")).toBeNull();
 });
 
+test("a photo is read as bytes, and a missing one as null", async () => {
+  await savePhoto("leaf.jpg");
+
+  expect(await expoPhotoFiles.readBytes("leaf.jpg")).toHaveLength(6);
+  expect(await expoPhotoFiles.readBytes("missing.jpg")).toBeNull();
+});
+
+test("the total size grows from 0 with each photo", async () => {
+  expect(await expoPhotoFiles.getTotalByteCount()).toBe(0);
+
+  await savePhoto("leaf.jpg");
+
+  expect(await expoPhotoFiles.getTotalByteCount()).toBe(6);
+});
+
 test("no path is listed before the photo directory exists", async () => {
   expect(await expoPhotoFiles.listPaths()).toEqual([]);
 });

@@ -9,6 +9,9 @@ export interface PhotoFiles {
   getUri: (path: string) => string;
   /** Returns null if the file is missing. */
   readBase64: (path: string) => Promise<string | null>;
+  /** Returns null if the file is missing. */
+  readBytes: (path: string) => Promise<Uint8Array | null>;
+  getTotalByteCount: () => Promise<number>;
   listPaths: () => Promise<string[]>;
   /** Ignores missing files. */
   deleteFiles: (paths: string[]) => Promise<void>;
@@ -54,6 +57,11 @@ export const expoPhotoFiles: PhotoFiles = {
     const file = getFile(path);
     return file.exists ? file.base64() : null;
   },
+  readBytes: async (path) => {
+    const file = getFile(path);
+    return file.exists ? file.bytes() : null;
+  },
+  getTotalByteCount: async () => (getDirectory().exists && getDirectory().size) || 0,
   listPaths: async () => listEntries(getDirectory()).map((file) => file.name),
   deleteFiles: async (paths) => paths.map(getFile).forEach(deleteFile),
   deleteTemporaryFile: async (uri) => deleteFile(new File(uri)),

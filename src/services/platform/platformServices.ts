@@ -6,6 +6,7 @@ import { createHttpTransport, type Transport } from "@/services/api/transport";
 
 import { setNativeAppearance } from "./appearance";
 import { interceptBackButton } from "./backButton";
+import { expoBackupFiles, type BackupFiles } from "./backupFiles";
 import { getCameraZoom } from "./cameraZoom";
 import { nativeDateTimePicker, type DateTimePicker } from "./dateTimePicker";
 import { reportErrorToDeviceLog, type ReportError } from "./errorLog";
@@ -55,6 +56,7 @@ export interface PlatformServices extends LocationServices {
   getTimeSettings: typeof getTimeSettings;
   getCameraZoom: typeof getCameraZoom;
   compressPhoto: CompressPhoto;
+  backupFiles: BackupFiles;
   photoFiles: PhotoFiles;
   photoPicker: PhotoPicker;
   fileSharing: FileSharing;
@@ -91,6 +93,7 @@ export function createPlatformServices(apiUrl: string): PlatformServices {
     getTimeSettings,
     getCameraZoom,
     compressPhoto: compressExpoPhoto,
+    backupFiles: expoBackupFiles,
     photoFiles: expoPhotoFiles,
     photoPicker: expoPhotoPicker,
     fileSharing: expoFileSharing,

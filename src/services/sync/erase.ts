@@ -16,7 +16,10 @@ export interface Erase {
   eraseAllData: () => Promise<EraseOutcome>;
 }
 
-interface EraseDependencies extends Pick<PlatformServices, "createId" | "fileSharing"> {
+interface EraseDependencies extends Pick<
+  PlatformServices,
+  "backupFiles" | "createId" | "fileSharing"
+> {
   regionCache: RegionCache;
 }
 
@@ -29,6 +32,7 @@ async function erasePhone(run: SyncRun, dependencies: EraseDependencies): Promis
   await photoFiles.deleteFiles(await photoFiles.listPaths());
   await Promise.all((await photoFiles.listTemporaryUris()).map(photoFiles.deleteTemporaryFile));
   await dependencies.fileSharing.deleteFiles();
+  await dependencies.backupFiles.deleteFiles();
   await dependencies.regionCache.clear();
   await saveSettings(run.settings, DEFAULT_SETTINGS);
   await database.compact();

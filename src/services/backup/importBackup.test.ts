@@ -1,0 +1,236 @@
+import { recoverPhotos } from "@/services/check/recoverPhotos";
+import {
+  createPhotoGarden,
+  createTask,
+  importFile,
+  makeBackupFile,
+  openFile,
+  readJournal,
+  rezipFile,
+} from "@test/backup";
+import { createDeferred } from "@test/deferred";
+import { createCheck } from "@test/factories";
+import { createTestPhone, type TestPhone } from "@test/sync/testPhone";
+
+import { importBackup } from "./importBackup";
+
+let source: TestPhone;
+let phone: TestPhone;
+let garden: Awaited<ReturnType<typeof createPhotoGarden>>;
+let file: Uint8Array;
+
+beforeEach(async () => {
+  source = await createTestPhone();
+  phone = await createTestPhone();
+  phone.platform.isOnline.setValue(false);
+  garden = await createPhotoGarden(source);
+  file = await makeBackupFile(source);
+});
+
+async function expectEmptyPhone(): Promise<void> {
+  expect(await phone.plants.listGardenPlants()).toEqual([]);
+  expect(await phone.photoFiles.listPaths()).toEqual([]);
+}
+
+async function editCheckNote(targetPhone: TestPhone, note: string, delayMs: number): Promise<void> {
+  targetPhone.clock.shift(delayMs);
+  await targetPhone.checks.updateCheckNote(garden.checkId, note);
+}
+
+async function readCheckNote(): Promise<string | null | undefined> {
+  return (await phone.checks.getCheck(garden.checkId))?.note;
+}
+
+test("every record and photo arrives unchanged", async () => {
+  await importFile(phone, file);
+
+  expect(await readJournal(phone)).toEqual(await readJournal(source));
+});
+
+test("the garden shows the worst leaf's imported photo", async () => {
+  await importFile(phone, file);
+
+  const [plant] = await phone.plants.listGardenPlants();
+  expect(await phone.photoFiles.readBase64(plant?.latestPhotoPath ?? "")).toBe(
+    btoa("file:///cache/low.jpg"),
+  );
+});
+
+test("the next launch keeps the imported photos", async () => {
+  await importFile(phone, file);
+
+  await recoverPhotos(phone);
+
+  expect(await phone.photoFiles.listPaths()).toHaveLength(3);
+});
+
+test("a photo that awaited compression is compressed at the next launch", async () => {
+  await createCheck(source, garden.plantId, { photos: [{ leafIndex: 1, path: "capture-1.jpg" }] });
+  await importFile(phone, await makeBackupFile(source));
+
+  expect(await recoverPhotos(phone)).toBe(true);
+});
+
+test("a second import adds nothing", async () => {
+  await importFile(phone, file);
+
+  expect(await importFile(phone, file)).toMatchObject({
+    addedCounts: { plant: 0, check: 0, careNote: 0 },
+    photoCount: 0,
+    unchangedCount: 3,
+  });
+  expect(await phone.photoFiles.listPaths()).toHaveLength(3);
+});
+
+test("a photo whose file this phone has lost is restored", async () => {
+  await source.photoFiles.deleteFiles(await source.photoFiles.listPaths());
+
+  await importFile(source, file);
+
+  expect(Object.values((await readJournal(source)).photos)).not.toContain(null);
+});
+
+test("a photo that the archive lacks is counted, and the rest is kept", async () => {
+  const incompleteFile = rezipFile(file, (entries) =>
+    Object.fromEntries(Object.entries(entries).filter(([path]) => !path.endsWith("leaf1.jpg"))),
+  );
+
+  expect(await importFile(phone, incompleteFile)).toMatchObject({
+    addedCounts: { plant: 1, check: 1, careNote: 1 },
+    photoCount: 2,
+    missingPhotoCount: 1,
+  });
+});
+
+describe("a record that exists on both", () => {
+  beforeEach(() => importFile(phone, file));
+
+  test("takes the backup's newer version", async () => {
+    await editCheckNote(source, "Newer", 1000);
+
+    const summary = await importFile(phone, await makeBackupFile(source));
+
+    expect([summary.updatedCount, await readCheckNote()]).toEqual([1, "Newer"]);
+  });
+
+  test("keeps this phone's newer version", async () => {
+    await editCheckNote(phone, "Newer here", 1000);
+
+    await importFile(phone, file);
+
+    expect(await readCheckNote()).toBe("Newer here");
+  });
+
+  test("keeps an unsent text against the backup's newer version", async () => {
+    await editCheckNote(phone, "Only here", 1000);
+    await editCheckNote(source, "Newer", 60_000);
+
+    const summary = await importFile(phone, await makeBackupFile(source));
+
+    expect([summary.keptEditCount, await readCheckNote()]).toEqual([1, "Only here"]);
+  });
+
+  test("stays deleted, without its photos, although the backup's version is newer", async () => {
+    await phone.checks.deleteCheck(garden.checkId);
+    await editCheckNote(source, "Newer", 60_000);
+
+    const summary = await importFile(phone, await makeBackupFile(source));
+
+    expect(summary).toMatchObject({ deletedCount: 1, photoCount: 0, missingPhotoCount: 0 });
+    expect(await phone.checks.getCheck(garden.checkId)).toBeNull();
+  });
+
+  test("a deleted plant takes no check, not even one that this phone never had", async () => {
+    await phone.plants.deletePlant(garden.plantId);
+    await createCheck(source, garden.plantId);
+
+    const summary = await importFile(phone, await makeBackupFile(source));
+
+    expect(summary).toMatchObject({ deletedCount: 4, addedCounts: { check: 0 } });
+    await expectEmptyPhone();
+  });
+
+  test("stays deleted if that happened after the preview", async () => {
+    await source.checks.updateCheckNote(garden.checkId, "Newer");
+    const backup = await openFile(phone, await makeBackupFile(source));
+    await phone.plants.deletePlant(garden.plantId);
+
+    await importBackup(phone, backup, createTask());
+
+    await expectEmptyPhone();
+  });
+});
+
+describe("an import that stops changes nothing", () => {
+  test.each(["unpack", "add"])("cancelled in the phase %s", async (cancelledPhase) => {
+    const controller = new AbortController();
+    const task = createTask({
+      signal: controller.signal,
+      onProgress: ({ phase, completedCount }) => {
+        if (phase === cancelledPhase && completedCount > 0) controller.abort();
+      },
+    });
+
+    const outcome = await importBackup(phone, await openFile(phone, file), task);
+
+    expect(outcome).toEqual({ type: "cancelled" });
+    await expectEmptyPhone();
+  });
+
+  test("at a photo that cannot be extracted", async () => {
+    phone.platform.backupFiles.archiveOverrides.extractDirectory = () =>
+      Promise.reject(new Error("crc verification failed"));
+
+    const outcome = await importBackup(phone, await openFile(phone, file), createTask());
+
+    expect(outcome).toEqual({ type: "refused", refusal: { type: "damagedArchive" } });
+    await expectEmptyPhone();
+  });
+
+  test("at storage that has filled up since the preview", async () => {
+    const backup = await openFile(phone, file);
+    phone.platform.backupFiles.freeByteCount = 0;
+
+    const outcome = await importBackup(phone, backup, createTask());
+
+    expect(outcome).toMatchObject({ refusal: { type: "lowStorage" } });
+    await expectEmptyPhone();
+  });
+
+  test("at a failed write of the last rows", async () => {
+    await phone.database.write((session) =>
+      session.run(
+        "create trigger fail before insert on leaf_photos begin select raise(fail, 'full'); end",
+      ),
+    );
+
+    await expect(importFile(phone, file)).rejects.toThrow();
+    await expectEmptyPhone();
+  });
+});
+
+test.each([1, 2, 3])(
+  "after a kill with %d photos moved, the same file completes the journal once",
+  async (movedCount) => {
+    const { saveFile } = phone.photoFiles;
+    const kill = createDeferred<void>();
+    jest.spyOn(phone.photoFiles, "saveFile").mockImplementation(async (uri, path) => {
+      await saveFile(uri, path);
+      if ((await phone.photoFiles.listPaths()).length !== movedCount) return;
+      kill.resolve();
+      await createDeferred().promise;
+    });
+    void importFile(phone, file);
+    await kill.promise;
+    // SQLite rolls back the open transaction of a process that has ended.
+    await (await phone.platform.openConnection()).executeScript("ROLLBACK");
+    phone.photoFiles.saveFile = saveFile;
+
+    const relaunchedPhone = await createTestPhone(phone.server, phone.platform);
+    await recoverPhotos(relaunchedPhone);
+    await importFile(relaunchedPhone, file);
+
+    expect(await readJournal(relaunchedPhone)).toEqual(await readJournal(source));
+    expect(await relaunchedPhone.photoFiles.listPaths()).toHaveLength(3);
+  },
+);

@@ -1,0 +1,109 @@
+import { PHOTO_DIRECTORY, requireStorage, type BackupPhoto } from "@/domain/backup";
+import { sumEntrySizes } from "@/domain/backupEntries";
+import { renamePhoto } from "@/domain/backupFileNames";
+import { getFileName } from "@/domain/draftPhotos";
+import { planImport, type ImportSummary } from "@/domain/importPlan";
+import type { AppServices } from "@/services/appServices";
+import { deletePhotoFiles } from "@/services/check/photoStorage";
+import type { SyncRun } from "@/services/sync/syncRun";
+
+import { selectLocalJournal } from "./backupSelection";
+import { catchStop, throwIfCancelled, type BackupTask, type StoppedTask } from "./backupTask";
+import { writeImportRows } from "./importRows";
+import { throwExtractionError, type OpenedBackup } from "./openBackup";
+
+export interface ImportedBackup {
+  type: "imported";
+  summary: ImportSummary;
+}
+
+/** Returns the URI of each extracted photo, by the path that the journal names it with. */
+async function extractPhotos(
+  services: AppServices,
+  { archive, rootPath, photoEntries, preview }: OpenedBackup,
+  task: BackupTask,
+): Promise<Map<string, string>> {
+  if (preview.photoCount === 0) return new Map();
+  requireStorage(sumEntrySizes(photoEntries), services.backupFiles.getFreeByteCount());
+  const totalCount = photoEntries.length;
+  const onProgress = (fraction: number): void =>
+    task.onProgress({
+      phase: "unpack",
+      completedCount: Math.floor(fraction * totalCount),
+      totalCount,
+    });
+  onProgress(0);
+  const urisByName = await archive
+    .extractDirectory(rootPath + PHOTO_DIRECTORY, { signal: task.signal, onProgress })
+    .catch((error: unknown) => throwExtractionError(services, error));
+  return new Map(
+    photoEntries.flatMap(({ path }) => {
+      const uri = urisByName.get(getFileName(path));
+      return uri === undefined ? [] : [[path, uri]];
+    }),
+  );
+}
+
+/**
+ * Moves the files under new names, and commits their rows last, in one transaction. A kill before
+ * the commit leaves only files that no row names, which `recoverPhotos` deletes at the next launch.
+ */
+async function storeBackup(
+  services: AppServices,
+  run: SyncRun,
+  { journal }: OpenedBackup,
+  urisByPath: Map<string, string>,
+  task: BackupTask,
+): Promise<ImportSummary> {
+  const { database, photoFiles, createId } = services;
+  const photos: BackupPhoto[] = [];
+  try {
+    return await database.write(async (session) => {
+      // Sync may have changed the journal since the preview.
+      const local = await selectLocalJournal(session, await photoFiles.listPaths());
+      const plan = planImport(journal, urisByPath.keys(), local);
+      const totalCount = plan.photos.length;
+      for (const photo of plan.photos) {
+        throwIfCancelled(task);
+        task.onProgress({ phase: "add", completedCount: photos.length, totalCount });
+        const uri = urisByPath.get(photo.path);
+        if (uri === undefined) throw new Error("plan.photos has a path that was not extracted");
+        const path = renamePhoto(photo.path, `${createId()}.jpg`);
+        photos.push({ ...photo, path });
+        await photoFiles.saveFile(uri, path);
+      }
+      await writeImportRows(run, session, { ...plan, photos });
+      throwIfCancelled(task);
+      return plan.summary;
+    });
+  } catch (error) {
+    await deletePhotoFiles(
+      services,
+      photos.map(({ path }) => path),
+    );
+    throw error;
+  }
+}
+
+/** Adds all of `backup`, or nothing. It can be called again after any other result. */
+export function importBackup(
+  services: AppServices,
+  backup: OpenedBackup,
+  task: BackupTask,
+): Promise<ImportedBackup | StoppedTask> {
+  const { reportError, sync } = services;
+  return catchStop<ImportedBackup>(task, reportError, async () => {
+    const urisByPath = await extractPhotos(services, backup, task);
+    task.onProgress({ phase: "add", completedCount: 0, totalCount: backup.preview.photoCount });
+    try {
+      // An erase deletes rows and then files, so an import between the two would lose its photos.
+      const summary = await sync.runExclusive((run) =>
+        storeBackup(services, run, backup, urisByPath, task),
+      );
+      return { type: "imported", summary };
+    } finally {
+      sync.notifyChange();
+      sync.requestSync();
+    }
+  });
+}
