@@ -6,7 +6,8 @@ import type { PlantSeed } from "@dev/demo/plantSeed";
 import type { LaunchOptions } from "@dev/launchOptions";
 
 import { chooseBackupFile, makeBackupFile } from "../support/backupSteps";
-import { pressButton } from "../support/checkSteps";
+import { pressButton, runCheck } from "../support/checkSteps";
+import { openPlant } from "../support/journalSteps";
 import { expect, test } from "../support/screenshotTest";
 import { openBackupScreen } from "../support/settingsSteps";
 
@@ -92,7 +93,7 @@ test("opening a backup", async ({ page, launchApp, capture }) => {
   await capture("import-intro");
 
   await chooseBackupFile(page, BACKUP_FILE.subarray(0, 500));
-  await expect(page.getByText("This file is incomplete")).toBeVisible();
+  await expect(page.getByText("This file won't open")).toBeVisible();
   await capture("import-refused");
 
   await chooseBackupFile(page, createIncompleteFile());
@@ -116,4 +117,13 @@ test("adding", async ({ page, launchApp, capture }) => {
   await pressButton(page, "Add to my journal");
   await expect(page.getByText(/^Adding 2 of/)).toBeVisible();
   await capture("import-adding");
+});
+
+test("the invitation to save the code", async ({ page, launchApp, capture }) => {
+  await launchApp({ garden: [TOMATO] });
+  await openPlant(page, "Tomato");
+  await runCheck(page, ["Healthy", "Healthy", "Watch"]);
+  await runCheck(page, ["Healthy", "Healthy", "Healthy"]);
+  await expect(page.getByText("Save your recovery code")).toBeVisible();
+  await capture("recovery-code-offer");
 });

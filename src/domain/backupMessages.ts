@@ -86,7 +86,7 @@ export function formatBackupRefusal(refusal: BackupRefusal): { title: string; me
       };
     case "invalidArchive":
       return {
-        title: "This file is incomplete",
+        title: "This file won't open",
         message: "It was cut short, or it isn't a ZIP file. Download or copy it again.",
       };
     case "damagedArchive":

@@ -46,7 +46,7 @@ const FORMATTERS: Record<CountKey, (count: number) => Omit<ImportFact, "type">> 
   }),
   invalidCount: (count) => ({
     title: `${formatEntryCount(count)} unreadable`,
-    subtitle: "Damaged in the file, or part of a plant that is",
+    subtitle: "Damaged in the file",
   }),
 };
 

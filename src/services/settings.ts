@@ -17,6 +17,8 @@ export interface Settings {
   gardenSortOrder: GardenSortOrder;
   hasAskedForLocation: boolean;
   hasOfferedSharing: boolean;
+  /** Also set when the user has shown, copied or entered the code. */
+  hasOfferedRecoveryCode: boolean;
   hasOfferedReminders: boolean;
   areRemindersOn: boolean;
   reminderMinuteOfDay: number;
@@ -37,6 +39,7 @@ export const DEFAULT_SETTINGS: Settings = {
   gardenSortOrder: "priority",
   hasAskedForLocation: false,
   hasOfferedSharing: false,
+  hasOfferedRecoveryCode: false,
   hasOfferedReminders: false,
   areRemindersOn: false,
   reminderMinuteOfDay: 9 * 60,
@@ -52,6 +55,7 @@ const SETTING_SCHEMAS: { [Key in keyof Settings]: Schema<Settings[Key]> } = {
   gardenSortOrder: string().oneOf(GARDEN_SORT_ORDERS).required(),
   hasAskedForLocation: boolean().required(),
   hasOfferedSharing: boolean().required(),
+  hasOfferedRecoveryCode: boolean().required(),
   hasOfferedReminders: boolean().required(),
   areRemindersOn: boolean().required(),
   reminderMinuteOfDay: number().integer().min(0).lessThan(minutesInDay).required(),

@@ -36,5 +36,5 @@ export function TaskProgress({ progress, onCancel }: TaskProgressProps): ReactEl
 const styles = StyleSheet.create({
   container: { paddingTop: 2 },
   row: { flexDirection: "row", alignItems: "center", gap: SPACING.sm },
-  label: { flex: 1, fontVariant: ["tabular-nums"] },
+  label: { flex: 1, paddingVertical: SPACING.sm, fontVariant: ["tabular-nums"] },
 });

@@ -37,7 +37,7 @@ export function ImportIntro(): ReactElement {
         <ListRow
           icon="eye-outline"
           title="Shows you first"
-          subtitle="You see what it adds before anything changes"
+          subtitle="Nothing changes until you agree"
         />
       </ListGroup>
     </>

@@ -1,24 +1,29 @@
 import type { ComponentType, ReactElement } from "react";
 
+import { RecoveryCodeOffer } from "@/components/backup/RecoveryCodeOffer";
 import { ReminderCard } from "@/components/reminders/ReminderCard";
 import { SharingOffer } from "@/components/signals/SharingOffer";
-import type { Check } from "@/domain/records";
-import { useCheckDetail } from "@/hooks/journal/checkQueries";
-import { useOffer, type OfferKey } from "@/hooks/offers/useOffer";
+import {
+  useOffer,
+  useOfferContext,
+  type OfferContext,
+  type OfferKey,
+} from "@/hooks/offers/useOffer";
 
 const OFFER_CARDS: Record<OfferKey, ComponentType> = {
   hasOfferedReminders: ReminderCard,
+  hasOfferedRecoveryCode: RecoveryCodeOffer,
   hasOfferedSharing: SharingOffer,
 };
 
 /** Shows at most one offer. It belongs where a single check or a round has just ended. */
 export function OfferSlot({ savedCheckId }: { savedCheckId: string }): ReactElement | null {
-  const savedCheck = useCheckDetail(savedCheckId).data?.check;
-  return savedCheck ? <Offer savedCheck={savedCheck} /> : null;
+  const context = useOfferContext(savedCheckId);
+  return context ? <Offer {...context} /> : null;
 }
 
-function Offer({ savedCheck }: { savedCheck: Check }): ReactElement | null {
-  const offerKey = useOffer(savedCheck);
+function Offer(context: OfferContext): ReactElement | null {
+  const offerKey = useOffer(context);
   if (offerKey === undefined) return null;
   const OfferCard = OFFER_CARDS[offerKey];
   return <OfferCard />;

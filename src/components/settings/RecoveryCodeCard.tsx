@@ -7,12 +7,15 @@ import { Card } from "@/components/ui/Card";
 import { RADII, SPACING } from "@/constants/layout";
 import type { Theme } from "@/constants/theme";
 import { useThemedStyles } from "@/contexts/ThemeContext";
+import { useUpdatePreferences } from "@/hooks/app/useSettings";
 import { useCopyRecoveryCode } from "@/hooks/settings/useCopyRecoveryCode";
 
 export function RecoveryCodeCard({ code }: { code: string }): ReactElement {
   const styles = useThemedStyles(createStyles);
   const copyCode = useCopyRecoveryCode();
   const [isVisible, setIsVisible] = useState(false);
+  const updatePreferences = useUpdatePreferences();
+  const skipOffer = (): void => updatePreferences({ hasOfferedRecoveryCode: true });
   const groups = code.split("-");
   // The spaces make screen readers spell each group.
   const spelledCode = groups.map((group) => Array.from(group).join(" ")).join(", ");
@@ -35,7 +38,10 @@ export function RecoveryCodeCard({ code }: { code: string }): ReactElement {
           label={isVisible ? "Hide code" : "Show code"}
           icon={isVisible ? "eye-off-outline" : "eye-outline"}
           size="small"
-          onPress={() => setIsVisible(!isVisible)}
+          onPress={() => {
+            setIsVisible(!isVisible);
+            skipOffer();
+          }}
           style={styles.action}
         />
         <Button
@@ -43,7 +49,10 @@ export function RecoveryCodeCard({ code }: { code: string }): ReactElement {
           icon="copy-outline"
           variant="secondary"
           size="small"
-          onPress={() => copyCode(code)}
+          onPress={() => {
+            copyCode(code);
+            skipOffer();
+          }}
           style={styles.action}
         />
       </View>

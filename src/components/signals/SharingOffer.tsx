@@ -1,10 +1,6 @@
 import { useState, type ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
 
-import { Card } from "@/components/ui/Card";
-import { IconButton } from "@/components/ui/IconButton";
-import { ListRow } from "@/components/ui/ListRow";
-import { SPACING } from "@/constants/layout";
+import { OfferRow } from "@/components/offers/OfferRow";
 
 import { SharingConsentSheet } from "./SharingConsentSheet";
 
@@ -21,31 +17,15 @@ export function SharingOffer(): ReactElement {
   return (
     <>
       {isOffered && (
-        <Card style={styles.card}>
-          <View style={styles.row}>
-            <ListRow
-              icon="radio"
-              title="Help gardeners near you"
-              subtitle="Share anonymous signals"
-              onPress={() => setIsConsentVisible(true)}
-            />
-          </View>
-          <IconButton icon="close" label="No thanks" variant="plain" onPress={dismissOffer} />
-        </Card>
+        <OfferRow
+          icon="radio"
+          title="Help gardeners near you"
+          subtitle="Share anonymous signals"
+          onPress={() => setIsConsentVisible(true)}
+          onDismiss={dismissOffer}
+        />
       )}
       <SharingConsentSheet isVisible={isConsentVisible} onClose={closeConsent} />
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  card: {
-    flexDirection: "row",
-    alignItems: "center",
-    gap: SPACING.xs,
-    paddingVertical: 0,
-    paddingLeft: 14,
-    paddingRight: SPACING.xs,
-  },
-  row: { flex: 1 },
-});

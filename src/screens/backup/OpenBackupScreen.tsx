@@ -37,7 +37,7 @@ export function OpenBackupScreen({ navigation }: RootScreenProps<"OpenBackup">):
   return (
     <ScrollScreen
       key={step.type}
-      header={<NavigationHeader title="Open a backup file" />}
+      header={<NavigationHeader title="Open a backup" />}
       footer={renderFooter()}
     >
       {step.type === "choosing" && <ImportIntro />}

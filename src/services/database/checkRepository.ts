@@ -1,4 +1,4 @@
-import { eq } from "drizzle-orm";
+import { eq, isNull } from "drizzle-orm";
 
 import { calculateConfidence, calculateStatus, type LeafSeverities } from "@/domain/checkResult";
 import { encodeGeohash, type Coordinates } from "@/domain/geohash";
@@ -46,6 +46,7 @@ export interface CheckRepository {
   /** A stored note other than `initialText`, which the user edited, is kept as a conflict note. */
   updateCheckNote: (id: string, note: string, initialText?: string) => Promise<void>;
   deleteCheck: (id: string) => Promise<void>;
+  countChecks: () => Promise<number>;
   getCheck: (id: string) => Promise<CheckWithPhotos | null>;
   getPreviousCheck: (
     check: Pick<Check, "id" | "plantId" | "checkedAt">,
@@ -156,6 +157,9 @@ export function createCheckRepository(context: RepositoryContext): CheckReposito
       );
       await photoFiles.deleteFiles(photoPaths);
     },
+
+    countChecks: () =>
+      database.read(async (session) => session.$count(checks, isNull(checks.deletedAt))),
 
     getCheck: (id) => findCheck({ id }),
 

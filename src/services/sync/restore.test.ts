@@ -286,3 +286,9 @@ describe("a journal with backed-up locations", () => {
     expect((await readServerRecords(oldPhone)).checks).toMatchObject([COORDINATES]);
   });
 });
+
+test("a user who has entered the code is not invited to save it", async () => {
+  const pairedPhone = await pairPhone(await createTestPhone());
+
+  expect(pairedPhone.settings.getState().hasOfferedRecoveryCode).toBe(true);
+});

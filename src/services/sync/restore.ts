@@ -80,7 +80,7 @@ async function switchJournal(
     await session.delete(coordinateDeletions);
     await deleteNotices(session, "credentialsLost", "locationBackupOff");
   });
-  await saveSettings(run.settings, { lastSyncAt: null });
+  await saveSettings(run.settings, { lastSyncAt: null, hasOfferedRecoveryCode: true });
   await run.authenticator.updateCredentials({ deviceId, token, intent: null });
   return { type: "switched" };
 }
