@@ -1,0 +1,109 @@
+import { act, screen } from "@testing-library/react-native";
+
+import { createDraft, updateLeaf } from "@/domain/checkDraft";
+import { Severity } from "@/domain/severity";
+import { findHeading } from "@test/checkSteps";
+import { pressControl, renderApp, type PhoneFixture } from "@test/renderApp";
+import { createPhoneWithBed, findVisit, saveHealthyPlant, startRound } from "@test/roundSteps";
+
+/** Saves Basil's check, and stops at Kale's first step. */
+async function advanceToKale() {
+  const phone = await createPhoneWithBed();
+  await startRound(phone);
+  await saveHealthyPlant();
+  await findVisit("Kale", "2 of 3");
+  return phone;
+}
+
+/** A reconnection makes the engine announce changed rows, as a pull does. */
+function announceSyncChange({ platform }: PhoneFixture) {
+  return act(async () => platform.isOnline.setValue(true));
+}
+
+test("after a kill the round resumes past its checked and skipped plants", async () => {
+  const phone = await advanceToKale();
+  await pressControl("Skip");
+  await findVisit("Tomato", "3 of 3");
+  screen.unmount();
+  await renderApp(phone);
+
+  await pressControl("Resume round");
+
+  expect(await findVisit("Tomato", "3 of 3")).toBeOnTheScreen();
+});
+
+test("a round that is left in a check resumes at the same step", async () => {
+  await advanceToKale();
+  await pressControl("All three look healthy");
+
+  await pressControl("Leave round");
+  await pressControl("Resume round");
+
+  expect(await findHeading("Review check")).toBeOnTheScreen();
+});
+
+test("a round that is ended from the garden shows its results", async () => {
+  await advanceToKale();
+  await pressControl("Close");
+
+  await pressControl("End round");
+
+  expect(await screen.findByText("1 plant checked, 2 skipped")).toBeOnTheScreen();
+});
+
+test("a draft from before the round is offered, and Skip keeps it", async () => {
+  const phone = await createPhoneWithBed();
+  const draft = createDraft("draft", phone.basilId, 1000);
+  await phone.services.drafts.saveDraft(updateLeaf(draft, 1, { severity: Severity.Treat }));
+  await startRound(phone);
+  await findHeading("Pick up where you left off?");
+
+  await pressControl("Skip");
+
+  await findVisit("Kale", "2 of 3");
+  expect(await phone.services.drafts.listDrafts()).toHaveLength(1);
+});
+
+test("a failed save stays on its plant", async () => {
+  const phone = await advanceToKale();
+  const connection = await phone.platform.openConnection();
+  await connection.executeScript("ALTER TABLE round_visits RENAME TO unwritable_visits");
+
+  await saveHealthyPlant();
+
+  await screen.findByText(/^Couldn't save. Your check is still here/);
+  expect(await findVisit("Kale", "2 of 3")).toBeOnTheScreen();
+});
+
+describe("when sync", () => {
+  test("deletes a later plant, the round gets shorter", async () => {
+    const phone = await advanceToKale();
+
+    await phone.services.plants.deletePlant(phone.tomatoId);
+    await announceSyncChange(phone);
+
+    expect(await findVisit("Kale", "2 of 2")).toBeOnTheScreen();
+  });
+
+  test("deletes the plant on screen, the round says so and continues", async () => {
+    const phone = await advanceToKale();
+
+    await phone.services.plants.deletePlant(phone.kaleId);
+    await announceSyncChange(phone);
+    await findHeading("This plant was deleted");
+    await pressControl("Continue round");
+
+    expect(await findVisit("Tomato", "2 of 2")).toBeOnTheScreen();
+  });
+
+  test("archives the plant on screen, the round asks before it goes on with the check", async () => {
+    const phone = await advanceToKale();
+    await pressControl("All three look healthy");
+
+    await phone.services.plants.updatePlant(phone.kaleId, { archiveReason: "harvested" });
+    await announceSyncChange(phone);
+    await pressControl("Check it anyway");
+
+    expect(await findHeading("Review check")).toBeOnTheScreen();
+  });
+});
