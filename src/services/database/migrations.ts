@@ -1,5 +1,6 @@
 import type { SqlConnection } from "@/services/platform/sqlite";
 
+// Babel inlines these files. After editing one, clear the caches of Metro and Jest, which miss that.
 import createTables from "./generated/0000_create_tables.sql";
 import extendJournal from "./generated/0001_extend_journal.sql";
 
