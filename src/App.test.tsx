@@ -148,7 +148,7 @@ function listControls() {
 }
 
 test.each<[string, [name: string | RegExp, role?: string][]]>([
-  ["garden", [["Search"], ["Sort plants"], ["Close"], ["Close search"]]],
+  ["garden", [["Sort plants"], ["Close"], ["Search"], ["Close search"], ["Add plant"]]],
   ["plant", [[/^Basil/], ["Edit plant"], ["Delete plant"], ["Cancel"], ["Close"]]],
   ["care plan", [[/^Basil/], ["Care plan", "tab"], [/^Edit note/]]],
   ["journal", [[/^Basil/], [/^Today/], ["Edit note"], ["Close"], [/^View leaf 1/]]],

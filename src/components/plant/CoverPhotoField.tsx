@@ -37,12 +37,14 @@ export function CoverPhotoField({ photo }: { photo: CoverPhotoControl }): ReactE
 
   if (uri === null) {
     return (
-      <Pressable
-        accessible={false}
-        tabIndex={-1}
-        onPress={() => pickPhoto("camera")}
-        style={[styles.emptyField, { backgroundColor: colors.primaryContainer }]}
-      >
+      <View style={[styles.emptyField, { backgroundColor: colors.primaryContainer }]}>
+        {/* The whole tile is a larger target for the camera button. */}
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          onPress={() => pickPhoto("camera")}
+          style={StyleSheet.absoluteFill}
+        />
         <View style={styles.buttons}>{sourceButtons}</View>
         <View style={styles.caption}>
           {isLoading && <ActivityIndicator aria-hidden color={colors.onPrimaryContainer} />}
@@ -50,7 +52,7 @@ export function CoverPhotoField({ photo }: { photo: CoverPhotoControl }): ReactE
             Add a photo of the plant
           </AppText>
         </View>
-      </Pressable>
+      </View>
     );
   }
   return (
@@ -80,7 +82,7 @@ const styles = StyleSheet.create({
     padding: SPACING.lg,
     borderRadius: RADII.card,
   },
-  caption: { flexDirection: "row", gap: SPACING.sm, maxWidth: "100%" },
+  caption: { flexDirection: "row", gap: SPACING.sm, maxWidth: "100%", pointerEvents: "none" },
   photo: { height: 148, borderRadius: RADII.card },
   buttons: { flexDirection: "row", gap: SPACING.md },
   overlayButtons: { position: "absolute", right: SPACING.sm, bottom: SPACING.sm, gap: SPACING.sm },
