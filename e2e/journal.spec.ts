@@ -127,7 +127,8 @@ test.describe("west of Greenwich", () => {
     await pressButton(page, "Save");
     await runCheck(page, ["Treat", "Healthy", "Healthy"]);
 
-    await expect(page.getByText(/on (12 June|June 12): 3 affected leaves, now 1/)).toBeVisible();
+    await expect(page.getByText("Since treatment on 12 June:")).toBeVisible();
+    await expect(page.getByText("3 affected leaves, now 1")).toBeVisible();
     await expect
       .poll(() =>
         database.selectRows("SELECT (performed_at AT TIME ZONE 'UTC') AS time FROM care_notes"),

@@ -1,9 +1,13 @@
-import type { Page } from "@playwright/test";
-
 import type { CheckSeed, PlantSeed } from "@dev/demo/plantSeed";
 
 import { pressButton, runCheck, selectSeverity } from "../support/checkSteps";
-import { openLatestCheck, openPlant, openTab, scrollList } from "../support/journalSteps";
+import {
+  openLatestCheck,
+  openPlant,
+  openTab,
+  rejectUploads,
+  scrollList,
+} from "../support/journalSteps";
 import { expect, test } from "../support/screenshotTest";
 
 const TOMATO: PlantSeed = {
@@ -30,16 +34,6 @@ const TOMATO: PlantSeed = {
     { daysAgo: 7, text: "Watering at the base now, mornings only. Opened the roof vent." },
   ],
 };
-
-async function rejectUploads(page: Page, collection: "plants" | "checks") {
-  await page.route(`**/${collection}/*`, (route) =>
-    route.fulfill({
-      status: 422,
-      headers: { "Access-Control-Allow-Origin": "*" },
-      json: { detail: "rejected" },
-    }),
-  );
-}
 
 test("journal, care plan and their forms", async ({ page, launchApp, capture }) => {
   await launchApp({ garden: [TOMATO] });

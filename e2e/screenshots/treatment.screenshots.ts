@@ -1,7 +1,7 @@
 import type { PlantSeed } from "@dev/demo/plantSeed";
 
 import { pressButton } from "../support/checkSteps";
-import { openPlant, openTab, scrollList } from "../support/journalSteps";
+import { openPlant, openTab, rejectUploads, scrollList } from "../support/journalSteps";
 import { expect, test } from "../support/screenshotTest";
 
 const LOCATION_LABEL = "The raised bed behind the old shed, next to the compost heap";
@@ -52,9 +52,7 @@ test("a note for a whole bed", async ({ page, context, launchApp, capture }) => 
 });
 
 test("notes of every kind that failed to sync", async ({ page, launchApp, capture }) => {
-  await page.route("**/care-notes/*", (route) =>
-    route.fulfill({ status: 422, headers: { "Access-Control-Allow-Origin": "*" }, json: {} }),
-  );
+  await rejectUploads(page, "care-notes");
   const careNotes: PlantSeed["careNotes"] = [
     { daysAgo: 0, kind: "watering", text: "" },
     { daysAgo: 2, kind: "pruning", text: "Took off the side shoots. ".repeat(8) },

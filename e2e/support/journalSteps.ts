@@ -19,3 +19,17 @@ export async function scrollList(page: Page, distance: number): Promise<void> {
   await page.mouse.move(160, 450);
   await page.mouse.wheel(0, distance);
 }
+
+/** Makes the server refuse each record of `collection` that is sent on its own. */
+export async function rejectUploads(
+  page: Page,
+  collection: "plants" | "checks" | "care-notes",
+): Promise<void> {
+  await page.route(`**/${collection}/*`, (route) =>
+    route.fulfill({
+      status: 422,
+      headers: { "Access-Control-Allow-Origin": "*" },
+      json: { detail: "rejected" },
+    }),
+  );
+}

@@ -70,5 +70,11 @@ export function formatMonth(time: Timestamp, today: Timestamp): string {
   return isSameYear(time, today) ? formatMonthWithoutYear(time) : formatMonthWithYear(time);
 }
 
+/** Returns "Today" or "12 Jun", with the year if it is not the current one. */
+export function formatAxisDate(time: Timestamp, today: Timestamp): string {
+  if (countCalendarDays(time, today) === 0) return "Today";
+  return isSameYear(time, today) ? formatShortDate(time) : formatDateWithYear(time);
+}
+
 /** Returns "12 Jun", for a column of a chart. */
 export const formatShortDate = createFormatter({ day: "numeric", month: "short" });

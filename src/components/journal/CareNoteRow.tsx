@@ -10,7 +10,7 @@ import { useToday } from "@/contexts/TodayContext";
 import { CARE_NOTE_KIND_LABELS, getCareKind, getTypedText } from "@/domain/careNotes";
 import { formatDay } from "@/domain/dates";
 import type { CareNote } from "@/domain/records";
-import { capitalizeText } from "@/domain/text";
+import { capitalizeText, preventLineBreaks } from "@/domain/text";
 import { useIsCompact } from "@/hooks/ui/useIsCompact";
 
 import { CARE_NOTE_ICONS } from "./careNoteIcons";
@@ -64,7 +64,7 @@ export const CareNoteRow = memo(function CareNoteRow({
       }
       caption={
         <AppText variant="label">
-          {careKind ? kindLabel : "Note"} · {capitalizeText(dayText)}
+          {careKind ? kindLabel : "Note"} · {preventLineBreaks(capitalizeText(dayText))}
         </AppText>
       }
     >

@@ -10,6 +10,7 @@ import { getMidday } from "@/domain/careNotes";
 import { formatDate } from "@/domain/dates";
 import { countCalendarDays, getStartOfDay } from "@/domain/localTime";
 import type { Timestamp } from "@/domain/records";
+import { useIsCompact } from "@/hooks/ui/useIsCompact";
 
 interface DayPickerProps {
   /** Midday of the chosen day, as is the argument of `onChange`. */
@@ -20,6 +21,7 @@ interface DayPickerProps {
 /** Chooses today or an earlier day. */
 export function DayPicker({ value, onChange }: DayPickerProps): ReactElement {
   const today = useToday();
+  const isCompact = useIsCompact();
   const [isCalendarOpen, setIsCalendarOpen] = useState(false);
   const ageInDays = countCalendarDays(value, today);
   const isOtherDay = ageInDays !== 0 && ageInDays !== 1;
@@ -37,7 +39,7 @@ export function DayPicker({ value, onChange }: DayPickerProps): ReactElement {
         />
         <Chip
           label={isOtherDay ? formatDate(value, today) : "Earlier"}
-          icon="calendar-outline"
+          icon={isCompact ? undefined : "calendar-outline"}
           isSelected={isOtherDay}
           onPress={() => setIsCalendarOpen(true)}
         />

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import Svg, { G, Path } from "react-native-svg";
 
@@ -8,7 +8,7 @@ import { TYPOGRAPHY } from "@/constants/typography";
 import { useTheme } from "@/contexts/ThemeContext";
 import { useToday } from "@/contexts/TodayContext";
 import { LEAF_HEIGHT_LABELS } from "@/domain/checkResult";
-import { formatDay, formatDayPhrase } from "@/domain/dates";
+import { formatAxisDate, formatDayPhrase } from "@/domain/dates";
 import {
   calculateLeafChartLayout,
   CELL_GAP,
@@ -21,9 +21,9 @@ import {
 } from "@/domain/leafChartLayout";
 import { describeLeafHistory, type LeafHistory } from "@/domain/leafHistory";
 import { MARK_STROKE_RATIO } from "@/domain/shapePaths";
-import { capitalizeText } from "@/domain/text";
 import { useFontScale } from "@/hooks/ui/useFontScale";
 
+const AXIS_WIDTH = 50;
 const ROW_HEIGHT = 26;
 /** The labels grow less than other text, so that eight columns fit beside them on a small phone. */
 const MAX_LABEL_SCALE = 1.5;
@@ -34,31 +34,34 @@ const LABEL_PROPS = {
   maxFontSizeMultiplier: MAX_LABEL_SCALE,
 } as const;
 
-export function LeafChart({ history }: { history: LeafHistory }): ReactElement {
+interface LeafChartProps {
+  history: LeafHistory;
+  width: number;
+}
+
+export function LeafChart({ history, width }: LeafChartProps): ReactElement {
   const today = useToday();
   const labelScale = Math.min(useFontScale(), MAX_LABEL_SCALE);
-  const [width, setWidth] = useState(0);
+  const axisWidth = AXIS_WIDTH * labelScale;
   const layout = calculateLeafChartLayout(history, {
-    width,
+    width: width - axisWidth,
     rowHeight: ROW_HEIGHT,
     fontSize: TYPOGRAPHY.micro.fontSize * labelScale,
-    formatDate: (time) => capitalizeText(formatDay(time, today)),
+    formatDate: (time) => formatAxisDate(time, today),
   });
   const description = describeLeafHistory(history, (time) => formatDayPhrase(time, today));
 
   return (
     <View accessible role="img" aria-label={description} style={styles.chart}>
-      <View>
+      <View style={{ width: axisWidth }}>
         {LEAF_INDEXES_FROM_TOP.map((leafIndex) => (
           <View key={leafIndex} style={styles.rowLabel}>
             <AppText {...LABEL_PROPS}>{LEAF_HEIGHT_LABELS[leafIndex]}</AppText>
           </View>
         ))}
       </View>
-      <View style={styles.plot} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
-        <View style={{ height: layout.height }}>
-          {width > 0 && <Grid layout={layout} width={width} />}
-        </View>
+      <View style={styles.plot}>
+        <Grid layout={layout} width={width - axisWidth} />
         <AxisLabels layout={layout} />
       </View>
     </View>
@@ -68,7 +71,7 @@ export function LeafChart({ history }: { history: LeafHistory }): ReactElement {
 function Grid({ layout, width }: { layout: LeafChartLayout; width: number }): ReactElement {
   const { colors, severityColors } = useTheme();
   return (
-    <Svg width={width} height={layout.height} style={StyleSheet.absoluteFill}>
+    <Svg width={width} height={layout.height}>
       {listSeverityPaths(layout).map(({ severity, cellPath, markPath }) => {
         const { container, fill } = severityColors[severity];
         return (
@@ -126,7 +129,7 @@ function AxisLabels({ layout }: { layout: LeafChartLayout }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  chart: { flexDirection: "row", gap: SPACING.md },
+  chart: { flexDirection: "row" },
   rowLabel: { height: ROW_HEIGHT, marginBottom: CELL_GAP, justifyContent: "center" },
   plot: { flex: 1, gap: 2 },
   dates: { flexDirection: "row", justifyContent: "space-between", gap: SPACING.sm },

@@ -1,10 +1,10 @@
 import { useState, type ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { AppText } from "@/components/ui/AppText";
 import { Card } from "@/components/ui/Card";
 import { IconButton } from "@/components/ui/IconButton";
-import { SPACING } from "@/constants/layout";
+import { GUTTER, SPACING } from "@/constants/layout";
 import { useTheme } from "@/contexts/ThemeContext";
 import { useToday } from "@/contexts/TodayContext";
 import { formatDayPhrase } from "@/domain/dates";
@@ -23,6 +23,8 @@ export function LeafHistoryCard({ history, isCollapsed }: LeafHistoryCardProps):
   const [isChartRequested, setIsChartRequested] = useState(false);
   const { colors } = useTheme();
   const today = useToday();
+  // A measured width would arrive a frame late, and move the rows below the chart.
+  const chartWidth = useWindowDimensions().width - 2 * (GUTTER + SPACING.lg);
   const treatment = summarizeTreatment(history, (time) => formatDayPhrase(time, today));
 
   if (isCollapsed && !isChartRequested) {
@@ -46,12 +48,13 @@ export function LeafHistoryCard({ history, isCollapsed }: LeafHistoryCardProps):
         </AppText>
         <TrendLabel trend={history.trend} />
       </View>
-      <LeafChart history={history} />
+      <LeafChart history={history} width={chartWidth} />
       {treatment && (
-        <View style={[styles.treatment, { borderColor: colors.border }]}>
+        <View accessible style={[styles.treatment, { borderColor: colors.border }]}>
           <AppText variant="caption" color="textSecondary">
-            {treatment.title}: <AppText variant="captionStrong">{treatment.result}</AppText>
+            {treatment.title}:
           </AppText>
+          <AppText variant="captionStrong">{treatment.result}</AppText>
         </View>
       )}
     </Card>
@@ -74,5 +77,11 @@ const styles = StyleSheet.create({
     justifyContent: "space-between",
     columnGap: SPACING.sm,
   },
-  treatment: { borderTopWidth: 1, paddingTop: SPACING.sm },
+  treatment: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    columnGap: SPACING.xs,
+    borderTopWidth: 1,
+    paddingTop: SPACING.sm,
+  },
 });

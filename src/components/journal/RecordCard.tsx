@@ -11,6 +11,7 @@ import type { SyncStatus } from "@/domain/records";
 import type { RecordKind } from "@/domain/syncSummary";
 import { useRetryRecord } from "@/hooks/journal/useRetryRecord";
 import { useFontScale } from "@/hooks/ui/useFontScale";
+import { useIsCompact } from "@/hooks/ui/useIsCompact";
 
 import { SYNC_STATES } from "./syncStates";
 
@@ -45,6 +46,11 @@ export function RecordCard(props: RecordCardProps): ReactElement {
   const { syncStatus } = props.record;
   const hasFailed = syncStatus === "failed";
   const isStateShown = syncStatus !== "synced" || !props.isSyncedStateHidden;
+  const isCompact = useIsCompact();
+  // Retry lies over the last line, and a compact caption leaves no room beside it.
+  const isStateLast = hasFailed || isCompact;
+  const state = isStateShown && <SyncState syncStatus={syncStatus} />;
+  const cardStyle = [styles.card, isCompact && styles.compactCard];
   const label = isStateShown ? `${props.label}, ${SYNC_STATES[syncStatus].label}` : props.label;
 
   const content = (
@@ -54,21 +60,21 @@ export function RecordCard(props: RecordCardProps): ReactElement {
         {props.heading}
         <View style={styles.captionRow}>
           {props.caption}
-          {isStateShown && !hasFailed && <SyncState syncStatus={syncStatus} />}
+          {!isStateLast && state}
         </View>
         {props.children}
-        {hasFailed && <SyncState syncStatus={syncStatus} />}
+        {isStateLast && state}
       </View>
     </>
   );
   return (
     <View style={props.isPlain ? styles.plainRow : styles.row}>
       {props.isPlain ? (
-        <Touchable aria-label={label} onPress={() => props.onPress()} style={styles.card}>
+        <Touchable aria-label={label} onPress={() => props.onPress()} style={cardStyle}>
           {content}
         </Touchable>
       ) : (
-        <PressableCard label={label} onPress={props.onPress} style={styles.card}>
+        <PressableCard label={label} onPress={props.onPress} style={cardStyle}>
           {content}
         </PressableCard>
       )}
@@ -115,6 +121,7 @@ const styles = StyleSheet.create({
     padding: CARD_PADDING,
     paddingRight: END_PADDING,
   },
+  compactCard: { alignItems: "flex-start" },
   body: { flex: 1, gap: 3 },
   captionRow: { flexDirection: "row", flexWrap: "wrap", columnGap: SPACING.xs },
   syncState: { flexDirection: "row", alignItems: "center", gap: SPACING.xs, marginLeft: "auto" },

@@ -112,9 +112,8 @@ describe("journal", () => {
     });
 
     test("compares the check before the treatment with the latest", () => {
-      expect(
-        screen.getByText("Since treatment yesterday: 3 affected leaves, now 1"),
-      ).toBeOnTheScreen();
+      expect(screen.getByText("Since treatment yesterday:")).toBeOnTheScreen();
+      expect(screen.getByText("3 affected leaves, now 1")).toBeOnTheScreen();
     });
 
     test("reads the chart to a screen reader", () => {

@@ -18,7 +18,7 @@ ${SEVERITY_RULES}
 body { font: 12px/1.45 -apple-system, Roboto, sans-serif; color: ${colors.text}; overflow-wrap: anywhere; }
 body > * + * { margin-top: 14px; }
 b { font-weight: 600; }
-h2 { display: flex; justify-content: space-between; align-items: baseline; gap: 12px; margin-bottom: 8px; font-size: 15px; font-weight: 600; }
+h2 { display: flex; flex-wrap: wrap; justify-content: space-between; align-items: baseline; gap: 0 12px; margin-bottom: 8px; font-size: 15px; font-weight: 600; }
 h2 small { flex: none; font-size: 11px; font-weight: 400; }
 h2 small, dt, th, .secondary, .time, .check-note, .disclaimer { color: ${colors.textSecondary}; }
 
@@ -55,6 +55,7 @@ figcaption { display: flex; justify-content: space-between; align-items: center;
 .mark { fill: var(--fill); stroke: var(--fill); stroke-width: 1.6; stroke-linejoin: round; }
 .inline-mark { width: 10px; height: 10px; margin-right: 5px; vertical-align: -1px; }
 .legend { display: flex; gap: 14px; margin-top: 6px; font-size: 11px; }
+.treatment-summary b { display: inline-block; }
 .treatment-summary { margin-top: 8px; padding-top: 8px; border-top: 1px solid ${colors.border}; }
 
 .table-title { margin-top: 22px; break-inside: avoid; break-after: avoid; }
