@@ -51,12 +51,13 @@ describe("calculateRoundProgress", () => {
   });
 });
 
-test.each<[string, Round, boolean]>([
-  ["started yesterday", createRound({ Fig: "checked", Kale: "pending" }, TODAY - DAY_MS), true],
-  ["started two days ago", createRound({ Fig: "checked" }, TODAY - 2 * DAY_MS), false],
-  ["without a completed visit", createRound({ Fig: "pending" }), false],
-])("whether a round %s is resumable", (_description, round, expected) => {
-  expect(isRoundResumable(round, calculateRoundProgress(round, GARDEN), TODAY)).toBe(expected);
+test.each([
+  [1, true],
+  [2, false],
+])("whether a round is resumable %d days after its start", (dayCount, expected) => {
+  const round = createRound({ Fig: "pending" }, TODAY - dayCount * DAY_MS);
+
+  expect(isRoundResumable(round, TODAY)).toBe(expected);
 });
 
 test.each([

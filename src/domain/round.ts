@@ -63,10 +63,8 @@ export function countCompletedVisits({ checkedCount, skippedCount }: RoundProgre
   return checkedCount + skippedCount;
 }
 
-/** A round without a completed visit is not resumable, because starting again is the same. */
-export function isRoundResumable(round: Round, progress: RoundProgress, today: Timestamp): boolean {
-  const ageInDays = Math.abs(countCalendarDays(round.startedAt, today));
-  return ageInDays <= MAX_ROUND_AGE_IN_DAYS && countCompletedVisits(progress) > 0;
+export function isRoundResumable({ startedAt }: Round, today: Timestamp): boolean {
+  return Math.abs(countCalendarDays(startedAt, today)) <= MAX_ROUND_AGE_IN_DAYS;
 }
 
 export function setVisitStatus(round: Round, plantId: string, status: VisitStatus): Round {

@@ -1,5 +1,5 @@
 import { countCompletedVisits, type RoundProgress } from "./round";
-import { formatCount } from "./text";
+import { formatCount, preventLineBreaks } from "./text";
 
 /** Returns "Round of Bed 1" or "Round of due plants". */
 export function formatRoundName(locationLabel: string | null): string {
@@ -21,5 +21,6 @@ export function formatRoundEnding(locationLabel: string | null, progress: RoundP
 /** Returns "9 plants checked, 1 skipped". */
 export function formatRoundCounts({ checkedCount, skippedCount }: RoundProgress): string {
   const checkedText = `${checkedCount === 0 ? "No plants" : formatCount(checkedCount, "plant")} checked`;
-  return skippedCount === 0 ? checkedText : `${checkedText}, ${skippedCount} skipped`;
+  const skippedText = preventLineBreaks(`${skippedCount} skipped`);
+  return skippedCount === 0 ? checkedText : `${checkedText}, ${skippedText}`;
 }

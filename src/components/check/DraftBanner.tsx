@@ -13,12 +13,19 @@ import { formatDayAndTime } from "@/domain/dates";
 import { formatPlantLabel } from "@/domain/plantLabel";
 import { useDiscardDraft, useDrafts } from "@/hooks/check/draftQueries";
 import { usePlant } from "@/hooks/garden/plantQueries";
+import { useUnfinishedRound } from "@/hooks/round/roundQueries";
 
-/** Offers to resume or discard the draft of `plantId`, or every draft if it is undefined. */
+/**
+ * Offers to resume or discard the draft of `plantId`. Without it, offers every draft but the one
+ * that the unfinished round resumes.
+ */
 export function DraftBanner({ plantId }: { plantId?: string }): ReactElement[] {
   const { data: drafts = [] } = useDrafts();
+  const roundPlantId = useUnfinishedRound(null)?.progress.pendingPlantIds[0];
   return drafts
-    .filter((draft) => plantId === undefined || draft.plantId === plantId)
+    .filter((draft) =>
+      plantId === undefined ? draft.plantId !== roundPlantId : draft.plantId === plantId,
+    )
     .map((draft) => <DraftCard key={draft.checkId} draft={draft} />);
 }
 

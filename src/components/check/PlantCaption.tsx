@@ -2,44 +2,45 @@ import type { ReactElement } from "react";
 import { StyleSheet, View, type StyleProp, type TextStyle } from "react-native";
 
 import { AppText } from "@/components/ui/AppText";
+import { TruncatedText } from "@/components/ui/TruncatedText";
 import { useRoundVisit } from "@/contexts/RoundVisitContext";
 import { formatPlantLabel, formatPlantName, type NamedPlant } from "@/domain/plantLabel";
 
 interface PlantCaptionProps {
   plant: NamedPlant;
+  /** Goes on the second line, after the plant's number in a round. */
+  detail?: string;
+  /** For all but the name. */
   style?: StyleProp<TextStyle>;
 }
 
-/** The plant's name and where it grows, on one line. A round adds the plant's number below. */
-export function PlantCaption({ plant, style }: PlantCaptionProps): ReactElement {
+/** The plant's name and where it grows, on one line. A long name keeps its last word. */
+export function PlantCaption({ plant, detail, style }: PlantCaptionProps): ReactElement {
   const visit = useRoundVisit();
-  const textProps = { variant: "caption", color: "textSecondary", numberOfLines: 1 } as const;
   const positionText = visit && `Plant ${visit.plantNumber} of ${visit.plantCount}`;
+  const label = [formatPlantLabel(plant), positionText].filter(Boolean).join(", ");
+  const secondLine = [positionText, detail].filter(Boolean).join(" · ");
+  const textProps = { variant: "caption", color: "textSecondary" } as const;
   return (
-    <View
-      accessible
-      aria-label={[formatPlantLabel(plant), positionText].filter(Boolean).join(", ")}
-    >
-      <View style={styles.row}>
-        <AppText {...textProps} style={style}>
-          {formatPlantName(plant)}
-        </AppText>
+    <>
+      <View accessible aria-label={label} style={styles.row}>
+        <TruncatedText variant="captionStrong" text={formatPlantName(plant)} />
         {plant.locationLabel !== null && (
-          <AppText {...textProps} style={[styles.location, style]}>
+          <AppText {...textProps} numberOfLines={1} style={[styles.location, style]}>
             {`\u00A0· ${plant.locationLabel}`}
           </AppText>
         )}
       </View>
-      {positionText !== null && (
-        <AppText {...textProps} isCentered style={style}>
-          {positionText}
+      {secondLine !== "" && (
+        <AppText {...textProps} isCentered aria-hidden={detail === undefined} style={style}>
+          {secondLine}
         </AppText>
       )}
-    </View>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", justifyContent: "center" },
-  location: { flexShrink: 0, maxWidth: "60%" },
+  location: { flexShrink: 0, maxWidth: "50%" },
 });

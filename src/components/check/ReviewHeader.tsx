@@ -1,6 +1,5 @@
 import type { ReactElement } from "react";
 
-import { AppText } from "@/components/ui/AppText";
 import { IconButton } from "@/components/ui/IconButton";
 import { NavigationHeader } from "@/components/ui/NavigationHeader";
 import { useRoundVisit } from "@/contexts/RoundVisitContext";
@@ -21,14 +20,8 @@ interface ReviewHeaderProps {
 export function ReviewHeader({ draft, plant }: ReviewHeaderProps): ReactElement {
   const today = useToday();
   const visit = useRoundVisit();
-  const subtitle = (
-    <>
-      <PlantCaption plant={plant} />
-      <AppText variant="caption" color="textSecondary" isCentered>
-        {capitalizeText(formatDayAndTime(draft.checkedAt, today))}
-      </AppText>
-    </>
-  );
+  const timeText = capitalizeText(formatDayAndTime(draft.checkedAt, today));
+  const subtitle = <PlantCaption plant={plant} detail={timeText} />;
   const action = visit ? (
     <IconButton icon="close" label="Leave round" onPress={visit.leaveRound} />
   ) : undefined;

@@ -4,7 +4,11 @@ import { setTimeZone } from "@/domain/localTime";
 import { saveSettings } from "@/services/settings";
 import { createPhoneWithBasil, saveCheck, startCheck } from "@test/checkSteps";
 import { createCheck } from "@test/factories";
-import { createFakePermission, type FakePlatform } from "@test/fakes/fakePlatform";
+import {
+  createFakeDateTimePicker,
+  createFakePermission,
+  type FakePlatform,
+} from "@test/fakes/fakePlatform";
 import { pressControl, renderApp, type PhoneFixture } from "@test/renderApp";
 
 const SWITCH_NAME = /^Remind me of due plants/;
@@ -27,6 +31,13 @@ async function launchWithReminders(overrides?: Partial<FakePlatform>) {
 
 function waitForReminders({ platform }: PhoneFixture) {
   return waitFor(() => expect(platform.notifications.reminders).not.toEqual([]));
+}
+
+function waitForUtcTime({ platform }: PhoneFixture, expectedTime: string) {
+  return waitFor(() => {
+    const [reminder] = platform.notifications.reminders;
+    expect(new Date(reminder?.time ?? 0).toISOString()).toContain(`T${expectedTime}`);
+  });
 }
 
 async function returnToApp({ platform }: PhoneFixture) {
@@ -83,10 +94,20 @@ test("after a flight over six time zones, the reminder comes at 9:00 there", asy
   timeZone = "America/Costa_Rica";
   await returnToApp(phone);
 
-  await waitFor(() => {
-    const [reminder] = phone.platform.notifications.reminders;
-    expect(new Date(reminder?.time ?? 0).toISOString()).toContain("T15:00");
+  await waitForUtcTime(phone, "15:00");
+});
+
+test("the picked time moves the reminders", async () => {
+  const dateTimePicker = createFakeDateTimePicker(Date.parse("2027-06-01T18:30Z"));
+  const phone = await launchWithReminders({
+    dateTimePicker,
+    getTimeSettings: () => ({ timeZone: "UTC" }),
   });
+  await pressControl("Settings", "tab");
+
+  await pressControl(/^Reminder time/);
+
+  await waitForUtcTime(phone, "18:30");
 });
 
 test("a plant that sync deletes has no reminder", async () => {

@@ -18,6 +18,9 @@ import { useIsCompact } from "@/hooks/ui/useIsCompact";
 
 import { RoundResults } from "./RoundResults";
 
+/** A longer title takes smaller type, so that the results stay in view. */
+const MAX_TITLE_LENGTH = 32;
+
 interface RoundSummaryProps {
   locationLabel: string | null;
   progress: RoundProgress;
@@ -30,7 +33,7 @@ export function RoundSummary(props: RoundSummaryProps): ReactElement {
   const { locationLabel, progress, plants, onRevisit } = props;
   const navigation = useNavigation();
   const { colors } = useTheme();
-  const deleteRound = useDeleteRound();
+  const deleteRound = useDeleteRound("deleteRound");
   const emblemSize = useIsCompact() ? 72 : 120;
   const title = formatRoundEnding(locationLabel, progress);
   const countsText = formatRoundCounts(progress);
@@ -47,7 +50,11 @@ export function RoundSummary(props: RoundSummaryProps): ReactElement {
         <View style={[styles.emblem, emblemStyle]}>
           <Illustration name="logo" size={emblemSize} />
         </View>
-        <AppText variant="title" role="heading" isCentered>
+        <AppText
+          variant={title.length > MAX_TITLE_LENGTH ? "heading" : "title"}
+          role="heading"
+          isCentered
+        >
           {title}
         </AppText>
         <AppText color="textSecondary" isCentered>

@@ -6,6 +6,7 @@ import { useToday } from "@/contexts/TodayContext";
 import { areLabelsEqual } from "@/domain/garden";
 import {
   calculateRoundProgress,
+  countCompletedVisits,
   isRoundResumable,
   type Round,
   type RoundProgress,
@@ -26,14 +27,13 @@ export function useUnfinishedRound(selectedLabel: string | null): UnfinishedRoun
   const today = useToday();
   const { data: round } = useQuery({ queryKey: ROUND_KEY, queryFn: useServices().rounds.getRound });
   const { data: plants } = useGardenPlants();
-  if (!round || !plants) return null;
+  if (!round || !plants || !isRoundResumable(round, today)) return null;
 
   const { locationLabel } = round;
   const progress = calculateRoundProgress(round, plants);
+  const hasPlants = countCompletedVisits(progress) + progress.pendingPlantIds.length > 0;
   const isSelected = selectedLabel === null || areLabelsEqual(selectedLabel, locationLabel ?? "");
-  return isSelected && isRoundResumable(round, progress, today)
-    ? { locationLabel, progress }
-    : null;
+  return hasPlants && isSelected ? { locationLabel, progress } : null;
 }
 
 /** Reads the round once per mount, so that its screen advances without waiting for a read. */
@@ -76,11 +76,11 @@ export function useReopenSkippedVisits(): ExclusiveMutation<void> {
   });
 }
 
-export function useDeleteRound(): () => void {
+export function useDeleteRound(operation: "deleteRound" | "deleteUnusedRound"): () => void {
   const queryClient = useQueryClient();
   return useMutation({
-    mutationKey: ["deleteRound"],
-    mutationFn: useServices().rounds.deleteRound,
+    mutationKey: [operation],
+    mutationFn: useServices().rounds[operation],
     onSuccess: () => invalidateResources(queryClient, "round"),
     meta: { failureMessage: "Couldn't close the round." },
   }).mutate;

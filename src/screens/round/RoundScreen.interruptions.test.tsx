@@ -1,4 +1,4 @@
-import { act, screen } from "@testing-library/react-native";
+import { act, screen, waitFor } from "@testing-library/react-native";
 
 import { createDraft, updateLeaf } from "@/domain/checkDraft";
 import { Severity } from "@/domain/severity";
@@ -40,6 +40,38 @@ test("a round that is left in a check resumes at the same step", async () => {
   await pressControl("Resume round");
 
   expect(await findHeading("Review check")).toBeOnTheScreen();
+});
+
+test("the garden offers the open check of a round's first plant as the round alone", async () => {
+  await startRound(await createPhoneWithBed());
+  await pressControl("All three look healthy");
+
+  await pressControl("Leave round");
+
+  expect(await screen.findByText("0 of 3 done")).toBeOnTheScreen();
+  expect(screen.queryByText(/^Unfinished check/)).toBeNull();
+});
+
+test("a round that is closed at once leaves nothing to resume", async () => {
+  const phone = await createPhoneWithBed();
+  await startRound(phone);
+  await findVisit("Basil", "1 of 3");
+
+  await pressControl("Close");
+
+  await waitFor(async () => expect(await phone.services.rounds.getRound()).toBeNull());
+  expect(await screen.findByRole("button", { name: /^Start round/ })).toBeOnTheScreen();
+});
+
+test("another round replaces the unfinished one after a question", async () => {
+  await advanceToKale();
+  await pressControl("Close");
+  await pressControl("Bed 1", "radio");
+
+  await pressControl(/^Start round/);
+  await pressControl("Start new round");
+
+  expect(await findVisit("Basil", "1 of 3")).toBeOnTheScreen();
 });
 
 test("a round that is ended from the garden shows its results", async () => {

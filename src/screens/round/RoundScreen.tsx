@@ -1,5 +1,5 @@
 import { StackActions, useNavigation } from "@react-navigation/native";
-import type { ReactElement } from "react";
+import { useEffect, type ReactElement } from "react";
 
 import { LoadingStep } from "@/components/check/LoadingStep";
 import { PlantCheck } from "@/components/check/PlantCheck";
@@ -8,7 +8,7 @@ import { RoundVisitContext, type RoundVisit } from "@/contexts/RoundVisitContext
 import type { GardenPlant } from "@/domain/records";
 import { countCompletedVisits, type Round } from "@/domain/round";
 import { useGardenPlants } from "@/hooks/garden/plantQueries";
-import { useInitialRound } from "@/hooks/round/roundQueries";
+import { useDeleteRound, useInitialRound } from "@/hooks/round/roundQueries";
 import { useLocationWatch } from "@/hooks/round/useLocationWatch";
 import { useRoundState } from "@/hooks/round/useRoundState";
 import { usePressGuard } from "@/hooks/ui/usePressGuard";
@@ -16,6 +16,10 @@ import { usePressGuard } from "@/hooks/ui/usePressGuard";
 export function RoundScreen(): ReactElement {
   const roundQuery = useInitialRound();
   const plantsQuery = useGardenPlants();
+  const deleteUnusedRound = useDeleteRound("deleteUnusedRound");
+  // A round that is closed at once must not stay on the garden's top card.
+  useEffect(() => () => deleteUnusedRound(), [deleteUnusedRound]);
+
   if (!roundQuery.data || !plantsQuery.data) {
     return <LoadingStep queries={[roundQuery, plantsQuery]} />;
   }

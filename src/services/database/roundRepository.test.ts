@@ -1,3 +1,4 @@
+import { createDraft } from "@/domain/checkDraft";
 import { Severity } from "@/domain/severity";
 import { createCheck, createPlant } from "@test/factories";
 import { createFakePlatform } from "@test/fakes/fakePlatform";
@@ -40,6 +41,15 @@ test("a skipped plant that gets a single check counts as checked", async () => {
   await createCheck(services, secondId);
 
   expect(await listStatuses()).toEqual(["skipped", "checked"]);
+});
+
+test("a round whose first plant has a draft is not unused", async () => {
+  const { services, rounds, firstId, listStatuses } = await startRound();
+  await services.drafts.saveDraft(createDraft("draft", firstId, 1000));
+
+  await rounds.deleteUnusedRound();
+
+  expect(await listStatuses()).toEqual(["pending", "pending"]);
 });
 
 test("a new round replaces the stored one", async () => {

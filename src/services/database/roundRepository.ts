@@ -1,4 +1,4 @@
-import { and, desc, eq, inArray, isNull, sql } from "drizzle-orm";
+import { and, desc, eq, inArray, isNotNull, isNull, or, sql } from "drizzle-orm";
 import { alias } from "drizzle-orm/sqlite-core";
 
 import type { Round, VisitStatus } from "@/domain/round";
@@ -6,7 +6,7 @@ import type { RoundCheck } from "@/domain/roundSummary";
 
 import type { Session } from "./database";
 import type { RepositoryContext } from "./repositoryContext";
-import { checks, rounds, roundVisits } from "./schema";
+import { checks, drafts, rounds, roundVisits } from "./schema";
 
 /** At most one round is stored. It stays on this phone. */
 export interface RoundRepository {
@@ -19,6 +19,8 @@ export interface RoundRepository {
   /** In the round's order. */
   listRoundChecks: () => Promise<RoundCheck[]>;
   deleteRound: () => Promise<void>;
+  /** Deletes the round if it has no completed visit, and its first plant no draft. */
+  deleteUnusedRound: () => Promise<void>;
 }
 
 const MATCH_LIVE_CHECK = and(eq(checks.id, roundVisits.checkId), isNull(checks.deletedAt));
@@ -35,6 +37,19 @@ export async function completeVisit(
 async function deleteRoundRows(session: Session): Promise<void> {
   await session.delete(roundVisits);
   await session.delete(rounds);
+}
+
+async function isRoundUsed(session: Session): Promise<boolean> {
+  const draftPlantIds = session.select({ plantId: drafts.plantId }).from(drafts);
+  const usedVisitCount = await session.$count(
+    roundVisits,
+    or(
+      isNotNull(roundVisits.checkId),
+      eq(roundVisits.isSkipped, true),
+      and(eq(roundVisits.visitIndex, 0), inArray(roundVisits.plantId, draftPlantIds)),
+    ),
+  );
+  return usedVisitCount > 0;
 }
 
 async function selectRound(session: Session): Promise<Round | null> {
@@ -120,5 +135,10 @@ export function createRoundRepository({ database, clock }: RepositoryContext): R
     listRoundChecks: () => database.read(selectRoundChecks),
 
     deleteRound: () => database.write(deleteRoundRows),
+
+    deleteUnusedRound: () =>
+      database.write(async (session) => {
+        if (!(await isRoundUsed(session))) await deleteRoundRows(session);
+      }),
   };
 }
