@@ -9,6 +9,9 @@ import { careNotes, checks, leafPhotos, plants } from "@/services/database/schem
 export interface LargeGardenOptions {
   plantCount: number;
   checksPerPlant: number;
+  careNotesPerPlant?: number;
+  /** Returns the text of a care note or a field note. By default, they are all the same. */
+  generateNote?: () => string;
   /** Adds three photo rows to each check. Their files do not exist. */
   hasPhotoRows?: boolean;
 }
@@ -30,7 +33,8 @@ export async function createLargeGarden(
   { database, createId }: AppServices,
   options: LargeGardenOptions = { plantCount: 500, checksPerPlant: 100 },
 ): Promise<string[]> {
-  const { plantCount, checksPerPlant, hasPhotoRows } = options;
+  const { plantCount, checksPerPlant, careNotesPerPlant = 1, hasPhotoRows } = options;
+  const { generateNote = () => "Small brown spots on the lower leaves." } = options;
   const now = Date.now();
   const createdAt = now - (checksPerPlant + 1) * CHECK_INTERVAL_MS;
   const plantIds = Array.from({ length: plantCount }, () => createId());
@@ -44,7 +48,7 @@ export async function createLargeGarden(
         pickSeverity(seed + 5),
       ];
       const checkedAt = now - checkIndex * CHECK_INTERVAL_MS - plantIndex * 60_000;
-      const note = checkIndex % 4 === 0 ? "Small brown spots on the lower leaves." : "";
+      const note = checkIndex % 4 === 0 ? generateNote() : "";
       const check = { id: createId(), plantId, leaves, checkedAt, note };
       return toCheckRow({ ...check, coordinates: null, photos: [] }, checkedAt);
     });
@@ -67,13 +71,15 @@ export async function createLargeGarden(
         locationLabel: `Bed ${Math.floor(plantIndex / PLANTS_PER_BED) + 1}`,
         ...times,
       });
-      await session.insert(careNotes).values({
-        id: createId(),
-        plantId,
-        text: "Water in the morning.",
-        performedAt: createdAt,
-        ...times,
-      });
+      await session.insert(careNotes).values(
+        Array.from({ length: careNotesPerPlant }, (_, noteIndex) => ({
+          id: createId(),
+          plantId,
+          text: generateNote(),
+          performedAt: createdAt + Math.floor(((now - createdAt) * noteIndex) / careNotesPerPlant),
+          ...times,
+        })),
+      );
       await session.insert(checks).values(checkRows);
       if (hasPhotoRows) await session.insert(leafPhotos).values(photoRows);
     });

@@ -11,9 +11,9 @@ interface AppFixtures {
   /**
    * Opens the app; the options also hold after `page.reload()`. `overrideServices` runs in the
    * browser, so it cannot use variables of the test. A `targetPage` in another browser context
-   * acts as a second phone.
+   * acts as a second phone, and `url` can name another build.
    */
-  launchApp: (options?: LaunchOptions, targetPage?: Page) => Promise<void>;
+  launchApp: (options?: LaunchOptions, targetPage?: Page, url?: string) => Promise<void>;
 }
 
 /** The fixtures that do not depend on the kind of server. An uncaught page error fails the test. */
@@ -32,18 +32,20 @@ export const appTest = baseTest.extend<AppFixtures, { previewUrl: string }>({
   launchApp: async ({ page, previewUrl, apiUrl }, provide) => {
     const pageErrors: Error[] = [];
 
-    await provide(async ({ overrideServices, ...options } = {}, targetPage = page) => {
-      targetPage.on("pageerror", (error) => pageErrors.push(error));
-      await targetPage.addInitScript(`globalThis.trefoilLaunchOptions = {
+    await provide(
+      async ({ overrideServices, ...options } = {}, targetPage = page, url = previewUrl) => {
+        targetPage.on("pageerror", (error) => pageErrors.push(error));
+        await targetPage.addInitScript(`globalThis.trefoilLaunchOptions = {
         ...${JSON.stringify({ apiUrl, skipsTransitions: true, ...options })},
         overrideServices: ${String(overrideServices)},
       };`);
-      await targetPage.goto(previewUrl);
-      await targetPage
-        .locator("#root > *")
-        .first()
-        .waitFor({ state: "attached", timeout: SEED_TIMEOUT_MS });
-    });
+        await targetPage.goto(url);
+        await targetPage
+          .locator("#root > *")
+          .first()
+          .waitFor({ state: "attached", timeout: SEED_TIMEOUT_MS });
+      },
+    );
 
     expect(pageErrors, "uncaught errors in the page").toEqual([]);
   },

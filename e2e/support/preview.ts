@@ -12,9 +12,11 @@ export async function buildPreview(): Promise<void> {
   await runExpo(DEV_DIRECTORY, ["export", "--platform", "web", "--no-minify"]);
 }
 
-/** Serves the built preview on a free loopback port. */
-export async function startPreviewServer(): Promise<{ url: string; stop: () => Promise<void> }> {
-  const server = express().use(express.static(PREVIEW_DIRECTORY)).listen(0, "127.0.0.1");
+/** Serves the web build in `directory` on a free loopback port. */
+export async function startPreviewServer(
+  directory = PREVIEW_DIRECTORY,
+): Promise<{ url: string; stop: () => Promise<void> }> {
+  const server = express().use(express.static(directory)).listen(0, "127.0.0.1");
   return {
     url: `http://127.0.0.1:${await getServerPort(server)}`,
     stop: async () => {
