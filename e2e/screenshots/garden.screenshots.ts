@@ -131,6 +131,10 @@ test("garden with the longest text", async ({ page, launchApp, capture }) => {
   await expect(page.getByText("3 plants", { exact: true })).toBeVisible();
   await capture("garden-long-text");
 
+  await openPlant(page, "Grandmother");
+  await capture("plant-header-long-text");
+  await pressButton(page, "Back");
+
   await page.getByRole("radio", { name: "Due" }).click();
   await capture("garden-nothing-due");
 });
@@ -167,4 +171,21 @@ test("failed refresh", async ({ page, launchApp, capture }) => {
   await addPlant(page, "Fig");
   await expect(page.getByText("Couldn't refresh your garden")).toBeVisible();
   await capture("garden-refresh-error");
+});
+
+test("plant photo failures", async ({ page, launchApp, capture }) => {
+  await launchApp({
+    overrideServices: (services) => ({
+      cameraPermission: { getStatus: async () => "blocked", request: async () => "blocked" },
+      photoPicker: { ...services.photoPicker, pickPhoto: async () => "data:," },
+    }),
+  });
+  await pressButton(page, "Add plant");
+  await pressButton(page, "Take a photo");
+  await capture("plant-form-camera-blocked");
+
+  await pressButton(page, "Not now");
+  await pressButton(page, "Choose from your library");
+  await expect(page.getByText("Couldn't add the photo.")).toBeVisible();
+  await capture("plant-form-photo-error");
 });

@@ -20,7 +20,7 @@ interface PlantCountFieldProps {
 
 /** Returns "Tomato 1 to Tomato 6", or a hint while there is no range to show. */
 function formatNameRange(names: string[]): string {
-  if (names.length < 2) return "Several are numbered";
+  if (names.length < 2) return "Several get a number each";
   return `${names[0]} ${names.length === 2 ? "and" : "to"} ${names.at(-1)}`
     .replace(/ +/g, " ")
     .trim();

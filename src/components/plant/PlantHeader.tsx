@@ -8,6 +8,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { AppText } from "@/components/ui/AppText";
 import { SeverityBadge } from "@/components/ui/SeverityBadge";
+import { TruncatedText } from "@/components/ui/TruncatedText";
 import { OVERLAY_COLORS } from "@/constants/colors";
 import { GUTTER, SPACING, TRANSITION_DURATION_MS } from "@/constants/layout";
 import { isPastPlant } from "@/domain/pastPlants";
@@ -69,6 +70,7 @@ interface PlantIdentityProps {
 }
 
 function PlantIdentity({ plant, isTall, color }: PlantIdentityProps): ReactElement {
+  const name = formatPlantName(plant);
   const description = formatPlantDetails(plant);
   const badge = plant.latestCheck && !isPastPlant(plant) && (
     <SeverityBadge severity={plant.latestCheck.status} />
@@ -76,14 +78,19 @@ function PlantIdentity({ plant, isTall, color }: PlantIdentityProps): ReactEleme
   return (
     <View style={styles.identity}>
       <View style={styles.row}>
-        <AppText
-          variant={isTall && plant.name.length <= MAX_TITLE_LENGTH ? "title" : "heading"}
-          role="heading"
-          numberOfLines={isTall ? 3 : 2}
-          style={[styles.text, { color }]}
-        >
-          {formatPlantName(plant)}
-        </AppText>
+        <View style={styles.text}>
+          {isTall ? (
+            <AppText
+              variant={name.length <= MAX_TITLE_LENGTH ? "title" : "heading"}
+              role="heading"
+              style={{ color }}
+            >
+              {name}
+            </AppText>
+          ) : (
+            <TruncatedText variant="heading" role="heading" text={name} style={{ color }} />
+          )}
+        </View>
         {description === "" && badge}
       </View>
       {description !== "" && (

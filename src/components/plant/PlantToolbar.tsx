@@ -32,7 +32,13 @@ export function PlantToolbar({ plant, tint, hasTitle }: PlantToolbarProps): Reac
       />
       <View style={styles.titleSlot}>
         {hasTitle && (
-          <AppText variant="subheading" role="heading" numberOfLines={1} style={{ color }}>
+          <AppText
+            variant="subheading"
+            role="heading"
+            numberOfLines={1}
+            ellipsizeMode="middle"
+            style={{ color }}
+          >
             {formatPlantLabel(plant)}
           </AppText>
         )}

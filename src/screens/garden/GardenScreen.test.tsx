@@ -101,7 +101,7 @@ test("Check all starts a round of that place", async () => {
   await pressControl("Place", "radio");
   await pressControl("Check all in Balcón");
 
-  expect(await screen.findByText(/plant 1 of 2/)).toBeOnTheScreen();
+  expect(await screen.findByText("Plant 1 of 2")).toBeOnTheScreen();
 });
 
 test("a second plant of one name in one place is numbered", async () => {
