@@ -36,7 +36,8 @@ export async function openReview(phone: PhoneFixture): Promise<void> {
 export async function saveCheck({ services, plantId }: PhoneFixture & { plantId: string }) {
   await pressControl("Save");
   await screen.findByRole("button", { name: /confidence, leaves/ });
-  return (await services.checks.listChecks(plantId)).checks[0];
+  const { entries } = await services.journal.getPage(plantId);
+  return entries.find((entry) => entry.type === "check")?.check;
 }
 
 export function findHeading(name: string) {

@@ -2,7 +2,6 @@ import { eq, isNull } from "drizzle-orm";
 
 import { calculateConfidence, calculateStatus, type LeafSeverities } from "@/domain/checkResult";
 import { encodeGeohash, type Coordinates } from "@/domain/geohash";
-import type { JournalPosition } from "@/domain/journal";
 import type { Check, CheckWithPhotos, LeafPhoto, Timestamp } from "@/domain/records";
 import { createSignal } from "@/domain/signal";
 import type { Symptom } from "@/domain/symptoms";
@@ -31,12 +30,6 @@ export interface NewCheck {
   photos: Pick<LeafPhoto, "leafIndex" | "path">[];
 }
 
-export interface CheckPage {
-  checks: CheckWithPhotos[];
-  /** Null on the last page. */
-  nextCursor: JournalPosition | null;
-}
-
 export interface CheckRepository {
   /**
    * Atomically stores the check, its photos and signal, completes its visit in a round, deletes the
@@ -51,17 +44,9 @@ export interface CheckRepository {
   getPreviousCheck: (
     check: Pick<Check, "id" | "plantId" | "checkedAt">,
   ) => Promise<CheckWithPhotos | null>;
-  /** Newest first, and then those dated in the future. */
-  listChecks: (
-    plantId: string,
-    cursor?: JournalPosition | null,
-    limit?: number,
-  ) => Promise<CheckPage>;
-  /** In the same order, without photos. Without `plantId`, the checks of every plant. */
+  /** In journal order, without photos. Without `plantId`, the checks of every plant. */
   listAllChecks: (plantId?: string) => Promise<Check[]>;
 }
-
-const PAGE_SIZE = 50;
 
 function parseNote(note: string): string | null {
   return checkNoteSchema.validateSync(note) || null;
@@ -165,17 +150,6 @@ export function createCheckRepository(context: RepositoryContext): CheckReposito
 
     getPreviousCheck: ({ id, plantId, checkedAt }) =>
       findCheck({ plantId, cursor: { time: checkedAt, id } }),
-
-    listChecks: (plantId, cursor = null, limit = PAGE_SIZE) =>
-      database.read(async (session) => {
-        const filter = { plantId, cursor, limit: limit + 1 };
-        const rows = await selectChecksWithPhotos(session, filter, clock.getTime());
-        const lastCheck = rows.length > limit ? rows[limit - 1] : undefined;
-        return {
-          checks: rows.slice(0, limit),
-          nextCursor: lastCheck ? { time: lastCheck.checkedAt, id: lastCheck.id } : null,
-        };
-      }),
 
     listAllChecks: (plantId) =>
       database.read((session) => selectChecks(session, { plantId }, clock.getTime())),

@@ -43,20 +43,12 @@ test("a check from a phone that is a minute ahead is the latest", async () => {
   expect(await phone.plants.listGardenPlants()).toMatchObject([{ latestPhotoPath: "ahead.jpg" }]);
 });
 
-test("the journal's pages list the checks dated in the future last", async () => {
+test("the checks dated in the future are listed last", async () => {
   await saveCheck("tomorrow", millisecondsInDay);
   await saveCheck("yesterday", -millisecondsInDay);
   await saveCheck("today", 0);
 
-  const pages = [await phone.checks.listChecks(plantId, null, 1)];
-  for (let page = pages[0]; page?.nextCursor; page = pages.at(-1)) {
-    pages.push(await phone.checks.listChecks(plantId, page.nextCursor, 1));
-  }
+  const checks = await phone.checks.listAllChecks(plantId);
 
-  expect(pages.map(({ checks }) => checks[0]?.note)).toEqual([
-    "today",
-    "yesterday",
-    "next year",
-    "tomorrow",
-  ]);
+  expect(checks.map(({ note }) => note)).toEqual(["today", "yesterday", "next year", "tomorrow"]);
 });

@@ -1,4 +1,5 @@
 import type { LeafIndex } from "@/domain/checkResult";
+import type { JournalPosition } from "@/domain/journal";
 import type { LeafHistory } from "@/domain/leafHistory";
 import type { CareNote, Check, CheckWithPhotos, Plant, Timestamp } from "@/domain/records";
 import type { AppServices } from "@/services/appServices";
@@ -33,15 +34,16 @@ async function findLatestPhotos(
   services: AppServices,
   plantId: string,
 ): Promise<ReportPhotos | null> {
-  let page = await services.checks.listChecks(plantId);
-  for (;;) {
-    for (const check of page.checks) {
+  let cursor: JournalPosition | null = null;
+  do {
+    const page = await services.journal.getPage(plantId, cursor);
+    for (const { check } of page.entries.filter((entry) => entry.type === "check")) {
       const photos = await readPhotos(services, check);
       if (photos.base64ByLeafIndex.size > 0) return photos;
     }
-    if (page.nextCursor === null) return null;
-    page = await services.checks.listChecks(plantId, page.nextCursor);
-  }
+    cursor = page.nextCursor;
+  } while (cursor !== null);
+  return null;
 }
 
 export async function readPlantReport(
