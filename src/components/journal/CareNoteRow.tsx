@@ -84,7 +84,7 @@ export const CareNoteRow = memo(function CareNoteRow({
 });
 
 const styles = StyleSheet.create({
-  iconColumn: { alignItems: "center" },
+  iconColumn: { alignSelf: "flex-start", alignItems: "center" },
   iconCircle: {
     width: ICON_CIRCLE_SIZE,
     height: ICON_CIRCLE_SIZE,

@@ -9,6 +9,7 @@ import { useTheme } from "@/contexts/ThemeContext";
 import { useToday } from "@/contexts/TodayContext";
 import { formatDayPhrase } from "@/domain/dates";
 import { summarizeTreatment, type LeafHistory } from "@/domain/leafHistory";
+import { preventLineBreaks } from "@/domain/text";
 
 import { LeafChart } from "./LeafChart";
 import { TrendLabel } from "./TrendLabel";
@@ -25,7 +26,9 @@ export function LeafHistoryCard({ history, isCollapsed }: LeafHistoryCardProps):
   const today = useToday();
   // A measured width would arrive a frame late, and move the rows below the chart.
   const chartWidth = useWindowDimensions().width - 2 * (GUTTER + SPACING.lg);
-  const treatment = summarizeTreatment(history, (time) => formatDayPhrase(time, today));
+  const treatment = summarizeTreatment(history, (time) =>
+    preventLineBreaks(formatDayPhrase(time, today)),
+  );
 
   if (isCollapsed && !isChartRequested) {
     return (

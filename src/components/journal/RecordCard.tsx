@@ -122,7 +122,7 @@ const styles = StyleSheet.create({
     paddingRight: END_PADDING,
   },
   compactCard: { alignItems: "flex-start" },
-  body: { flex: 1, gap: 3 },
+  body: { flex: 1, alignSelf: "center", gap: 3 },
   captionRow: { flexDirection: "row", flexWrap: "wrap", columnGap: SPACING.xs },
   syncState: { flexDirection: "row", alignItems: "center", gap: SPACING.xs, marginLeft: "auto" },
   retryButton: {
