@@ -213,7 +213,7 @@ test("another phone's changes", async ({ page, context, browser, launchApp, capt
 
   await openPlant(page, "Basil");
   await page.getByRole("tab", { name: "Care plan" }).click();
-  await page.getByText("Kept from a note").scrollIntoViewIfNeeded();
+  await page.getByRole("button", { name: /^Edit note: Kept/ }).scrollIntoViewIfNeeded();
   await capture("care-note-conflict");
 });
 

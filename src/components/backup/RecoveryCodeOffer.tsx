@@ -17,7 +17,7 @@ export function RecoveryCodeOffer(): ReactElement | null {
     <OfferRow
       icon="key"
       title="Save your recovery code"
-      subtitle="It brings your journal back if you lose this phone"
+      subtitle="In case you lose this phone"
       onPress={openRecoveryCode}
       onDismiss={() => setIsOffered(false)}
     />

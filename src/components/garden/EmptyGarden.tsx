@@ -11,7 +11,7 @@ export function EmptyGarden(): ReactElement {
   const isTall = useIsTall();
   return (
     <EmptyState
-      illustration={<Illustration name="emptyGarden" size={isTall ? 240 : 130} />}
+      illustration={<Illustration name="emptyGarden" size={isTall ? 240 : 104} />}
       title="No plants yet"
       message="Add a plant, look at three of its leaves, and get a care plan. It works without signal."
     >

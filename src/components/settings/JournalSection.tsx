@@ -32,7 +32,7 @@ export function JournalSection(): ReactElement {
           onPress={() => navigation.navigate("Backup")}
         />
         <ActionRow
-          icon="download-outline"
+          icon="grid-outline"
           title="Export as a spreadsheet"
           isBusy={isSharing}
           onPress={shareJournal}

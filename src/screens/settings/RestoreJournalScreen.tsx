@@ -23,7 +23,7 @@ export function RestoreJournalScreen({
   const { code, setCode, error, submitCode, isRestoring, acceptedOutcome } = useRestoreForm();
   const download = useSyncNotice("unfinishedRestore");
   const { fontScale } = useWindowDimensions();
-  const header = <NavigationHeader title="Enter a recovery code" />;
+  const header = <NavigationHeader title="Restore a journal" />;
 
   const openGarden = (): void => navigation.popTo("Tabs", { screen: "Garden" });
   const gardenButton = <Button label="Go to my garden" onPress={openGarden} />;

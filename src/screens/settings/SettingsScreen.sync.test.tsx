@@ -129,6 +129,17 @@ describe("Restore", () => {
     expect(newPhone.network.listRoutes("POST /auth/restore")).toEqual([]);
   });
 
+  test("leads on to a backup file for the photos", async () => {
+    await openSettings(newPhone);
+    await pressControl(/^Backup,/);
+    await pressControl("Enter a recovery code");
+    await submitCode();
+
+    await pressControl(/^Bring the photos too/);
+
+    expect(await screen.findByRole("button", { name: "Choose a file" })).toBeOnTheScreen();
+  });
+
   test("goes on once the user accepts a merge", async () => {
     await createPlant(newPhone, { name: "Mint" });
     await openSettings(newPhone);

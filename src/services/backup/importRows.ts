@@ -5,7 +5,11 @@ import type { ImportPlan } from "@/domain/importPlan";
 import type { Session } from "@/services/database/database";
 import { careNotes, checks, leafPhotos, plants } from "@/services/database/schema";
 import { QUEUED, type SyncedTable } from "@/services/database/syncedRows";
-import { queueLocatedChecks, readUploadGeneration } from "@/services/sync/locationBackup";
+import {
+  fillLocations,
+  queueLocatedChecks,
+  readUploadGeneration,
+} from "@/services/sync/locationBackup";
 import type { SyncRun } from "@/services/sync/syncRun";
 import { upsertRows } from "@/services/sync/upsertRows";
 
@@ -36,30 +40,23 @@ async function writeRecords(
   }
 }
 
-/** Also gives its accuracy, which is not synced, to the same location if the server brought it. */
-async function fillLocations(run: SyncRun, session: Session, batch: BackupCheck[]): Promise<void> {
-  const values = {
-    lat: sql`value ->> 'lat'`,
-    lon: sql`value ->> 'lon'`,
-    geohash: sql`value ->> 'geohash'`,
-    accuracyMeters: sql`value ->> 'accuracyMeters'`,
-  };
-  const isItemCheck = eq(checks.id, sql`value ->> 'id'`);
-  const filledRows = await session
-    .update(checks)
-    .set(values)
-    .from(selectJsonItems(batch))
-    .where(and(isItemCheck, isNull(checks.lat)))
-    .returning({ id: checks.id });
+async function writeLocations(run: SyncRun, session: Session, batch: BackupCheck[]): Promise<void> {
+  const filledIds = await fillLocations(session, batch);
+  if ((await readUploadGeneration(run, session)) !== null) {
+    await queueLocatedChecks(session, inArray(checks.id, filledIds));
+  }
+  // The accuracy is not synced, so a location that came from the server lacks it too.
   await session
     .update(checks)
-    .set({ accuracyMeters: values.accuracyMeters })
+    .set({ accuracyMeters: sql`value ->> 'accuracyMeters'` })
     .from(selectJsonItems(batch))
-    .where(and(isItemCheck, isNull(checks.accuracyMeters), eq(checks.geohash, values.geohash)));
-
-  if ((await readUploadGeneration(run, session)) === null) return;
-  const filledIds = filledRows.map(({ id }) => id);
-  await queueLocatedChecks(session, inArray(checks.id, filledIds));
+    .where(
+      and(
+        eq(checks.id, sql`value ->> 'id'`),
+        eq(checks.geohash, sql`value ->> 'geohash'`),
+        isNull(checks.accuracyMeters),
+      ),
+    );
 }
 
 async function attachPhotos(session: Session, batch: BackupPhoto[]): Promise<void> {
@@ -97,7 +94,8 @@ export async function writeImportRows(
   await writeRecords(session, plants, plan.plants, plantColumns);
   await writeRecords(session, checks, plan.checks, ["note", "symptoms"]);
   await writeRecords(session, careNotes, plan.careNotes, ["text", "kind", "performedAt"]);
-  for (const batch of splitIntoBatches(plan.locatedChecks))
-    await fillLocations(run, session, batch);
+  for (const batch of splitIntoBatches(plan.locatedChecks)) {
+    await writeLocations(run, session, batch);
+  }
   for (const batch of splitIntoBatches(plan.photos)) await attachPhotos(session, batch);
 }

@@ -39,12 +39,15 @@ export async function queueMissingLocations(
   return queueLocatedChecks(session, inArray(checks.id, ids));
 }
 
-/** Gives each live check without a location the server's. Returns whether any got one. */
-export async function fillLocations(session: Session, records: CheckRecord[]): Promise<boolean> {
+/** Gives each live check without a location that of its record. Returns the ids that got one. */
+export async function fillLocations(
+  session: Session,
+  records: Pick<CheckRecord, "id" | "lat" | "lon">[],
+): Promise<string[]> {
   const locations = records.flatMap(({ id, lat, lon }) =>
     lat === null || lon === null ? [] : [{ id, lat, lon, geohash: encodeGeohash({ lat, lon }) }],
   );
-  if (locations.length === 0) return false;
+  if (locations.length === 0) return [];
   const rows = await session
     .update(checks)
     .set({
@@ -55,7 +58,7 @@ export async function fillLocations(session: Session, records: CheckRecord[]): P
     .from(sql`json_each(${JSON.stringify(locations)})`)
     .where(and(eq(checks.id, sql`value ->> 'id'`), isNull(checks.lat), isNull(checks.deletedAt)))
     .returning({ id: checks.id });
-  return rows.length > 0;
+  return rows.map(({ id }) => id);
 }
 
 /** A new generation means that a phone has removed the server's coordinates. */

@@ -59,7 +59,7 @@ export async function mergeRecords(
     deletedIds.push(...changedRows.filter((row) => row.deletedAt !== null).map((row) => row.id));
   }
 
-  const hasNewLocations = await fillLocations(session, batch.checks);
+  const hasNewLocations = (await fillLocations(session, batch.checks)).length > 0;
   const photoPaths =
     deletedIds.length > 0
       ? await deleteCheckAttachments(session, inArray(checks.id, deletedIds))
