@@ -13,8 +13,8 @@ import type { CareNote } from "@/domain/records";
 import { capitalizeText, preventLineBreaks } from "@/domain/text";
 import { useIsCompact } from "@/hooks/ui/useIsCompact";
 
-import { CARE_NOTE_ICONS } from "./careNoteIcons";
 import { getThumbnailSize, RecordCard } from "./RecordCard";
+import { CARE_NOTE_ICONS } from "./careNoteIcons";
 
 const ICON_CIRCLE_SIZE = 36;
 
