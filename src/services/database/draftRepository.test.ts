@@ -19,6 +19,28 @@ test("a plant has one draft, the last one saved", async () => {
   expect(await phone.drafts.listDrafts()).toEqual([createDraft("second", plantId, 0)]);
 });
 
+test("edits that wait for the database share one write, of the newest draft", async () => {
+  const write = jest.spyOn(phone.database, "write");
+  const edits = ["a", "ap", "aph"].map((note) => ({ ...createDraft("check", plantId, 0), note }));
+
+  await Promise.all(edits.map(phone.drafts.saveDraft));
+
+  expect(write).toHaveBeenCalledTimes(1);
+  expect(await phone.drafts.getDraft(plantId)).toMatchObject({ note: "aph" });
+});
+
+test("an edit that follows a queued deletion is stored", async () => {
+  const draft = createDraft("check", plantId, 0);
+
+  await Promise.all([
+    phone.drafts.saveDraft(draft),
+    phone.drafts.deleteDraft(plantId),
+    phone.drafts.saveDraft({ ...draft, note: "aphids" }),
+  ]);
+
+  expect(await phone.drafts.getDraft(plantId)).toMatchObject({ note: "aphids" });
+});
+
 test("a late write does not bring back the draft of a saved check", async () => {
   const checkId = await createCheck(phone, plantId);
 
