@@ -80,12 +80,10 @@ async function insertPhotos(
   photos: NewCheck["photos"],
 ): Promise<void> {
   const { id: checkId, plantId, checkedAt } = check;
-  for (const { leafIndex, path } of photos) {
-    const severity = check[`leaf${leafIndex}`];
-    await session
-      .insert(leafPhotos)
-      .values({ checkId, leafIndex, path, plantId, checkedAt, severity });
-  }
+  const rows = photos.map(({ leafIndex, path }) => {
+    return { checkId, leafIndex, path, plantId, checkedAt, severity: check[`leaf${leafIndex}`] };
+  });
+  if (rows.length > 0) await session.insert(leafPhotos).values(rows);
 }
 
 export function createCheckRepository(context: RepositoryContext): CheckRepository {

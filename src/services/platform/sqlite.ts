@@ -1,5 +1,7 @@
 import { deserializeDatabaseAsync, openDatabaseAsync, type SQLiteDatabase } from "expo-sqlite";
 
+import { createStatementCache } from "./statementCache";
+
 export type SqlValue = string | number | null;
 
 export interface SqlConnection {
@@ -11,21 +13,27 @@ export interface SqlConnection {
 }
 
 const DATABASE_NAME = "trefoil.db";
+/** A save, its refetches and a sync run several dozen different statements. */
+const MAX_PREPARED_STATEMENT_COUNT = 100;
 
 function createConnection(database: SQLiteDatabase): SqlConnection {
+  const { runStatement, finalizeStatements } = createStatementCache(
+    (sql) => database.prepareAsync(sql),
+    MAX_PREPARED_STATEMENT_COUNT,
+  );
   return {
     executeScript: (sql) => database.execAsync(sql),
-    executeStatement: async (sql, parameters) => {
-      const statement = await database.prepareAsync(sql);
-      try {
+    executeStatement: (sql, parameters) =>
+      runStatement(sql, async (statement) => {
         const result =
           await statement.executeForRawResultAsync<Record<string, SqlValue>>(parameters);
-        return await result.getAllAsync();
-      } finally {
-        await statement.finalizeAsync();
-      }
+        // Reading to the last row ends the statement, so a cached one holds no lock.
+        return result.getAllAsync();
+      }),
+    close: async () => {
+      await finalizeStatements();
+      await database.closeAsync();
     },
-    close: () => database.closeAsync(),
   };
 }
 
