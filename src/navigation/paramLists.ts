@@ -23,7 +23,7 @@ export type RootStackParamList = {
   PlantForm: PlantFormParams | undefined;
 
   /** `savedCheckId` is set when a check has just been saved, and the Journal can show an offer. */
-  PlantDetail: { plantId: string; savedCheckId?: string };
+  PlantDetail: { plantId: string; savedCheckId?: string; screen?: keyof PlantTabParamList };
   /** `careNote` is the version that an edit starts from. */
   CareNoteForm: { plantId: string; careNote?: CareNote };
   CheckDetail: { checkId: string };

@@ -1,19 +1,17 @@
 import { useRef, useState, type ReactElement } from "react";
-import { StyleSheet, View, type TextInput } from "react-native";
+import { StyleSheet, type TextInput } from "react-native";
 
 import { CheckResultCard } from "@/components/journal/CheckResultCard";
-import { Button } from "@/components/ui/Button";
 import { ScrollScreen } from "@/components/ui/ScrollScreen";
 import { TextField } from "@/components/ui/TextField";
-import { PRIMARY_BUTTON_HEIGHT, SPACING } from "@/constants/layout";
-import { useRoundVisit, type RoundVisit } from "@/contexts/RoundVisitContext";
+import { PRIMARY_BUTTON_HEIGHT } from "@/constants/layout";
 import { getDraftSeverities, hasAffectedLeaf, type CheckDraft } from "@/domain/checkDraft";
 import { LEAF_INDEXES } from "@/domain/checkResult";
 import type { GardenPlant } from "@/domain/records";
 import { checkNoteSchema, getValidationMessage, MAX_LENGTHS } from "@/domain/validation";
 import type { CheckFlow } from "@/hooks/check/useCheckFlow";
-import { useSaveCheck } from "@/hooks/check/useSaveCheck";
 
+import { ReviewActions } from "./ReviewActions";
 import { ReviewFacts } from "./ReviewFacts";
 import { ReviewHeader } from "./ReviewHeader";
 import { ReviewTiles } from "./ReviewTiles";
@@ -29,11 +27,6 @@ interface ReviewStepProps {
   onSaved: () => void;
 }
 
-function getSaveLabel(visit: RoundVisit | null): string {
-  if (visit === null) return "Save";
-  return visit.plantNumber < visit.plantCount ? "Save and next" : "Save and finish";
-}
-
 export function ReviewStep({
   flow,
   draft,
@@ -42,29 +35,19 @@ export function ReviewStep({
   onCancel,
   onSaved,
 }: ReviewStepProps): ReactElement {
-  const { saveCheck, isSaving } = useSaveCheck(flow, onSaved);
-  const visit = useRoundVisit();
   const noteInput = useRef<TextInput>(null);
   const noteError = getValidationMessage(checkNoteSchema, draft.note);
   // Saving makes this check the latest, while the step is still on screen.
   const [previousStatus] = useState(plant.latestCheck?.status ?? null);
 
   const footer = (
-    <View style={styles.actions}>
-      <Button
-        label={visit ? "Skip" : "Cancel"}
-        variant="secondary"
-        onPress={onCancel}
-        style={styles.cancel}
-      />
-      <Button
-        label={getSaveLabel(visit)}
-        icon={visit ? undefined : "checkmark"}
-        isLoading={isSaving}
-        onPress={() => (noteError === undefined ? saveCheck() : noteInput.current?.focus())}
-        style={styles.save}
-      />
-    </View>
+    <ReviewActions
+      flow={flow}
+      isValid={noteError === undefined}
+      onInvalid={() => noteInput.current?.focus()}
+      onCancel={onCancel}
+      onSaved={onSaved}
+    />
   );
 
   return (
@@ -104,7 +87,4 @@ export function ReviewStep({
 
 const styles = StyleSheet.create({
   emptyNote: { minHeight: PRIMARY_BUTTON_HEIGHT },
-  actions: { flexDirection: "row", gap: 10 },
-  cancel: { flexGrow: 1, paddingHorizontal: SPACING.lg },
-  save: { flexGrow: 4, flexShrink: 1, paddingHorizontal: SPACING.lg },
 });

@@ -1,5 +1,5 @@
-import { FlashList, type ListRenderItem } from "@shopify/flash-list";
-import { useMemo, type ReactElement } from "react";
+import { FlashList, type FlashListRef, type ListRenderItem } from "@shopify/flash-list";
+import { useEffect, useMemo, useRef, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { DraftBanner } from "@/components/check/DraftBanner";
@@ -10,41 +10,20 @@ import { ErrorCard } from "@/components/ui/ErrorCard";
 import { ErrorState } from "@/components/ui/ErrorState";
 import { LeafEmblem } from "@/components/ui/LeafEmblem";
 import { ListGroup } from "@/components/ui/ListRow";
-import { SectionHeading } from "@/components/ui/SectionHeading";
 import { Skeleton } from "@/components/ui/Skeleton";
 import { GUTTER, SPACING } from "@/constants/layout";
 import { useToday } from "@/contexts/TodayContext";
-import { formatMonth } from "@/domain/dates";
 import { listJournalItems, type JournalItem } from "@/domain/journal";
-import type { Plant, Timestamp } from "@/domain/records";
-import { capitalizeText } from "@/domain/text";
+import type { Plant } from "@/domain/records";
 import type { ScrollHandler } from "@/hooks/journal/useCollapsibleHeader";
 import { useJournal } from "@/hooks/journal/useJournal";
 import { useIsTall } from "@/hooks/ui/useIsTall";
 
-import { CareNoteRow } from "./CareNoteRow";
-import { CheckRow } from "./CheckRow";
+import { JournalRow } from "./JournalRow";
 import { LeafHistoryCard } from "./LeafHistoryCard";
 import { SyncRow } from "./SyncRow";
 
-function MonthHeading({ time }: { time: Timestamp }): ReactElement {
-  return (
-    <View style={styles.monthHeading}>
-      <SectionHeading title={capitalizeText(formatMonth(time, useToday()))} />
-    </View>
-  );
-}
-
-const renderItem: ListRenderItem<JournalItem> = ({ item }) => {
-  switch (item.type) {
-    case "month":
-      return <MonthHeading time={item.time} />;
-    case "check":
-      return <CheckRow check={item.check} />;
-    case "careNote":
-      return <CareNoteRow careNote={item.careNote} isBrief />;
-  }
-};
+const renderItem: ListRenderItem<JournalItem> = ({ item }) => <JournalRow item={item} />;
 
 interface JournalTabProps {
   plant: Plant;
@@ -60,6 +39,11 @@ export function JournalTab({ plant, savedCheckId, onScroll }: JournalTabProps): 
   const items = useMemo(() => listJournalItems(entries, today), [entries, today]);
   // In a short window, the chart would push the row of a check that was just saved out of view.
   const isChartCollapsed = savedCheckId !== undefined && !isTall;
+
+  const listRef = useRef<FlashListRef<JournalItem>>(null);
+  useEffect(() => {
+    if (savedCheckId !== undefined) listRef.current?.scrollToTop();
+  }, [savedCheckId]);
 
   const listHeader = (
     <View style={styles.header}>
@@ -95,6 +79,7 @@ export function JournalTab({ plant, savedCheckId, onScroll }: JournalTabProps): 
 
   return (
     <FlashList
+      ref={listRef}
       data={items}
       renderItem={renderItem}
       keyExtractor={({ id }) => id}
@@ -114,5 +99,4 @@ export function JournalTab({ plant, savedCheckId, onScroll }: JournalTabProps): 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: GUTTER, paddingTop: SPACING.md },
   header: { gap: 10, paddingBottom: 10 },
-  monthHeading: { paddingBottom: SPACING.sm },
 });

@@ -21,6 +21,7 @@ export function PlantTabs({ plant, savedCheckId, header }: PlantTabsProps): Reac
   return (
     <Tabs.Navigator
       backBehavior="none"
+      screenOptions={{ lazy: true }}
       tabBar={(props) => <PlantTabBar {...props} />}
       // A tab whose content is too short to scroll could not expand the header by itself.
       screenListeners={{ state: header.expandHeader }}

@@ -1,7 +1,14 @@
-import { QueryObserver, type QueryClient, type QueryKey } from "@tanstack/react-query";
-import { waitFor } from "@testing-library/react-native";
+import {
+  QueryClientProvider,
+  QueryObserver,
+  type QueryClient,
+  type QueryKey,
+} from "@tanstack/react-query";
+import { renderHook, waitFor } from "@testing-library/react-native";
 
+import { ServicesContext } from "@/contexts/ServicesContext";
 import { createFakePlatform } from "@test/fakes/fakePlatform";
+import { createPhone } from "@test/renderApp";
 
 import {
   CARE_NOTES_KEY,
@@ -10,6 +17,8 @@ import {
   invalidateJournal,
   invalidateResources,
   JOURNAL_KEY,
+  JOURNAL_PAGES_KEY,
+  usePublishBeforeClosing,
 } from "./journalQueries";
 import { createQueryClient } from "./queryClient";
 
@@ -70,4 +79,22 @@ test("a screen that opens after a change finds no data from before it", () => {
   invalidateResources(queryClient, "checks");
 
   expect(queryClient.getQueryData([...CHECKS_KEY, "detail", "id"])).toBeUndefined();
+});
+
+test("a screen closes only once the revealed query holds the change", async () => {
+  const { platform, services } = await createPhone();
+  const queryClient = createQueryClient(platform);
+  for (const queryKey of [JOURNAL_PAGES_KEY, GARDEN_KEY]) mountQuery(queryClient, queryKey);
+  const { result } = renderHook(() => usePublishBeforeClosing(JOURNAL_PAGES_KEY), {
+    wrapper: ({ children }) => (
+      <ServicesContext value={services}>
+        <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>
+      </ServicesContext>
+    ),
+  });
+
+  await result.current("checks");
+
+  expect(queryClient.getQueryData(JOURNAL_PAGES_KEY)).toBe("new");
+  expect(queryClient.getQueryData(GARDEN_KEY)).toBe("old");
 });

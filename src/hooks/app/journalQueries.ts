@@ -44,17 +44,23 @@ function hasEmptyList({ state }: Query): boolean {
 }
 
 /**
- * Refetches the mounted queries on `resources` in the background. The others lose their data, so
- * that a screen which opens next does not show the state from before the write. So does an empty
- * list, whose screen would say that the record which was just saved does not exist.
+ * Refetches the mounted queries under `queryKey`. The others lose their data, so that a screen which
+ * opens next does not show the state from before the write. So does an empty list, whose screen
+ * would say that the record which was just saved does not exist.
  */
+function refreshQueries(queryClient: QueryClient, queryKey: QueryKey): Promise<void> {
+  queryClient.removeQueries({ queryKey, predicate: (query) => query.getObserversCount() === 0 });
+  void queryClient.resetQueries({ queryKey, predicate: hasEmptyList });
+  return invalidateQueries(queryClient, queryKey);
+}
+
+function listQueryKeys(resources: Resource[]): QueryKey[] {
+  return [...new Set(resources.flatMap((resource) => QUERY_KEYS_BY_RESOURCE[resource]))];
+}
+
+/** Refreshes the queries on `resources` in the background. */
 export function invalidateResources(queryClient: QueryClient, ...resources: Resource[]): void {
-  const queryKeys = new Set(resources.flatMap((resource) => QUERY_KEYS_BY_RESOURCE[resource]));
-  for (const queryKey of queryKeys) {
-    queryClient.removeQueries({ queryKey, predicate: (query) => query.getObserversCount() === 0 });
-    void queryClient.resetQueries({ queryKey, predicate: hasEmptyList });
-    void invalidateQueries(queryClient, queryKey);
-  }
+  for (const queryKey of listQueryKeys(resources)) void refreshQueries(queryClient, queryKey);
 }
 
 /** Returns the function to call after a write to synced `resources` has committed. */
@@ -63,6 +69,23 @@ export function usePublishChange(): (...resources: Resource[]) => void {
   const { sync } = useServices();
   return (...resources) => {
     invalidateResources(queryClient, ...resources);
+    sync.requestSync();
+  };
+}
+
+/**
+ * Like `usePublishChange`, for a write whose screen closes onto the queries of `revealedKeys`. They
+ * are read first, in order, and the function resolves once they hold the change.
+ */
+export function usePublishBeforeClosing(
+  ...revealedKeys: QueryKey[]
+): (...resources: Resource[]) => Promise<void> {
+  const queryClient = useQueryClient();
+  const { sync } = useServices();
+  return async (...resources) => {
+    for (const queryKey of revealedKeys) await refreshQueries(queryClient, queryKey);
+    const otherKeys = listQueryKeys(resources).filter((key) => !revealedKeys.includes(key));
+    for (const queryKey of otherKeys) void refreshQueries(queryClient, queryKey);
     sync.requestSync();
   };
 }

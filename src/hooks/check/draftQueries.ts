@@ -1,5 +1,4 @@
-import { useQuery, useQueryClient, type UseQueryResult } from "@tanstack/react-query";
-import { useId } from "react";
+import { skipToken, useQuery, useQueryClient, type UseQueryResult } from "@tanstack/react-query";
 
 import { useConfirm, type Confirmation } from "@/contexts/ConfirmContext";
 import { useServices } from "@/contexts/ServicesContext";
@@ -23,12 +22,12 @@ export function useDrafts(): UseQueryResult<CheckDraft[]> {
   return useQuery({ queryKey: DRAFTS_KEY, queryFn: useServices().drafts.listDrafts });
 }
 
-/** Reads the plant's draft once per mount, so that the check's own writes do not change it. */
-export function useInitialDraft(plantId: string): UseQueryResult<CheckDraft | null> {
+/** Reads the plant's draft once while it is observed, so that the check's writes do not change it. */
+export function useInitialDraft(plantId: string | undefined): UseQueryResult<CheckDraft | null> {
   const { drafts } = useServices();
   return useQuery({
-    queryKey: [JOURNAL_KEY, "initialDraft", plantId, useId()],
-    queryFn: () => drafts.getDraft(plantId),
+    queryKey: [JOURNAL_KEY, "initialDraft", plantId],
+    queryFn: plantId === undefined ? skipToken : () => drafts.getDraft(plantId),
     staleTime: "static",
     gcTime: 0,
   });

@@ -26,15 +26,15 @@ export function useSaveCheck(flow: CheckFlow, onSaved: () => void): SaveControl 
   const { mutate, isPending } = useExclusiveMutation({
     mutationKey: ["saveCheck"],
     mutationFn: flow.saveCheck,
-    onSuccess: () => {
+    onSuccess: async () => {
       const state = flow.store.getState();
-      publishNewCheck(state.draft.plantId);
+      haptics.playSuccess();
+      await publishNewCheck(state.draft.plantId);
       // The end of a compression changes the path of a saved photo.
       if (listDraftPhotoPaths(state.draft).some(isCapturePath)) {
         void flow.waitForPhotos().then(() => invalidateResources(queryClient, "checks"));
       }
 
-      haptics.playSuccess();
       const warning = formatMissingPhotos(state);
       if (warning !== null) showErrorToast(warning);
       // In a round, the toast would cover the next plant's controls.

@@ -5,7 +5,7 @@ import { pickCareNoteChanges, type CareNoteValues } from "@/domain/careNotes";
 import type { CareNote } from "@/domain/records";
 import { formatCount } from "@/domain/text";
 
-import { CARE_NOTES_KEY, usePublishChange } from "../app/journalQueries";
+import { CARE_NOTES_KEY, JOURNAL_PAGES_KEY, usePublishBeforeClosing } from "../app/journalQueries";
 import { useExclusiveMutation, type ExclusiveMutation } from "../app/useExclusiveMutation";
 import { showSuccessToast } from "../ui/toast";
 
@@ -23,7 +23,7 @@ export function useSaveCareNote(
   plantIds: readonly string[],
 ): ExclusiveMutation<CareNoteValues> {
   const { careNotes } = useServices();
-  const publishChange = usePublishChange();
+  const publishChange = usePublishBeforeClosing(JOURNAL_PAGES_KEY, CARE_NOTES_KEY);
   return useExclusiveMutation({
     mutationKey: ["saveCareNote"],
     mutationFn: async (values) => {
@@ -34,8 +34,8 @@ export function useSaveCareNote(
         await careNotes.updateCareNote(careNote.id, changes, careNote.text);
       }
     },
-    onSuccess: () => {
-      publishChange("careNotes");
+    onSuccess: async () => {
+      await publishChange("careNotes");
       if (plantIds.length > 1) {
         showSuccessToast(`Note added to ${formatCount(plantIds.length, "plant")}`);
       }

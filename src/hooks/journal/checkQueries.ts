@@ -1,9 +1,15 @@
 import { useQuery, useQueryClient, type UseQueryResult } from "@tanstack/react-query";
 
 import { useServices } from "@/contexts/ServicesContext";
+import type { CheckDraft } from "@/domain/checkDraft";
 import type { Check, CheckWithPhotos } from "@/domain/records";
 
-import { CHECKS_KEY, DRAFTS_KEY, JOURNAL_PAGES_KEY, usePublishChange } from "../app/journalQueries";
+import {
+  CHECKS_KEY,
+  DRAFTS_KEY,
+  JOURNAL_PAGES_KEY,
+  usePublishBeforeClosing,
+} from "../app/journalQueries";
 import { useExclusiveMutation, type ExclusiveMutation } from "../app/useExclusiveMutation";
 
 export interface CheckDetail {
@@ -28,7 +34,7 @@ export function useSaveCheckNote(
   initialText: string,
 ): ExclusiveMutation<{ text: string }> {
   const { checks } = useServices();
-  const publishChange = usePublishChange();
+  const publishChange = usePublishBeforeClosing(CHECKS_KEY);
   return useExclusiveMutation({
     mutationKey: ["saveCheckNote"],
     mutationFn: ({ text }) => checks.updateCheckNote(checkId, text, initialText),
@@ -37,16 +43,14 @@ export function useSaveCheckNote(
   });
 }
 
-/**
- * Returns the function to call after a new check of `plantId` has committed. Its journal opens at
- * once, so the pages that lack the check and the list that holds its draft are dropped.
- */
-export function usePublishNewCheck(): (plantId: string) => void {
+/** Returns the function to call after the check of `plantId` has replaced its draft. */
+export function usePublishNewCheck(): (plantId: string) => Promise<void> {
   const queryClient = useQueryClient();
-  const publishChange = usePublishChange();
+  const publishChange = usePublishBeforeClosing(JOURNAL_PAGES_KEY);
   return (plantId) => {
-    publishChange("checks");
-    void queryClient.resetQueries({ queryKey: [...JOURNAL_PAGES_KEY, plantId] });
-    void queryClient.resetQueries({ queryKey: DRAFTS_KEY });
+    queryClient.setQueryData<CheckDraft[]>(DRAFTS_KEY, (drafts) =>
+      drafts?.filter((draft) => draft.plantId !== plantId),
+    );
+    return publishChange("checks");
   };
 }

@@ -1,7 +1,7 @@
 import { useConfirm } from "@/contexts/ConfirmContext";
 import { useServices } from "@/contexts/ServicesContext";
 
-import { usePublishChange } from "../app/journalQueries";
+import { CARE_NOTES_KEY, JOURNAL_PAGES_KEY, usePublishBeforeClosing } from "../app/journalQueries";
 import { useExclusiveMutation } from "../app/useExclusiveMutation";
 import { showSuccessToast } from "../ui/toast";
 
@@ -27,15 +27,16 @@ export function useDeleteRecord(
 ): (id: string) => void {
   const { checks, careNotes } = useServices();
   const requestConfirmation = useConfirm();
-  const publishChange = usePublishChange();
+  // A note's form reads the care notes, so they come last: it closes before it can render them.
+  const publishChange = usePublishBeforeClosing(JOURNAL_PAGES_KEY, CARE_NOTES_KEY);
   const deleteRecord = kind === "check" ? checks.deleteCheck : careNotes.deleteCareNote;
   const { title, message, success, failure } = DELETION_TEXTS[kind];
 
   const { mutate } = useExclusiveMutation({
     mutationKey: ["deleteRecord"],
     mutationFn: (id: string) => deleteRecord(id),
-    onSuccess: () => {
-      publishChange(kind === "check" ? "checks" : "careNotes");
+    onSuccess: async () => {
+      await publishChange(kind === "check" ? "checks" : "careNotes");
       showSuccessToast(success);
     },
     meta: { failureMessage: failure },

@@ -9,7 +9,7 @@ import type { JournalPage } from "@/services/database/journalRepository";
 import { JOURNAL_PAGES_KEY } from "../app/journalQueries";
 
 interface JournalContent {
-  /** The loaded pages, newest first. A refetch keeps the identity of each unchanged entry. */
+  /** The loaded pages, newest first. */
   entries: JournalEntry[];
   leafHistory: LeafHistory | null;
 }
@@ -45,13 +45,14 @@ export function useJournal(plantId: string): Journal {
     getNextPageParam: (page) => page.nextCursor,
     select: mergePages,
   });
-  const { status, hasNextPage, isFetching, fetchNextPage } = query;
+  const { status, hasNextPage, fetchNextPage } = query;
   const { entries, leafHistory } = query.data ?? NO_CONTENT;
   const [requestedCount, setRequestedCount] = useState(0);
 
   // A page fetch and a refetch after sync cancel each other, so the request waits for an idle query.
+  // Reading `isFetching` subscribes to it, so it is read last.
   const shouldFetchPage =
-    hasNextPage && !isFetching && status === "success" && entries.length < requestedCount;
+    hasNextPage && entries.length < requestedCount && status === "success" && !query.isFetching;
   useEffect(() => {
     if (shouldFetchPage) void fetchNextPage();
   }, [shouldFetchPage, fetchNextPage]);

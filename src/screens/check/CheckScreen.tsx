@@ -1,4 +1,3 @@
-import { CommonActions } from "@react-navigation/native";
 import type { ReactElement } from "react";
 
 import { PlantCheck } from "@/components/check/PlantCheck";
@@ -7,22 +6,13 @@ import type { RootScreenProps } from "@/navigation/paramLists";
 export function CheckScreen({ navigation, route }: RootScreenProps<"Check">): ReactElement {
   const { plantId, isResuming = false } = route.params;
 
-  function showJournal(savedCheckId: string): void {
-    const params = { plantId, savedCheckId };
-    navigation.dispatch(({ routes, ...stack }) =>
-      CommonActions.reset({
-        ...stack,
-        index: 1,
-        routes: [...routes.slice(0, 1), { key: savedCheckId, name: "PlantDetail", params }],
-      }),
-    );
-  }
-
   return (
     <PlantCheck
       plantId={plantId}
       shouldResume={() => isResuming}
-      onSaved={showJournal}
+      onSaved={(savedCheckId) =>
+        navigation.popTo("PlantDetail", { plantId, savedCheckId, screen: "Journal" })
+      }
       onDiscarded={() => navigation.goBack()}
     />
   );

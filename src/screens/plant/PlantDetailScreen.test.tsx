@@ -143,6 +143,17 @@ describe("journal", () => {
     expect(screen.getByText("High confidence").props).toBe(syncedRowProps);
   });
 
+  test("a new check renders no earlier row again", async () => {
+    await createPastCheck(3, Treat);
+    await openPlant();
+    const earlierRowProps = screen.getByText("Low confidence").props;
+
+    for (const name of ["Start check", "All three look healthy", "Save"]) await pressControl(name);
+    await screen.findByRole("button", { name: /^Today, / });
+
+    expect(screen.getByText("Low confidence").props).toBe(earlierRowProps);
+  });
+
   test("Retry re-queues a failed check", async () => {
     await createPastCheck(1);
     phone.network.intercept("PUT /checks", respondWith(422));

@@ -7,6 +7,7 @@ import { RoundSummary } from "@/components/round/RoundSummary";
 import { RoundVisitContext, type RoundVisit } from "@/contexts/RoundVisitContext";
 import type { GardenPlant } from "@/domain/records";
 import { countCompletedVisits, type Round } from "@/domain/round";
+import { useInitialDraft } from "@/hooks/check/draftQueries";
 import { useGardenPlants } from "@/hooks/garden/plantQueries";
 import { useDeleteRound, useInitialRound } from "@/hooks/round/roundQueries";
 import { useLocationWatch } from "@/hooks/round/useLocationWatch";
@@ -35,6 +36,9 @@ function ActiveRound({ initialRound, plants }: ActiveRoundProps): ReactElement {
   const navigation = useNavigation();
   const { locationLabel, startedAt } = initialRound;
   const { plantId, progress, ...round } = useRoundState(initialRound, plants);
+  const laterPlantIds = progress.pendingPlantIds.filter((id) => id !== plantId);
+  // With its draft read ahead, the next plant follows a save without waiting for SQLite.
+  useInitialDraft(laterPlantIds[0]);
   useLocationWatch(plantId !== null);
   usePressGuard(plantId ?? "summary");
 
@@ -52,7 +56,7 @@ function ActiveRound({ initialRound, plants }: ActiveRoundProps): ReactElement {
   const plantNumber = countCompletedVisits(progress) + 1;
   const visit: RoundVisit = {
     plantNumber,
-    plantCount: plantNumber + progress.pendingPlantIds.filter((id) => id !== plantId).length,
+    plantCount: plantNumber + laterPlantIds.length,
     skipPlant: () => round.skipVisit(plantId),
     leaveRound: () => navigation.dispatch(StackActions.popToTop()),
   };
