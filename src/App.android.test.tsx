@@ -1,4 +1,4 @@
-import { act } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 import { DeviceEventEmitter } from "react-native";
 
 import { Severity } from "@/domain/severity";
@@ -10,7 +10,8 @@ import {
   saveCheck,
   startCheck,
 } from "@test/checkSteps";
-import { pressControl, renderApp } from "@test/renderApp";
+import { createCheck, createPlant } from "@test/factories";
+import { createPhone, pressControl, renderApp } from "@test/renderApp";
 
 test("a check goes from the shutter to the journal", async () => {
   const phone = await createPhoneWithBasil();
@@ -42,4 +43,16 @@ test.each([
   await pressControl(tabName, "tab");
 
   expect(await findHeading(heading)).toBeOnTheScreen();
+});
+
+test("the delete dialog's suggestion opens the reasons, although Android has no dismissal event", async () => {
+  const phone = await createPhone();
+  await createCheck(phone.services, await createPlant(phone.services));
+  await renderApp(phone);
+  await pressControl(/^Basil/);
+  await pressControl("Edit plant");
+  await pressControl("Delete plant");
+  await pressControl("Keep as a past plant");
+
+  expect(await screen.findByRole("radio", { name: "Harvested" })).toBeOnTheScreen();
 });
