@@ -155,6 +155,7 @@ test("journal after a check", async ({ page, context, launchApp, capture }) => {
   await openPlant(page, "Basil");
   await context.setOffline(true);
   await runCheck(page, ["Healthy", "Treat", "Watch"]);
+  await page.getByText("Now Treat, was Critical").waitFor();
   await capture("journal-next-plant");
 });
 
