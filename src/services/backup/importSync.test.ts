@@ -1,3 +1,4 @@
+import { ApiError } from "@/services/api/apiError";
 import { readCheckpoint } from "@/services/sync/checkpoint";
 import {
   createPhotoGarden,
@@ -8,7 +9,9 @@ import {
   readJournal,
 } from "@test/backup";
 import { createDeferred } from "@test/deferred";
+import { createPlant } from "@test/factories";
 import { createFakePlatform } from "@test/fakes/fakePlatform";
+import type { Interceptor } from "@test/sync/testNetwork";
 import {
   countUnsentSignals,
   createTestPhone,
@@ -47,6 +50,56 @@ test("an import queues no signal while sharing is on", async () => {
   await importFile(phone, file);
 
   expect(await countUnsentSignals(phone)).toBe(0);
+});
+
+test("no request carries an imported location while the location backup is off", async () => {
+  const phone = await createTestPhone();
+
+  await importFile(phone, file);
+
+  const requestText = JSON.stringify(phone.network.requests);
+  expect(requestText).toContain(garden.checkId);
+  expect(requestText).not.toMatch(/57\.649|10\.407|u4pru/);
+});
+
+test("an imported location is uploaded while the location backup is on", async () => {
+  const phone = await createTestPhone();
+  await phone.privacy.setBackUpLocations(true);
+
+  await importFile(phone, file);
+
+  expect((await readServerRecords(phone)).checks).toMatchObject([{ lat: 57.64911 }]);
+});
+
+describe("an import during a stalled download by recovery code", () => {
+  let phone: TestPhone;
+
+  beforeEach(async () => {
+    await createPlant(source, { name: "Mint" });
+    await source.runSync();
+    phone = await createTestPhone(source.server);
+    const stall = createDeferred<void>();
+    const stallDownload: Interceptor = async (forwardRequest, { signal }) => {
+      if (!(await phone.database.read(readCheckpoint))?.isRestoring) return forwardRequest();
+      phone.network.clearInterceptors();
+      stall.resolve();
+      await new Promise((resolve) => signal?.addEventListener("abort", resolve));
+      throw new ApiError("request was aborted");
+    };
+    phone.network.intercept("GET /sync/changes", stallDownload);
+    void phone.restore.restoreJournal(await source.restore.getRecoveryCode());
+    await stall.promise;
+  });
+
+  test("does not wait for it", async () => {
+    expect(await importFile(phone, file)).toMatchObject({ photoCount: 3 });
+  });
+
+  test("is followed by the rest of the download", async () => {
+    await importFile(phone, file);
+
+    expect(await readJournal(phone)).toEqual(await readJournal(source));
+  });
 });
 
 describe("a journal that came by recovery code", () => {

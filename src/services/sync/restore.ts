@@ -85,11 +85,13 @@ async function switchJournal(
   return { type: "switched" };
 }
 
+/** The next run finishes a download that was interrupted. */
 async function downloadJournal(run: SyncRun): Promise<RestoreOutcome> {
   try {
     await restartOnEpochChange(() => pullChanges(run));
     return { type: "restored", counts: await run.database.read(countServerRecords) };
   } catch (error) {
+    if (run.signal?.aborted) return { type: "interrupted" };
     if (!(error instanceof ApiError)) throw error;
     run.reportError("restore", error);
     return { type: "interrupted" };
@@ -112,7 +114,7 @@ export function createRestore(
       } else if (!(await database.read(readCheckpoint))?.isRestoring) {
         return { type: "ownCode" };
       }
-      return await sync.runExclusive(downloadJournal);
+      return await sync.runAbortable(downloadJournal);
     } finally {
       sync.requestSync();
     }

@@ -9,6 +9,8 @@ export interface Scheduler {
   abortRun: () => void;
   /** Aborts the current run, and runs `operation` before any other. */
   runExclusive: <Result>(operation: (run: SyncRun) => Promise<Result>) => Promise<Result>;
+  /** Like `runExclusive`, but `operation` is itself aborted by whatever aborts a run. */
+  runAbortable: Scheduler["runExclusive"];
   setTimerEnabled: (isEnabled: boolean) => void;
   waitUntilIdle: () => Promise<void>;
   close: () => Promise<void>;
@@ -39,6 +41,18 @@ export function createScheduler(runFields: Omit<SyncRun, "startTime" | "signal">
     }
   }
 
+  function startAbortableRun<Result>(
+    operation: (run: SyncRun) => Promise<Result>,
+  ): Promise<Result> {
+    abortController = new AbortController();
+    return startRun(operation, abortController.signal);
+  }
+
+  function preemptRun<Result>(start: () => Promise<Result>): Promise<Result> {
+    abortController.abort();
+    return mutex.runExclusive(start, EXCLUSIVE_PRIORITY);
+  }
+
   function setTimer(delayMs: number | null): void {
     cancelTimer();
     const isNeeded = isTimerEnabled && delayMs !== null;
@@ -60,8 +74,7 @@ export function createScheduler(runFields: Omit<SyncRun, "startTime" | "signal">
     queuedRunIgnoresOffline = false;
     setTimer(null);
     if (isClosed || !canSend) return;
-    abortController = new AbortController();
-    await startRun(syncAndReschedule, abortController.signal);
+    await startAbortableRun(syncAndReschedule);
   }
 
   const requestRun: Scheduler["requestRun"] = (options) => {
@@ -82,10 +95,8 @@ export function createScheduler(runFields: Omit<SyncRun, "startTime" | "signal">
   return {
     requestRun,
     abortRun: () => abortController.abort(),
-    runExclusive: (operation) => {
-      abortController.abort();
-      return mutex.runExclusive(() => startRun(operation), EXCLUSIVE_PRIORITY);
-    },
+    runExclusive: (operation) => preemptRun(() => startRun(operation)),
+    runAbortable: (operation) => preemptRun(() => startAbortableRun(operation)),
     setTimerEnabled,
     waitUntilIdle,
     close: () => {

@@ -9,7 +9,10 @@ import { createScheduler, type Scheduler } from "./scheduler";
 import { readSummary } from "./summary";
 import type { SyncDependencies, SyncState } from "./syncRun";
 
-export interface SyncEngine extends Pick<Scheduler, "runExclusive" | "waitUntilIdle"> {
+export interface SyncEngine extends Pick<
+  Scheduler,
+  "runExclusive" | "runAbortable" | "waitUntilIdle"
+> {
   state: StoreApi<SyncState>;
   /** Syncs now, on return to the foreground, on reconnection and by timer, until stopped. */
   start: () => () => void;
@@ -94,6 +97,7 @@ export function createSyncEngine(dependencies: SyncDependencies): SyncEngine {
     notifyChange,
     getSummary: () => database.read(readSummary),
     runExclusive: scheduler.runExclusive,
+    runAbortable: scheduler.runAbortable,
     waitUntilIdle: scheduler.waitUntilIdle,
     close: scheduler.close,
   };
