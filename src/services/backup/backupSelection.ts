@@ -1,4 +1,4 @@
-import { and, eq, getTableColumns, gt, isNotNull, isNull, sql, type SQL } from "drizzle-orm";
+import { and, between, eq, getTableColumns, isNotNull, isNull, sql, type SQL } from "drizzle-orm";
 
 import { getPhotoKey, type BackupJournal, type BackupPhoto } from "@/domain/backup";
 import type { LocalJournal, LocalRecord } from "@/domain/importPlan";
@@ -25,16 +25,19 @@ async function selectPhotos(session: Session): Promise<BackupPhoto[]> {
   return [...coverRows.map((row) => ({ ...row, leafIndex: null })), ...leafRows];
 }
 
-/** Counts the photos, and those of them whose check is dated after `time`. */
+/** A check dated after `now` came from a wrong clock, so it is not known to be newer. */
 export async function countPhotos(
   session: Session,
-  time: Timestamp | null,
+  lastBackupAt: Timestamp | null,
+  now: Timestamp,
 ): Promise<{ photoCount: number; newerPhotoCount: number }> {
   return {
     photoCount:
       (await session.$count(leafPhotos)) + (await session.$count(plants, HAS_COVER_PHOTO)),
     newerPhotoCount:
-      time === null ? 0 : await session.$count(leafPhotos, gt(leafPhotos.checkedAt, time)),
+      lastBackupAt === null
+        ? 0
+        : await session.$count(leafPhotos, between(leafPhotos.checkedAt, lastBackupAt + 1, now)),
   };
 }
 

@@ -170,6 +170,7 @@ test("the photos of checks after the last backup count as newer", async () => {
   await createPhotoCheck(NOON - 1);
   await makeBackupFile(phone);
   await createPhotoCheck(NOON + 1);
+  phone.clock.shift(1);
 
   expect(await readBackupContents(phone)).toMatchObject({ photoCount: 2, newerPhotoCount: 1 });
 });

@@ -28,12 +28,15 @@ export interface MadeBackup {
 
 /** Roughly a record's line in journal.json, or a photo's reference and ZIP headers. */
 const BYTES_PER_ITEM = 400;
+/** fflate throws for an entry outside the years 1980 to 2099, which a wrong clock can give. */
+const MIN_ENTRY_TIME = Date.UTC(1981, 0);
+const MAX_ENTRY_TIME = Date.UTC(2099, 0);
 
 export async function readBackupContents(services: AppServices): Promise<BackupContents> {
-  const { database, photoFiles, settings } = services;
+  const { clock, database, photoFiles, settings } = services;
   const { plant, check, careNote, ...photoCounts } = await database.read(async (session) => ({
     ...(await countRecords(session, (table) => isNull(table.deletedAt))),
-    ...(await countPhotos(session, settings.getState().lastBackupAt)),
+    ...(await countPhotos(session, settings.getState().lastBackupAt, clock.getTime())),
   }));
   const itemCount = plant + check + careNote + photoCounts.photoCount;
   const byteCount = (await photoFiles.getTotalByteCount()) + itemCount * BYTES_PER_ITEM;
@@ -58,6 +61,7 @@ async function writeArchive(
   function writeEntry(path: string, bytes: Uint8Array): void {
     // JPEG data does not compress.
     const entry = new ZipPassThrough(path);
+    entry.mtime = Math.min(Math.max(journal.createdAt, MIN_ENTRY_TIME), MAX_ENTRY_TIME);
     zip.add(entry);
     entry.push(bytes, true);
   }
