@@ -13,6 +13,9 @@ import type { FakePlatform } from "./fakes/fakePlatform";
 
 type Phone = AppServices & { platform: FakePlatform };
 
+const NAME_LENGTH_OFFSET = 26;
+const LOCAL_HEADER_LENGTH = 30;
+
 export function createTask(overrides: Partial<BackupTask> = {}): BackupTask {
   return { signal: new AbortController().signal, onProgress: () => {}, ...overrides };
 }
@@ -92,6 +95,14 @@ export function rezipFile(
   editEntries: (entries: Entries) => Entries,
 ): Uint8Array {
   return zipSync(editEntries(unzipSync(file)));
+}
+
+/** Compresses `file`, and gives its first entry's data a block type that DEFLATE does not have. */
+export function damageFirstPhoto(file: Uint8Array): Uint8Array {
+  const bytes = Buffer.from(rezipFile(file, (entries) => entries));
+  const nameLength = bytes.readUInt16LE(NAME_LENGTH_OFFSET);
+  bytes[LOCAL_HEADER_LENGTH + nameLength] = 0b111;
+  return new Uint8Array(bytes);
 }
 
 export function readDocument(file: Uint8Array): string {

@@ -11,6 +11,13 @@ export function createMemoryArchive(
 ): PickedArchive {
   const extractFiles = (isSelected: (path: string) => boolean) =>
     Object.entries(unzipSync(bytes, { filter: ({ name }) => isSelected(name) }));
+
+  function readEntry(entryPath: string): Uint8Array {
+    const [file] = extractFiles((path) => path === entryPath);
+    if (!file) throw new Error(`the archive has no entry ${entryPath}`);
+    return file[1];
+  }
+
   return {
     byteCount: bytes.length,
     copyByteCount: 0,
@@ -25,10 +32,8 @@ export function createMemoryArchive(
       });
       return entries;
     },
-    readText: async (entry) =>
-      extractFiles((path) => path === entry.path)
-        .map(([, content]) => strFromU8(content))
-        .join(""),
+    readText: async ({ path }) => strFromU8(readEntry(path)),
+    extractFile: async ({ path }) => createUri(readEntry(path)),
     extractDirectory: async (directoryPath, { onProgress }) => {
       const files = extractFiles((path) => path.startsWith(`${directoryPath}/`));
       onProgress(1);

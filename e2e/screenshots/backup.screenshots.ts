@@ -1,5 +1,5 @@
 import type { Page } from "@playwright/test";
-import { strFromU8, strToU8, unzipSync, zipSync } from "fflate";
+import { strFromU8, strToU8, unzipSync, zipSync, type Zippable } from "fflate";
 import { readFileSync } from "node:fs";
 
 import type { PlantSeed } from "@dev/demo/plantSeed";
@@ -83,6 +83,59 @@ test("without storage", async ({ page, launchApp, capture }) => {
   await pressButton(page, "Make a backup file");
   await expect(page.getByText("Not enough storage")).toBeVisible();
   await capture("backup-low-storage");
+});
+
+test("measuring the journal", async ({ page, launchApp, capture }) => {
+  await launchApp({
+    overrideServices: ({ photoFiles }) => ({
+      photoFiles: { ...photoFiles, getTotalByteCount: () => new Promise(() => {}) },
+    }),
+  });
+  await openBackupScreen(page);
+  await capture("backup-loading");
+});
+
+test("an unreadable journal", async ({ page, launchApp, capture }) => {
+  await launchApp({
+    overrideServices: ({ photoFiles }) => ({
+      photoFiles: { ...photoFiles, getTotalByteCount: () => Promise.reject(new Error("I/O")) },
+    }),
+  });
+  await openBackupScreen(page);
+  await expect(page.getByText("Couldn't read your journal")).toBeVisible();
+  await capture("backup-error");
+});
+
+test("reading a file", async ({ page, launchApp, capture }) => {
+  await launchApp({
+    overrideServices: ({ backupFiles }) => ({
+      backupFiles: { ...backupFiles, pickArchive: () => new Promise(() => {}) },
+    }),
+  });
+  await expect(page.getByText("No plants yet")).toBeVisible();
+  await capture("backup-from-empty-garden");
+  await pressButton(page, "I have a backup file");
+  await pressButton(page, "Choose a file");
+  await capture("import-opening");
+});
+
+test("refusals", async ({ page, launchApp, capture }) => {
+  const entries = unzipSync(BACKUP_FILE);
+  const strayPath = "Documents/Garden/Seed_orders_for_the_greenhouse_spring_2027_final_version.pdf";
+  const newerDocument = strToU8('{"app":"Trefoil","formatVersion":2}');
+  const refusals: [string, string, Zippable][] = [
+    ["foreign", "This isn't a Trefoil backup", { "notes.txt": strToU8("Basil") }],
+    ["damaged", "This file is damaged", { "journal.json": strToU8("{") }],
+    ["newer", "A newer Trefoil made this backup", { "journal.json": newerDocument }],
+    ["stray", "This backup has a stray file", { ...entries, [strayPath]: strToU8("%PDF") }],
+  ];
+  await launchApp();
+  await pressButton(page, "I have a backup file");
+  for (const [name, title, contents] of refusals) {
+    await chooseBackupFile(page, zipSync(contents));
+    await expect(page.getByText(title)).toBeVisible();
+    await capture(`import-refused-${name}`);
+  }
 });
 
 test("opening a backup", async ({ page, launchApp, capture }) => {

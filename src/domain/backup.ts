@@ -54,7 +54,7 @@ export interface BackupProgress {
 
 /**
  * - `invalidArchive`: the file has no ZIP directory, because it is truncated or of another type
- * - `damagedArchive`: an entry cannot be extracted, or `journal.json` cannot be parsed
+ * - `damagedArchive`: `journal.json` cannot be extracted or parsed
  * - `foreignArchive`: the ZIP holds no `journal.json` of Trefoil's
  * - `unexpectedPath`: an entry or a photo reference lies outside `photos/`
  */

@@ -42,7 +42,7 @@ const FORMATTERS: Record<CountKey, (count: number) => Omit<ImportFact, "type">> 
   }),
   missingPhotoCount: (count) => ({
     title: `${formatCount(count, "photo")} missing`,
-    subtitle: "Named in the backup, but not in the file",
+    subtitle: "Damaged, or not in the file",
   }),
   invalidCount: (count) => ({
     title: `${formatEntryCount(count)} unreadable`,

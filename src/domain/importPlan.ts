@@ -34,6 +34,7 @@ export interface ImportSummary {
   /** Newer records that are left out, because they would replace an unsent text. */
   keptEditCount: number;
   deletedCount: number;
+  /** Photos that the journal names, and that the archive lacks or cannot extract. */
   missingPhotoCount: number;
   invalidCount: number;
 }

@@ -63,17 +63,27 @@ export function ImportPreview({ createdAt, summary }: ImportPreviewProps): React
   );
 }
 
+const ADDED_INTRO = {
+  icon: "checkmark-circle",
+  title: "Backup added",
+  text: "It's in your garden now. Plants, checks and notes sync as usual.",
+} as const;
+
+/** The preview's photos proved damaged, or sync brought its records meanwhile. */
+const UNCHANGED_INTRO = {
+  icon: "archive",
+  title: "Nothing was added",
+  text: "Your journal hasn't changed.",
+} as const;
+
 export function ImportResult({ summary }: { summary: ImportSummary }): ReactElement {
-  const title = "Backup added";
-  useAnnouncement(title);
+  const additions = listAdditions(summary);
+  const intro = additions.length > 0 ? ADDED_INTRO : UNCHANGED_INTRO;
+  useAnnouncement(intro.title);
   return (
     <>
-      <ScreenIntro
-        icon="checkmark-circle"
-        title={title}
-        text="It's in your garden now. Plants, checks and notes sync as usual."
-      />
-      <ImportFacts title="Added" facts={listAdditions(summary)} />
+      <ScreenIntro {...intro} />
+      <ImportFacts title="Added" facts={additions} />
       <ImportFacts title="Left out" facts={listOmissions(summary)} />
     </>
   );

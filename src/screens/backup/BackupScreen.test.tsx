@@ -1,6 +1,6 @@
 import { act, screen, waitFor } from "@testing-library/react-native";
 
-import { createPhotoGarden, makeBackupFile } from "@test/backup";
+import { createPhotoGarden, damageFirstPhoto, importFile, makeBackupFile } from "@test/backup";
 import { createDeferred } from "@test/deferred";
 import { createPhone, pressControl, renderApp, type PhoneFixture } from "@test/renderApp";
 import { createTestPhone } from "@test/sync/testPhone";
@@ -130,6 +130,16 @@ describe("opening a backup", () => {
     await chooseFile(file.slice(0, 100));
 
     expect(await screen.findByText(/^It was cut short, or it isn't a ZIP/)).toBeOnTheScreen();
+  });
+
+  test("claims no addition when the only new photo is damaged", async () => {
+    const damagedFile = damageFirstPhoto(file);
+    await act(() => importFile({ ...phone.services, platform: phone.platform }, damagedFile));
+    await chooseFile(damagedFile);
+
+    await pressControl("Add to my journal");
+
+    expect(await screen.findByText("Nothing was added")).toBeOnTheScreen();
   });
 
   test("a failed import can be tried again", async () => {

@@ -1,7 +1,5 @@
-import { PHOTO_DIRECTORY, requireStorage, type BackupPhoto } from "@/domain/backup";
-import { sumEntrySizes } from "@/domain/backupEntries";
+import type { BackupPhoto } from "@/domain/backup";
 import { renamePhoto } from "@/domain/backupFileNames";
-import { getFileName } from "@/domain/draftPhotos";
 import { planImport, type ImportSummary } from "@/domain/importPlan";
 import type { AppServices } from "@/services/appServices";
 import { deletePhotoFiles } from "@/services/check/photoStorage";
@@ -9,39 +7,13 @@ import type { SyncRun } from "@/services/sync/syncRun";
 
 import { selectLocalJournal } from "./backupSelection";
 import { catchStop, throwIfCancelled, type BackupTask, type StoppedTask } from "./backupTask";
+import { extractPhotos, type UrisByPath } from "./extractPhotos";
 import { writeImportRows } from "./importRows";
-import { throwExtractionError, type OpenedBackup } from "./openBackup";
+import type { OpenedBackup } from "./openBackup";
 
 export interface ImportedBackup {
   type: "imported";
   summary: ImportSummary;
-}
-
-/** Returns the URI of each extracted photo, by the path that the journal names it with. */
-async function extractPhotos(
-  services: AppServices,
-  { archive, rootPath, photoEntries, preview }: OpenedBackup,
-  task: BackupTask,
-): Promise<Map<string, string>> {
-  if (preview.photoCount === 0) return new Map();
-  requireStorage(sumEntrySizes(photoEntries), services.backupFiles.getFreeByteCount());
-  const totalCount = photoEntries.length;
-  const onProgress = (fraction: number): void =>
-    task.onProgress({
-      phase: "unpack",
-      completedCount: Math.floor(fraction * totalCount),
-      totalCount,
-    });
-  onProgress(0);
-  const urisByName = await archive
-    .extractDirectory(rootPath + PHOTO_DIRECTORY, { signal: task.signal, onProgress })
-    .catch((error: unknown) => throwExtractionError(services, error));
-  return new Map(
-    photoEntries.flatMap(({ path }) => {
-      const uri = urisByName.get(getFileName(path));
-      return uri === undefined ? [] : [[path, uri]];
-    }),
-  );
 }
 
 /**
@@ -52,7 +24,7 @@ async function storeBackup(
   services: AppServices,
   run: SyncRun,
   { journal }: OpenedBackup,
-  urisByPath: Map<string, string>,
+  urisByPath: UrisByPath,
   task: BackupTask,
 ): Promise<ImportSummary> {
   const { database, photoFiles, createId } = services;
@@ -85,7 +57,7 @@ async function storeBackup(
   }
 }
 
-/** Adds all of `backup`, or nothing. It can be called again after any other result. */
+/** Adds all that is readable in `backup`, or nothing. It can be called again after any other result. */
 export function importBackup(
   services: AppServices,
   backup: OpenedBackup,

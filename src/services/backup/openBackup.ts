@@ -25,12 +25,6 @@ export interface OpenedBackup {
   preview: ImportSummary;
 }
 
-/** The ZIP library has one error for a damaged entry and for a failed write. */
-export function throwExtractionError({ photoFiles }: AppServices, cause: unknown): never {
-  if (photoFiles.isStorageFull()) throw cause;
-  throw new BackupRefusalError({ type: "damagedArchive" }, { cause });
-}
-
 async function readArchive(services: AppServices, archive: PickedArchive): Promise<OpenedBackup> {
   const { backupFiles, database, photoFiles } = services;
   requireWithinLimit("totalByteCount", archive.byteCount);
@@ -42,9 +36,11 @@ async function readArchive(services: AppServices, archive: PickedArchive): Promi
   });
   const journalEntry = findJournalEntry(entries);
   const rootPath = journalEntry.path.slice(0, -JOURNAL_ENTRY_PATH.length);
-  const text = await archive
-    .readText(journalEntry)
-    .catch((error: unknown) => throwExtractionError(services, error));
+  const text = await archive.readText(journalEntry).catch((cause: unknown) => {
+    // The ZIP library has one error for a damaged entry and for a failed write.
+    if (photoFiles.isStorageFull()) throw cause;
+    throw new BackupRefusalError({ type: "damagedArchive" }, { cause });
+  });
   // The version is read first, because a newer format may have other entries.
   const journal = parseBackupDocument(text);
   const photoEntries = listPhotoEntries(entries, rootPath);

@@ -115,6 +115,17 @@ test("an entry that exceeds its declared size is not read", async () => {
   );
 });
 
+test("a file is extracted alone", async () => {
+  mockExtraction("photos/a.jpg", "pixels");
+
+  const uri = await (await pickArchive()).extractFile({ path: "photos/a.jpg", size: 6 });
+
+  expect(uri).toBe(`${WORK_URI}/entries/photos/a.jpg`);
+  expect(unzip).toHaveBeenCalledWith(`${WORK_URI}/archive.zip`, `${WORK_URI}/entries`, {
+    entries: ["photos/a.jpg"],
+  });
+});
+
 test("an extraction returns the URI of each file by its name", async () => {
   mockExtraction("photos/leaf 1.jpg", "pixels");
   const options = { signal: new AbortController().signal, onProgress: () => {} };

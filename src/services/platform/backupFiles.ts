@@ -19,6 +19,8 @@ export interface ExtractOptions {
   onProgress: (fraction: number) => void;
 }
 
+type FileEntry = Pick<ArchiveEntry, "path" | "size">;
+
 /** A file that the user picked. Every `path` is that of an entry. */
 export interface PickedArchive {
   byteCount: number;
@@ -27,8 +29,10 @@ export interface PickedArchive {
   /** Call it before reading any entry. */
   load: () => Promise<void>;
   listEntries: () => Promise<ArchiveEntry[]>;
-  readText: (entry: Pick<ArchiveEntry, "path" | "size">) => Promise<string>;
-  /** Returns the URI of each extracted file, by its name. */
+  readText: (entry: FileEntry) => Promise<string>;
+  /** Returns the URI of the extracted file. */
+  extractFile: (entry: FileEntry) => Promise<string>;
+  /** Returns the URI of each extracted file, by its name. Rejects if any is damaged. */
   extractDirectory: (path: string, options: ExtractOptions) => Promise<Map<string, string>>;
   /** Deletes the app's copy and the extracted files. The user's file is never changed. */
   close: () => Promise<void>;
@@ -93,6 +97,14 @@ async function pickArchive(): Promise<PickedArchive | null> {
   const extractPath = (path: string): Promise<string> =>
     unzip(getNativePath(archive), getNativePath(output), { entries: [path] });
 
+  async function extractEntry({ path, size }: FileEntry): Promise<File> {
+    await extractPath(path);
+    const file = new File(output, path);
+    // The library does not hold an entry to its declared size, on which the limits rely.
+    if (file.size !== size) throw new Error(`the entry has ${file.size} bytes, not ${size}`);
+    return file;
+  }
+
   return {
     byteCount,
     copyByteCount: isOriginal ? byteCount : 0,
@@ -100,13 +112,8 @@ async function pickArchive(): Promise<PickedArchive | null> {
       if (isOriginal) await result.copy(archive);
     },
     listEntries: () => listContents(getNativePath(archive)),
-    readText: async ({ path, size }) => {
-      await extractPath(path);
-      const file = new File(output, path);
-      // The library does not hold an entry to its declared size, on which the limits rely.
-      if (file.size !== size) throw new Error(`the entry has ${file.size} bytes, not ${size}`);
-      return file.text();
-    },
+    readText: async (entry) => (await extractEntry(entry)).text(),
+    extractFile: async (entry) => (await extractEntry(entry)).uri,
     extractDirectory: async (path, { signal, onProgress }) => {
       const subscription = subscribe(({ progress }) => onProgress(progress));
       // With its own `signal` option, `unzip` rejects while the native thread is still writing.
