@@ -5,6 +5,12 @@ import { countCalendarDays, getStartOfDay } from "./localTime";
 import { isPastPlant } from "./pastPlants";
 import type { CareNote, CareNoteKind, Plant, Timestamp } from "./records";
 import { cleanMultilineText } from "./text";
+import {
+  careNoteSchema,
+  getValidationMessage,
+  optionalCareNoteSchema,
+  type FormErrors,
+} from "./validation";
 
 /** The kinds that a user can choose. */
 export type CareKind = Exclude<CareNoteKind, "conflict">;
@@ -24,6 +30,11 @@ export interface CareNoteValues {
   kind: CareKind | null;
   /** Any time in the local day on which the care was given. */
   day: Timestamp;
+}
+
+export function getCareNoteErrors({ text, kind }: CareNoteValues): FormErrors<CareNoteValues> {
+  const schema = kind === null ? careNoteSchema : optionalCareNoteSchema;
+  return { text: getValidationMessage(schema, text) };
 }
 
 export function getCareKind({ kind }: Pick<CareNote, "kind">): CareKind | null {

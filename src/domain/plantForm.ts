@@ -1,7 +1,12 @@
 import { object, string, type InferType } from "yup";
 
-import { MAX_NEW_PLANT_COUNT } from "./plantNumbering";
-import type { PlantFormValues } from "./validation";
+import { getNumberingMessage, listNewPlantNames, MAX_NEW_PLANT_COUNT } from "./plantNumbering";
+import {
+  getValidationMessage,
+  PLANT_FIELD_SCHEMAS,
+  type FormErrors,
+  type PlantFormValues,
+} from "./validation";
 
 export interface PlantFormState extends PlantFormValues {
   /** The number of plants to add, as typed. */
@@ -17,7 +22,29 @@ export function parsePlantCount(text: string): number | null {
   return count >= 1 && count <= MAX_NEW_PLANT_COUNT ? count : null;
 }
 
-export const PLANT_COUNT_MESSAGE = `Enter a number from 1 to ${MAX_NEW_PLANT_COUNT}.`;
+/** Returns the names that Save would give to new plants. */
+export function listFormPlantNames(
+  { name, count }: PlantFormState,
+  existingNames: readonly string[],
+): string[] {
+  return listNewPlantNames(name, parsePlantCount(count) ?? 1, existingNames);
+}
+
+export function getPlantFormErrors(
+  values: PlantFormState,
+  existingNames: readonly string[],
+): FormErrors<PlantFormState> {
+  const { name, species, locationLabel } = PLANT_FIELD_SCHEMAS;
+  const isCountValid = parsePlantCount(values.count) !== null;
+  return {
+    name:
+      getValidationMessage(name, values.name) ??
+      getNumberingMessage(listFormPlantNames(values, existingNames)),
+    species: getValidationMessage(species, values.species),
+    locationLabel: getValidationMessage(locationLabel, values.locationLabel),
+    count: isCountValid ? undefined : `Enter a number from 1 to ${MAX_NEW_PLANT_COUNT}.`,
+  };
+}
 
 /** What is stored of a plant form while the system's photo picker covers it. */
 export const suspendedFormSchema = object({

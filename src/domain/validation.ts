@@ -11,7 +11,10 @@ export const MAX_LENGTHS = {
   careNote: 1000,
 } as const;
 
-export type TextSchema = StringSchema<string>;
+type TextSchema = StringSchema<string>;
+
+/** The message for each invalid field, in the order of the fields on screen. */
+export type FormErrors<Values> = Partial<Record<keyof Values, string>>;
 
 function createTextSchema(cleanText: (text: string) => string, maxLength: number): TextSchema {
   return string()

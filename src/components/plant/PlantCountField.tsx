@@ -1,5 +1,4 @@
 import type { ReactElement } from "react";
-import { useController, type Control } from "react-hook-form";
 import { StyleSheet, TextInput, View } from "react-native";
 
 import { AppText } from "@/components/ui/AppText";
@@ -8,13 +7,13 @@ import { IconButton } from "@/components/ui/IconButton";
 import { MIN_TARGET_SIZE, SPACING } from "@/constants/layout";
 import { FONT_FAMILIES, MAX_FONT_SCALE } from "@/constants/typography";
 import { useTheme } from "@/contexts/ThemeContext";
-import { parsePlantCount, PLANT_COUNT_MESSAGE, type PlantFormState } from "@/domain/plantForm";
+import { parsePlantCount } from "@/domain/plantForm";
 import { MAX_NEW_PLANT_COUNT } from "@/domain/plantNumbering";
 import { useAnnouncement } from "@/hooks/ui/useAnnouncement";
 import { useFontScale } from "@/hooks/ui/useFontScale";
+import type { FieldProps } from "@/hooks/ui/useForm";
 
-interface PlantCountFieldProps {
-  control: Control<PlantFormState>;
+interface PlantCountFieldProps extends FieldProps<string> {
   names: string[];
 }
 
@@ -26,19 +25,17 @@ function formatNameRange(names: string[]): string {
     .trim();
 }
 
-export function PlantCountField({ control, names }: PlantCountFieldProps): ReactElement {
+export function PlantCountField({
+  ref,
+  value,
+  error,
+  onChangeText,
+  names,
+}: PlantCountFieldProps): ReactElement {
   const { colors, scheme } = useTheme();
   const fontScale = useFontScale();
-  const {
-    field: { ref, value, onChange, onBlur },
-    fieldState: { error },
-  } = useController({
-    control,
-    name: "count",
-    rules: { validate: (text) => parsePlantCount(text) !== null || PLANT_COUNT_MESSAGE },
-  });
   const count = parsePlantCount(value) ?? (Number(value) > 1 ? MAX_NEW_PLANT_COUNT + 1 : 0);
-  useAnnouncement(error?.message ?? (count > 1 ? `${count} plants` : null));
+  useAnnouncement(error ?? (count > 1 ? `${count} plants` : null));
 
   return (
     <Card style={styles.card}>
@@ -47,9 +44,9 @@ export function PlantCountField({ control, names }: PlantCountFieldProps): React
         <AppText
           variant="caption"
           color={error ? "error" : "textSecondary"}
-          role={error && "alert"}
+          role={error ? "alert" : undefined}
         >
-          {error?.message ?? formatNameRange(names)}
+          {error ?? formatNameRange(names)}
         </AppText>
       </View>
       <View style={styles.stepper}>
@@ -58,14 +55,13 @@ export function PlantCountField({ control, names }: PlantCountFieldProps): React
           label="Fewer plants"
           variant="tonal"
           isDisabled={count <= 1}
-          onPress={() => onChange(String(count - 1))}
+          onPress={() => onChangeText(String(count - 1))}
         />
         <TextInput
           ref={ref}
           aria-label="How many?"
           value={value}
-          onChangeText={onChange}
-          onBlur={onBlur}
+          onChangeText={onChangeText}
           inputMode="numeric"
           selectTextOnFocus
           keyboardAppearance={scheme}
@@ -78,7 +74,7 @@ export function PlantCountField({ control, names }: PlantCountFieldProps): React
           label="More plants"
           variant="tonal"
           isDisabled={count >= MAX_NEW_PLANT_COUNT}
-          onPress={() => onChange(String(count + 1))}
+          onPress={() => onChangeText(String(count + 1))}
         />
       </View>
     </Card>

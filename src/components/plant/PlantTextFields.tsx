@@ -1,37 +1,32 @@
 import type { ReactElement } from "react";
-import { useWatch, type UseFormReturn } from "react-hook-form";
 
 import { LocationSuggestions } from "@/components/garden/LocationSuggestions";
-import { FormTextField } from "@/components/ui/FormTextField";
+import { TextField } from "@/components/ui/TextField";
 import type { PlantFormState } from "@/domain/plantForm";
-import { MAX_LENGTHS, PLANT_FIELD_SCHEMAS } from "@/domain/validation";
+import { MAX_LENGTHS } from "@/domain/validation";
+import type { Form } from "@/hooks/ui/useForm";
 
 interface PlantTextFieldsProps {
-  form: UseFormReturn<PlantFormState>;
+  form: Form<PlantFormState>;
   isNameFocused: boolean;
 }
 
 export function PlantTextFields({ form, isNameFocused }: PlantTextFieldsProps): ReactElement {
-  const { control, setFocus, setValue } = form;
-  const locationLabel = useWatch({ control, name: "locationLabel" });
+  const { values, setValue, getFieldProps, focusField } = form;
   return (
     <>
-      <FormTextField
-        control={control}
-        name="name"
-        schema={PLANT_FIELD_SCHEMAS.name}
+      <TextField
+        {...getFieldProps("name")}
         label="Name"
         placeholder="e.g. Roma tomato"
         characterLimit={MAX_LENGTHS.plantName}
         autoFocus={isNameFocused}
         enterKeyHint="next"
         submitBehavior="submit"
-        onSubmitEditing={() => setFocus("species")}
+        onSubmitEditing={() => focusField("species")}
       />
-      <FormTextField
-        control={control}
-        name="species"
-        schema={PLANT_FIELD_SCHEMAS.species}
+      <TextField
+        {...getFieldProps("species")}
         label="Species"
         isOptional
         placeholder="e.g. Solanum lycopersicum"
@@ -39,12 +34,10 @@ export function PlantTextFields({ form, isNameFocused }: PlantTextFieldsProps): 
         autoCorrect={false}
         enterKeyHint="next"
         submitBehavior="submit"
-        onSubmitEditing={() => setFocus("locationLabel")}
+        onSubmitEditing={() => focusField("locationLabel")}
       />
-      <FormTextField
-        control={control}
-        name="locationLabel"
-        schema={PLANT_FIELD_SCHEMAS.locationLabel}
+      <TextField
+        {...getFieldProps("locationLabel")}
         label="Where it grows"
         isOptional
         placeholder="e.g. Greenhouse"
@@ -52,8 +45,8 @@ export function PlantTextFields({ form, isNameFocused }: PlantTextFieldsProps): 
         enterKeyHint="done"
       />
       <LocationSuggestions
-        value={locationLabel}
-        onSelect={(label) => setValue("locationLabel", label, { shouldValidate: true })}
+        value={values.locationLabel}
+        onSelect={(label) => setValue("locationLabel", label)}
       />
     </>
   );

@@ -1,9 +1,12 @@
 import { useNavigation } from "@react-navigation/native";
-import { useEffect, useState } from "react";
-import { useWatch, type UseFormReturn } from "react-hook-form";
+import { useState } from "react";
 
-import { parsePlantCount, pickChangedValues, type PlantFormState } from "@/domain/plantForm";
-import { getNumberingMessage, listNewPlantNames } from "@/domain/plantNumbering";
+import {
+  getPlantFormErrors,
+  listFormPlantNames,
+  pickChangedValues,
+  type PlantFormState,
+} from "@/domain/plantForm";
 import type { ArchiveReason, GardenPlant } from "@/domain/records";
 
 import { useGardenPlants, usePlant } from "./plantQueries";
@@ -11,7 +14,7 @@ import { useCoverPhoto, type CoverPhotoControl } from "./useCoverPhoto";
 import { useDeletePlant } from "./useDeletePlant";
 import { useSavePlant } from "./useSavePlant";
 import { usePhotoUri } from "../device/usePhotoUri";
-import { useGuardedForm } from "../ui/useGuardedForm";
+import { useForm, type Form } from "../ui/useForm";
 
 export interface PlantFormParams {
   /** Omitted to add plants. */
@@ -23,7 +26,7 @@ export interface PlantFormParams {
 }
 
 interface PlantForm {
-  form: UseFormReturn<PlantFormState>;
+  form: Form<PlantFormState>;
   /** Null for a new plant, and for one that sync deleted during editing. */
   plant: GardenPlant | null;
   /** The names that Save would give to new plants. */
@@ -47,52 +50,41 @@ export function usePlantForm({ plantId, locationLabel = "", values }: PlantFormP
     count: "1",
     photoUri: usePhotoUri(plant?.coverPhotoPath ?? null) ?? "",
   });
-  const { form, disableDiscardGuard } = useGuardedForm(initialValues);
-  const { control, reset } = form;
-  useEffect(() => {
-    if (values) reset({ ...initialValues, ...values }, { keepDefaultValues: true });
-  }, [values, initialValues, reset]);
-
-  const [name, count, photoUri] = useWatch({ control, name: ["name", "count", "photoUri"] });
-  const newNames = listNewPlantNames(name, parsePlantCount(count) ?? 1, existingNames);
+  const form = useForm(initialValues, (state) => getPlantFormErrors(state, existingNames), values);
   const photo = useCoverPhoto({
-    uri: photoUri,
+    uri: form.values.photoUri,
     storedUri: initialValues.photoUri,
     setUri: (uri) => form.setValue("photoUri", uri),
     getSuspendedForm: () => {
-      const { photoUri: _uri, ...changes } = pickChangedValues(form.getValues(), initialValues);
+      const { photoUri: _uri, ...changes } = pickChangedValues(form.values, initialValues);
       return { plantId, values: { ...(locationLabel !== "" && { locationLabel }), ...changes } };
     },
   });
   const saveMutation = useSavePlant(plant?.id, initialValues);
   const deletePlant = useDeletePlant(() => {
-    disableDiscardGuard();
+    form.disableDiscardGuard();
     navigation.navigate("Tabs", undefined, { pop: true });
   });
 
   function closeForm(savedPlantId: string): void {
-    disableDiscardGuard();
+    form.disableDiscardGuard();
     if (savedPlantId === plantId) return navigation.goBack();
     const params = { plantId: savedPlantId };
     navigation.navigate("Tabs", { screen: "Garden", params }, { pop: true });
   }
 
-  function saveValues(validValues: PlantFormState, archiveReason?: ArchiveReason): void {
-    const message = getNumberingMessage(newNames);
-    if (message !== undefined) form.setError("name", { message }, { shouldFocus: true });
-    else saveMutation.mutate({ values: validValues, archiveReason }, closeForm);
+  function submitForm(archiveReason?: ArchiveReason): void {
+    if (photo.isLoading || !form.validateFields()) return;
+    saveMutation.mutate({ values: form.values, archiveReason }, closeForm);
   }
 
   return {
     form,
     plant,
-    newNames,
+    newNames: listFormPlantNames(form.values, existingNames),
     photo,
     isSaving: saveMutation.isPending,
-    submitForm: (archiveReason) => {
-      if (photo.isLoading) return;
-      void form.handleSubmit((validValues) => saveValues(validValues, archiveReason))();
-    },
+    submitForm,
     deletePlant,
   };
 }

@@ -1,16 +1,15 @@
-import { useEffect, useState } from "react";
-import { useWatch } from "react-hook-form";
+import { useState } from "react";
 
 import { useToday } from "@/contexts/TodayContext";
 import {
   getCareKind,
+  getCareNoteErrors,
   getMidday,
   getTypedText,
   listPlantsAtLocation,
   type CareNoteValues,
 } from "@/domain/careNotes";
 import type { CareNote, Plant } from "@/domain/records";
-import { careNoteSchema, optionalCareNoteSchema, type TextSchema } from "@/domain/validation";
 
 import { useCareNotes, useSaveCareNote } from "./careNoteQueries";
 import { useDeleteRecord } from "./useDeleteRecord";
@@ -27,7 +26,6 @@ interface AddToAll {
 interface CareNoteForm extends EditForm<CareNoteValues> {
   /** Null if it has been deleted, and undefined while it loads. */
   plant: Plant | null | undefined;
-  textSchema: TextSchema;
   /** Null for an edit, and for a plant that grows alone. */
   addToAll: AddToAll | null;
   /** Null unless the note is stored. */
@@ -55,21 +53,14 @@ export function useCareNoteForm(plantId: string, initialNote?: CareNote): CareNo
       kind: initialNote ? getCareKind(initialNote) : null,
       day: getMidday(initialNote?.performedAt ?? today),
     },
+    getCareNoteErrors,
     useSaveCareNote(careNote, addToAll?.isOn ? locationPlantIds : [plantId]),
   );
   const deleteRecord = useDeleteRecord("careNote", editForm.closeForm);
 
-  const { control, getFieldState, trigger } = editForm.form;
-  const hasKind = useWatch({ control, name: "kind" }) !== null;
-  // The field has its new schema only after the render, so its error is revalidated here.
-  useEffect(() => {
-    if (hasKind && getFieldState("text").invalid) void trigger("text");
-  }, [hasKind, getFieldState, trigger]);
-
   return {
     ...editForm,
     plant,
-    textSchema: hasKind ? optionalCareNoteSchema : careNoteSchema,
     addToAll,
     deleteCareNote: careNote ? () => deleteRecord(careNote.id) : null,
   };

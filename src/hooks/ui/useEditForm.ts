@@ -1,11 +1,12 @@
 import { useNavigation } from "@react-navigation/native";
-import type { DefaultValues, FieldValues, UseFormReturn } from "react-hook-form";
 
-import { useGuardedForm } from "./useGuardedForm";
+import type { FormErrors } from "@/domain/validation";
+
+import { useForm, type Form } from "./useForm";
 import type { ExclusiveMutation } from "../app/useExclusiveMutation";
 
-export interface EditForm<Values extends FieldValues> {
-  form: UseFormReturn<Values>;
+export interface EditForm<Values> {
+  form: Form<Values>;
   isSaving: boolean;
   /** Validates the fields, saves them and closes the form. */
   submitForm: () => void;
@@ -14,26 +15,22 @@ export interface EditForm<Values extends FieldValues> {
 }
 
 /** The state of a screen that edits one record and asks before it drops unsaved text. */
-export function useEditForm<Values extends FieldValues>(
-  defaultValues: DefaultValues<Values>,
+export function useEditForm<Values extends object>(
+  defaults: Values,
+  getErrors: (values: Values) => FormErrors<Values>,
   saveMutation: ExclusiveMutation<Values>,
 ): EditForm<Values> {
   const navigation = useNavigation();
-  const { form, disableDiscardGuard } = useGuardedForm(defaultValues);
+  const form = useForm(defaults, getErrors);
 
   function closeForm(): void {
-    disableDiscardGuard();
+    form.disableDiscardGuard();
     navigation.goBack();
   }
 
-  const submitForm = form.handleSubmit((validValues) =>
-    saveMutation.mutate(validValues, closeForm),
-  );
+  function submitForm(): void {
+    if (form.validateFields()) saveMutation.mutate(form.values, closeForm);
+  }
 
-  return {
-    form,
-    isSaving: saveMutation.isPending,
-    submitForm: () => void submitForm(),
-    closeForm,
-  };
+  return { form, isSaving: saveMutation.isPending, submitForm, closeForm };
 }

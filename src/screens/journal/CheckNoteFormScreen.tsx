@@ -2,8 +2,8 @@ import { useState, type ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
 import { NoteForm } from "@/components/journal/NoteForm";
-import { FormTextField } from "@/components/ui/FormTextField";
-import { checkNoteSchema, MAX_LENGTHS } from "@/domain/validation";
+import { TextField } from "@/components/ui/TextField";
+import { checkNoteSchema, getValidationMessage, MAX_LENGTHS } from "@/domain/validation";
 import { usePlant } from "@/hooks/garden/plantQueries";
 import { useCheckDetail, useSaveCheckNote } from "@/hooks/journal/checkQueries";
 import { useEditForm } from "@/hooks/ui/useEditForm";
@@ -16,7 +16,11 @@ export function CheckNoteFormScreen({ route }: RootScreenProps<"CheckNoteForm">)
   const plant = usePlant(check?.plantId).data;
   const [initialText] = useState(check?.note ?? "");
   const saveMutation = useSaveCheckNote(checkId, initialText);
-  const { form, isSaving, submitForm } = useEditForm({ text: initialText }, saveMutation);
+  const { form, isSaving, submitForm } = useEditForm(
+    { text: initialText },
+    ({ text }) => ({ text: getValidationMessage(checkNoteSchema, text) }),
+    saveMutation,
+  );
 
   return (
     <NoteForm
@@ -26,10 +30,8 @@ export function CheckNoteFormScreen({ route }: RootScreenProps<"CheckNoteForm">)
       isSaving={isSaving}
       onSave={submitForm}
     >
-      <FormTextField
-        control={form.control}
-        name="text"
-        schema={checkNoteSchema}
+      <TextField
+        {...form.getFieldProps("text")}
         label="Field note"
         placeholder="What did you notice?"
         characterLimit={MAX_LENGTHS.checkNote}

@@ -1,5 +1,4 @@
 import type { ReactElement } from "react";
-import { useController } from "react-hook-form";
 import { StyleSheet, View } from "react-native";
 
 import { CareKindPicker } from "@/components/journal/CareKindPicker";
@@ -7,8 +6,8 @@ import { DayPicker } from "@/components/journal/DayPicker";
 import { NoteForm } from "@/components/journal/NoteForm";
 import { SwitchRow } from "@/components/settings/SwitchRow";
 import { Button } from "@/components/ui/Button";
-import { FormTextField } from "@/components/ui/FormTextField";
 import { ListGroup } from "@/components/ui/ListRow";
+import { TextField } from "@/components/ui/TextField";
 import { SPACING } from "@/constants/layout";
 import { formatCount } from "@/domain/text";
 import { MAX_LENGTHS } from "@/domain/validation";
@@ -17,11 +16,11 @@ import type { RootScreenProps } from "@/navigation/paramLists";
 
 export function CareNoteFormScreen({ route }: RootScreenProps<"CareNoteForm">): ReactElement {
   const { plantId, careNote } = route.params;
-  const { form, plant, textSchema, addToAll, isSaving, submitForm, deleteCareNote } =
-    useCareNoteForm(plantId, careNote);
-  const { control } = form;
-  const { value: kind, onChange: setKind } = useController({ control, name: "kind" }).field;
-  const { value: day, onChange: setDay } = useController({ control, name: "day" }).field;
+  const { form, plant, addToAll, isSaving, submitForm, deleteCareNote } = useCareNoteForm(
+    plantId,
+    careNote,
+  );
+  const { kind, day } = form.values;
 
   return (
     <NoteForm
@@ -32,11 +31,9 @@ export function CareNoteFormScreen({ route }: RootScreenProps<"CareNoteForm">): 
       onSave={submitForm}
     >
       <View style={styles.fields}>
-        <CareKindPicker value={kind} onChange={setKind} />
-        <FormTextField
-          control={control}
-          name="text"
-          schema={textSchema}
+        <CareKindPicker value={kind} onChange={(value) => form.setValue("kind", value)} />
+        <TextField
+          {...form.getFieldProps("text")}
           label="Note"
           isOptional={kind !== null}
           placeholder="What you used, and how much"
@@ -44,7 +41,7 @@ export function CareNoteFormScreen({ route }: RootScreenProps<"CareNoteForm">): 
           multiline
           style={styles.input}
         />
-        <DayPicker value={day} onChange={setDay} />
+        <DayPicker value={day} onChange={(value) => form.setValue("day", value)} />
       </View>
       {addToAll && (
         <ListGroup>

@@ -38,7 +38,7 @@ export function PlantFormScreen({ route }: RootScreenProps<"PlantForm">): ReactE
         <CoverPhotoField photo={photo} />
       )}
       <PlantTextFields form={form} isNameFocused={isNew} />
-      {isNew && <PlantCountField control={form.control} names={newNames} />}
+      {isNew && <PlantCountField {...form.getFieldProps("count")} names={newNames} />}
       {plant && <PlantRemoval plant={plant} onArchive={submitForm} onDelete={deletePlant} />}
     </ScrollScreen>
   );
