@@ -22,7 +22,7 @@ test("a bed's round", async ({ page, launchApp, capture }) => {
   test.slow();
   await launchApp({ garden: "beds" });
   await startBedRound(page, "Bed 1");
-  for (const _plantNumber of [1, 2, 3]) await saveHealthyPlant(page);
+  for (let plantIndex = 0; plantIndex < 3; plantIndex += 1) await saveHealthyPlant(page);
   await waitForCamera(page);
   await capture("round-camera");
 

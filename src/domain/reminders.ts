@@ -27,7 +27,7 @@ interface DuePlant {
 }
 
 /** iOS keeps 64 pending notifications. This many cover half a year without a launch. */
-export const MAX_REMINDER_COUNT = 40;
+const MAX_REMINDER_COUNT = 40;
 const DAYS_PER_WEEK = 7;
 /** The system refuses a time that has passed before the request reaches it. */
 const MIN_LEAD_TIME_MS = 5000;

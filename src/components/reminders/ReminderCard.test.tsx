@@ -119,6 +119,19 @@ test("a plant that sync deletes has no reminder", async () => {
   await waitFor(() => expect(phone.platform.notifications.reminders).toEqual([]));
 });
 
+test("a schedule that the system refuses is shown as a failure", async () => {
+  const phone = await launchWithReminders();
+  jest.spyOn(phone.platform.notifications, "replaceReminders").mockRejectedValue(new Error("busy"));
+
+  await createCheck(phone.services, phone.plantId, {
+    leaves: [2, 2, 2],
+    checkedAt: Date.now() + 1,
+  });
+  await act(async () => phone.platform.isOnline.setValue(true));
+
+  expect(await screen.findByText(/^Couldn't update your reminders/)).toBeOnTheScreen();
+});
+
 test("the switch cancels the reminders", async () => {
   const phone = await launchWithReminders();
   await pressControl("Settings", "tab");
