@@ -22,8 +22,9 @@ export async function startRound(phone: PhoneFixture): Promise<void> {
 }
 
 /** Waits for the header of the plant `name` of Bed 1, at `position` such as "2 of 3". */
-export function findVisit(name: string, position: string) {
-  return screen.findByLabelText(`${name} (Bed 1), Plant ${position}`);
+export async function findVisit(name: string, position: string) {
+  await screen.findByText(new RegExp(`^Plant ${position}`));
+  return screen.findByLabelText(`${name} (Bed 1)`);
 }
 
 export async function saveHealthyPlant(): Promise<void> {

@@ -3,7 +3,7 @@ import { buildCheckedPlant, buildPastPlant, buildPlant, getNames, TODAY } from "
 import type { GardenFilter } from "./garden";
 import {
   calculateRoundProgress,
-  isRoundResumable,
+  findUnfinishedRound,
   listRoundPlants,
   type Round,
   type VisitStatus,
@@ -57,7 +57,7 @@ test.each([
 ])("whether a round is resumable %d days after its start", (dayCount, expected) => {
   const round = createRound({ Fig: "pending" }, TODAY - dayCount * DAY_MS);
 
-  expect(isRoundResumable(round, TODAY)).toBe(expected);
+  expect(findUnfinishedRound(round, GARDEN, TODAY) !== null).toBe(expected);
 });
 
 test.each([

@@ -26,6 +26,10 @@ export interface RoundProgress {
   pendingPlantIds: string[];
 }
 
+export interface UnfinishedRound extends Pick<Round, "locationLabel"> {
+  progress: RoundProgress;
+}
+
 /** After this many midnights, the plants that a round began with are no longer the due ones. */
 const MAX_ROUND_AGE_IN_DAYS = 1;
 
@@ -63,8 +67,18 @@ export function countCompletedVisits({ checkedCount, skippedCount }: RoundProgre
   return checkedCount + skippedCount;
 }
 
-export function isRoundResumable({ startedAt }: Round, today: Timestamp): boolean {
-  return Math.abs(countCalendarDays(startedAt, today)) <= MAX_ROUND_AGE_IN_DAYS;
+/** Returns null if `round` has expired, or has lost all its plants. */
+export function findUnfinishedRound(
+  round: Round | null,
+  plants: readonly GardenPlant[],
+  today: Timestamp,
+): UnfinishedRound | null {
+  if (round === null) return null;
+  const ageInDays = Math.abs(countCalendarDays(round.startedAt, today));
+  const progress = calculateRoundProgress(round, plants);
+  const hasPlants = countCompletedVisits(progress) + progress.pendingPlantIds.length > 0;
+  const isResumable = hasPlants && ageInDays <= MAX_ROUND_AGE_IN_DAYS;
+  return isResumable ? { locationLabel: round.locationLabel, progress } : null;
 }
 
 export function setVisitStatus(round: Round, plantId: string, status: VisitStatus): Round {

@@ -18,12 +18,11 @@ interface PlantCaptionProps {
 export function PlantCaption({ plant, detail, style }: PlantCaptionProps): ReactElement {
   const visit = useRoundVisit();
   const positionText = visit && `Plant ${visit.plantNumber} of ${visit.plantCount}`;
-  const label = [formatPlantLabel(plant), positionText].filter(Boolean).join(", ");
   const secondLine = [positionText, detail].filter(Boolean).join(" · ");
   const textProps = { variant: "caption", color: "textSecondary" } as const;
   return (
     <>
-      <View accessible aria-label={label} style={styles.row}>
+      <View accessible aria-label={formatPlantLabel(plant)} style={styles.row}>
         <TruncatedText variant="captionStrong" text={formatPlantName(plant)} />
         {plant.locationLabel !== null && (
           <AppText {...textProps} numberOfLines={1} style={[styles.location, style]}>
@@ -32,7 +31,7 @@ export function PlantCaption({ plant, detail, style }: PlantCaptionProps): React
         )}
       </View>
       {secondLine !== "" && (
-        <AppText {...textProps} isCentered aria-hidden={detail === undefined} style={style}>
+        <AppText {...textProps} isCentered style={style}>
           {secondLine}
         </AppText>
       )}

@@ -6,8 +6,9 @@ import { AppText } from "@/components/ui/AppText";
 import { Touchable } from "@/components/ui/Touchable";
 import { FOREST_GRADIENT, OVERLAY_COLORS } from "@/constants/colors";
 import { MIN_TARGET_SIZE, RADII, SPACING } from "@/constants/layout";
+import type { UnfinishedRound } from "@/domain/round";
 import { formatRoundName, formatRoundProgress } from "@/domain/roundText";
-import { useSkipVisits, type UnfinishedRound } from "@/hooks/round/roundQueries";
+import { useSkipVisits } from "@/hooks/round/roundQueries";
 import { useFontScale } from "@/hooks/ui/useFontScale";
 
 /** The buttons wrap below the text if they would leave it less width than this. */

@@ -4,36 +4,28 @@ import { useId } from "react";
 import { useServices } from "@/contexts/ServicesContext";
 import { useToday } from "@/contexts/TodayContext";
 import { areLabelsEqual } from "@/domain/garden";
-import {
-  calculateRoundProgress,
-  countCompletedVisits,
-  isRoundResumable,
-  type Round,
-  type RoundProgress,
-} from "@/domain/round";
+import { findUnfinishedRound, type Round, type UnfinishedRound } from "@/domain/round";
 import type { RoundCheck } from "@/domain/roundSummary";
 
 import { CHECKS_KEY, invalidateResources, JOURNAL_KEY, ROUND_KEY } from "../app/journalQueries";
 import { useExclusiveMutation, type ExclusiveMutation } from "../app/useExclusiveMutation";
 import { useGardenPlants } from "../garden/plantQueries";
 
-export interface UnfinishedRound {
-  locationLabel: string | null;
-  progress: RoundProgress;
+export function useStoredRound(): UseQueryResult<Round | null> {
+  return useQuery({ queryKey: ROUND_KEY, queryFn: useServices().rounds.getRound });
 }
 
 /** Returns the resumable round, unless `selectedLabel` names a place other than the round's. */
 export function useUnfinishedRound(selectedLabel: string | null): UnfinishedRound | null {
   const today = useToday();
-  const { data: round } = useQuery({ queryKey: ROUND_KEY, queryFn: useServices().rounds.getRound });
-  const { data: plants } = useGardenPlants();
-  if (!round || !plants || !isRoundResumable(round, today)) return null;
-
-  const { locationLabel } = round;
-  const progress = calculateRoundProgress(round, plants);
-  const hasPlants = countCompletedVisits(progress) + progress.pendingPlantIds.length > 0;
-  const isSelected = selectedLabel === null || areLabelsEqual(selectedLabel, locationLabel ?? "");
-  return hasPlants && isSelected ? { locationLabel, progress } : null;
+  const round = findUnfinishedRound(
+    useStoredRound().data ?? null,
+    useGardenPlants().data ?? [],
+    today,
+  );
+  const isSelected =
+    selectedLabel === null || areLabelsEqual(selectedLabel, round?.locationLabel ?? "");
+  return isSelected ? round : null;
 }
 
 /** Reads the round once per mount, so that its screen advances without waiting for a read. */

@@ -12,6 +12,7 @@ import { Skeleton } from "@/components/ui/Skeleton";
 import { TitleHeader } from "@/components/ui/TitleHeader";
 import { useGardenPlants } from "@/hooks/garden/plantQueries";
 import { usePlantFormRecovery } from "@/hooks/garden/usePlantFormRecovery";
+import { useStoredRound } from "@/hooks/round/roundQueries";
 import { useSyncNotice, useSyncNotices } from "@/hooks/settings/syncQueries";
 import type { TabParamList } from "@/navigation/paramLists";
 
@@ -32,6 +33,8 @@ export function GardenScreen({
   route,
 }: BottomTabScreenProps<TabParamList, "Garden">): ReactElement {
   const { data: plants, status, refetch } = useGardenPlants();
+  // Read beside the plants, so that the top card appears with its resume row.
+  useStoredRound();
   usePlantFormRecovery(plants !== undefined);
 
   if (plants !== undefined && plants.length > 0) {

@@ -74,6 +74,17 @@ test("another round replaces the unfinished one after a question", async () => {
   expect(await findVisit("Basil", "1 of 3")).toBeOnTheScreen();
 });
 
+test("that question is asked even if the garden has not read the round yet", async () => {
+  const phone = await createPhoneWithBed();
+  await renderApp(phone);
+  await screen.findByRole("button", { name: /^Start round/ });
+  await phone.services.rounds.startRound([phone.basilId, phone.kaleId], "Bed 1");
+
+  await pressControl(/^Start round/);
+
+  expect(await findHeading("Start a new round?")).toBeOnTheScreen();
+});
+
 test("a round that is ended from the garden shows its results", async () => {
   await advanceToKale();
   await pressControl("Close");
