@@ -8,8 +8,11 @@ export const browserPositionSource: PositionSource = {
   areServicesEnabled: async () => true,
   getLastKnownPosition: async () => null,
   watchPosition: async (onPosition) => {
-    const watchId = navigator.geolocation.watchPosition(({ coords }) =>
-      onPosition({ coords, timestamp: Date.now() }),
+    const watchId = navigator.geolocation.watchPosition(
+      ({ coords }) => onPosition({ coords, timestamp: Date.now() }),
+      null,
+      // While another watch is open, a browser that has not moved would report nothing.
+      { maximumAge: Infinity },
     );
     return { remove: () => navigator.geolocation.clearWatch(watchId) };
   },
