@@ -56,3 +56,10 @@ test("a note's excerpt starts two words before the match", () => {
     { noteExcerpt: "…sprayed with Copper soap." },
   ]);
 });
+
+test("the excerpt for a number is at the whole number", () => {
+  const notes = [{ plantId: "Leek 1", text: "17 days after sowing, cut 7 leaves" }];
+  expect(searchPlants(BEDS, indexNotes(notes), "7")).toMatchObject([
+    { noteExcerpt: "…sowing, cut 7 leaves" },
+  ]);
+});

@@ -2,7 +2,7 @@ import { compareNaturally } from "./naturalOrder";
 import { isPastPlant } from "./pastPlants";
 import { formatPlantName } from "./plantLabel";
 import type { GardenPlant } from "./records";
-import { foldText, parseQuery, scoreTerm, type SearchTerm } from "./search";
+import { foldSearchText, matchesQuery, parseQuery, scoreTerm, type SearchTerm } from "./search";
 
 /** The text of a care note, or of a check's field note. */
 export interface PlantNote {
@@ -25,7 +25,7 @@ export function indexNotes(notes: readonly PlantNote[]): NoteIndex {
   const index = new Map<string, { text: string; foldedText: string }[]>();
   for (const { plantId, text } of notes) {
     const entries = index.get(plantId) ?? [];
-    entries.push({ text, foldedText: foldText(text) });
+    entries.push({ text, foldedText: foldSearchText(text) });
     index.set(plantId, entries);
   }
   return index;
@@ -33,7 +33,7 @@ export function indexNotes(notes: readonly PlantNote[]): NoteIndex {
 
 function createExcerpt(text: string, { word, number }: SearchTerm): string {
   const words = text.split(/\s+/);
-  const matchIndex = words.findIndex((candidate) => foldText(candidate).includes(word || number));
+  const matchIndex = words.findIndex((candidate) => matchesQuery(candidate, word || number));
   const startIndex = Math.max(matchIndex - 2, 0);
   return (startIndex > 0 ? "…" : "") + words.slice(startIndex).join(" ");
 }
@@ -43,9 +43,9 @@ function matchPlant(
   terms: SearchTerm[],
   noteIndex: NoteIndex,
 ): (PlantMatch & { score: number }) | null {
-  const name = foldText(formatPlantName(plant));
-  const locationLabel = foldText(plant.locationLabel ?? "");
-  const species = foldText(plant.species ?? "");
+  const name = foldSearchText(formatPlantName(plant));
+  const locationLabel = foldSearchText(plant.locationLabel ?? "");
+  const species = foldSearchText(plant.species ?? "");
   const scores = terms.map((term) =>
     Math.max(
       FIELD_WEIGHTS.name * scoreTerm(term, name),
