@@ -3,9 +3,8 @@ import { countCalendarDays } from "./localTime";
 import { compareNaturally } from "./naturalOrder";
 import { calculateDueState, calculateNextCheckWindow } from "./nextCheck";
 import { isPastPlant, listCurrentPlants } from "./pastPlants";
-import { listLocationLabels } from "./places";
+import { getPlaceKey, listLocationLabels } from "./places";
 import type { GardenPlant, Timestamp } from "./records";
-import { foldText } from "./search";
 import { Severity, type SeverityCounts } from "./severity";
 import { formatCount, preventLineBreaks } from "./text";
 
@@ -81,9 +80,7 @@ export function filterPlants(
         (plant) => plant.latestCheck === null || isPlantDue(plant, today),
       );
     case "location":
-      return currentPlants.filter((plant) =>
-        areLabelsEqual(plant.locationLabel ?? "", filter.label),
-      );
+      return currentPlants.filter((plant) => areLabelsEqual(plant.locationLabel, filter.label));
     case "past":
       return plants.filter(isPastPlant);
   }
@@ -100,8 +97,8 @@ export function listFilters(plants: readonly GardenPlant[]): GardenFilter[] {
   ];
 }
 
-export function areLabelsEqual(first: string, second: string): boolean {
-  return foldText(first) === foldText(second);
+export function areLabelsEqual(first: string | null, second: string | null): boolean {
+  return getPlaceKey(first) === getPlaceKey(second);
 }
 
 /** Counts the current plants among `plants`. */

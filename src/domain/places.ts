@@ -10,16 +10,23 @@ export interface PlaceGroup<Item> {
   plants: Item[];
 }
 
+const NUMBER_WITH_PREFIX = /[ #]*0*(\d+)/g;
+
+/** Returns one key for "Bed 2", "bed2", "Béd #2" and "Bed 02", and "" for no label. */
+export function getPlaceKey(label: string | null): string {
+  return foldText(label ?? "").replace(NUMBER_WITH_PREFIX, " $1");
+}
+
 /**
- * Groups `plants` by `locationLabel`, ignoring case and accents. The groups are in natural order,
- * with the unlabelled one last. Each keeps the order of its plants, and the first one's spelling.
+ * Groups `plants` by the key of their `locationLabel`. The groups are in natural order, with the
+ * unlabelled one last. Each keeps the order of its plants, and the first one's spelling.
  */
 export function groupByPlace<Item extends LocatedPlant>(
   plants: readonly Item[],
 ): PlaceGroup<Item>[] {
   const groupsByKey = new Map<string, PlaceGroup<Item>>();
   for (const plant of plants) {
-    const key = foldText(plant.locationLabel ?? "");
+    const key = getPlaceKey(plant.locationLabel);
     const group = groupsByKey.get(key) ?? { label: plant.locationLabel, plants: [] };
     group.plants.push(plant);
     groupsByKey.set(key, group);

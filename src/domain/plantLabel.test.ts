@@ -16,3 +16,11 @@ test("only a plant that repeats a current plant's name and place is numbered", (
     "tomato #2 (Bed 1)",
   ]);
 });
+
+test("namesakes in two spellings of one place are numbered", () => {
+  const plants = ["Balcón", "balcon"].map((locationLabel) => buildPlant("Fig", { locationLabel }));
+  expect(numberDuplicates(plants).map(formatPlantLabel)).toEqual([
+    "Fig (Balcón)",
+    "Fig #2 (balcon)",
+  ]);
+});

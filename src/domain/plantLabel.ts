@@ -1,3 +1,5 @@
+import { isPastPlant } from "./pastPlants";
+import { getPlaceKey } from "./places";
 import type { GardenPlant, Plant } from "./records";
 
 export type NamedPlant = Pick<GardenPlant, "name" | "locationLabel" | "duplicateNumber">;
@@ -6,9 +8,11 @@ export type NamedPlant = Pick<GardenPlant, "name" | "locationLabel" | "duplicate
 export function numberDuplicates(plants: readonly GardenPlant[]): GardenPlant[] {
   const countsByKey = new Map<string, number>();
   return plants.map((plant) => {
-    const key = [plant.name, plant.locationLabel, plant.archivedAt === null]
-      .join("\n")
-      .toLowerCase();
+    const key = [
+      plant.name.toLowerCase(),
+      getPlaceKey(plant.locationLabel),
+      isPastPlant(plant),
+    ].join("\n");
     const count = (countsByKey.get(key) ?? 0) + 1;
     countsByKey.set(key, count);
     return count === 1 ? plant : { ...plant, duplicateNumber: count };
