@@ -46,7 +46,8 @@ export function describePlantRow(
   ];
   return {
     description,
-    dateText: description !== null && ageText ? ageText : historyText,
+    // After a note, a bare date would read as the date of that note.
+    dateText: plant.species !== null && ageText ? ageText : historyText,
     dueText: needsAttention(plant, today) ? dueText : null,
     isDue: isPlantDue(plant, today),
     label: labelParts.filter(Boolean).join(", "),
