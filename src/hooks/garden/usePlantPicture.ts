@@ -29,6 +29,6 @@ export function usePlantPicture({
   return {
     uri: usePhotoUri(path),
     tint: tints[checksum % tints.length] ?? tints[0],
-    handleError: () => setFailedPaths([coverPhotoPath, path]),
+    handleError: () => setFailedPaths([...failedPaths, path]),
   };
 }

@@ -31,16 +31,26 @@ export async function pickCoverPhoto(
   return uri === null ? null : compressPickedPhoto(services, uri);
 }
 
+/** Returns the URI of a temporary, compressed photo, or null if none was picked or it is unusable. */
+async function recoverCoverPhoto(services: PlatformServices): Promise<string | null> {
+  try {
+    const uri = await services.photoPicker.recoverPhoto();
+    return uri === null ? null : await compressPickedPhoto(services, uri);
+  } catch (error) {
+    services.reportError("recoverCoverPhoto", error);
+    return null;
+  }
+}
+
 /** Returns, once, the form that was open behind the picker when the app ended, with its photo. */
 export async function recoverPlantForm(
   services: PlatformServices,
 ): Promise<{ plantId?: string; values: Partial<PlantFormState> } | null> {
-  const { keyValueStore, photoPicker } = services;
-  const uri = await photoPicker.recoverPhoto();
+  const { keyValueStore } = services;
+  const photoUri = await recoverCoverPhoto(services);
   const document = await keyValueStore.getItem(SUSPENDED_FORM_KEY);
   if (document === null) return null;
   await keyValueStore.removeItem(SUSPENDED_FORM_KEY);
   const { plantId, values } = suspendedFormSchema.validateSync(JSON.parse(document));
-  if (uri === null) return { plantId, values };
-  return { plantId, values: { ...values, photoUri: await compressPickedPhoto(services, uri) } };
+  return { plantId, values: photoUri === null ? values : { ...values, photoUri } };
 }
