@@ -1,4 +1,4 @@
-import { useCallback, useState, type ReactElement } from "react";
+import { useCallback, useLayoutEffect, useState, type ReactElement } from "react";
 
 import { listDraftPhotos } from "@/domain/checkDraft";
 import { canRateAllHealthy } from "@/domain/draftEdits";
@@ -6,6 +6,7 @@ import type { CaptureFailure } from "@/hooks/check/useCamera";
 import type { CheckFlow } from "@/hooks/check/useCheckFlow";
 import { useIsInForeground } from "@/hooks/device/useDeviceState";
 import { usePermission } from "@/hooks/device/usePermission";
+import { hideSuccessToast } from "@/hooks/ui/toast";
 import { usePressGuard } from "@/hooks/ui/usePressGuard";
 
 import { AllHealthyButton } from "./AllHealthyButton";
@@ -35,6 +36,9 @@ export function CaptureStep({
   const declinePhotos = () => flow.editDraft({ type: "photosDeclined" });
   const hasPhoto = draft.leaves[step.leafIndex].photoPath !== null;
   const hasShortcut = canRateAllHealthy(draft);
+
+  // The previous screen's toast would take a row below the camera, and move the shutter as it ends.
+  useLayoutEffect(hideSuccessToast, []);
 
   function getDeclineLabel(): string {
     if (step.type === "retake") return hasPhoto ? "Keep photo" : "No photo";

@@ -31,6 +31,10 @@ export function hideToast(): void {
   useToastStore.setState({ toast: null });
 }
 
+export function hideSuccessToast(): void {
+  if (useToastStore.getState().toast?.type === "success") hideToast();
+}
+
 /** Returns the function that unregisters the slot. */
 export function registerToastSlot(): () => void {
   useToastStore.setState(({ slotCount }) => ({ slotCount: slotCount + 1 }));

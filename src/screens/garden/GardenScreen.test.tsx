@@ -225,3 +225,15 @@ test("Retry after a failed refresh shows the change", async () => {
 
   expect(await screen.findByText("3 plants")).toBeOnTheScreen();
 });
+
+test("the toast for a new plant does not follow into the camera", async () => {
+  await renderApp(await createPhone());
+  await pressControl("Add plant");
+  await enterText("Name", "Fig");
+  await pressControl("Save");
+  await screen.findByText("Added to your garden");
+  await pressControl(/^Start check of/);
+  await screen.findByRole("button", { name: "Take photo" });
+
+  expect(screen.queryByText("Added to your garden")).not.toBeOnTheScreen();
+});
