@@ -30,6 +30,17 @@ test("failures with a cache", async ({ page, context, launchApp, fakeServer, cap
   await capture("signals-offline-cached");
 });
 
+test("the socket limit", async ({ page, launchApp, fakeServer, capture }) => {
+  addDemoSignals(fakeServer.api, "u4pru");
+  await page.routeWebSocket("**/signals/live", (socket) =>
+    socket.onMessage(() => void socket.close({ code: 1013, reason: "Too many sockets" })),
+  );
+  await launchApp();
+  await openSignals(page);
+  await expectText(page, "Live updates are paused");
+  await capture("signals-socket-limit");
+});
+
 test("states without regions", async ({ page, context, launchApp, fakeServer, capture }) => {
   await launchApp();
   await openSignals(page);

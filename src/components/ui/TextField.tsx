@@ -9,6 +9,9 @@ import { cleanMultilineText, cleanSingleLineText, countCharacters } from "@/doma
 import { useAnnouncement } from "@/hooks/ui/useAnnouncement";
 
 import { AppText } from "./AppText";
+import { Icon, type IconName } from "./Icon";
+
+const ICON_SIZE = 20;
 
 interface TextFieldProps extends Omit<TextInputProps, "maxLength" | "onFocus" | "value"> {
   label: string;
@@ -18,8 +21,8 @@ interface TextFieldProps extends Omit<TextInputProps, "maxLength" | "onFocus" | 
   characterLimit?: number;
   hint?: string;
   error?: string;
-  /** Rendered beside the input, such as a submit button. */
-  accessory?: ReactElement;
+  /** Shown inside the input, before its text. */
+  icon?: IconName;
   ref?: Ref<TextInput>;
 }
 
@@ -30,7 +33,7 @@ export function TextField({
   characterLimit,
   hint,
   error,
-  accessory,
+  icon,
   onBlur,
   style,
   ...inputProps
@@ -77,13 +80,18 @@ export function TextField({
           style={[
             styles.input,
             inputProps.multiline && styles.multilineInput,
+            icon && styles.inputWithIcon,
             isFocused && styles.focusedInput,
             error !== undefined && styles.invalidInput,
             style,
           ]}
           {...inputProps}
         />
-        {accessory}
+        {icon && (
+          <View style={styles.icon}>
+            <Icon name={icon} color={colors.textSecondary} size={ICON_SIZE} />
+          </View>
+        )}
       </View>
       {error !== undefined && (
         <AppText variant="caption" color="error" role="alert">
@@ -104,7 +112,15 @@ const createStyles = ({ colors }: Theme) =>
     field: { gap: SPACING.sm },
     labelRow: { flexDirection: "row", alignItems: "flex-end", gap: SPACING.sm },
     counter: { marginLeft: "auto", flexShrink: 0 },
-    inputRow: { flexDirection: "row", gap: SPACING.sm },
+    inputRow: { flexDirection: "row" },
+    icon: {
+      position: "absolute",
+      left: SPACING.lg,
+      top: 0,
+      bottom: 0,
+      justifyContent: "center",
+      pointerEvents: "none",
+    },
     input: {
       flex: 1,
       minWidth: 0,
@@ -119,6 +135,7 @@ const createStyles = ({ colors }: Theme) =>
       fontFamily: FONT_FAMILIES.regular,
       fontSize: 16,
     },
+    inputWithIcon: { paddingLeft: SPACING.lg + ICON_SIZE + SPACING.sm },
     multilineInput: { minHeight: 96, textAlignVertical: "top" },
     focusedInput: {
       borderColor: colors.primary,

@@ -33,6 +33,7 @@ export function SignalsAreaScreen({ navigation }: RootScreenProps<"SignalsArea">
     <ScrollScreen header={<NavigationHeader title="Choose an area" leadingButton="close" />}>
       <TextField
         label="Town, coordinates or geohash"
+        icon="search"
         placeholder="Search"
         value={text}
         onChangeText={setText}
