@@ -3,8 +3,10 @@ import { buildLeafHistory } from "@test/leafHistory";
 import { calculateLeafChartLayout } from "./leafChartLayout";
 import { Severity } from "./severity";
 
-function calculateLayout(treatmentTimes: number[], fontSize = 10) {
-  const options = { width: 204, rowHeight: 20, fontSize, formatDate: () => "2 May" };
+const OPTIONS = { width: 204, rowHeight: 20, fontSize: 10, formatDate: () => "2 May" };
+
+function calculateLayout(treatmentTimes: number[], fontSize = OPTIONS.fontSize) {
+  const options = { ...OPTIONS, fontSize };
   return calculateLeafChartLayout(buildLeafHistory({ treatmentTimes }), options);
 }
 
@@ -34,4 +36,15 @@ test.each([
   [24, false],
 ])("at font size %d, fitsBetweenDates is %s", (fontSize, expected) => {
   expect(calculateLayout([15], fontSize).treatmentLabel?.fitsBetweenDates).toBe(expected);
+});
+
+test("a treatment after each of eight checks leaves every cell wider than its mark", () => {
+  const { latestCheck } = buildLeafHistory();
+  const times = [10, 20, 30, 40, 50, 60, 70, 80];
+  const checks = times.map((checkedAt) => ({ ...latestCheck, checkedAt }));
+  const history = buildLeafHistory({ checks, treatmentTimes: times });
+
+  const { cells } = calculateLeafChartLayout(history, OPTIONS);
+
+  expect(cells.map(({ box }) => box.width)).toEqual(Array(24).fill(17));
 });

@@ -12,8 +12,9 @@ export const CELL_GAP = 4;
 export const MARK_SIZE = 13;
 export const TREATMENT_LABEL = "Treated";
 const CELL_RADIUS = 8;
-/** Widens the gap that holds a treatment's line. */
-const TREATMENT_GAP = 12;
+const MIN_CELL_WIDTH = MARK_SIZE + 4;
+/** Widens the gap that holds a treatment's line, as far as `MIN_CELL_WIDTH` allows. */
+const MAX_TREATMENT_GAP = 12;
 /** An upper estimate for a label, as a share of its font size. */
 const CHARACTER_WIDTH_RATIO = 0.6;
 
@@ -67,7 +68,12 @@ export function calculateLeafChartLayout(
   const { width, rowHeight, formatDate } = options;
   const columns = listHistoryColumns(history);
   const lineCount = columns.filter(({ treatmentTimes }) => treatmentTimes.length > 0).length;
-  const cellWidth = (width + CELL_GAP - lineCount * TREATMENT_GAP) / columns.length - CELL_GAP;
+  const spareWidth = width + CELL_GAP - columns.length * (MIN_CELL_WIDTH + CELL_GAP);
+  const treatmentGap = Math.min(
+    Math.max(spareWidth, 0) / Math.max(lineCount, 1),
+    MAX_TREATMENT_GAP,
+  );
+  const cellWidth = MIN_CELL_WIDTH + (spareWidth - lineCount * treatmentGap) / columns.length;
 
   const cells: LeafChartLayout["cells"] = [];
   const treatmentXs: number[] = [];
@@ -79,8 +85,8 @@ export function calculateLeafChartLayout(
     }
     x += cellWidth + CELL_GAP;
     if (treatmentTimes.length > 0) {
-      treatmentXs.push(x + (TREATMENT_GAP - CELL_GAP) / 2);
-      x += TREATMENT_GAP;
+      treatmentXs.push(x + (treatmentGap - CELL_GAP) / 2);
+      x += treatmentGap;
     }
   }
 
