@@ -1,7 +1,7 @@
-import { millisecondsInHour } from "date-fns/constants";
+import { minutesInHour } from "date-fns/constants";
 
 import { areLabelsEqual } from "./garden";
-import { countCalendarDays, getStartOfDay } from "./localTime";
+import { countCalendarDays, setMinuteOfDay } from "./localTime";
 import { isPastPlant } from "./pastPlants";
 import type { CareNote, CareNoteKind, Plant, Timestamp } from "./records";
 import { cleanMultilineText } from "./text";
@@ -67,7 +67,7 @@ export function pickCareNoteChanges(
 
 /** Returns the middle of the local day of `time`, which has the same date in most time zones. */
 export function getMidday(time: Timestamp): Timestamp {
-  return getStartOfDay(time) + 12 * millisecondsInHour;
+  return setMinuteOfDay(time, 12 * minutesInHour);
 }
 
 /** A note for another day than the one of its writing has no time of day that the user gave. */

@@ -115,6 +115,14 @@ describe("at 18:00 on 14 June in Los Angeles", () => {
     expect(await getPerformedAt()).toBe(parseTime("12T19:30:00.001"));
   });
 
+  test("a second note for an earlier day follows the first", async () => {
+    await createCareNote(phone, plantId, "Pruned", { day: parseTime("12T12:00") });
+
+    await createCareNote(phone, plantId, "Sprayed", { day: parseTime("12T12:00") });
+
+    expect(await getPerformedAt()).toBe(parseTime("12T12:00:00.001"));
+  });
+
   test("an edit can move a note to an earlier day", async () => {
     const id = await createCareNote(phone, plantId);
 

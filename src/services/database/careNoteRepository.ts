@@ -37,7 +37,7 @@ export interface CareNoteRepository {
 
 /**
  * A note for today gets `time`. One for an earlier `day` gets midday, or follows the plant's last
- * check of that day if it is later, because care answers what a check found.
+ * entry of that day if it is later: care answers what a check found, and notes keep their order.
  */
 async function resolvePerformedAt(
   session: Session,
@@ -53,7 +53,18 @@ async function resolvePerformedAt(
     .where(
       and(eq(checks.plantId, plantId), isNull(checks.deletedAt), lt(checks.checkedAt, endOfDay)),
     );
-  return Math.max(getMidday(day), (lastCheck?.checkedAt ?? 0) + 1);
+  const [lastNote] = await session
+    .select({ performedAt: max(careNotes.performedAt) })
+    .from(careNotes)
+    .where(
+      and(
+        eq(careNotes.plantId, plantId),
+        isNull(careNotes.deletedAt),
+        lt(careNotes.performedAt, endOfDay),
+      ),
+    );
+  const lastEntryTime = Math.max(lastCheck?.checkedAt ?? 0, lastNote?.performedAt ?? 0);
+  return Math.max(getMidday(day), lastEntryTime + 1);
 }
 
 export function createCareNoteRepository(context: RepositoryContext): CareNoteRepository {
