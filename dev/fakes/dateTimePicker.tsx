@@ -3,7 +3,8 @@ import type { ReactElement } from "react";
 import { formatIsoDate, formatIsoTime } from "@/domain/localTime";
 import type { DateTimePicker, InlinePickerProps } from "@/services/platform/dateTimePicker";
 
-function InlinePicker({ mode, value, maxTime, scheme, onChange }: InlinePickerProps): ReactElement {
+function InlinePicker(props: InlinePickerProps): ReactElement {
+  const { mode, value, minTime, maxTime, scheme, onChange } = props;
   const fields = { date: formatIsoDate(value), time: formatIsoTime(value) };
 
   function handleInput(input: HTMLInputElement): void {
@@ -19,7 +20,7 @@ function InlinePicker({ mode, value, maxTime, scheme, onChange }: InlinePickerPr
       aria-label={mode === "date" ? "Date" : "Time"}
       required
       defaultValue={fields[mode]}
-      min={mode === "date" ? "1970-01-02" : undefined}
+      min={mode === "date" && minTime !== undefined ? formatIsoDate(minTime) : undefined}
       max={mode === "date" && maxTime !== undefined ? formatIsoDate(maxTime) : undefined}
       onChange={({ target }) => handleInput(target)}
       style={{ colorScheme: scheme, font: "20px Inter-Regular", padding: 12, margin: 12 }}

@@ -12,6 +12,9 @@ import { countCalendarDays, getStartOfDay } from "@/domain/localTime";
 import type { Timestamp } from "@/domain/records";
 import { useIsCompact } from "@/hooks/ui/useIsCompact";
 
+/** Without a limit, the calendars offer years before 1970, which a note cannot store. */
+const MAX_AGE_IN_DAYS = 3650;
+
 interface DayPickerProps {
   /** Midday of the chosen day, as is the argument of `onChange`. */
   value: Timestamp;
@@ -49,6 +52,7 @@ export function DayPicker({ value, onChange }: DayPickerProps): ReactElement {
           mode="date"
           title="When did you do it?"
           value={ageInDays > 1 ? value : getMidday(getStartOfDay(today, -2))}
+          minTime={getStartOfDay(today, -MAX_AGE_IN_DAYS)}
           maxTime={getStartOfDay(today, 1) - 1}
           onSelect={selectDay}
           onClose={() => setIsCalendarOpen(false)}

@@ -33,6 +33,7 @@ export function DateTimePickerDialog({
         <picker.InlinePicker
           mode={request.mode}
           value={time}
+          minTime={request.minTime}
           maxTime={request.maxTime}
           scheme={scheme}
           accentColor={colors.primary}

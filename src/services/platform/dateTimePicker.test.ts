@@ -22,6 +22,7 @@ jest.mock("react-native/Libraries/TurboModule/TurboModuleRegistry", () => {
 const OPTIONS: PickerOptions = {
   mode: "date",
   value: 1_781_600_000_000,
+  minTime: 1_500_000_000_000,
   maxTime: 1_781_700_000_000,
 };
 const PICKED_TIME = 1_781_290_800_000;
@@ -50,8 +51,9 @@ test("the picked instant arrives unchanged west of Greenwich", async () => {
   expect((await pickTime(PICKED_TIME)).time).toBe(PICKED_TIME);
 });
 
-test("the native picker gets the latest time that it may offer", async () => {
+test("the native picker gets the range that it may offer", async () => {
   expect((await pickTime(PICKED_TIME)).nativeOptions).toMatchObject({
+    minimumDate: 1_500_000_000_000,
     maximumDate: 1_781_700_000_000,
   });
 });

@@ -8,6 +8,7 @@ import type { Timestamp } from "@/domain/records";
 export interface PickerOptions {
   mode: "date" | "time";
   value: Timestamp;
+  minTime?: Timestamp;
   maxTime?: Timestamp;
 }
 
@@ -26,9 +27,10 @@ export type DateTimePicker =
     }
   | { type: "inline"; InlinePicker: ComponentType<InlinePickerProps> };
 
-function toNativeOptions({ mode, value, maxTime }: PickerOptions) {
+function toNativeOptions({ mode, value, minTime, maxTime }: PickerOptions) {
+  const minimumDate = minTime === undefined ? undefined : new Date(minTime);
   const maximumDate = maxTime === undefined ? undefined : new Date(maxTime);
-  return { mode, value: new Date(value), maximumDate };
+  return { mode, value: new Date(value), minimumDate, maximumDate };
 }
 
 function openDialog(options: PickerOptions): Promise<Timestamp | null> {
