@@ -100,6 +100,16 @@ test("the spreadsheet is shared while offline", async () => {
   await waitFor(() => expect(phone.platform.fileSharing.sharedFile?.content).toContain("Basil"));
 });
 
+test("an unfinished export shows that it is working", async () => {
+  const phone = await createPhone();
+  phone.platform.fileSharing.shareXlsx = () => new Promise(() => undefined);
+  await openSettings(phone);
+
+  await pressControl("Export as a spreadsheet");
+
+  expect(await screen.findByLabelText("Working")).toBeOnTheScreen();
+});
+
 test("a failed export says what to do", async () => {
   const phone = await createPhone();
   phone.platform.fileSharing.shareXlsx = () => Promise.reject(new Error("disk full"));

@@ -22,6 +22,10 @@ test.each(["007", "12E3", "1/2", "- water", "=1+1", "constructor", "__proto__", 
   },
 );
 
+test("a text that reads as an XLSX escape sequence is itself escaped", async () => {
+  expect(await readCell({ Plant: "_x0041_" }, "A2")).toBe("_x005F_x0041_");
+});
+
 test("a date is a serial number", async () => {
   expect(await readCell({ Date: new Date("2026-06-20") }, "E2")).toBe(46193);
 });
