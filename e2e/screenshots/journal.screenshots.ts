@@ -111,6 +111,7 @@ test("failed checks and a draft", async ({ page, launchApp, capture }) => {
   await page.getByRole("heading", { name: "Leaf 2 of 3" }).waitFor();
   await page.reload();
   await openPlant(page, TOMATO.name);
+  await page.getByText("Leaf by leaf").waitFor();
   await capture("journal-draft");
 });
 

@@ -37,6 +37,16 @@ test("report without checks", async ({ page, launchApp }) => {
   await printReport(page, "Lemon tree", "report-no-checks");
 });
 
+test("report of a past plant", async ({ page, launchApp }) => {
+  const checks: CheckSeed[] = [
+    { daysAgo: 9, leaves: [3, 2, 1] },
+    { daysAgo: 16, leaves: [2, 1, 0] },
+  ];
+  await launchApp({ garden: [{ name: "Rose", archival: { daysAgo: 3, reason: "died" }, checks }] });
+  await page.getByRole("radio", { name: "Past plants" }).click();
+  await printReport(page, "Rose", "report-past-plant");
+});
+
 test("report with the longest text", async ({ page, launchApp }) => {
   const note = "Brown rings on the lower leaves. ".repeat(15);
   await launchApp({

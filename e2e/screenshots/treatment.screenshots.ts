@@ -25,6 +25,27 @@ test("a treatment and the checks around it", async ({ page, launchApp, capture }
   await capture("journal-notes");
 });
 
+test("a past plant that was treated after every check", async ({ page, launchApp, capture }) => {
+  const ages = [10, 17, 24, 31, 38, 45, 52, 59];
+  await launchApp({
+    garden: [
+      {
+        name: "Rose",
+        archival: { daysAgo: 3, reason: "removed" },
+        checks: ages.map((daysAgo) => ({ daysAgo, leaves: [3, daysAgo < 30 ? 2 : 1, 0] })),
+        careNotes: ages.map((daysAgo) => ({ daysAgo: daysAgo - 1, kind: "treatment", text: "" })),
+      },
+    ],
+  });
+  await page.getByRole("radio", { name: "Past plants" }).click();
+  await openPlant(page, "Rose");
+  await expect(page.getByText("Leaf by leaf")).toBeVisible();
+  await capture("journal-past-plant");
+
+  await openTab(page, "Care plan");
+  await capture("care-plan-past-plant");
+});
+
 test("a note for a whole bed", async ({ page, context, launchApp, capture }) => {
   await launchApp({ garden: [KALE, { name: "Leek", locationLabel: LOCATION_LABEL }] });
   await context.setOffline(true);

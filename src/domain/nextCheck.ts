@@ -24,7 +24,7 @@ export type DueState =
 
 export function calculateNextCheckWindow(check: CheckSummary, today: Timestamp): NextCheckWindow {
   // Its real date is unknown, so nothing says that the next check can wait.
-  if (isDatedInFuture(check, getStartOfDay(today, 1) - 1)) {
+  if (isDatedInFuture(check.checkedAt, getStartOfDay(today, 1) - 1)) {
     return { firstDay: getStartOfDay(today), lastDay: getStartOfDay(today) };
   }
   const { status, checkedAt } = check;

@@ -54,6 +54,7 @@ export const CareNoteRow = memo(function CareNoteRow({
     <RecordCard
       kind="careNote"
       record={careNote}
+      time={careNote.performedAt}
       label={`Edit note: ${[kindLabel, text, dayText].filter(Boolean).join(", ")}`}
       retryLabel={`Retry syncing the note of ${dayText}`}
       onPress={() => navigation.navigate("CareNoteForm", { plantId: careNote.plantId, careNote })}

@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 
 import { ListGroup, ListRow } from "@/components/ui/ListRow";
 import { describeCheckLocation, getCheckLocation } from "@/domain/checkLocationText";
+import { FUTURE_DATE_LABEL } from "@/domain/futureDates";
 import type { Check } from "@/domain/records";
 import { useDistanceUnit } from "@/hooks/device/useDistanceUnit";
 import { useIsDatedInFuture } from "@/hooks/journal/useIsDatedInFuture";
@@ -18,13 +19,13 @@ function LocationRow({ check }: { check: Check }): ReactElement {
 }
 
 export function CheckFacts({ check }: { check: Check }): ReactElement {
-  const isDatedInFuture = useIsDatedInFuture(check);
+  const isDatedInFuture = useIsDatedInFuture(check.checkedAt);
   return (
     <ListGroup>
       {isDatedInFuture && (
         <ListRow
           icon="time-outline"
-          title="Dated in the future"
+          title={FUTURE_DATE_LABEL}
           subtitle="A clock was wrong when it was saved, or is wrong now"
           isError
         />

@@ -14,12 +14,9 @@ import { findWorstLeafPhoto, summarizeObservations } from "@/domain/journal";
 import type { CheckWithPhotos } from "@/domain/records";
 import { SEVERITY_LABELS } from "@/domain/severity";
 import { capitalizeText } from "@/domain/text";
-import { useIsDatedInFuture } from "@/hooks/journal/useIsDatedInFuture";
 import { useIsCompact } from "@/hooks/ui/useIsCompact";
 
 import { getThumbnailSize, RecordCard } from "./RecordCard";
-
-const FUTURE_DATE_TEXT = "Dated in the future";
 
 export const CheckRow = memo(function CheckRow({
   check,
@@ -31,11 +28,9 @@ export const CheckRow = memo(function CheckRow({
   const timeText = formatDayAndTime(check.checkedAt, useToday());
   const leaves = getLeafSeverities(check);
   const confidenceText = `${getConfidenceLabel(check.confidence)} confidence`;
-  const isDatedInFuture = useIsDatedInFuture(check);
   const observations = summarizeObservations(check);
   const labelParts = [
     capitalizeText(timeText),
-    isDatedInFuture && FUTURE_DATE_TEXT,
     SEVERITY_LABELS[check.status],
     confidenceText,
     `leaves ${leaves.map((severity) => SEVERITY_LABELS[severity]).join(" ")}`,
@@ -46,6 +41,7 @@ export const CheckRow = memo(function CheckRow({
     <RecordCard
       kind="check"
       record={check}
+      time={check.checkedAt}
       label={labelParts.filter(Boolean).join(", ")}
       retryLabel={`Retry syncing the check of ${timeText}`}
       onPress={() => navigation.navigate("CheckDetail", { checkId: check.id })}
@@ -76,11 +72,6 @@ export const CheckRow = memo(function CheckRow({
       {observations !== "" && (
         <AppText variant="caption" numberOfLines={isCompact ? 2 : 1}>
           {observations}
-        </AppText>
-      )}
-      {isDatedInFuture && (
-        <AppText variant="caption" color="error">
-          {FUTURE_DATE_TEXT}
         </AppText>
       )}
     </RecordCard>

@@ -7,8 +7,10 @@ import { Icon } from "@/components/ui/Icon";
 import { Touchable } from "@/components/ui/Touchable";
 import { MIN_TARGET_SIZE, SPACING } from "@/constants/layout";
 import { useTheme } from "@/contexts/ThemeContext";
-import type { SyncStatus } from "@/domain/records";
+import { FUTURE_DATE_LABEL } from "@/domain/futureDates";
+import type { SyncStatus, Timestamp } from "@/domain/records";
 import type { RecordKind } from "@/domain/syncSummary";
+import { useIsDatedInFuture } from "@/hooks/journal/useIsDatedInFuture";
 import { useRetryRecord } from "@/hooks/journal/useRetryRecord";
 import { useFontScale } from "@/hooks/ui/useFontScale";
 import { useIsCompact } from "@/hooks/ui/useIsCompact";
@@ -26,7 +28,9 @@ export function getThumbnailSize(isCompact: boolean): number {
 interface RecordCardProps {
   kind: RecordKind;
   record: { id: string; syncStatus: SyncStatus };
-  /** The sync state is appended to it, if it is shown. */
+  /** The row says so if it lies in the future, which explains why the record is listed last. */
+  time: Timestamp;
+  /** The future date and the sync state are appended to it, if they are shown. */
   label: string;
   retryLabel: string;
   onPress: () => void;
@@ -51,7 +55,14 @@ export function RecordCard(props: RecordCardProps): ReactElement {
   const isStateLast = hasFailed || isCompact;
   const state = isStateShown && <SyncState syncStatus={syncStatus} />;
   const cardStyle = [styles.card, isCompact && styles.compactCard];
-  const label = isStateShown ? `${props.label}, ${SYNC_STATES[syncStatus].label}` : props.label;
+  const isDatedInFuture = useIsDatedInFuture(props.time);
+  const label = [
+    props.label,
+    isDatedInFuture && FUTURE_DATE_LABEL,
+    isStateShown && SYNC_STATES[syncStatus].label,
+  ]
+    .filter(Boolean)
+    .join(", ");
 
   const content = (
     <>
@@ -63,6 +74,11 @@ export function RecordCard(props: RecordCardProps): ReactElement {
           {!isStateLast && state}
         </View>
         {props.children}
+        {isDatedInFuture && (
+          <AppText variant="caption" color="error">
+            {FUTURE_DATE_LABEL}
+          </AppText>
+        )}
         {isStateLast && state}
       </View>
     </>

@@ -18,6 +18,7 @@ import { useCareNotes } from "@/hooks/journal/careNoteQueries";
 import type { ScrollHandler } from "@/hooks/journal/useCollapsibleHeader";
 
 import { GuidanceCard, NoGuidanceCard } from "./GuidanceCard";
+import { PastPlantBanner } from "./PastPlantBanner";
 import { SymptomSection } from "./SymptomSection";
 
 const renderCareNote: ListRenderItem<CareNote> = ({ item }) => <CareNoteRow careNote={item} />;
@@ -33,6 +34,7 @@ export function CarePlanTab({ plant, onScroll }: CarePlanTabProps): ReactElement
 
   const listHeader = (
     <View style={styles.header}>
+      <PastPlantBanner plant={plant} />
       {plant.latestCheck ? (
         <GuidanceCard check={plant.latestCheck} hasNextCheck={!isPastPlant(plant)} />
       ) : (

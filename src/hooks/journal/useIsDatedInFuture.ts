@@ -1,7 +1,7 @@
 import { useServices } from "@/contexts/ServicesContext";
 import { isDatedInFuture } from "@/domain/futureDates";
-import type { Check } from "@/domain/records";
+import type { Timestamp } from "@/domain/records";
 
-export function useIsDatedInFuture(check: Pick<Check, "checkedAt">): boolean {
-  return isDatedInFuture(check, useServices().clock.getTime());
+export function useIsDatedInFuture(recordTime: Timestamp): boolean {
+  return isDatedInFuture(recordTime, useServices().clock.getTime());
 }

@@ -1,4 +1,5 @@
 import { act, screen, waitFor } from "@testing-library/react-native";
+import { millisecondsInDay } from "date-fns/constants";
 import { subDays } from "date-fns/subDays";
 
 import { DISCLAIMER } from "@/domain/carePlan";
@@ -89,6 +90,17 @@ describe("journal", () => {
     await openPlant();
 
     expect(screen.getByText("Spots · New growth is clean")).toBeOnTheScreen();
+  });
+
+  test.each([
+    ["check", () => createPastCheck(-1)],
+    ["care note", () => createCareNote(phone, plantId)],
+  ])("a %s that is dated in the future says so", async (_name, createRecord) => {
+    phone.clock.shift(millisecondsInDay);
+    await createRecord();
+    await openPlant();
+
+    expect(screen.getByRole("button", { name: /, Dated in the future, / })).toBeOnTheScreen();
   });
 
   test("one check has no chart", async () => {
@@ -209,16 +221,24 @@ describe("care plan", () => {
     expect(screen.getByText("3 days overdue")).toBeOnTheScreen();
   });
 
-  test("a past plant has no next check", async () => {
-    await createPastCheck(5, Treat);
-    await phone.plants.updatePlant(plantId, { archiveReason: "died" });
-    await renderApp(phone);
-    await pressControl(/^Past plants/, "radio");
-    await pressControl(/^Basil/);
-    await pressControl("Care plan", "tab");
-    await screen.findByText(/^From your check/);
+  describe("of a past plant", () => {
+    beforeEach(async () => {
+      await createPastCheck(5, Treat);
+      await phone.plants.updatePlant(plantId, { archiveReason: "died" });
+      await renderApp(phone);
+      await pressControl(/^Past plants/, "radio");
+      await pressControl(/^Basil/);
+      await pressControl("Care plan", "tab");
+      await screen.findByText(/^From your check/);
+    });
 
-    expect(screen.queryByText(/overdue/)).not.toBeOnTheScreen();
+    test("has no next check", () => {
+      expect(screen.queryByText(/overdue/)).not.toBeOnTheScreen();
+    });
+
+    test("says what became of the plant", () => {
+      expect(screen.getByText(/^Died/)).toBeOnTheScreen();
+    });
   });
 });
 

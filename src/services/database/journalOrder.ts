@@ -1,6 +1,6 @@
 import { and, desc, gt, lte, sql, type Column, type SQL } from "drizzle-orm";
 
-import { getMaxPlausibleTime } from "@/domain/futureDates";
+import { getMaxPlausibleTime, isDatedInFuture } from "@/domain/futureDates";
 import type { JournalPosition } from "@/domain/journal";
 import type { Timestamp } from "@/domain/records";
 
@@ -42,10 +42,9 @@ export function sortInJournalOrder<Row extends JournalPosition>(
   rows: readonly Row[],
   time: Timestamp,
 ): Row[] {
-  const maxTime = getMaxPlausibleTime(time);
   return [...rows].sort(
     (first, second) =>
-      Number(first.time > maxTime) - Number(second.time > maxTime) ||
+      Number(isDatedInFuture(first.time, time)) - Number(isDatedInFuture(second.time, time)) ||
       second.time - first.time ||
       (first.id < second.id ? 1 : -1),
   );

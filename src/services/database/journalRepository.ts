@@ -47,7 +47,7 @@ async function selectPastChecks(
   time: Timestamp,
 ): Promise<Check[]> {
   const rows = await selectChecks(session, filter, time);
-  return rows.filter((check) => !isDatedInFuture(check, time));
+  return rows.filter((check) => !isDatedInFuture(check.checkedAt, time));
 }
 
 async function selectTreatmentTimes(

@@ -1,7 +1,7 @@
 import type { LeafIndex } from "@/domain/checkResult";
 import type { JournalPosition } from "@/domain/journal";
 import type { LeafHistory } from "@/domain/leafHistory";
-import type { CareNote, Check, CheckWithPhotos, Plant, Timestamp } from "@/domain/records";
+import type { CareNote, Check, CheckWithPhotos, GardenPlant, Timestamp } from "@/domain/records";
 import type { AppServices } from "@/services/appServices";
 
 export interface ReportPhotos {
@@ -11,7 +11,7 @@ export interface ReportPhotos {
 }
 
 export interface PlantReport {
-  plant: Plant;
+  plant: GardenPlant;
   /** Newest first, as are `careNotes`. */
   checks: Check[];
   careNotes: CareNote[];
@@ -50,8 +50,9 @@ export async function readPlantReport(
   services: AppServices,
   plantId: string,
 ): Promise<PlantReport> {
-  const plant = await services.plants.getPlant(plantId);
-  if (plant === null) throw new Error(`No plant has plantId ${plantId}`);
+  // Only the garden's rows have the `duplicateNumber` that tells two plants of one name apart.
+  const plant = (await services.plants.listGardenPlants()).find(({ id }) => id === plantId);
+  if (plant === undefined) throw new Error(`No plant has plantId ${plantId}`);
   return {
     plant,
     checks: await services.checks.listAllChecks(plantId),

@@ -1,5 +1,6 @@
 import { DISCLAIMER } from "@/domain/carePlan";
 import { ARCHIVE_REASON_LABELS } from "@/domain/pastPlants";
+import { formatPlantName } from "@/domain/plantLabel";
 
 import { html, type Html } from "./html";
 import type { PlantReport } from "./plantReport";
@@ -20,7 +21,7 @@ function renderHeader({ plant, createdAt }: PlantReport): Html {
     <header>
       <div class="header-text">
         <p class="eyebrow">Plant health report · ${formatFullDate(createdAt)}</p>
-        <h1><bdi>${plant.name}</bdi></h1>
+        <h1><bdi>${formatPlantName(plant)}</bdi></h1>
         <p class="details">${details.map((detail) => html`<span><bdi>${detail}</bdi></span>`)}</p>
       </div>
       <div class="brand">${{ markup: logo }}Trefoil</div>
@@ -30,19 +31,18 @@ function renderHeader({ plant, createdAt }: PlantReport): Html {
 
 /** Returns a self-contained HTML document. The disclaimer precedes the tables, on the first page. */
 export function renderReport(report: PlantReport): string {
-  const { plant, checks, careNotes } = report;
   return html`<!doctype html>
     <html lang="en">
       <head>
         <meta charset="utf-8" />
         <meta name="viewport" content="width=device-width, initial-scale=1" />
-        <title>${plant.name} report</title>
+        <title>${formatPlantName(report.plant)} report</title>
         ${{ markup: `<style>${REPORT_STYLES}</style>` }}
       </head>
       <body>
         ${renderHeader(report)} ${renderOverview(report)}
         <p class="disclaimer">${DISCLAIMER}</p>
-        ${renderCareNotes(careNotes)} ${renderHistory(checks)}
+        ${renderCareNotes(report)} ${renderHistory(report)}
       </body>
     </html>`.markup;
 }

@@ -6,12 +6,14 @@ import {
   LEAF_INDEXES,
 } from "@/domain/checkResult";
 import { formatTime } from "@/domain/dates";
+import { FUTURE_DATE_LABEL, isDatedInFuture } from "@/domain/futureDates";
 import type { CareNote, Check, Timestamp } from "@/domain/records";
 import { SEVERITY_LABELS, type Severity } from "@/domain/severity";
 import { formatSymptoms } from "@/domain/symptomLabels";
 import { formatCount } from "@/domain/text";
 
 import { html, type Html } from "./html";
+import type { PlantReport } from "./plantReport";
 import {
   formatFullDate,
   renderBadge,
@@ -20,9 +22,10 @@ import {
   renderUserText,
 } from "./reportParts";
 
-function renderTimeCell(time: Timestamp, hasTime = true): Html {
+function renderTimeCell(time: Timestamp, reportTime: Timestamp, hasTime = true): Html {
   const timeText = hasTime ? formatTime(time) : null;
-  return html`<td class="time"><b>${formatFullDate(time)}</b> ${timeText}</td>`;
+  const warning = isDatedInFuture(time, reportTime) ? html`<div>${FUTURE_DATE_LABEL}</div>` : null;
+  return html`<td class="time"><b>${formatFullDate(time)}</b> ${timeText}${warning}</td>`;
 }
 
 function renderLeafCell(severity: Severity): Html {
@@ -36,12 +39,12 @@ function renderDetailRow(content: Html): Html {
   </tr>`;
 }
 
-function renderCheck(check: Check): Html {
+function renderCheck(check: Check, reportTime: Timestamp): Html {
   const { symptoms, note } = check;
   return html`
     <tbody>
       <tr>
-        ${renderTimeCell(check.checkedAt)}
+        ${renderTimeCell(check.checkedAt, reportTime)}
         <td>${renderBadge(check.status)}</td>
         ${getLeafSeverities(check).map(renderLeafCell)}
         <td>${getConfidenceLabel(check.confidence)}</td>
@@ -52,7 +55,7 @@ function renderCheck(check: Check): Html {
   `;
 }
 
-export function renderHistory(checks: Check[]): Html | null {
+export function renderHistory({ checks, createdAt }: PlantReport): Html | null {
   if (checks.length === 0) return null;
   return html`
     <div class="table-title">
@@ -71,29 +74,29 @@ export function renderHistory(checks: Check[]): Html | null {
           <th>Confidence</th>
         </tr>
       </thead>
-      ${checks.map(renderCheck)}
+      ${checks.map((check) => renderCheck(check, createdAt))}
     </table>
   `;
 }
 
-function renderCareNote(careNote: CareNote): Html {
+function renderCareNote(careNote: CareNote, reportTime: Timestamp): Html {
   const kindLabel = careNote.kind && html`<b>${CARE_NOTE_KIND_LABELS[careNote.kind]}</b>`;
   return html`<tbody>
     <tr>
-      ${renderTimeCell(careNote.performedAt, hasTimeOfDay(careNote))}
+      ${renderTimeCell(careNote.performedAt, reportTime, hasTimeOfDay(careNote))}
       <td>${kindLabel}${renderUserText(getTypedText(careNote))}</td>
     </tr>
   </tbody>`;
 }
 
-export function renderCareNotes(careNotes: CareNote[]): Html | null {
+export function renderCareNotes({ careNotes, createdAt }: PlantReport): Html | null {
   if (careNotes.length === 0) return null;
   return html`
     <div class="table-title">
       ${renderSectionTitle("Care notes", formatCount(careNotes.length, "note"))}
     </div>
     <table>
-      ${careNotes.map(renderCareNote)}
+      ${careNotes.map((careNote) => renderCareNote(careNote, createdAt))}
     </table>
   `;
 }

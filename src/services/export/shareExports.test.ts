@@ -1,3 +1,5 @@
+import { millisecondsInDay } from "date-fns/constants";
+
 import { DISCLAIMER } from "@/domain/carePlan";
 import { Severity } from "@/domain/severity";
 import { createCareNote, createCheck, createPlant } from "@test/factories";
@@ -79,6 +81,26 @@ test("a report compares the leaves before a treatment with the latest", async ()
   expect(await exportReport(plantId)).toMatch(
     /Still Treat, 2 leaves better[^]*3 affected leaves, now 1/,
   );
+});
+
+test("the report of the second plant of one name has its number", async () => {
+  await createPlant(phone, { name: "Tomato" });
+  phone.clock.shift(1000);
+
+  expect(await exportReport(await createPlant(phone, { name: "Tomato" }))).toContain(
+    "<h1><bdi>Tomato #2</bdi></h1>",
+  );
+});
+
+test.each([
+  ["check", createCheck],
+  ["care note", createCareNote],
+])("a report marks a %s that is dated in the future", async (_name, createRecord) => {
+  const plantId = await createPlant(phone);
+  await createRecord(phone, plantId);
+  phone.clock.shift(-millisecondsInDay);
+
+  expect(await exportReport(plantId)).toContain("Dated in the future");
 });
 
 test("the report of a past plant suggests no next check", async () => {

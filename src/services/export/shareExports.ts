@@ -1,5 +1,6 @@
 import { formatJournalFileName, formatReportFileName } from "@/domain/exportFileName";
 import { listSheetRows } from "@/domain/journalSheet";
+import { formatPlantName } from "@/domain/plantLabel";
 import type { AppServices } from "@/services/appServices";
 
 import { createJournalWorkbook } from "./journalWorkbook";
@@ -8,7 +9,7 @@ import { renderReport } from "./reportDocument";
 
 export async function sharePlantReport(services: AppServices, plantId: string): Promise<void> {
   const report = await readPlantReport(services, plantId);
-  const fileName = formatReportFileName(report.plant.name, report.createdAt);
+  const fileName = formatReportFileName(formatPlantName(report.plant), report.createdAt);
   await services.fileSharing.sharePdf(fileName, renderReport(report));
 }
 
