@@ -75,7 +75,7 @@ export function hasTimeOfDay({ performedAt, createdAt }: CareNote): boolean {
   return performedAt === createdAt;
 }
 
-/** Returns `plant` and the current plants that grow with it, which "Add to all" writes to. */
+/** Returns `plant` and the current plants with its location label, for "Add to all". */
 export function listPlantsAtLocation(plants: readonly Plant[], plant: Plant): Plant[] {
   const { locationLabel } = plant;
   if (locationLabel === null) return [plant];

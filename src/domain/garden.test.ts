@@ -57,7 +57,7 @@ test("the location filter ignores case", () => {
   expect(getNames(filterPlants(plants, filter, TODAY))).toEqual(["Fig"]);
 });
 
-test("the filters have the places in natural order, with one spelling of each", () => {
+test("the filters have the location labels in natural order, with one spelling of each", () => {
   const plants = ["Bed 11", "Bed 2", "bed 2", null].map((locationLabel) =>
     buildPlant("Fig", { locationLabel }),
   );
@@ -107,7 +107,7 @@ describe("a past plant", () => {
     expect(getNames(filterPlants([pastPlant], filter, TODAY))).toEqual(expectedNames);
   });
 
-  test("adds the past filter, and none for its place", () => {
+  test("adds the past filter, and none for its location label", () => {
     expect(listFilters([pastPlant])).toEqual([{ type: "all" }, { type: "due" }, { type: "past" }]);
   });
 });

@@ -1,9 +1,9 @@
 import { formatDate } from "./dates";
 import { countCalendarDays } from "./localTime";
+import { getLocationLabelKey, listLocationLabels } from "./locationLabels";
 import { compareNaturally } from "./naturalOrder";
 import { calculateDueState, calculateNextCheckWindow } from "./nextCheck";
 import { isPastPlant, listCurrentPlants } from "./pastPlants";
-import { getPlaceKey, listLocationLabels } from "./places";
 import type { GardenPlant, Timestamp } from "./records";
 import { Severity, type SeverityCounts } from "./severity";
 import { formatCount, preventLineBreaks } from "./text";
@@ -42,7 +42,7 @@ function calculatePriorityKey(plant: GardenPlant, today: Timestamp): [number, nu
 
 const SORT_KEYS: Record<GardenSortOrder, typeof calculatePriorityKey> = {
   priority: calculatePriorityKey,
-  // The order within one place.
+  // The order within one location label.
   place: calculatePriorityKey,
   name: () => [0, 0],
   lastCheck: ({ latestCheck }) => (latestCheck === null ? [1, 0] : [0, -latestCheck.checkedAt]),
@@ -86,7 +86,7 @@ export function filterPlants(
   }
 }
 
-/** Returns the filter of each chip. Only current plants give a place its chip. */
+/** Returns the filter of each chip. Only the location labels of current plants get one. */
 export function listFilters(plants: readonly GardenPlant[]): GardenFilter[] {
   const labels = listLocationLabels(listCurrentPlants(plants));
   return [
@@ -98,7 +98,7 @@ export function listFilters(plants: readonly GardenPlant[]): GardenFilter[] {
 }
 
 export function areLabelsEqual(first: string | null, second: string | null): boolean {
-  return getPlaceKey(first) === getPlaceKey(second);
+  return getLocationLabelKey(first) === getLocationLabelKey(second);
 }
 
 /** Counts the current plants among `plants`. */

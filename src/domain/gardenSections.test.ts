@@ -33,7 +33,7 @@ test("a Treat plant needs attention before it is due", () => {
   ]);
 });
 
-test("places are in natural order, with their due counts, and no place is last", () => {
+test("location labels are in natural order, with due counts, and the null label is last", () => {
   expect(listLines(listCurrentSections(PLANTS, "place", TODAY))).toEqual([
     "Bed 2 (1 due)",
     "Mint",

@@ -1,13 +1,13 @@
 import { isPlantDue, needsAttention, sortPlants, type GardenSortOrder } from "./garden";
-import { groupByPlace } from "./places";
+import { groupByLocationLabel } from "./locationLabels";
 import type { PlantMatch } from "./plantSearch";
 import type { GardenPlant, Timestamp } from "./records";
 
 export interface SectionHeader {
   title: string;
   detail: string | null;
-  /** Set if the section is one place. Its `label` is null for the plants without a place. */
-  place?: { label: string | null };
+  /** Set if the section groups one location label, which is null for the plants without one. */
+  location?: { label: string | null };
 }
 
 export interface GardenSection {
@@ -44,19 +44,19 @@ function groupByPriority(plants: GardenPlant[], today: Timestamp): GardenSection
   );
 }
 
-/** Sorts current `plants`. The priority and the place orders have headers. */
+/** Sorts current `plants`. The orders "priority" and "place" have headers. */
 export function listCurrentSections(
   plants: readonly GardenPlant[],
   sortOrder: GardenSortOrder,
   today: Timestamp,
 ): GardenSection[] {
   if (sortOrder === "place") {
-    return groupByPlace(plants).map(({ label, plants: placePlants }) => {
-      const dueCount = placePlants.filter((plant) => isPlantDue(plant, today)).length;
+    return groupByLocationLabel(plants).map(({ label, plants: groupPlants }) => {
+      const dueCount = groupPlants.filter((plant) => isPlantDue(plant, today)).length;
       const detail = dueCount > 0 ? `${dueCount} due` : null;
       return {
-        header: { title: label ?? "No place", detail, place: { label } },
-        rows: toRows(sortPlants(placePlants, sortOrder, today)),
+        header: { title: label ?? "No place", detail, location: { label } },
+        rows: toRows(sortPlants(groupPlants, sortOrder, today)),
       };
     });
   }
@@ -65,7 +65,7 @@ export function listCurrentSections(
   return [{ header: null, rows: toRows(sortedPlants) }];
 }
 
-/** A past plant has no priority and has left its place, so those orders put the latest first. */
+/** The orders "priority" and "place" do not apply to past plants, and sort by `archivedAt`. */
 export function listPastSections(
   plants: readonly GardenPlant[],
   sortOrder: GardenSortOrder,
@@ -95,7 +95,7 @@ export function flattenSections(sections: readonly GardenSection[]): GardenItem[
       key: row.plant.id,
       isFirst: index === 0,
       isLast: index === rows.length - 1,
-      isInPlace: header?.place !== undefined,
+      isInPlace: header?.location !== undefined,
     }));
     if (header === null || rows.length === 0) return plantItems;
     return [{ ...header, type: "header", key: `header-${sectionIndex}` }, ...plantItems];

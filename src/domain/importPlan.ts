@@ -89,7 +89,7 @@ export function planImport(
     (photo) =>
       actionsById.get(photo.recordId) !== "skipDeleted" && !local.photoKeys.has(getPhotoKey(photo)),
   );
-  // A file is moved into place, so it can serve one reference only.
+  // A file is moved, not copied, so it can serve one reference only.
   const unusedPaths = new Set(availablePaths);
   const photos = absentPhotos.filter(({ path }) => unusedPaths.delete(path));
 

@@ -88,7 +88,7 @@ function listCandidateBoxes({ x, y }: Point, size: Size): Rectangle[] {
   );
 }
 
-function placeLabel(
+function positionLabel(
   { text, anchor }: LabelRequest,
   placedLabels: MapLabel[],
   { size, fontSize, obstacles, backgrounds }: LabelCanvas,
@@ -121,11 +121,11 @@ function placeLabel(
   return best && { text, anchor, box: best.box, isLeading };
 }
 
-/** Places `requests` greedily, in their order, and leaves out those that have no room. */
-export function placeLabels(requests: LabelRequest[], canvas: LabelCanvas): MapLabel[] {
+/** Positions `requests` greedily, in their order, and leaves out those that have no room. */
+export function positionLabels(requests: LabelRequest[], canvas: LabelCanvas): MapLabel[] {
   const labels: MapLabel[] = [];
   for (const request of requests) {
-    const label = placeLabel(request, labels, canvas);
+    const label = positionLabel(request, labels, canvas);
     if (label) labels.push(label);
     if (labels.length === MAX_LABEL_COUNT) break;
   }

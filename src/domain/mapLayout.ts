@@ -1,5 +1,5 @@
 import { getCellBounds, getCenterCell, getQueryBounds, getQueryPrefix } from "./cells";
-import { createAnchorBox, placeLabels, type MapLabel } from "./mapLabels";
+import { createAnchorBox, positionLabels, type MapLabel } from "./mapLabels";
 import { projectBounds, projectPoint, type MapProjection } from "./mapProjection";
 import {
   areOverlapping,
@@ -107,7 +107,7 @@ export function calculateMapLayout(
   const allMarks = listMarks(cells);
   const isDense = allMarks.length >= DENSE_MARK_COUNT;
 
-  const labels = placeLabels(
+  const labels = positionLabels(
     towns.map((town) => ({ text: town.name, anchor: projectPoint(projection, town) })),
     {
       size,

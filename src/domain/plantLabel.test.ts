@@ -2,7 +2,7 @@ import { buildPastPlant, buildPlant } from "@test/gardenPlants";
 
 import { formatPlantLabel, numberDuplicates } from "./plantLabel";
 
-test("only a plant that repeats a current plant's name and place is numbered", () => {
+test("only a plant that repeats a current plant's name and location label is numbered", () => {
   const plants = numberDuplicates([
     buildPastPlant("Tomato", { locationLabel: "Bed 1" }),
     buildPlant("Tomato", { locationLabel: "Bed 1" }),
@@ -17,7 +17,7 @@ test("only a plant that repeats a current plant's name and place is numbered", (
   ]);
 });
 
-test("namesakes in two spellings of one place are numbered", () => {
+test("equal names under two spellings of one location label are numbered", () => {
   const plants = ["Balcón", "balcon"].map((locationLabel) => buildPlant("Fig", { locationLabel }));
   expect(numberDuplicates(plants).map(formatPlantLabel)).toEqual([
     "Fig (Balcón)",

@@ -1,16 +1,16 @@
+import { getLocationLabelKey } from "./locationLabels";
 import { isPastPlant } from "./pastPlants";
-import { getPlaceKey } from "./places";
 import type { GardenPlant, Plant } from "./records";
 
 export type NamedPlant = Pick<GardenPlant, "name" | "locationLabel" | "duplicateNumber">;
 
-/** Sets `duplicateNumber` on each plant that repeats the name and the place of an earlier one. */
+/** Sets `duplicateNumber` on each plant that repeats an earlier one's name and location label. */
 export function numberDuplicates(plants: readonly GardenPlant[]): GardenPlant[] {
   const countsByKey = new Map<string, number>();
   return plants.map((plant) => {
     const key = [
       plant.name.toLowerCase(),
-      getPlaceKey(plant.locationLabel),
+      getLocationLabelKey(plant.locationLabel),
       isPastPlant(plant),
     ].join("\n");
     const count = (countsByKey.get(key) ?? 0) + 1;
@@ -19,7 +19,7 @@ export function numberDuplicates(plants: readonly GardenPlant[]): GardenPlant[] 
   });
 }
 
-/** Returns "Tomato", or "Tomato #2" for the second plant of that name in one place. */
+/** Returns "Tomato", or "Tomato #2" for the second plant with that name and location label. */
 export function formatPlantName({ name, duplicateNumber }: NamedPlant): string {
   return duplicateNumber === undefined ? name : `${name} #${duplicateNumber}`;
 }
@@ -30,7 +30,7 @@ export function formatPlantLabel(plant: NamedPlant): string {
   return plant.locationLabel === null ? name : `${name} (${plant.locationLabel})`;
 }
 
-/** Returns "Bed 1 · San Marzano", or "". A narrow line loses its end, so where it grows is first. */
+/** Returns "Bed 1 · San Marzano", or "". A narrow line loses its end, so the label is first. */
 export function formatPlantDetails(plant: Pick<Plant, "locationLabel" | "species">): string {
   return [plant.locationLabel, plant.species].filter(Boolean).join(" · ");
 }

@@ -23,7 +23,7 @@ test.each([
   expect(findNames(BEDS, query)).toEqual(expectedNames);
 });
 
-test("a name ranks above a place, and a place above a species", () => {
+test("a name ranks above a location label, which ranks above a species", () => {
   const plants = [
     buildPlant("Climber", { species: "Rosa canina" }),
     buildPlant("Mint", { locationLabel: "Rose bed" }),

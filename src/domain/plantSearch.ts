@@ -66,8 +66,8 @@ function matchPlant(
 }
 
 /**
- * Returns the plants that have every term of `query` in their name, place or species, or in one of
- * their notes. The best match is first; among equal ones, past plants are last.
+ * Returns the plants that have every term of `query` in their name, location label or species, or
+ * in one of their notes. The best match is first; among equal ones, past plants are last.
  */
 export function searchPlants(
   plants: readonly GardenPlant[],

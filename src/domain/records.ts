@@ -80,7 +80,7 @@ export type LatestCheck = Pick<
 >;
 
 export interface GardenPlant extends Plant {
-  /** From 2, if older plants have the same name in the same place. */
+  /** From 2, if older plants have the same name and location label. */
   duplicateNumber?: number;
   latestCheck: LatestCheck | null;
   /** The worst leaf of the latest check that has photos. */

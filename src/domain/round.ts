@@ -1,7 +1,7 @@
 import { filterPlants, sortPlants, type GardenFilter } from "./garden";
 import { countCalendarDays } from "./localTime";
+import { groupByLocationLabel } from "./locationLabels";
 import { isPastPlant, listCurrentPlants } from "./pastPlants";
-import { groupByPlace } from "./places";
 import type { GardenPlant, Timestamp } from "./records";
 
 export type VisitStatus = "pending" | "checked" | "skipped";
@@ -13,7 +13,7 @@ export interface Visit {
 }
 
 export interface Round {
-  /** Null for a round of the due plants, which can span several places. */
+  /** Null for a round of the due plants, whose location labels can differ. */
   locationLabel: string | null;
   startedAt: Timestamp;
   visits: Visit[];
@@ -33,7 +33,7 @@ export interface UnfinishedRound extends Pick<Round, "locationLabel"> {
 /** After this many midnights, the plants that a round began with are no longer the due ones. */
 const MAX_ROUND_AGE_IN_DAYS = 1;
 
-/** Returns every plant of a location `filter`, or else the due and unchecked ones, place by place. */
+/** Returns every plant of a location `filter`, or else the due and unchecked ones, by label. */
 export function listRoundPlants(
   plants: readonly GardenPlant[],
   filter: GardenFilter,
@@ -41,7 +41,9 @@ export function listRoundPlants(
 ): GardenPlant[] {
   const roundFilter: GardenFilter = filter.type === "all" ? { type: "due" } : filter;
   const roundPlants = listCurrentPlants(filterPlants(plants, roundFilter, today));
-  return groupByPlace(sortPlants(roundPlants, "name", today)).flatMap((group) => group.plants);
+  return groupByLocationLabel(sortPlants(roundPlants, "name", today)).flatMap(
+    (group) => group.plants,
+  );
 }
 
 /** A deleted plant leaves the round, and so does a past plant unless the round has checked it. */

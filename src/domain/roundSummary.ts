@@ -21,7 +21,7 @@ export interface RoundChange {
 
 export interface RoundResult {
   statusCounts: SeverityCounts;
-  /** The plants that got worse, then first checks that found trouble, then those that got better. */
+  /** Worse trends, then first checks that are not Healthy, then better trends. */
   changes: RoundChange[];
   hasComparison: boolean;
 }

@@ -14,7 +14,7 @@ interface BackupOutcomeProps {
   onShareAgain?: () => void;
 }
 
-/** What came of the latest attempt to make a backup file. */
+/** The outcome of the latest attempt to make a backup file. */
 export function BackupOutcome(props: BackupOutcomeProps): ReactElement {
   const { title, message, isError, onShareAgain } = props;
   const { colors } = useTheme();

@@ -20,7 +20,7 @@ interface CameraPromptProps {
   onDecline: () => void;
 }
 
-/** Explains why the camera is not running, and offers the ways on. */
+/** Explains why the camera is not running, and offers the alternatives. */
 export function CameraPrompt({
   obstacle,
   header,

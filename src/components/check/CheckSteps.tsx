@@ -24,7 +24,7 @@ interface CheckStepsProps {
   onDiscarded: () => void;
 }
 
-/** One plant's check, one step at a time. The caller decides where each of its ends leads. */
+/** One plant's check, one step at a time. The caller navigates after each outcome. */
 export function CheckSteps({ flow, plant, onSaved, onDiscarded }: CheckStepsProps): ReactElement {
   const draft = useStore(flow.store, (state) => state.draft);
   const isInRound = useRoundVisit() !== null;

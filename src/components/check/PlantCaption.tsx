@@ -14,7 +14,7 @@ interface PlantCaptionProps {
   style?: StyleProp<TextStyle>;
 }
 
-/** The plant's name and where it grows, on one line. A long name keeps its last word. */
+/** The plant's name and location label, on one line. A long name keeps its last word. */
 export function PlantCaption({ plant, detail, style }: PlantCaptionProps): ReactElement {
   const visit = useRoundVisit();
   const positionText = visit && `Plant ${visit.plantNumber} of ${visit.plantCount}`;

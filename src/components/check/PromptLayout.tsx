@@ -11,7 +11,7 @@ interface PromptLayoutProps {
   icon: IconName;
   title: string;
   message: string;
-  /** Lesser actions, which scroll with the message. */
+  /** Secondary actions, which scroll with the message. */
   inlineActions?: ReactNode;
   /** The buttons, at the bottom of the screen. */
   children: ReactNode;

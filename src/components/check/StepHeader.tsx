@@ -45,7 +45,7 @@ export function StepHeader({
 
   function renderAction(): ReactElement | undefined {
     if (!hasBack) return visit ? <SkipButton variant={variant} onPress={onCancel} /> : undefined;
-    // During a change, Back is the way out, and a Close beside it would read as the same.
+    // During a change, Back cancels it, and a Close beside it would be ambiguous.
     if (draft.change !== null) return undefined;
     return visit ? (
       <IconButton icon="close" label="Leave round" variant={variant} onPress={visit.leaveRound} />

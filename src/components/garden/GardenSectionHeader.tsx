@@ -15,7 +15,7 @@ export function GardenSectionHeader({
   header,
   onCheckPlace,
 }: GardenSectionHeaderProps): ReactElement {
-  const { title, detail, place } = header;
+  const { title, detail, location } = header;
   return (
     <View style={styles.header}>
       <View style={styles.text}>
@@ -28,13 +28,13 @@ export function GardenSectionHeader({
           </AppText>
         )}
       </View>
-      {place && (
+      {location && (
         <Button
           label="Check all"
           accessibilityLabel={`Check all in ${title}`}
           variant="text"
           size="small"
-          onPress={() => onCheckPlace(place.label)}
+          onPress={() => onCheckPlace(location.label)}
         />
       )}
     </View>

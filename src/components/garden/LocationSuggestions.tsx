@@ -2,7 +2,7 @@ import { useMemo, type ReactElement } from "react";
 
 import { ChipRow } from "@/components/ui/ChipRow";
 import { areLabelsEqual } from "@/domain/garden";
-import { listLocationLabels } from "@/domain/places";
+import { listLocationLabels } from "@/domain/locationLabels";
 import { matchesQuery } from "@/domain/search";
 import { useGardenPlants } from "@/hooks/garden/plantQueries";
 

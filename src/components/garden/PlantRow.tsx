@@ -32,7 +32,7 @@ function SyncDot({ syncStatus }: { syncStatus: SyncStatus }): ReactElement | nul
 }
 
 interface PlantRowProps extends PlantMatch {
-  /** False if a header or the selected chip names the place. */
+  /** False if a header or the selected chip shows the location label. */
   showsPlace: boolean;
 }
 

@@ -54,7 +54,7 @@ interface SummaryCardProps {
   view: GardenView;
 }
 
-/** Sums up the selected place, or else the whole garden, and starts its round. */
+/** Summarizes the selected location label's plants, or else all, and starts their round. */
 export function SummaryCard({ plants, view }: SummaryCardProps): ReactElement | null {
   const today = useToday();
   const isCompact = useIsCompact();

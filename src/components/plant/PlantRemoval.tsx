@@ -22,7 +22,7 @@ interface PlantRemovalProps {
   onDelete: (plant: GardenPlant, onSuggestionAccepted: () => void) => void;
 }
 
-/** The two ways out of the garden: to past plants, or for good. */
+/** The buttons that archive the plant and that delete it. */
 export function PlantRemoval({ plant, onArchive, onDelete }: PlantRemovalProps): ReactElement {
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const openSheet = (): void => setIsSheetVisible(true);

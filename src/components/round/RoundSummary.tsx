@@ -28,7 +28,7 @@ interface RoundSummaryProps {
   onRevisit: () => void;
 }
 
-/** The end of a round. Leaving it, by any way but a kill, deletes the round. */
+/** The end of a round. Closing it deletes the round, and a kill does not. */
 export function RoundSummary(props: RoundSummaryProps): ReactElement {
   const { locationLabel, progress, plants, onRevisit } = props;
   const navigation = useNavigation();

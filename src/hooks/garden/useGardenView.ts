@@ -25,7 +25,7 @@ export interface GardenView {
   filters: GardenFilter[];
   filter: GardenFilter;
   setFilter: (filter: GardenFilter) => void;
-  /** The place to which the list is limited, if any. A search covers every place. */
+  /** The location label that filters the list, if any. A search ignores it. */
   selectedPlace: string | null;
   /** Null while the search field is closed. */
   query: string | null;

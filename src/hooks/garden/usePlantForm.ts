@@ -19,7 +19,7 @@ import { useForm, type Form } from "../ui/useForm";
 export interface PlantFormParams {
   /** Omitted to add plants. */
   plantId?: string;
-  /** Where the new plants grow. */
+  /** The initial value for new plants. */
   locationLabel?: string;
   /** The changes in a form that the system ended behind the photo picker. */
   values?: Partial<PlantFormState>;

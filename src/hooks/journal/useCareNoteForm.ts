@@ -26,7 +26,7 @@ interface AddToAll {
 interface CareNoteForm extends EditForm<CareNoteValues> {
   /** Null if it has been deleted, and undefined while it loads. */
   plant: Plant | null | undefined;
-  /** Null for an edit, and for a plant that grows alone. */
+  /** Null for an edit, and if no other plant has the location label. */
   addToAll: AddToAll | null;
   /** Null unless the note is stored. */
   deleteCareNote: (() => void) | null;

@@ -21,7 +21,7 @@ interface OfferDefinition {
   isRelevant: (settings: Settings, context: OfferContext) => boolean;
 }
 
-/** From this many checks on, a journal is worth the trouble of saving its code. */
+/** From this many checks on, the user is invited to save the recovery code. */
 const RECOVERY_CODE_CHECK_COUNT = 5;
 
 /** A saved check brings the first of these that is relevant and has not been made. */

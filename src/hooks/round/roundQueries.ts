@@ -15,7 +15,7 @@ export function useStoredRound(): UseQueryResult<Round | null> {
   return useQuery({ queryKey: ROUND_KEY, queryFn: useServices().rounds.getRound });
 }
 
-/** Returns the resumable round, unless `selectedLabel` names a place other than the round's. */
+/** Returns the resumable round, unless `selectedLabel` is set and differs from the round's. */
 export function useUnfinishedRound(selectedLabel: string | null): UnfinishedRound | null {
   const today = useToday();
   const round = findUnfinishedRound(

@@ -14,7 +14,7 @@ import { useExclusiveMutation } from "../app/useExclusiveMutation";
 interface NewRound {
   /** In the order of their visits; see `listRoundPlants`. */
   plants: readonly Plant[];
-  /** The place that names the round, or null for a round of the due plants. */
+  /** Names the round. Null for a round of the due plants. */
   locationLabel: string | null;
 }
 

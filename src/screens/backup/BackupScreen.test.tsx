@@ -17,7 +17,7 @@ async function createPhoneWithPhotos(): Promise<PhoneFixture> {
   return phone;
 }
 
-/** Starts a backup that waits at its first photo. Returns the function that lets it go on. */
+/** Starts a backup that waits at its first photo. Returns the function that resumes it. */
 async function startStalledBackup(phone: PhoneFixture): Promise<() => Promise<void>> {
   const photo = createDeferred<Uint8Array>();
   jest.spyOn(phone.platform.photoFiles, "readBytes").mockReturnValue(photo.promise);

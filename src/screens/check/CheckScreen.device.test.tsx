@@ -61,7 +61,7 @@ describe("camera", () => {
     expect(await screen.findByTestId("camera")).toBeOnTheScreen();
   });
 
-  test("a permission that cannot be read leaves a way on", async () => {
+  test("a permission that cannot be read does not block the check", async () => {
     const getStatus = () => Promise.reject(new Error("No permissions module"));
     const cameraPermission = { ...createFakePermission("granted"), getStatus };
     await startCheck(await createPhoneWithBasil({ cameraPermission }));

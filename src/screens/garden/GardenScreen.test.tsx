@@ -83,7 +83,7 @@ test("the top card counts the unchecked plants", async () => {
   expect(screen.getByLabelText("1 Not checked")).toBeOnTheScreen();
 });
 
-test("the top card checks the plant of the selected place, not a namesake", async () => {
+test("the top card tells plants of one name apart by the selected location label", async () => {
   const phone = await createPhone();
   await createPlant(phone.services, { name: "Tomato", locationLabel: "Bed 1" });
   await createPlant(phone.services, { name: "Tomato", locationLabel: "Bed 2" });
@@ -93,7 +93,7 @@ test("the top card checks the plant of the selected place, not a namesake", asyn
   expect(screen.getByRole("button", { name: "Start check of Tomato (Bed 2)" })).toBeOnTheScreen();
 });
 
-test("Check all starts a round of that place", async () => {
+test("Check all starts a round of that location label", async () => {
   const phone = await createPhone();
   await createPlant(phone.services, { name: "Fig", locationLabel: "Balcón" });
   await renderGarden(phone);
@@ -104,7 +104,7 @@ test("Check all starts a round of that place", async () => {
   expect(await screen.findByText("Plant 1 of 2")).toBeOnTheScreen();
 });
 
-test("a second plant of one name in one place is numbered", async () => {
+test("a second plant with the same name and location label is numbered", async () => {
   const phone = await createPhone();
   await createPlant(phone.services, { name: "Tomato" });
   await createPlant(phone.services, { name: "Tomato" });
@@ -201,7 +201,7 @@ test("Android's Back closes the search", async () => {
   expect(screen.queryByLabelText("Search plants")).not.toBeOnTheScreen();
 });
 
-test("a plant added to another place than the selected one shows in the list", async () => {
+test("a plant added outside the selected location filter shows in the list", async () => {
   await renderGarden();
   await pressControl("Balcón", "radio");
   await pressControl("Add plant");

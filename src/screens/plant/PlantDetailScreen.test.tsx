@@ -339,7 +339,7 @@ describe("care notes", () => {
     expect(await screen.findByText("Pruned · Jun 12, 2020")).toBeOnTheScreen();
   });
 
-  test("Add to all writes a note for each plant that grows there", async () => {
+  test("Add to all writes a note for each plant with the location label", async () => {
     await phone.plants.updatePlant(plantId, { locationLabel: "Bed 1" });
     await createPlant(phone, { name: "Kale", locationLabel: "Bed 1" });
     await createPlant(phone, { name: "Leek", locationLabel: "Bed 2" });

@@ -140,7 +140,7 @@ test("the delete confirmation counts the checks and notes", async () => {
   expect(await screen.findByText(/^Its 2 checks and 1 care note go with it/)).toBeOnTheScreen();
 });
 
-test("the delete confirmation says where the plant grows", async () => {
+test("the delete confirmation names the location label", async () => {
   const phone = await createPhone();
   await createPlant(phone.services, { name: "Tomato", locationLabel: "Bed 1" });
   await createPlant(phone.services, { name: "Tomato", locationLabel: "Bed 2" });
@@ -174,7 +174,7 @@ test("Delete plant works again after another question replaced its confirmation"
 });
 
 describe("adding plants", () => {
-  test("the form starts with the selected place", async () => {
+  test("the form starts with the selected location label", async () => {
     const phone = await createPhone();
     await createPlant(phone.services, { locationLabel: "Bed 1" });
     await renderApp(phone);

@@ -139,7 +139,7 @@ describe("when sync", () => {
     expect(await findVisit("Tomato", "2 of 2")).toBeOnTheScreen();
   });
 
-  test("archives the plant on screen, the round asks before it goes on with the check", async () => {
+  test("archives the plant on screen, the round asks before it continues the check", async () => {
     const phone = await advanceToKale();
     await pressControl("All three look healthy");
 

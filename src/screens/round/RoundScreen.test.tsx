@@ -11,7 +11,7 @@ import { createTestClock } from "@test/sync/testClock";
 
 const { Treat } = Severity;
 
-test("a selected place has a round of its own plants, due or not", async () => {
+test("a selected location label has a round of its own plants, due or not", async () => {
   const phone = await createPhoneWithBed();
   await createPlant(phone.services, { name: "Basil", locationLabel: "Allotment" });
   await createCheck(phone.services, phone.basilId);

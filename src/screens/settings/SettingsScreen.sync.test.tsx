@@ -140,7 +140,7 @@ describe("Restore", () => {
     expect(await screen.findByRole("button", { name: "Choose a file" })).toBeOnTheScreen();
   });
 
-  test("goes on once the user accepts a merge", async () => {
+  test("continues once the user accepts a merge", async () => {
     await createPlant(newPhone, { name: "Mint" });
     await openSettings(newPhone);
     await pressControl(/^Backup,/);

@@ -15,7 +15,7 @@ import { readLocation } from "./readLocation";
 import type { AppServices } from "../appServices";
 import type { NewCheck } from "../database/checkRepository";
 
-/** One check of one plant. It shares no state with another, so no late result can cross over. */
+/** One check of one plant. It shares no state with another, so a late result cannot reach it. */
 export interface CheckFlow extends Pick<PhotoQueue, "addCapture" | "waitForPhotos"> {
   store: CheckStateSource;
   /** Starts to accept edits, and starts the compressions and the fix that the draft awaits. */

@@ -40,7 +40,7 @@ async function erasePhone(run: SyncRun, dependencies: EraseDependencies): Promis
 
 async function eraseJournal(run: SyncRun, dependencies: EraseDependencies): Promise<EraseOutcome> {
   const { authenticator, transport } = run;
-  // A harmless request goes first, so that a server that is down leaves no unknown result.
+  // A read-only request goes first, so that a server that is down leaves no unknown result.
   await authenticator.authorize(({ accessToken }) =>
     createEndpoints(transport, { accessToken }).getChanges(0, 1),
   );

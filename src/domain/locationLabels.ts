@@ -4,7 +4,7 @@ import { foldText } from "./search";
 
 type LocatedPlant = Pick<Plant, "locationLabel">;
 
-export interface PlaceGroup<Item> {
+export interface LocationLabelGroup<Item> {
   /** Null for the plants without a `locationLabel`. */
   label: string | null;
   plants: Item[];
@@ -13,7 +13,7 @@ export interface PlaceGroup<Item> {
 const NUMBER_WITH_PREFIX = /[ #]*0*(\d+)/g;
 
 /** Returns one key for "Bed 2", "bed2", "Béd #2" and "Bed 02", and "" for no label. */
-export function getPlaceKey(label: string | null): string {
+export function getLocationLabelKey(label: string | null): string {
   return foldText(label ?? "").replace(NUMBER_WITH_PREFIX, " $1");
 }
 
@@ -21,12 +21,12 @@ export function getPlaceKey(label: string | null): string {
  * Groups `plants` by the key of their `locationLabel`. The groups are in natural order, with the
  * unlabelled one last. Each keeps the order of its plants, and the first one's spelling.
  */
-export function groupByPlace<Item extends LocatedPlant>(
+export function groupByLocationLabel<Item extends LocatedPlant>(
   plants: readonly Item[],
-): PlaceGroup<Item>[] {
-  const groupsByKey = new Map<string, PlaceGroup<Item>>();
+): LocationLabelGroup<Item>[] {
+  const groupsByKey = new Map<string, LocationLabelGroup<Item>>();
   for (const plant of plants) {
-    const key = getPlaceKey(plant.locationLabel);
+    const key = getLocationLabelKey(plant.locationLabel);
     const group = groupsByKey.get(key) ?? { label: plant.locationLabel, plants: [] };
     group.plants.push(plant);
     groupsByKey.set(key, group);
@@ -40,5 +40,5 @@ export function groupByPlace<Item extends LocatedPlant>(
 
 /** Returns the labels in use, in natural order. */
 export function listLocationLabels(plants: readonly LocatedPlant[]): string[] {
-  return groupByPlace(plants).flatMap(({ label }) => label ?? []);
+  return groupByLocationLabel(plants).flatMap(({ label }) => label ?? []);
 }

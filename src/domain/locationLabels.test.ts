@@ -1,7 +1,7 @@
-import { getPlaceKey } from "./places";
+import { getLocationLabelKey } from "./locationLabels";
 
 test.each(["bed2", "Bed 02", "Béd #2"])("%s is Bed 2", (label) => {
-  expect(getPlaceKey(label)).toBe("bed 2");
+  expect(getLocationLabelKey(label)).toBe("bed 2");
 });
 
 test.each([
@@ -10,5 +10,5 @@ test.each([
   ["Row 1 2", "Row 12"],
   ["Level -1", "Level 1"],
 ])("%s is not %s", (firstLabel, secondLabel) => {
-  expect(getPlaceKey(firstLabel)).not.toBe(getPlaceKey(secondLabel));
+  expect(getLocationLabelKey(firstLabel)).not.toBe(getLocationLabelKey(secondLabel));
 });
