@@ -58,7 +58,7 @@ async function readUsageDescriptions() {
   return Object.fromEntries([...matches].map(([, key, text]) => [String(key), text]));
 }
 
-test("Android asks only for the camera, foreground location, network, reminders and vibration", async () => {
+test("Android asks only for the camera and its storage, foreground location, network, reminders and vibration", async () => {
   expect(await listAndroidPermissions()).toEqual([
     "android.permission.ACCESS_COARSE_LOCATION",
     "android.permission.ACCESS_FINE_LOCATION",
