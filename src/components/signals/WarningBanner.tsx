@@ -20,7 +20,7 @@ interface WarningBannerProps {
   severity: Severity;
 }
 
-/** The whole banner is the button, which leads to the garden. */
+/** The whole banner is the button, which leads to the top of the whole garden. */
 export function WarningBanner({
   title,
   message,
@@ -33,7 +33,9 @@ export function WarningBanner({
   return (
     <Touchable
       aria-label={`${title}. ${message} ${ACTION_LABEL}`}
-      onPress={() => navigation.navigate("Tabs", { screen: "Garden" })}
+      onPress={() =>
+        navigation.navigate("Tabs", { screen: "Garden", params: { filter: { type: "all" } } })
+      }
       style={[styles.banner, { backgroundColor: container }]}
     >
       <Icon name={icon} color={color} size={22} />

@@ -3,10 +3,11 @@ import { millisecondsInDay } from "date-fns/constants";
 import { RefreshControl } from "react-native";
 
 import type { LocationResult } from "@/services/platform/location";
+import { createPlant } from "@test/factories";
 import { createFakePermission, createFakePlatform } from "@test/fakes/fakePlatform";
 import storedValues from "@test/fixtures/signals-1.0.0.json";
 import { CENTER_CELL, createGroup, getOffsetCell } from "@test/regionFactories";
-import { createPhone, pressControl } from "@test/renderApp";
+import { createPhone, pressControl, renderApp } from "@test/renderApp";
 import { createCachedPhone, createOnlinePhone, openSignals, rejectWrites } from "@test/signalSteps";
 
 const OUTBREAK = createGroup(
@@ -67,6 +68,18 @@ describe("the alert", () => {
     await pressControl(/^Trouble this week, 8\skm\seast\. .* Check my plants$/);
 
     expect(await screen.findByRole("tab", { name: "Garden", selected: true })).toBeOnTheScreen();
+  });
+
+  test("leads to all plants, whichever chip was selected", async () => {
+    const phone = await createCachedPhone({}, [OUTBREAK]);
+    await createPlant(phone.services, { locationLabel: "Bed 1" });
+    await renderApp(phone);
+    await pressControl("Bed 1", "radio");
+    await pressControl("Signals", "tab");
+
+    await pressControl(/Check my plants$/);
+
+    expect(await screen.findByRole("radio", { name: "All", checked: true })).toBeOnTheScreen();
   });
 
   test("is told to a screen reader on the cards that the map outlines", async () => {
