@@ -22,6 +22,7 @@ export function createFakeNotifications(): FakeNotifications {
     replaceReminders: async (reminders) => {
       notifications.reminders = reminders;
     },
+    listPendingTimes: async () => notifications.reminders.map(({ time }) => time),
     pressReminder: () => {
       hasLaunchPress = listeners.size === 0;
       listeners.forEach((listener) => listener());

@@ -1,4 +1,5 @@
 import { DeviceEventEmitter, Platform } from "react-native";
+import type { Notification } from "react-native-notify-kit";
 
 import { createNotifications, notificationPermission } from "./notifications";
 
@@ -7,9 +8,10 @@ const mockNative = {
   addListener: jest.fn(),
   removeListeners: jest.fn(),
   getConstants: () => ({ ANDROID_API_LEVEL: 35 }),
-  createChannel: jest.fn(async () => {}),
+  createChannel: jest.fn(async (_channel: object) => {}),
   isChannelBlocked: jest.fn<Promise<boolean>, []>(),
-  createTriggerNotification: jest.fn(async (_notification: object, _trigger: object) => {}),
+  createTriggerNotification: jest.fn(async (_notification: Notification, _trigger: object) => {}),
+  getTriggerNotifications: jest.fn<Promise<object[]>, []>(),
   getTriggerNotificationIds: jest.fn<Promise<string[]>, []>(),
   cancelDisplayedNotifications: jest.fn(async () => {}),
   cancelAllNotificationsWithIds: jest.fn(async (_ids: string[]) => {}),
@@ -47,6 +49,23 @@ test("a reminder is an inexact alarm at its time", async () => {
     timestamp: REMINDER.time,
     alarmManager: { type: 1 },
   });
+});
+
+test("a reminder plays the default sound", async () => {
+  await notifications.replaceReminders([REMINDER]);
+
+  const soundOptions = isAndroid
+    ? mockNative.createChannel.mock.lastCall?.[0]
+    : mockNative.createTriggerNotification.mock.lastCall?.[0].ios;
+  expect(soundOptions).toMatchObject({ sound: "default" });
+});
+
+test("the pending times are those of the system's triggers", async () => {
+  await notifications.replaceReminders([REMINDER]);
+  const [notification, trigger] = mockNative.createTriggerNotification.mock.lastCall ?? [];
+  mockNative.getTriggerNotifications.mockResolvedValue([{ notification, trigger }]);
+
+  expect(await notifications.listPendingTimes()).toEqual([REMINDER.time]);
 });
 
 test("a plant's name stays text", async () => {

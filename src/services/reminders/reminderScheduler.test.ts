@@ -36,14 +36,24 @@ async function createScheduledPhone() {
 beforeEach(() => setTimeZone("UTC"));
 afterAll(() => setTimeZone());
 
-test("a later time brings no second reminder that day, even after a restart", async () => {
+test("after a delivery, a later time brings no second reminder that day, even after a restart", async () => {
   const { platform, clock, updateReminders } = await createScheduledPhone();
   clock.shift(DUE_TIME + 60_000 - clock.getTime());
+  platform.notifications.reminders.shift();
   const services = await createAppServices(platform, clock);
 
   await saveSettings(services.settings, { reminderMinuteOfDay: 18 * 60 });
 
   expect(await updateReminders(services)).toBe(Date.parse("2027-06-09T18:00Z"));
+});
+
+test("a reminder that is still pending after a flight west comes that day at 9:00 there", async () => {
+  const { clock, updateReminders } = await createScheduledPhone();
+  clock.shift(Date.parse("2027-06-02T13:00Z") - clock.getTime());
+
+  setTimeZone("America/Costa_Rica");
+
+  expect(await updateReminders()).toBe(Date.parse("2027-06-02T15:00Z"));
 });
 
 test("a refused permission cancels the reminders", async () => {

@@ -27,9 +27,13 @@ export function createReminderScheduler(dependencies: Dependencies): ReminderSch
     const canSend =
       settings.getState().areRemindersOn &&
       (await notificationPermission.getStatus()) === "granted";
+    // A past time can still be pending: iOS keeps a reminder's local time after travel to the west.
+    const pendingTimes = await notifications.listPendingTimes();
     const time = clock.getTime();
     const { reminderMinuteOfDay: minuteOfDay, reminderTimes } = settings.getState();
-    const sentTimes = reminderTimes.filter((reminderTime) => reminderTime <= time).slice(-1);
+    const sentTimes = reminderTimes
+      .filter((reminderTime) => reminderTime <= time && !pendingTimes.includes(reminderTime))
+      .slice(-1);
     const options = { time, minuteOfDay, lastReminderTime: sentTimes[0] ?? null };
     const reminders = canSend ? listReminders(plants, options) : [];
 
