@@ -41,6 +41,16 @@ test("erasing deletes the records, signals and photos on the phone", async () =>
   expect(await phone.photoFiles.listPaths()).toEqual([]);
 });
 
+test("erasing deletes an unfinished round", async () => {
+  const plantId = await createPlant(phone);
+  await phone.rounds.startRound([plantId], "Bed 1");
+  await createCheck(phone, plantId);
+
+  await phone.erase.eraseAllData();
+
+  expect(await phone.rounds.getRound()).toBeNull();
+});
+
 test("erasing deletes the captures left in the cache", async () => {
   phone.platform.temporaryUris.add("file:///cache/capture.jpg");
 

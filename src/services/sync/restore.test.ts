@@ -54,6 +54,22 @@ test("the plants already on the phone join the restored journal", async () => {
   expect(await listPlantNames(oldPhone)).toEqual(["Basil", "Mint"]);
 });
 
+test("an unfinished round keeps its progress", async () => {
+  const mintId = await createPlant(newPhone, { name: "Mint" });
+  const sageId = await createPlant(newPhone, { name: "Sage" });
+  await newPhone.rounds.startRound([mintId, sageId], "Bed 1");
+  await createCheck(newPhone, mintId);
+  await newPhone.runSync();
+
+  await restoreJournal();
+
+  expect(await listPlantNames(newPhone)).toEqual(["Basil", "Mint", "Sage"]);
+  expect((await newPhone.rounds.getRound())?.visits).toEqual([
+    { plantId: mintId, status: "checked" },
+    { plantId: sageId, status: "pending" },
+  ]);
+});
+
 test("records of the previous journal that were not yet pulled are kept", async () => {
   const thirdPhone = await pairPhone(newPhone);
   await createPlant(thirdPhone, { name: "Sage" });
