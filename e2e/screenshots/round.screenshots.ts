@@ -97,6 +97,29 @@ test("a draft from before the round, and every plant skipped", async ({
   await capture("round-end-skipped");
 });
 
+test("unreadable results", async ({ page, launchApp, capture }) => {
+  await launchApp({
+    garden: [{ name: "Basil" }, { name: "Rose" }],
+    overrideServices: (services) => ({
+      openConnection: async () => {
+        const connection = await services.openConnection();
+        return {
+          ...connection,
+          executeStatement: (sql, parameters) =>
+            sql.includes("previous_check")
+              ? Promise.reject(new Error("SQLITE_IOERR"))
+              : connection.executeStatement(sql, parameters),
+        };
+      },
+    }),
+  });
+  await page.getByRole("button", { name: /^Start round/ }).click();
+  await saveHealthyPlant(page);
+  await saveHealthyPlant(page);
+  await page.getByText("Couldn't load the results").waitFor();
+  await capture("round-end-error");
+});
+
 for (const [name, getFields] of Object.entries({
   deleted: (deletedAt: string) => ({ deletedAt }),
   archived: (archivedAt: string) => ({ archivedAt, archiveReason: "harvested" }),

@@ -13,7 +13,7 @@ export interface Visit {
 }
 
 export interface Round {
-  /** Null for a round of the due plants, whose location labels can differ. */
+  /** Null for a round of the due plants, or of the plants without a location label. */
   locationLabel: string | null;
   startedAt: Timestamp;
   visits: Visit[];

@@ -1,9 +1,9 @@
 import { countCompletedVisits, type RoundProgress } from "./round";
 import { formatCount, preventLineBreaks } from "./text";
 
-/** Returns "Round of Bed 1" or "Round of due plants". */
+/** Returns "Round of Bed 1" or "Your round". */
 export function formatRoundName(locationLabel: string | null): string {
-  return `Round of ${locationLabel ?? "due plants"}`;
+  return locationLabel === null ? "Your round" : `Round of ${locationLabel}`;
 }
 
 /** Returns "3 of 10 done". */

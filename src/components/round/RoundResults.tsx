@@ -25,7 +25,11 @@ export function RoundResults({ plants, showsLocations }: RoundResultsProps): Rea
   const { data: checks, isError, refetch } = useRoundChecks();
   if (checks === undefined) {
     return isError ? (
-      <ErrorCard title="Couldn't load the results" onRetry={() => void refetch()} />
+      <ErrorCard
+        title="Couldn't load the results"
+        message="Your checks are saved."
+        onRetry={() => void refetch()}
+      />
     ) : (
       <Skeleton label="Loading the results" heights={[64, 180]} />
     );

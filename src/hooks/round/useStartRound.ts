@@ -14,7 +14,7 @@ import { useExclusiveMutation } from "../app/useExclusiveMutation";
 interface NewRound {
   /** In the order of their visits; see `listRoundPlants`. */
   plants: readonly Plant[];
-  /** Names the round. Null for a round of the due plants. */
+  /** Names the round, unless it is null. */
   locationLabel: string | null;
 }
 

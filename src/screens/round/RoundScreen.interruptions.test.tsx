@@ -118,6 +118,21 @@ test("a failed save stays on its plant", async () => {
   expect(await findVisit("Kale", "2 of 3")).toBeOnTheScreen();
 });
 
+test("results that could not be read appear after Retry", async () => {
+  const phone = await advanceToKale();
+  await pressControl("Close");
+  await screen.findByText("1 of 3 done");
+  const connection = await phone.platform.openConnection();
+  await connection.executeScript("ALTER TABLE checks RENAME COLUMN geohash TO unreadable_geohash");
+  await pressControl("End round");
+  await screen.findByText("Couldn't load the results");
+  await connection.executeScript("ALTER TABLE checks RENAME COLUMN unreadable_geohash TO geohash");
+
+  await pressControl("Retry");
+
+  expect(await screen.findByText("Nothing to compare yet")).toBeOnTheScreen();
+});
+
 describe("when sync", () => {
   test("deletes a later plant, the round gets shorter", async () => {
     const phone = await advanceToKale();

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
 
 import { Severity } from "@/domain/severity";
 import type { FindLocation } from "@/services/platform/location";
@@ -21,6 +21,21 @@ test("a selected location label has a round of its own plants, due or not", asyn
   await pressControl(/^Start round/);
 
   expect(await findVisit("Basil", "1 of 3")).toBeOnTheScreen();
+});
+
+test("a round of the plants without a location label is not named after due plants", async () => {
+  const phone = await createPhoneWithBed();
+  await createCheck(phone.services, await createPlant(phone.services, { name: "Fig" }));
+  await createCheck(phone.services, await createPlant(phone.services, { name: "Mint" }));
+  await renderApp(phone);
+  await pressControl("Sort plants");
+  await pressControl("Place", "radio");
+  await pressControl("Check all in No place");
+
+  await pressControl("All three look healthy");
+  await pressControl("Leave round");
+
+  expect(await screen.findByText("Your round")).toBeOnTheScreen();
 });
 
 describe("the end of a round", () => {
@@ -55,8 +70,8 @@ describe("the end of a round", () => {
 
     await pressControl("Done");
 
-    await screen.findByRole("heading", { name: "My garden" });
-    await waitFor(() => expect(screen.queryByText("Round of due plants")).toBeNull());
+    // Only the skipped plant is still unchecked, and this button gives way to a resumable round.
+    expect(await screen.findByRole("button", { name: /^Start check of Basil/ })).toBeOnTheScreen();
   });
 });
 
