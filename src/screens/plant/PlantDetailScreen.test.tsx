@@ -1,20 +1,14 @@
-import { act, screen, waitFor } from "@testing-library/react-native";
+import { screen, waitFor } from "@testing-library/react-native";
 import { millisecondsInDay } from "date-fns/constants";
 import { subDays } from "date-fns/subDays";
 
 import { DISCLAIMER } from "@/domain/carePlan";
 import { Severity } from "@/domain/severity";
 import { createCareNote, createCheck, createPlant } from "@test/factories";
-import { createFakeDateTimePicker, createFakePlatform } from "@test/fakes/fakePlatform";
-import { enterText, pressControl, renderApp } from "@test/renderApp";
-import { createTestClock } from "@test/sync/testClock";
+import { createPhoneAtCurrentTime, goOnline, openCarePlan, openPlant } from "@test/plantSteps";
+import { pressControl, renderApp } from "@test/renderApp";
 import { respondWith } from "@test/sync/testNetwork";
-import {
-  createFakeTransport,
-  createTestPhone,
-  pairPhone,
-  type TestPhone,
-} from "@test/sync/testPhone";
+import { pairPhone, type TestPhone } from "@test/sync/testPhone";
 
 const { Healthy, Treat } = Severity;
 
@@ -22,11 +16,7 @@ let phone: TestPhone;
 let plantId: string;
 
 beforeEach(async () => {
-  phone = await createTestPhone(
-    createFakeTransport(),
-    createFakePlatform(),
-    createTestClock(Date.now()),
-  );
+  phone = await createPhoneAtCurrentTime();
   plantId = await createPlant(phone);
 });
 
@@ -37,43 +27,16 @@ function createPastCheck(daysAgo: number, severity: Severity = Healthy) {
   });
 }
 
-async function waitUntilLoaded() {
-  await waitFor(() => expect(screen.queryByLabelText(/^Loading/)).not.toBeOnTheScreen());
-}
-
-/** Launches the app offline. */
-async function openPlant() {
-  phone.platform.isOnline.setValue(false);
-  await renderApp(phone);
-  await pressControl(/^Basil/);
-  await waitUntilLoaded();
-}
-
-async function openCarePlan() {
-  await openPlant();
-  await pressControl("Care plan", "tab");
-  await waitUntilLoaded();
-}
-
-async function openNewNote() {
-  await openCarePlan();
-  await pressControl("Add note");
-}
-
-function goOnline() {
-  act(() => phone.platform.isOnline.setValue(true));
-}
-
 describe("journal", () => {
   test("a plant without checks shows the empty state", async () => {
-    await openPlant();
+    await openPlant(phone);
 
     expect(screen.getByText("No checks yet.")).toBeOnTheScreen();
   });
 
   test("a row announces the status, confidence, leaves and sync state", async () => {
     await createPastCheck(1, Treat);
-    await openPlant();
+    await openPlant(phone);
 
     expect(
       screen.getByRole("button", {
@@ -87,7 +50,7 @@ describe("journal", () => {
       symptoms: ["spots"],
       note: "New growth is clean\nDoor side",
     });
-    await openPlant();
+    await openPlant(phone);
 
     expect(screen.getByText("Spots · New growth is clean")).toBeOnTheScreen();
   });
@@ -98,14 +61,14 @@ describe("journal", () => {
   ])("a %s that is dated in the future says so", async (_name, createRecord) => {
     phone.clock.shift(millisecondsInDay);
     await createRecord();
-    await openPlant();
+    await openPlant(phone);
 
     expect(screen.getByRole("button", { name: /, Dated in the future, / })).toBeOnTheScreen();
   });
 
   test("one check has no chart", async () => {
     await createPastCheck(1);
-    await openPlant();
+    await openPlant(phone);
 
     expect(screen.queryByText("Leaf by leaf")).not.toBeOnTheScreen();
   });
@@ -116,7 +79,7 @@ describe("journal", () => {
       await createCheck(phone, plantId, { leaves: [Treat, Treat, Treat], checkedAt });
       await createCareNote(phone, plantId, "Sprayed", { kind: "treatment", day: checkedAt });
       await createPastCheck(0, Treat);
-      await openPlant();
+      await openPlant(phone);
     });
 
     test("says that two leaves are better", () => {
@@ -145,10 +108,10 @@ describe("journal", () => {
     await createPastCheck(3);
     await phone.runSync();
     await createPastCheck(1, Treat);
-    await openPlant();
+    await openPlant(phone);
     const syncedRowProps = screen.getByText("High confidence").props;
 
-    goOnline();
+    goOnline(phone);
     await waitFor(() => expect(screen.getAllByText("Synced")).toHaveLength(2));
 
     // Each render creates new props.
@@ -157,7 +120,7 @@ describe("journal", () => {
 
   test("a new check renders no earlier row again", async () => {
     await createPastCheck(3, Treat);
-    await openPlant();
+    await openPlant(phone);
     const earlierRowProps = screen.getByText("Low confidence").props;
 
     for (const name of ["Start check", "All three look healthy", "Save"]) await pressControl(name);
@@ -170,7 +133,7 @@ describe("journal", () => {
     await createPastCheck(1);
     phone.network.intercept("PUT /checks", respondWith(422));
     await phone.runSync();
-    await openPlant();
+    await openPlant(phone);
     await pressControl(/^Retry syncing the check/);
 
     expect(await screen.findByText("Pending")).toBeOnTheScreen();
@@ -178,11 +141,11 @@ describe("journal", () => {
 
   test("a failed refresh is reported above the rows that were loaded", async () => {
     await createPastCheck(1);
-    await openPlant();
+    await openPlant(phone);
     await phone.database.write((session) =>
       session.run("UPDATE checks SET symptoms = 'not JSON', sync_status = 'synced'"),
     );
-    goOnline();
+    goOnline(phone);
 
     expect(await screen.findByText("Couldn't refresh the journal")).toBeOnTheScreen();
     expect(screen.getByRole("button", { name: /^Yesterday/ })).toBeOnTheScreen();
@@ -192,14 +155,14 @@ describe("journal", () => {
     const secondPhone = await pairPhone(phone);
     await secondPhone.plants.deletePlant(plantId);
     await secondPhone.runSync();
-    await openPlant();
-    goOnline();
+    await openPlant(phone);
+    goOnline(phone);
 
     expect(await screen.findByText("This plant has been deleted")).toBeOnTheScreen();
   });
 
   test("Share report shares the plant's report", async () => {
-    await openPlant();
+    await openPlant(phone);
     await pressControl("Share report");
 
     await waitFor(() => expect(phone.platform.fileSharing.sharedFile?.content).toContain("Basil"));
@@ -208,7 +171,7 @@ describe("journal", () => {
 
 describe("care plan", () => {
   test("without a check it asks for one and shows the disclaimer", async () => {
-    await openCarePlan();
+    await openCarePlan(phone);
 
     expect(screen.getByText("Run a check to get a care plan.")).toBeOnTheScreen();
     expect(screen.getByText(DISCLAIMER)).toBeOnTheScreen();
@@ -216,7 +179,7 @@ describe("care plan", () => {
 
   test("a missed next check is overdue", async () => {
     await createPastCheck(5, Treat);
-    await openCarePlan();
+    await openCarePlan(phone);
 
     expect(screen.getByText("3 days overdue")).toBeOnTheScreen();
   });
@@ -239,122 +202,5 @@ describe("care plan", () => {
     test("says what became of the plant", () => {
       expect(screen.getByText(/^Died/)).toBeOnTheScreen();
     });
-  });
-});
-
-describe("care notes", () => {
-  test("a note can be added before the first check", async () => {
-    await openNewNote();
-    await enterText("Note", "  Repotted ");
-    await pressControl("Save");
-
-    expect(
-      await screen.findByRole("button", { name: /^Edit note: Repotted, .*Pending$/ }),
-    ).toBeOnTheScreen();
-  });
-
-  test("a note of only spaces is refused", async () => {
-    await openNewNote();
-    await enterText("Note", "   ");
-
-    expect(await screen.findByText("Write a note, or choose what you did.")).toBeOnTheScreen();
-  });
-
-  test("an edit replaces the note's text", async () => {
-    await createCareNote(phone, plantId, "Fed");
-    await openCarePlan();
-    await pressControl(/^Edit note: Fed/);
-    await enterText("Note", "Fed twice");
-    await pressControl("Save");
-
-    expect(await screen.findByText("Fed twice")).toBeOnTheScreen();
-    expect(screen.queryByText("Fed")).not.toBeOnTheScreen();
-  });
-
-  test("a note is deleted after confirmation", async () => {
-    await createCareNote(phone, plantId, "Fed");
-    await openCarePlan();
-    await pressControl(/^Edit note: Fed/);
-    await pressControl("Delete note");
-    await pressControl("Delete");
-
-    expect(await screen.findByText("No notes yet")).toBeOnTheScreen();
-  });
-
-  test("typed text survives a stray tap on Close", async () => {
-    await openNewNote();
-    await enterText("Note", "Half a thought");
-    await pressControl("Close");
-    await pressControl("Keep editing");
-
-    expect(await screen.findByDisplayValue("Half a thought")).toBeOnTheScreen();
-  });
-
-  test("a note that sync deletes during editing is saved as a new note", async () => {
-    const careNoteId = await createCareNote(phone, plantId, "Fed");
-    const secondPhone = await pairPhone(phone);
-    await secondPhone.careNotes.deleteCareNote(careNoteId);
-    await secondPhone.runSync();
-    await openCarePlan();
-    await pressControl(/^Edit note: Fed/);
-    await enterText("Note", "Fed twice");
-    goOnline();
-    await waitFor(() => expect(screen.queryByText("Delete note")).not.toBeOnTheScreen());
-    await pressControl("Save");
-
-    expect(
-      await screen.findByRole("button", { name: "Edit note: Fed twice, today" }),
-    ).toBeOnTheScreen();
-  });
-
-  test("Retry re-queues a failed note", async () => {
-    await createCareNote(phone, plantId);
-    phone.network.intercept("PUT /care-notes", respondWith(422));
-    await phone.runSync();
-    await openCarePlan();
-    await pressControl(/^Retry syncing the note/);
-
-    expect(await screen.findByText("Pending")).toBeOnTheScreen();
-  });
-
-  test("a kind needs no text", async () => {
-    await openNewNote();
-    await pressControl("Save");
-    await screen.findByText("Write a note, or choose what you did.");
-    await pressControl("Watered", "radio");
-    await waitFor(() => expect(screen.queryByRole("alert")).not.toBeOnTheScreen());
-    await pressControl("Save");
-
-    expect(await screen.findByText("Watered · Today")).toBeOnTheScreen();
-  });
-
-  test("the day from the date picker is stored and shown", async () => {
-    phone.platform.dateTimePicker = createFakeDateTimePicker(Date.parse("2020-06-12T23:30"));
-    await openNewNote();
-    await pressControl("Pruned", "radio");
-    await pressControl("Earlier", "radio");
-    await screen.findByRole("radio", { name: "Jun 12, 2020", checked: true });
-    await pressControl("Save");
-
-    expect(await screen.findByText("Pruned · Jun 12, 2020")).toBeOnTheScreen();
-  });
-
-  test("Add to all writes a note for each plant with the location label", async () => {
-    await phone.plants.updatePlant(plantId, { locationLabel: "Bed 1" });
-    await createPlant(phone, { name: "Kale", locationLabel: "Bed 1" });
-    await createPlant(phone, { name: "Leek", locationLabel: "Bed 2" });
-    await openNewNote();
-    await pressControl("Fed", "radio");
-    await pressControl("Add to all of Bed 1, 2 plants", "switch");
-    await pressControl("Save");
-
-    await screen.findByText("Note added to 2 plants");
-    expect(await phone.plants.listGardenPlants()).toEqual(
-      expect.arrayContaining([
-        expect.objectContaining({ name: "Basil", latestNote: "Fed" }),
-        expect.objectContaining({ name: "Kale", latestNote: "Fed" }),
-        expect.objectContaining({ name: "Leek", latestNote: null }),
-      ]),
-    );
   });
 });
