@@ -2,9 +2,9 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
+import { CenteredMessage } from "@/components/ui/CenteredMessage";
 import { LeafEmblem } from "@/components/ui/LeafEmblem";
 import { SPACING } from "@/constants/layout";
 import type { LocationStatus } from "@/hooks/signals/useSignalsArea";
@@ -39,14 +39,7 @@ export function LocationCard({
           <RadarEmblem size={emblemSize} />
         )}
       </View>
-      <View style={styles.text}>
-        <AppText variant="heading" role="heading" isCentered>
-          {title}
-        </AppText>
-        <AppText color="textSecondary" isCentered>
-          {message}
-        </AppText>
-      </View>
+      <CenteredMessage title={title} message={message} />
       <View style={styles.text}>
         <Button
           label={buttonLabel}

@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 
 import { SPACING } from "@/constants/layout";
 
-import { AppText } from "./AppText";
+import { CenteredMessage } from "./CenteredMessage";
 
 interface EmptyStateProps {
   illustration: ReactElement;
@@ -23,14 +23,7 @@ export function EmptyState({
   return (
     <View style={styles.container}>
       {illustration}
-      <View style={styles.text}>
-        <AppText variant="heading" role="heading" isCentered>
-          {title}
-        </AppText>
-        <AppText color="textSecondary" isCentered>
-          {message}
-        </AppText>
-      </View>
+      <CenteredMessage title={title} message={message} style={styles.text} />
       {children !== undefined && <View style={styles.actions}>{children}</View>}
     </View>
   );
@@ -45,6 +38,6 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.xxl,
     paddingHorizontal: SPACING.md,
   },
-  text: { gap: SPACING.sm, width: "100%", maxWidth: 340 },
+  text: { width: "100%", maxWidth: 340 },
   actions: { gap: SPACING.xs, minWidth: 220, maxWidth: "100%" },
 });
