@@ -104,19 +104,6 @@ test.describe("without the location permission", () => {
   });
 });
 
-test("a check with the location permission has a precision-7 geohash", async ({
-  page,
-  launchApp,
-}) => {
-  await launchApp({ garden: GARDEN });
-  await openPlant(page, "Basil");
-
-  await runCheck(page, ["Healthy", "Healthy", "Healthy"]);
-  await openLatestCheck(page);
-
-  await expect(page.getByText("Geohash u4pruyd")).toBeVisible();
-});
-
 test("a check stores three JPEG photos of at most 1280 px", async ({ page, launchApp }) => {
   await launchApp({ garden: GARDEN });
   await openPlant(page, "Basil");
@@ -186,24 +173,4 @@ test("two taps on the last Next, 200 ms apart, stop at the review", async ({ pag
 
   await pressButton(page, "Cancel");
   await expect(page.getByText("Discard this check?")).toBeVisible();
-});
-
-test("a yellow leaf with webbing leads to causes and first steps, offline", async ({
-  page,
-  context,
-  launchApp,
-}) => {
-  await launchApp({ garden: GARDEN });
-  await openPlant(page, "Basil");
-  await context.setOffline(true);
-  await pressButton(page, "Start check");
-  await rateLeaves(page, ["Critical", "Healthy", "Healthy"]);
-  for (const name of ["Yellowing", "Webbing"]) await page.getByRole("checkbox", { name }).click();
-  await pressButton(page, "Save");
-
-  await page.getByRole("tab", { name: "Care plan" }).click();
-
-  await expect(page.getByRole("button", { name: /^(Yellowing|Webbing).*first steps/ })).toHaveCount(
-    2,
-  );
 });

@@ -5,7 +5,9 @@ import { Severity } from "@/domain/severity";
 import type { NewCheck } from "@/services/database/checkRepository";
 import { createCheck, createPlant } from "@test/factories";
 import type { FakePlatform } from "@test/fakes/fakePlatform";
+import { createPhoneAtCurrentTime, goOnline, openPlant } from "@test/plantSteps";
 import { createPhone, enterText, pressControl, renderApp } from "@test/renderApp";
+import { pairPhone } from "@test/sync/testPhone";
 
 const { Healthy, Watch, Treat } = Severity;
 const SKAGEN_FIX = { coordinates: { lat: 57.64911, lon: 10.40744 }, accuracyMeters: 8 };
@@ -81,6 +83,23 @@ test("an edited note shows on the check", async () => {
   await pressControl("Save");
 
   expect(await screen.findByText("Spots, spreading")).toBeOnTheScreen();
+});
+
+test("a note being typed stays on screen when sync deletes its check", async () => {
+  const phone = await createPhoneAtCurrentTime();
+  const checkId = await createCheck(phone, await createPlant(phone));
+  const secondPhone = await pairPhone(phone);
+  await secondPhone.checks.deleteCheck(checkId);
+  await secondPhone.runSync();
+  await openPlant(phone);
+  await pressControl(/confidence, leaves/);
+  await pressControl("Add note");
+  await enterText("Field note", "Aphids");
+
+  goOnline(phone);
+
+  expect(await screen.findByText("Deleted on another phone")).toBeOnTheScreen();
+  expect(screen.getByLabelText("Field note")).toHaveDisplayValue("Aphids");
 });
 
 test("a deleted check leaves the journal", async () => {

@@ -2,6 +2,7 @@ import { fireEvent, screen } from "@testing-library/react-native";
 
 import { createCareNote, createCheck, createPlant } from "@test/factories";
 import { createPhoneWithGardenHook } from "@test/gardenReads";
+import { createPhoneAtCurrentTime, goOnline, openPlant } from "@test/plantSteps";
 import {
   createPhone,
   enterText,
@@ -9,6 +10,7 @@ import {
   renderApp,
   type PhoneFixture,
 } from "@test/renderApp";
+import { pairPhone } from "@test/sync/testPhone";
 
 /** Basil has two checks and one care note. */
 async function openBasilForm(phone: PhoneFixture) {
@@ -89,6 +91,22 @@ test("Delete plant works again after another question replaced its confirmation"
   await pressControl("Delete plant");
 
   expect(await screen.findByText("Delete Basil?")).toBeOnTheScreen();
+});
+
+test("a plant that sync deletes during editing can be added again", async () => {
+  const phone = await createPhoneAtCurrentTime();
+  const plantId = await createPlant(phone);
+  const secondPhone = await pairPhone(phone);
+  await secondPhone.plants.deletePlant(plantId);
+  await secondPhone.runSync();
+  await openPlant(phone);
+  await pressControl("Edit plant");
+  await enterText("Name", "Holy basil");
+  goOnline(phone);
+
+  await pressControl("Add as a new plant");
+
+  expect(await screen.findByRole("button", { name: /^Holy basil/ })).toBeOnTheScreen();
 });
 
 describe("past plants", () => {

@@ -2,7 +2,7 @@ import { screen } from "@testing-library/react-native";
 
 import { createCheck, createPlant } from "@test/factories";
 import { enterText, pressControl, renderApp } from "@test/renderApp";
-import { dropRequest, respondWithHtml, runInFlight } from "@test/sync/testNetwork";
+import { dropRequest, respondWith, respondWithHtml, runInFlight } from "@test/sync/testNetwork";
 import { createTestPhone, type TestPhone } from "@test/sync/testPhone";
 
 let phone: TestPhone;
@@ -77,6 +77,30 @@ test("a restore does not take a proxy's 404 for an unknown code", async () => {
   expect(
     await screen.findByText(/^Something other than Trefoil's server answered/),
   ).toBeOnTheScreen();
+});
+
+test("a restore that gets a 503 says that nothing has changed", async () => {
+  newPhone.network.intercept("POST /auth/restore", respondWith(503));
+  await renderApp(newPhone);
+  await pressControl("I have a recovery code");
+
+  await submitCode();
+
+  expect(
+    await screen.findByText("The server had a problem. Nothing has changed."),
+  ).toBeOnTheScreen();
+});
+
+test("the recovery code of an erased journal is unknown", async () => {
+  const code = await phone.restore.getRecoveryCode();
+  await phone.erase.eraseAllData();
+  await renderApp(newPhone);
+  await pressControl("I have a recovery code");
+
+  await enterText("Recovery code", code);
+  await pressControl("Restore journal");
+
+  expect(await screen.findByText(/^No journal has this code\./)).toBeOnTheScreen();
 });
 
 describe("a restore whose download was interrupted", () => {

@@ -59,6 +59,21 @@ describe("the sync status", () => {
   });
 });
 
+test("Retry all sends every failed record", async () => {
+  await createPlant(phone, { name: "Mint" });
+  await createPlant(phone, { name: "Sage" });
+  phone.network.intercept("PUT", respondWith(422));
+  await phone.runSync();
+  phone.network.clearInterceptors();
+  await openSettings();
+  await screen.findByText("2 changes failed");
+
+  await pressControl("Retry all");
+
+  await screen.findByText("No changes waiting");
+  expect((await readServerRecords(phone)).plants).toHaveLength(3);
+});
+
 describe("Erase", () => {
   test("blocks the app until it ends", async () => {
     const response = createDeferred<void>();
@@ -82,6 +97,16 @@ describe("Erase", () => {
 
     expect(
       await screen.findByText("Couldn't reach the server. Nothing was erased."),
+    ).toBeOnTheScreen();
+  });
+
+  test("names a 503 response", async () => {
+    phone.network.intercept("GET", respondWith(503));
+
+    await eraseAllData();
+
+    expect(
+      await screen.findByText("The server had a problem. Nothing was erased."),
     ).toBeOnTheScreen();
   });
 
