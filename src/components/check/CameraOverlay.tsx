@@ -6,10 +6,11 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { AppText } from "@/components/ui/AppText";
 import { Icon } from "@/components/ui/Icon";
 import { OVERLAY_COLORS } from "@/constants/colors";
-import { GUTTER, SPACING } from "@/constants/layout";
+import { GUTTER, MIN_TARGET_SIZE, PRIMARY_BUTTON_HEIGHT, SPACING } from "@/constants/layout";
 import { ThemeProvider } from "@/contexts/ThemeContext";
 import type { LeafIndex } from "@/domain/checkResult";
 import type { CameraStatus, CaptureFailure } from "@/hooks/check/useCamera";
+import { useIsCompact } from "@/hooks/ui/useIsCompact";
 
 import { CameraControls } from "./CameraControls";
 import { ErrorNotice } from "./ErrorNotice";
@@ -39,6 +40,18 @@ interface PreviewProps {
   status: CameraStatus | "paused";
   preview?: ReactElement;
   onCapture?: () => void;
+}
+
+/** As high as the shortcut that it replaces, so that the shutter does not move between leaves. */
+function FramingHint(): ReactElement {
+  const minHeight = useIsCompact() ? MIN_TARGET_SIZE : PRIMARY_BUTTON_HEIGHT;
+  return (
+    <View style={[styles.framingHint, { minHeight }]}>
+      <AppText isCentered style={styles.hint}>
+        Fill the frame, and look underneath too.
+      </AppText>
+    </View>
+  );
 }
 
 /** The camera screen around `preview`, which is absent while no camera may be mounted. */
@@ -79,16 +92,9 @@ export function CameraOverlay({
           style={[styles.bottom, { paddingBottom: bottom + SPACING.lg }]}
         >
           {failure === undefined ? (
-            <View style={styles.prompt}>
-              <AppText variant="subheading" isCentered style={styles.title}>
-                {LEAF_PROMPTS[leafIndex]}
-              </AppText>
-              {renderShortcut === null && (
-                <AppText isCentered style={styles.hint}>
-                  Fill the frame, and look underneath too.
-                </AppText>
-              )}
-            </View>
+            <AppText variant="subheading" isCentered style={styles.title}>
+              {LEAF_PROMPTS[leafIndex]}
+            </AppText>
           ) : (
             <ErrorNotice message={`That photo of leaf ${leafIndex} ${FAILURE_REASONS[failure]}`} />
           )}
@@ -97,7 +103,7 @@ export function CameraOverlay({
             isCapturing={isCapturing}
             onCapture={status === "ready" ? onCapture : undefined}
           />
-          {renderShortcut?.(isCapturing)}
+          {renderShortcut ? renderShortcut(isCapturing) : <FramingHint />}
         </LinearGradient>
       </View>
     </ThemeProvider>
@@ -109,7 +115,7 @@ const styles = StyleSheet.create({
   // On a short screen, the preview extends under the header.
   top: { zIndex: 1, paddingBottom: SPACING.lg },
   bottom: { gap: SPACING.lg, paddingTop: SPACING.xxxl, paddingHorizontal: GUTTER },
-  prompt: { gap: SPACING.xs },
+  framingHint: { justifyContent: "center" },
   title: { color: OVERLAY_COLORS.text },
   hint: { color: OVERLAY_COLORS.textSecondary },
 });
