@@ -43,8 +43,8 @@ test("a refusal for size states the limit", () => {
   );
 });
 
-test("a long path is shown by its end", () => {
+test("a long path is shown by its two ends", () => {
   const { message } = formatBackupRefusal({ type: "unexpectedPath", path: "a/".repeat(999) + "b" });
 
-  expect(message).toMatch(/^“….{59}b”/);
+  expect(message).toMatch(/^“(a\/){10}….{19}b”/);
 });

@@ -12,7 +12,8 @@ export interface BackupContents {
   newerPhotoCount: number;
 }
 
-const MAX_SHOWN_PATH_LENGTH = 60;
+/** The characters that are shown from each end of a long path. */
+const PATH_END_LENGTH = 20;
 
 /** Rounds up, in the decimal units that the phone's storage settings use. */
 export function formatByteCount(byteCount: number): string {
@@ -73,8 +74,9 @@ const LIMIT_DESCRIPTIONS: Record<keyof typeof BACKUP_LIMITS, string> = {
 
 function shortenPath(path: string): string {
   const characters = Array.from(cleanSingleLineText(path));
-  const prefix = characters.length > MAX_SHOWN_PATH_LENGTH ? "…" : "";
-  return prefix + characters.slice(-MAX_SHOWN_PATH_LENGTH).join("");
+  const omittedCount = characters.length - 2 * PATH_END_LENGTH;
+  if (omittedCount > 0) characters.splice(PATH_END_LENGTH, omittedCount, "…");
+  return characters.join("");
 }
 
 export function formatBackupRefusal(refusal: BackupRefusal): { title: string; message: string } {
@@ -112,7 +114,7 @@ export function formatBackupRefusal(refusal: BackupRefusal): { title: string; me
     case "unexpectedPath":
       return {
         title: "This backup has a stray file",
-        message: `“${shortenPath(refusal.path)}” is outside its photos folder. Choose the file as Trefoil made it.`,
+        message: `“${shortenPath(refusal.path)}” is outside its photos folder. Choose the backup as Trefoil made it.`,
       };
     case "limitExceeded":
       return {
