@@ -1,4 +1,5 @@
-import DOCUMENTS from "@test/fixtures/drafts-1.0.0.json";
+import DOCUMENTS_1_0_0 from "@test/fixtures/drafts-1.0.0.json";
+import DOCUMENTS_1_1_0 from "@test/fixtures/drafts-1.1.0.json";
 
 import { createDraft, type CheckDraft } from "./checkDraft";
 import { parseDraftDocument, toDraftDocument } from "./draftDocument";
@@ -38,7 +39,7 @@ test.each([null, "draft", {}])("%j is no document", (document) => {
 
 describe("a draft of 1.0.0", () => {
   test("at the review opens whole", () => {
-    expect(parseDraftDocument(DOCUMENTS.atReview)).toEqual({
+    expect(parseDraftDocument(DOCUMENTS_1_0_0.atReview)).toEqual({
       checkId: "check",
       plantId: "d686329e-2798-40ef-b72c-2ede9b52f230",
       step: { type: "review" },
@@ -67,7 +68,7 @@ describe("a draft of 1.0.0", () => {
     ["withoutCamera", { type: "rating", leafIndex: 2 }],
     ["resumed", { type: "rating", leafIndex: 2 }],
   ] as const)("%s opens at %j", (name, expected) => {
-    expect(parseDraftDocument(DOCUMENTS[name])?.step).toEqual(expected);
+    expect(parseDraftDocument(DOCUMENTS_1_0_0[name])?.step).toEqual(expected);
   });
 
   test.each([
@@ -79,14 +80,23 @@ describe("a draft of 1.0.0", () => {
     ["locationRemoved", { type: "removed" }],
     ["resumed", { type: "expired" }],
   ] as const)("%s has the location %j", (name, expected) => {
-    expect(parseDraftDocument(DOCUMENTS[name])?.location).toEqual(expected);
+    expect(parseDraftDocument(DOCUMENTS_1_0_0[name])?.location).toEqual(expected);
   });
 
   test("with a retake in compression keeps both photos", () => {
-    expect(parseDraftDocument(DOCUMENTS.compressingRetake)?.leaves[1]).toEqual({
+    expect(parseDraftDocument(DOCUMENTS_1_0_0.compressingRetake)?.leaves[1]).toEqual({
       severity: null,
       photoPath: "capture-0B7D5E1A-3C44-4F6B-8A19-D2E60F9C3B57.jpg",
       fallbackPhotoPath: "photo-1.jpg",
     });
   });
 });
+
+test.each(Object.entries(DOCUMENTS_1_1_0))(
+  "the draft %s of 1.1.0 opens whole",
+  (_name, document) => {
+    const { version, ...expectedDraft } = document;
+
+    expect(parseDraftDocument(document)).toEqual(expectedDraft);
+  },
+);

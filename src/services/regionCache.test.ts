@@ -1,6 +1,7 @@
 import type { Area } from "@/domain/cells";
 import { createFakePlatform } from "@test/fakes/fakePlatform";
-import storedValues from "@test/fixtures/signals-1.0.0.json";
+import VALUES_1_0_0 from "@test/fixtures/signals-1.0.0.json";
+import VALUES_1_1_0 from "@test/fixtures/signals-1.1.0.json";
 import { createGroup } from "@test/regionFactories";
 
 import { createRegionCache } from "./regionCache";
@@ -151,13 +152,13 @@ test("a response with damaged weeks is not taken for one without weeks", async (
 
 describe("the values that 1.0.0 stored", () => {
   test("keep the chosen area", async () => {
-    const cache = await createCache(storedValues);
+    const cache = await createCache(VALUES_1_0_0);
 
     expect(await cache.getArea()).toEqual({ source: "typed", geohash: "u4pru" });
   });
 
   test("keep each response with its time, also after a newer one is saved", async () => {
-    const cache = await createCache(storedValues);
+    const cache = await createCache(VALUES_1_0_0);
 
     await cache.saveSnapshot(createSnapshot("u0m7"));
 
@@ -165,6 +166,30 @@ describe("the values that 1.0.0 stored", () => {
       geohashPrefix: "gcp",
       fetchedAt: Date.parse("2027-01-02T10:00:00Z"),
       groups: [{ geohash5: "gcpvj", healthy: 4, watch: 0, treat: 0, critical: 0 }],
+    });
+  });
+});
+
+describe("the values that 1.1.0 stored", () => {
+  test("keep the chosen town", async () => {
+    const cache = await createCache(VALUES_1_1_0);
+
+    expect(await cache.getArea()).toEqual(BERN);
+  });
+
+  test("keep the recent areas", async () => {
+    const cache = await createCache(VALUES_1_1_0);
+
+    expect(await cache.listRecentAreas()).toEqual([BERN, { source: "typed", geohash: "u4pru" }]);
+  });
+
+  test("keep a response with its weeks", async () => {
+    const cache = await createCache(VALUES_1_1_0);
+
+    expect(await cache.findSnapshot("u0m71")).toEqual({
+      geohashPrefix: "u0m7",
+      fetchedAt: Date.parse("2027-01-10T09:00:00Z"),
+      groups: [createGroup("u0m71", [{ treat: 3, critical: 1 }, { healthy: 5 }], 2)],
     });
   });
 });

@@ -31,6 +31,27 @@ test("the settings that 1.0.0 stored load whole", async () => {
   });
 });
 
+test("the settings that 1.1.0 stored load whole", async () => {
+  const storedText = readFileSync("test/fixtures/settings-1.1.0.json", "utf8");
+  const platform = await createPlatformWithSettings(storedText);
+
+  expect((await loadSettings(platform)).getState()).toMatchObject({
+    shareSignals: true,
+    backUpLocations: true,
+    appearance: "dark",
+    gardenSortOrder: "place",
+    hasAskedForLocation: true,
+    hasOfferedSharing: true,
+    hasOfferedRecoveryCode: true,
+    hasOfferedReminders: true,
+    areRemindersOn: true,
+    reminderMinuteOfDay: 1110,
+    reminderTimes: [1799571600000, 1799658000000],
+    lastSyncAt: 1799571600000,
+    lastBackupAt: 1799485200000,
+  });
+});
+
 test.each(["{", "null", '{"state":7,"version":0}', '{"state":{"shareSignals":"true"}}'])(
   "the stored text %s shares nothing",
   async (storedText) => {
