@@ -11,15 +11,20 @@ function getUnconfirmedEdit(row: RowOf<BatchKey>): string[] | null {
   return "replacedTexts" in row && row.serverUpdatedAt !== row.updatedAt ? row.replacedTexts : null;
 }
 
+/** Every edit of a care note descends from its first version, whichever phone or release made it. */
+function isFirstVersion(row: ParsedOf<BatchKey>): boolean {
+  return "createdAt" in row && row.createdAt === row.updatedAt;
+}
+
 /** Returns the version whose text last write wins would drop unseen, if there is one. */
 function findLosingText(
   local: TextVersion,
   incoming: TextVersion,
-  replacedTexts: string[],
+  isIncomingSeen: boolean,
 ): TextVersion | null {
   if (local.text === incoming.text) return null;
   if (local.updatedAt <= incoming.updatedAt) return local;
-  return replacedTexts.includes(incoming.text) ? null : incoming;
+  return isIncomingSeen ? null : incoming;
 }
 
 /**
@@ -45,13 +50,12 @@ export async function resolveConflicts<Key extends BatchKey>(
     const incoming = incomingById.get(local.id);
     if (!incoming) continue;
     const replacedTexts = getUnconfirmedEdit(local);
-    const losingText =
-      getTextVersion &&
-      replacedTexts &&
-      findLosingText(getTextVersion(local), getTextVersion(incoming), replacedTexts);
-    if (losingText) {
-      await insertConflictNote(run, session, losingText);
-      hasLosingText = true;
+    if (getTextVersion && replacedTexts) {
+      const incomingText = getTextVersion(incoming);
+      const isSeen = isFirstVersion(incoming) || replacedTexts.includes(incomingText.text);
+      const losingText = findLosingText(getTextVersion(local), incomingText, isSeen);
+      if (losingText) await insertConflictNote(run, session, losingText);
+      hasLosingText ||= losingText !== null;
     }
     if (local.updatedAt > incoming.updatedAt) {
       await session
