@@ -31,8 +31,8 @@ export async function createPhotoGarden(services: AppServices) {
     symptoms: ["spots"],
     note: "Brown rings",
     photos: [
-      { leafIndex: 1, path: "top.jpg" },
-      { leafIndex: 3, path: "low.jpg" },
+      { leafIndex: 1, path: "low.jpg" },
+      { leafIndex: 3, path: "top.jpg" },
     ],
   });
   return { plantId, checkId, careNoteId: await createCareNote(services, plantId) };

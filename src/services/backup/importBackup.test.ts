@@ -53,7 +53,7 @@ test("the garden shows the worst leaf's imported photo", async () => {
 
   const [plant] = await phone.plants.listGardenPlants();
   expect(await phone.photoFiles.readBase64(plant?.latestPhotoPath ?? "")).toBe(
-    btoa("file:///cache/low.jpg"),
+    btoa("file:///cache/top.jpg"),
   );
 });
 

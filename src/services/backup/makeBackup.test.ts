@@ -101,7 +101,7 @@ test("progress counts the photos", async () => {
 
 test("a photo whose file is gone is counted, and the document does not name it", async () => {
   await createPhotoGarden(phone);
-  await phone.photoFiles.deleteFiles(["top.jpg"]);
+  await phone.photoFiles.deleteFiles(["low.jpg"]);
 
   expect(await makeBackup(phone, createTask())).toMatchObject({ missingPhotoCount: 1 });
   expect(readDocument(await makeBackupFile(phone))).not.toContain("leaf1.jpg");
