@@ -36,6 +36,16 @@ const stallAdding: LaunchOptions["overrideServices"] = ({ photoFiles }) => {
   return { photoFiles: { ...photoFiles, saveFile } };
 };
 
+/** No photo can be extracted. */
+const failExtraction: LaunchOptions["overrideServices"] = ({ backupFiles }) => {
+  const throwError = () => Promise.reject(new Error("CRC mismatch"));
+  const pickArchive = async () => {
+    const archive = await backupFiles.pickArchive();
+    return archive && { ...archive, extractDirectory: throwError, extractFile: throwError };
+  };
+  return { backupFiles: { ...backupFiles, pickArchive } };
+};
+
 /** The fixture without its first photo, and with an invalid care note. */
 function createIncompleteFile(): Uint8Array {
   const { "journal.json": document = new Uint8Array(), ...photos } = unzipSync(BACKUP_FILE);
@@ -170,6 +180,20 @@ test("adding", async ({ page, launchApp, capture }) => {
   await pressButton(page, "Add to my journal");
   await expect(page.getByText(/^Adding 2 of/)).toBeVisible();
   await capture("import-adding");
+});
+
+test("a file whose photos are damaged", async ({ page, launchApp, capture }) => {
+  await launchApp({ overrideServices: failExtraction });
+  await pressButton(page, "I have a backup file");
+  await chooseBackupFile(page, BACKUP_FILE);
+  await pressButton(page, "Add to my journal");
+  await expect(page.getByText("Backup added")).toBeVisible();
+
+  await reopenImportScreen(page);
+  await chooseBackupFile(page, BACKUP_FILE);
+  await pressButton(page, "Add to my journal");
+  await expect(page.getByText("Nothing was added")).toBeVisible();
+  await capture("import-nothing-added");
 });
 
 test("the invitation to save the code", async ({ page, launchApp, capture }) => {
