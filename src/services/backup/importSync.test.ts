@@ -1,4 +1,3 @@
-import { ApiError } from "@/services/api/apiError";
 import { readCheckpoint } from "@/services/sync/checkpoint";
 import {
   createPhotoGarden,
@@ -11,7 +10,7 @@ import {
 import { createDeferred } from "@test/deferred";
 import { createPlant } from "@test/factories";
 import { createFakePlatform } from "@test/fakes/fakePlatform";
-import type { Interceptor } from "@test/sync/testNetwork";
+import { startStalledRestore } from "@test/sync/stalledRestore";
 import {
   countUnsentSignals,
   createTestPhone,
@@ -78,17 +77,7 @@ describe("an import during a stalled download by recovery code", () => {
     await createPlant(source, { name: "Mint" });
     await source.runSync();
     phone = await createTestPhone(source.server);
-    const stall = createDeferred<void>();
-    const stallDownload: Interceptor = async (forwardRequest, { signal }) => {
-      if (!(await phone.database.read(readCheckpoint))?.isRestoring) return forwardRequest();
-      phone.network.clearInterceptors();
-      stall.resolve();
-      await new Promise((resolve) => signal?.addEventListener("abort", resolve));
-      throw new ApiError("request was aborted");
-    };
-    phone.network.intercept("GET /sync/changes", stallDownload);
-    void phone.restore.restoreJournal(await source.restore.getRecoveryCode());
-    await stall.promise;
+    await startStalledRestore(phone, await source.restore.getRecoveryCode());
   });
 
   test("does not wait for it", async () => {

@@ -2,6 +2,7 @@ import { formatRecoveryCode } from "@/domain/recoveryCode";
 import type { RestoreOutcome } from "@/domain/syncSummary";
 import { createLargeGarden } from "@dev/demo/createLargeGarden";
 import { createCareNote, createCheck, createPlant } from "@test/factories";
+import { startStalledRestore } from "@test/sync/stalledRestore";
 import {
   dropRequest,
   dropResponse,
@@ -196,6 +197,13 @@ describe("when the response to the previous journal's deletion is lost", () => {
 
     expect(await listPlantNames(newPhone)).toEqual(["Basil", "Mint"]);
   });
+});
+
+test("an erase does not wait for a stalled download", async () => {
+  await oldPhone.runSync();
+  await startStalledRestore(newPhone, await oldPhone.restore.getRecoveryCode());
+
+  expect(await newPhone.erase.eraseAllData()).toEqual({ type: "erased" });
 });
 
 describe("an interrupted download", () => {
