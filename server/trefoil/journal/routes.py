@@ -51,42 +51,30 @@ def validate_path_id(path_id: UUID, body_id: UUID) -> None:
 
 
 @router.put("/plants/{id}", response_model=PlantRecord, responses=PLANT_WRITE_ERRORS)
-async def put_plant(
-    id: UUID, plant: PlantInput, writer: CurrentWriter, session: DatabaseSession
-) -> Plant:
+async def put_plant(id: UUID, plant: PlantInput, writer: CurrentWriter) -> Plant:
     """Store the plant if its `updatedAt` is newer, and return the stored version."""
     validate_path_id(id, plant.id)
     await writer.store_plants([plant])
-    [stored_plant] = await repository.list_rows_by_id(session, Plant, writer.device.id, [id])
-    await session.commit()
-    return stored_plant
+    return await writer.commit_record(Plant, id)
 
 
 @router.put("/checks/{id}", response_model=CheckRecord, responses=CHILD_WRITE_ERRORS)
-async def put_check(
-    id: UUID, check: CheckInput, writer: CurrentWriter, session: DatabaseSession
-) -> Check:
+async def put_check(id: UUID, check: CheckInput, writer: CurrentWriter) -> Check:
     """Store the check if its `updatedAt` is newer, and return the stored version.
 
     Its coordinates fill those that a stored live check lacks, whatever its `updatedAt`.
     """
     validate_path_id(id, check.id)
     await writer.store_checks([check])
-    [stored_check] = await repository.list_rows_by_id(session, Check, writer.device.id, [id])
-    await session.commit()
-    return stored_check
+    return await writer.commit_record(Check, id)
 
 
 @router.put("/care-notes/{id}", response_model=CareNoteRecord, responses=CHILD_WRITE_ERRORS)
-async def put_care_note(
-    id: UUID, care_note: CareNoteInput, writer: CurrentWriter, session: DatabaseSession
-) -> CareNote:
+async def put_care_note(id: UUID, care_note: CareNoteInput, writer: CurrentWriter) -> CareNote:
     """Store the care note if its `updatedAt` is newer, and return the stored version."""
     validate_path_id(id, care_note.id)
     await writer.store_care_notes([care_note])
-    [stored_note] = await repository.list_rows_by_id(session, CareNote, writer.device.id, [id])
-    await session.commit()
-    return stored_note
+    return await writer.commit_record(CareNote, id)
 
 
 @router.delete(

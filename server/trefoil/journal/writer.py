@@ -91,6 +91,12 @@ class JournalWriter:
         written_ids = await repository.upsert_newer_rows(self.session, model, new_rows)
         return [row for row in stored_rows if row.id not in written_ids]
 
+    async def commit_record(self, model: type[RowT], record_id: UUID) -> RowT:
+        """Commit, and return the record's row as it was stored under the device's lock."""
+        [row] = await repository.list_rows_by_id(self.session, model, self.device.id, [record_id])
+        await self.session.commit()
+        return row
+
     async def require_plants(self, plant_ids: set[UUID]) -> None:
         plants = await repository.list_rows_by_id(self.session, Plant, self.device.id, plant_ids)
         if len(plants) < len(plant_ids):
