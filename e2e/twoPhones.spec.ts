@@ -1,6 +1,6 @@
 import type { Page } from "@playwright/test";
 
-import { pressButton, runCheck } from "./support/checkSteps";
+import { pressButton } from "./support/checkSteps";
 import { openPlant } from "./support/journalSteps";
 import {
   openBackupScreen,
@@ -36,7 +36,10 @@ async function syncNow(page: Page) {
 async function checkBasil(page: Page) {
   await openMainTab(page, "Garden");
   await openPlant(page, "Basil");
-  await runCheck(page, ["Healthy", "Treat", "Watch"]);
+  for (const name of ["Start check", "All three look healthy"]) await pressButton(page, name);
+  await page.getByText(/^Near Skagen/).waitFor();
+  await pressButton(page, "Save");
+  await page.getByRole("heading", { name: "Review check" }).waitFor({ state: "hidden" });
   await pressButton(page, "Back");
 }
 
@@ -46,13 +49,23 @@ async function restoreJournal(page: Page, code: string) {
   await pressButton(page, "Go to my garden");
 }
 
+/** Gives `targetPage` the credentials of `sourcePage`, so that it launches with the same journal. */
+async function copyCredentials(sourcePage: Page, targetPage: Page) {
+  const key = "secureStore:credentials";
+  const value = await sourcePage.evaluate((key) => localStorage.getItem(key) ?? "", key);
+  await targetPage.addInitScript((item) => localStorage.setItem(item.key, item.value), {
+    key,
+    value,
+  });
+}
+
 test("a check saved offline brings back the plant that the other phone deleted", async ({
   page,
   secondPage,
   launchApp,
 }) => {
+  await copyCredentials(page, secondPage);
   await launchApp({}, secondPage);
-  await restoreJournal(secondPage, await readRecoveryCode(page));
   await page.context().setOffline(true);
   await checkBasil(page);
   await openPlant(secondPage, "Basil");
@@ -68,7 +81,7 @@ test("a check saved offline brings back the plant that the other phone deleted",
   for (const phone of [page, secondPage]) {
     await openMainTab(phone, "Garden");
     await expect(getNotice(phone, "Basil is back")).toBeVisible();
-    await expect(phone.getByRole("button", { name: /^Basil, Treat/ })).toBeVisible();
+    await expect(phone.getByRole("button", { name: /^Basil, Healthy/ })).toBeVisible();
   }
 });
 
