@@ -147,7 +147,7 @@ describe("town names in a dense city", () => {
     );
   });
 
-  test("give way to the more important of two towns at one spot", () => {
+  test("keep the more important of two towns at one position", () => {
     const towns = [createTown("Manhattan", CENTER_CELL), createTown("Midtown", CENTER_CELL)];
 
     expect(calculateNearLayout(content, towns).labels.map(({ text }) => text)).toEqual([

@@ -48,7 +48,7 @@ test("the counts cover every check of the round", () => {
   expect(result.statusCounts).toEqual({ 0: 2, 1: 1, 2: 3, 3: 1 });
 });
 
-test("the changes are the worse plants, then new trouble, then the better ones", () => {
+test("the changes are ordered worse trends, unhealthy first checks, better trends", () => {
   expect(result.changes.map(({ plant }) => plant.id)).toEqual([
     "critical",
     "declining",

@@ -28,7 +28,7 @@ export interface TownLookup {
 export function createTownLookup(openConnection: () => Promise<SqlConnection>): TownLookup {
   let connection: Promise<SqlConnection> | null = null;
 
-  async function select(selection: Selection): Promise<RankedTown[]> {
+  async function queryTowns(selection: Selection): Promise<RankedTown[]> {
     connection ??= openConnection().catch((error: unknown) => {
       connection = null;
       throw error;
@@ -38,19 +38,19 @@ export function createTownLookup(openConnection: () => Promise<SqlConnection>): 
 
   return {
     findNearest: async (coordinates) => {
-      const [nearest] = await select(createNearestSelection(coordinates));
+      const [nearest] = await queryTowns(createNearestSelection(coordinates));
       const isNear =
         nearest && calculateDistanceKm(coordinates, nearest.town) <= MAX_TOWN_DISTANCE_KM;
       return isNear ? nearest.town : null;
     },
 
     listInBounds: async (bounds, limit) =>
-      (await select(createBoundsSelection(bounds, limit))).map(({ town }) => town),
+      (await queryTowns(createBoundsSelection(bounds, limit))).map(({ town }) => town),
 
     search: async (text) => {
       const townsById = new Map<number, Town>();
       for (const query of listTownQueries(text)) {
-        const matches = await select(createNameSelection(query));
+        const matches = await queryTowns(createNameSelection(query));
         for (const { town } of matches) townsById.set(town.id, town);
         if (matches[0]?.rank === WHOLE_WORDS_RANK) break;
       }
