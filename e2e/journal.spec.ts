@@ -56,6 +56,23 @@ test("offline, a check's detail names its town", async ({ page, context, launchA
   await expect(page.getByText("Near Kidlington")).toBeVisible();
 });
 
+test("a check started from a scrolled journal ends at its top", async ({ page, launchApp }) => {
+  const checks = Array.from({ length: 30 }, (_, index): CheckSeed => ({
+    daysAgo: 1 + index,
+    leaves: [0, 0, 0],
+  }));
+  await launchApp({ garden: [{ name: "Rose", checks }] });
+  await openPlant(page, "Rose");
+  await expect(page.getByText("Leaf by leaf")).toBeInViewport();
+  await scrollList(page, 1500);
+  await expect(page.getByText("Leaf by leaf")).not.toBeInViewport();
+
+  await runCheck(page, ["Healthy", "Watch", "Healthy"]);
+
+  await expect(page.getByRole("button", { name: /^Today, / })).toBeInViewport();
+  await expect(page.getByRole("heading", { name: "Rose" })).toBeInViewport();
+});
+
 test("a check started from the care plan lands on the journal", async ({ page, launchApp }) => {
   await launchApp({ garden: [{ name: "Rose" }] });
   await openPlant(page, "Rose");

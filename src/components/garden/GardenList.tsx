@@ -1,6 +1,6 @@
 import { useScrollToTop } from "@react-navigation/native";
 import { FlashList, type FlashListRef, type ListRenderItem } from "@shopify/flash-list";
-import { useRef, type ReactElement } from "react";
+import { useDeferredValue, useMemo, useRef, type ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
 import { CardSegment } from "@/components/ui/CardSegment";
@@ -28,7 +28,7 @@ interface GardenListProps {
   request: GardenRequest | undefined;
 }
 
-export function GardenList({ plants, request }: GardenListProps): ReactElement {
+function PlantList({ plants, request }: GardenListProps): ReactElement {
   const view = useGardenView(plants, request);
   const today = useToday();
   const startRound = useStartRound();
@@ -76,6 +76,16 @@ export function GardenList({ plants, request }: GardenListProps): ReactElement {
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
     />
+  );
+}
+
+/** Every save changes `plants`, mostly behind another screen, whose render must not wait for this. */
+export function GardenList({ plants, request }: GardenListProps): ReactElement {
+  const deferredPlants = useDeferredValue(plants);
+  // Not `memo`: inside it, React 19.2 keeps the first closure of a `useEffectEvent`.
+  return useMemo(
+    () => <PlantList plants={deferredPlants} request={request} />,
+    [deferredPlants, request],
   );
 }
 

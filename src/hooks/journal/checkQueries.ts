@@ -7,6 +7,7 @@ import type { Check, CheckWithPhotos } from "@/domain/records";
 import {
   CHECKS_KEY,
   DRAFTS_KEY,
+  GARDEN_KEY,
   JOURNAL_PAGES_KEY,
   usePublishBeforeClosing,
 } from "../app/journalQueries";
@@ -46,7 +47,7 @@ export function useSaveCheckNote(
 /** Returns the function to call after the check of `plantId` has replaced its draft. */
 export function usePublishNewCheck(): (plantId: string) => Promise<void> {
   const queryClient = useQueryClient();
-  const publishChange = usePublishBeforeClosing(JOURNAL_PAGES_KEY);
+  const publishChange = usePublishBeforeClosing(JOURNAL_PAGES_KEY, GARDEN_KEY);
   return (plantId) => {
     queryClient.setQueryData<CheckDraft[]>(DRAFTS_KEY, (drafts) =>
       drafts?.filter((draft) => draft.plantId !== plantId),

@@ -1,7 +1,12 @@
 import { useConfirm } from "@/contexts/ConfirmContext";
 import { useServices } from "@/contexts/ServicesContext";
 
-import { CARE_NOTES_KEY, JOURNAL_PAGES_KEY, usePublishBeforeClosing } from "../app/journalQueries";
+import {
+  CARE_NOTES_KEY,
+  GARDEN_KEY,
+  JOURNAL_PAGES_KEY,
+  usePublishBeforeClosing,
+} from "../app/journalQueries";
 import { useExclusiveMutation } from "../app/useExclusiveMutation";
 import { showSuccessToast } from "../ui/toast";
 
@@ -28,7 +33,7 @@ export function useDeleteRecord(
   const { checks, careNotes } = useServices();
   const requestConfirmation = useConfirm();
   // A note's form reads the care notes, so they come last: it closes before it can render them.
-  const publishChange = usePublishBeforeClosing(JOURNAL_PAGES_KEY, CARE_NOTES_KEY);
+  const publishChange = usePublishBeforeClosing(JOURNAL_PAGES_KEY, GARDEN_KEY, CARE_NOTES_KEY);
   const deleteRecord = kind === "check" ? checks.deleteCheck : careNotes.deleteCareNote;
   const { title, message, success, failure } = DELETION_TEXTS[kind];
 

@@ -124,18 +124,6 @@ test("Back from the saved check's Journal leads to the garden", async () => {
   expect(await findHeading("My garden")).toBeOnTheScreen();
 });
 
-test("a check started from the Care plan ends on the Journal", async () => {
-  await renderApp(await createPhoneWithBasil());
-  await pressControl(/^Basil/);
-  await pressControl("Care plan", "tab");
-  await pressControl("Start check");
-  await pressControl("All three look healthy");
-
-  await pressControl("Save");
-
-  expect(await screen.findByRole("tab", { name: "Journal", selected: true })).toBeOnTheScreen();
-});
-
 test("a note over 500 characters says how much too long it is", async () => {
   await openReview(await createPhoneWithBasil());
 
