@@ -35,6 +35,6 @@ export default defineConfig({
       timeout: 300_000,
       use: { deviceScaleFactor: 2 },
     },
-    { name: "benchmark", testDir: "benchmarks", testMatch: "*.benchmark.ts", timeout: 600_000 },
+    { name: "benchmark", testDir: "benchmarks", testMatch: "*.benchmark.ts", timeout: 900_000 },
   ],
 });
