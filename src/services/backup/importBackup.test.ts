@@ -33,15 +33,6 @@ async function expectEmptyPhone(): Promise<void> {
   expect(await phone.photoFiles.listPaths()).toEqual([]);
 }
 
-async function editCheckNote(targetPhone: TestPhone, note: string, delayMs: number): Promise<void> {
-  targetPhone.clock.shift(delayMs);
-  await targetPhone.checks.updateCheckNote(garden.checkId, note);
-}
-
-async function readCheckNote(): Promise<string | null | undefined> {
-  return (await phone.checks.getCheck(garden.checkId))?.note;
-}
-
 test("every record and photo arrives unchanged", async () => {
   await importFile(phone, file);
 
@@ -110,65 +101,6 @@ test("a photo that the archive lacks is counted, and the rest is kept", async ()
     addedCounts: { plant: 1, check: 1, careNote: 1 },
     photoCount: 2,
     missingPhotoCount: 1,
-  });
-});
-
-describe("a record that exists on both", () => {
-  beforeEach(() => importFile(phone, file));
-
-  test("takes the backup's newer version", async () => {
-    await editCheckNote(source, "Newer", 1000);
-
-    const summary = await importFile(phone, await makeBackupFile(source));
-
-    expect([summary.updatedCount, await readCheckNote()]).toEqual([1, "Newer"]);
-  });
-
-  test("keeps this phone's newer version", async () => {
-    await editCheckNote(phone, "Newer here", 1000);
-
-    await importFile(phone, file);
-
-    expect(await readCheckNote()).toBe("Newer here");
-  });
-
-  test("keeps an unsent text against the backup's newer version", async () => {
-    await editCheckNote(phone, "Only here", 1000);
-    await editCheckNote(source, "Newer", 60_000);
-
-    const summary = await importFile(phone, await makeBackupFile(source));
-
-    expect([summary.keptEditCount, await readCheckNote()]).toEqual([1, "Only here"]);
-  });
-
-  test("stays deleted, without its photos, although the backup's version is newer", async () => {
-    await phone.checks.deleteCheck(garden.checkId);
-    await editCheckNote(source, "Newer", 60_000);
-
-    const summary = await importFile(phone, await makeBackupFile(source));
-
-    expect(summary).toMatchObject({ deletedCount: 1, photoCount: 0, missingPhotoCount: 0 });
-    expect(await phone.checks.getCheck(garden.checkId)).toBeNull();
-  });
-
-  test("a deleted plant takes no check, not even one that this phone never had", async () => {
-    await phone.plants.deletePlant(garden.plantId);
-    await createCheck(source, garden.plantId);
-
-    const summary = await importFile(phone, await makeBackupFile(source));
-
-    expect(summary).toMatchObject({ deletedCount: 4, addedCounts: { check: 0 } });
-    await expectEmptyPhone();
-  });
-
-  test("stays deleted if that happened after the preview", async () => {
-    await source.checks.updateCheckNote(garden.checkId, "Newer");
-    const backup = await openFile(phone, await makeBackupFile(source));
-    await phone.plants.deletePlant(garden.plantId);
-
-    await importBackup(phone, backup, createTask());
-
-    await expectEmptyPhone();
   });
 });
 

@@ -154,7 +154,7 @@ describe("a journal that came by recovery code", () => {
   });
 });
 
-test("a plant that the server knows as deleted goes again when the code is entered", async () => {
+test("a plant that the server holds as deleted is deleted again by a restore", async () => {
   await source.runSync();
   await source.plants.deletePlant(garden.plantId);
   await source.runSync();

@@ -1,15 +1,7 @@
-import { formatRecoveryCode } from "@/domain/recoveryCode";
-import type { RestoreOutcome } from "@/domain/syncSummary";
 import { createLargeGarden } from "@dev/demo/createLargeGarden";
 import { createCareNote, createCheck, createPlant } from "@test/factories";
-import { startStalledRestore } from "@test/sync/stalledRestore";
-import {
-  dropRequest,
-  dropResponse,
-  respondWith,
-  respondWithHtml,
-  runInFlight,
-} from "@test/sync/testNetwork";
+import { listPlantNames, restoreJournal } from "@test/sync/restoreSteps";
+import { dropRequest, runInFlight } from "@test/sync/testNetwork";
 import {
   createTestPhone,
   pairPhone,
@@ -19,7 +11,6 @@ import {
 } from "@test/sync/testPhone";
 
 const COORDINATES = { lat: 57.64911, lon: 10.40744 };
-const UNKNOWN_CODE = formatRecoveryCode("00000000-0000-4000-8000-000000000001");
 
 let oldPhone: TestPhone;
 let newPhone: TestPhone;
@@ -31,25 +22,11 @@ beforeEach(async () => {
   newPhone = await createTestPhone(oldPhone.server);
 });
 
-async function restoreJournal(code?: string) {
-  await oldPhone.runSync();
-  const outcome = await newPhone.restore.restoreJournal(
-    code ?? (await oldPhone.restore.getRecoveryCode()),
-    { allowsMerge: true },
-  );
-  await newPhone.sync.waitUntilIdle();
-  return outcome;
-}
-
-async function listPlantNames(phone: TestPhone) {
-  return (await phone.plants.listGardenPlants()).map(({ name }) => name).sort();
-}
-
 test("the plants already on the phone join the restored journal", async () => {
   await createPlant(newPhone, { name: "Mint" });
   await newPhone.runSync();
 
-  await restoreJournal();
+  await restoreJournal(oldPhone, newPhone);
   await oldPhone.runSync();
 
   expect(await listPlantNames(oldPhone)).toEqual(["Basil", "Mint"]);
@@ -62,7 +39,7 @@ test("an unfinished round keeps its progress", async () => {
   await createCheck(newPhone, mintId);
   await newPhone.runSync();
 
-  await restoreJournal();
+  await restoreJournal(oldPhone, newPhone);
 
   expect(await listPlantNames(newPhone)).toEqual(["Basil", "Mint", "Sage"]);
   expect((await newPhone.rounds.getRound())?.visits).toEqual([
@@ -76,7 +53,7 @@ test("records of the previous journal that were not yet pulled are kept", async 
   await createPlant(thirdPhone, { name: "Sage" });
   await thirdPhone.runSync();
 
-  await restoreJournal();
+  await restoreJournal(oldPhone, newPhone);
 
   expect(await listPlantNames(newPhone)).toEqual(["Basil", "Sage"]);
 });
@@ -85,13 +62,17 @@ test("the previous device is deleted from the server", async () => {
   await newPhone.runSync();
   const previousCode = await newPhone.restore.getRecoveryCode();
 
-  await restoreJournal();
+  await restoreJournal(oldPhone, newPhone);
 
-  expect(await restoreJournal(previousCode)).toEqual({ type: "unknownCode" });
+  expect(await restoreJournal(oldPhone, newPhone, previousCode)).toEqual({ type: "unknownCode" });
 });
 
 test("the phone's own code changes nothing", async () => {
-  const outcome = await restoreJournal(await newPhone.restore.getRecoveryCode());
+  const outcome = await restoreJournal(
+    oldPhone,
+    newPhone,
+    await newPhone.restore.getRecoveryCode(),
+  );
 
   expect(outcome).toEqual({ type: "ownCode" });
   expect(newPhone.network.listRoutes("DELETE")).toEqual([]);
@@ -103,7 +84,7 @@ test("a restore reports the plants, checks and notes of the restored journal", a
   await oldPhone.careNotes.deleteCareNote(await createCareNote(oldPhone, plantId));
   await createPlant(newPhone);
 
-  expect(await restoreJournal()).toEqual({
+  expect(await restoreJournal(oldPhone, newPhone)).toEqual({
     type: "restored",
     counts: { plant: 1, check: 2, careNote: 0 },
   });
@@ -136,103 +117,16 @@ describe("without allowsMerge", () => {
   });
 });
 
-test.each([
-  { outcome: { type: "invalidCode" }, code: "ABCD", prepare: () => {} },
-  { outcome: { type: "unknownCode" }, code: UNKNOWN_CODE, prepare: () => {} },
-  {
-    outcome: { type: "failed", cause: "offline" },
-    prepare: () => newPhone.platform.isOnline.setValue(false),
-  },
-  {
-    outcome: { type: "failed", cause: "unreachable" },
-    prepare: () => newPhone.network.intercept("", dropRequest),
-  },
-  {
-    outcome: { type: "failed", cause: "serverError" },
-    prepare: () => newPhone.network.intercept("GET", respondWith(503)),
-  },
-  {
-    outcome: { type: "failed", cause: "unexpectedResponse" },
-    prepare: () => newPhone.network.intercept("", respondWithHtml(404)),
-  },
-])("the outcome $outcome keeps the phone's identity", async ({ outcome, code, prepare }) => {
-  const ownCode = await newPhone.restore.getRecoveryCode();
-  prepare();
-
-  expect(await restoreJournal(code)).toEqual(outcome);
-  expect(await newPhone.restore.getRecoveryCode()).toBe(ownCode);
-});
-
 test("the app is blocked during the switch and not during the download", async () => {
   await newPhone.runSync();
   const operations: unknown[] = [];
   const recordOperation = () => operations.push(newPhone.sync.state.getState().blockingOperation);
   newPhone.network.intercept("", runInFlight(recordOperation), 4);
 
-  await restoreJournal();
+  await restoreJournal(oldPhone, newPhone);
 
   // The sign-in, the last pull of the previous journal, its deletion, and the download.
   expect(operations).toEqual(["restore", "restore", "restore", null]);
-});
-
-describe("when the response to the previous journal's deletion is lost", () => {
-  let outcome: RestoreOutcome;
-
-  beforeEach(async () => {
-    await createPlant(newPhone, { name: "Mint" });
-    newPhone.network.intercept("DELETE", dropResponse, 1);
-    outcome = await restoreJournal();
-    newPhone = await restartApp(newPhone);
-  });
-
-  test("the result is unknown", async () => {
-    expect(outcome).toEqual({ type: "unknown", cause: "unreachable" });
-    expect(await newPhone.syncNotices.listNotices()).toEqual([
-      { type: "unknownResult", operation: "restore" },
-    ]);
-  });
-
-  test("trying again needs no code", async () => {
-    await newPhone.restore.retryRestore();
-
-    expect(await listPlantNames(newPhone)).toEqual(["Basil", "Mint"]);
-  });
-});
-
-test("an erase does not wait for a stalled download", async () => {
-  await oldPhone.runSync();
-  await startStalledRestore(newPhone, await oldPhone.restore.getRecoveryCode());
-
-  expect(await newPhone.erase.eraseAllData()).toEqual({ type: "erased" });
-});
-
-describe("an interrupted download", () => {
-  beforeEach(async () => {
-    await createLargeGarden(oldPhone, { plantCount: 6, checksPerPlant: 100 });
-    newPhone.network.intercept("GET /sync/changes?cursor=500", dropRequest);
-    await restoreJournal();
-    newPhone = await restartApp(newPhone);
-  });
-
-  test("resumes at its page", async () => {
-    await newPhone.runSync();
-
-    expect(newPhone.network.listRoutes("GET")).toEqual(["GET /sync/changes?cursor=500&limit=500"]);
-    expect(await newPhone.checks.listAllChecks()).toHaveLength(600);
-  });
-
-  test("has a notice with what has arrived", async () => {
-    expect(await newPhone.syncNotices.listNotices()).toEqual([
-      { type: "unfinishedRestore", counts: { plant: 7, check: 493, careNote: 0 } },
-    ]);
-  });
-
-  test("is finished by entering the code again", async () => {
-    expect(await restoreJournal()).toEqual({
-      type: "restored",
-      counts: { plant: 7, check: 600, careNote: 6 },
-    });
-  });
 });
 
 describe("with the database present and the secure store empty", () => {
@@ -272,7 +166,7 @@ test("a restore reports its progress", async () => {
   const onProgress = jest.fn();
   newPhone.sync.state.subscribe(({ progress }) => void onProgress(progress));
 
-  await restoreJournal();
+  await restoreJournal(oldPhone, newPhone);
 
   expect(onProgress).toHaveBeenCalledWith({ phase: "download", completedCount: 500 });
 });
@@ -284,7 +178,7 @@ describe("a journal with backed-up locations", () => {
   });
 
   test("gets its geohashes back", async () => {
-    await restoreJournal();
+    await restoreJournal(oldPhone, newPhone);
 
     expect(await newPhone.checks.listAllChecks()).toMatchObject([
       { ...COORDINATES, geohash: "u4pruyd" },
@@ -294,17 +188,17 @@ describe("a journal with backed-up locations", () => {
   test("sends no signal", async () => {
     await newPhone.privacy.setShareSignals(true);
 
-    await restoreJournal();
+    await restoreJournal(oldPhone, newPhone);
 
     expect(newPhone.network.listRoutes("POST /signals")).toEqual([]);
   });
 
-  test("is spared the coordinate deletion queued for the previous journal", async () => {
+  test("does not get the coordinate deletion queued for the previous journal", async () => {
     newPhone.network.intercept("DELETE /checks", dropRequest, 1);
     await newPhone.privacy.setBackUpLocations(false);
     await newPhone.sync.waitUntilIdle();
 
-    await restoreJournal();
+    await restoreJournal(oldPhone, newPhone);
     await newPhone.sync.syncNow();
 
     expect((await readServerRecords(oldPhone)).checks).toMatchObject([COORDINATES]);
