@@ -11,7 +11,7 @@ import { DEFAULT_VARIANT } from "../e2e/support/variants";
 const CAPTIONS_BY_PATH = {
   "light/garden-list.png": "Garden",
   "light/check-rating.png": "Three-leaf check",
-  "light/journal.png": "Journal",
+  "light/journal-treatment.png": "Journal",
   "dark/signals-list.png": "Regional signals",
 };
 

@@ -60,7 +60,7 @@ def create_api() -> FastAPI:
     """Create the routes alone, which is all that the OpenAPI document needs."""
     app = FastAPI(
         title="Trefoil API",
-        version="1.0.0",
+        version="1.1.0",
         lifespan=manage_resources,
         exception_handlers={
             ApiError: handle_api_error,
