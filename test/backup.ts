@@ -113,3 +113,8 @@ export function replaceInDocument(file: Uint8Array, pattern: string | RegExp, te
   const document = strToU8(readDocument(file).replace(pattern, text));
   return rezipFile(file, (entries) => ({ ...entries, "journal.json": document }));
 }
+
+export async function expectEmptyPhone(phone: AppServices): Promise<void> {
+  expect(await phone.plants.listGardenPlants()).toEqual([]);
+  expect(await phone.photoFiles.listPaths()).toEqual([]);
+}

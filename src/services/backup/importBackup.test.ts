@@ -3,6 +3,7 @@ import {
   createPhotoGarden,
   createTask,
   damageFirstPhoto,
+  expectEmptyPhone,
   importFile,
   makeBackupFile,
   openFile,
@@ -27,11 +28,6 @@ beforeEach(async () => {
   garden = await createPhotoGarden(source);
   file = await makeBackupFile(source);
 });
-
-async function expectEmptyPhone(): Promise<void> {
-  expect(await phone.plants.listGardenPlants()).toEqual([]);
-  expect(await phone.photoFiles.listPaths()).toEqual([]);
-}
 
 test("every record and photo arrives unchanged", async () => {
   await importFile(phone, file);
@@ -117,7 +113,7 @@ describe("an import that stops changes nothing", () => {
     const outcome = await importBackup(phone, await openFile(phone, file), task);
 
     expect(outcome).toEqual({ type: "cancelled" });
-    await expectEmptyPhone();
+    await expectEmptyPhone(phone);
   });
 
   test("cancelled while it looks for the damaged photo", async () => {
@@ -132,7 +128,7 @@ describe("an import that stops changes nothing", () => {
     await importBackup(phone, backup, task);
 
     expect(extractFile).toHaveBeenCalledTimes(1);
-    await expectEmptyPhone();
+    await expectEmptyPhone(phone);
   });
 
   test("at storage that fills up during the extraction", async () => {
@@ -141,7 +137,7 @@ describe("an import that stops changes nothing", () => {
     jest.spyOn(phone.photoFiles, "isStorageFull").mockReturnValue(true);
 
     await expect(importFile(phone, file)).rejects.toThrow("failed to write extracted file");
-    await expectEmptyPhone();
+    await expectEmptyPhone(phone);
   });
 
   test("at storage that has filled up since the preview", async () => {
@@ -151,7 +147,7 @@ describe("an import that stops changes nothing", () => {
     const outcome = await importBackup(phone, backup, createTask());
 
     expect(outcome).toMatchObject({ refusal: { type: "lowStorage" } });
-    await expectEmptyPhone();
+    await expectEmptyPhone(phone);
   });
 
   test("at a failed write of the last rows", async () => {
@@ -162,7 +158,7 @@ describe("an import that stops changes nothing", () => {
     );
 
     await expect(importFile(phone, file)).rejects.toThrow();
-    await expectEmptyPhone();
+    await expectEmptyPhone(phone);
   });
 });
 

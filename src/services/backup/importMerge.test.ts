@@ -1,4 +1,11 @@
-import { createPhotoGarden, createTask, importFile, makeBackupFile, openFile } from "@test/backup";
+import {
+  createPhotoGarden,
+  createTask,
+  expectEmptyPhone,
+  importFile,
+  makeBackupFile,
+  openFile,
+} from "@test/backup";
 import { createCheck } from "@test/factories";
 import { createTestPhone, type TestPhone } from "@test/sync/testPhone";
 
@@ -71,7 +78,7 @@ describe("a record that exists on both", () => {
     const summary = await importFile(phone, await makeBackupFile(source));
 
     expect(summary).toMatchObject({ deletedCount: 4, addedCounts: { check: 0 } });
-    await expectEmptyPhone();
+    await expectEmptyPhone(phone);
   });
 
   test("stays deleted if that happened after the preview", async () => {
@@ -81,6 +88,6 @@ describe("a record that exists on both", () => {
 
     await importBackup(phone, backup, createTask());
 
-    await expectEmptyPhone();
+    await expectEmptyPhone(phone);
   });
 });
