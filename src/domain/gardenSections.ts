@@ -22,7 +22,7 @@ export type GardenItem =
       key: string;
       isFirst: boolean;
       isLast: boolean;
-      isInPlace: boolean;
+      hasLocationHeader: boolean;
     } & PlantMatch);
 
 function toRows(plants: readonly GardenPlant[]): PlantMatch[] {
@@ -95,7 +95,7 @@ export function flattenSections(sections: readonly GardenSection[]): GardenItem[
       key: row.plant.id,
       isFirst: index === 0,
       isLast: index === rows.length - 1,
-      isInPlace: header?.location !== undefined,
+      hasLocationHeader: header?.location !== undefined,
     }));
     if (header === null || rows.length === 0) return plantItems;
     return [{ ...header, type: "header", key: `header-${sectionIndex}` }, ...plantItems];

@@ -40,7 +40,7 @@ function formatSubtitle({ plants, view }: GardenHeaderProps): string {
 export function GardenHeader({ plants, view }: GardenHeaderProps): ReactElement {
   const navigation = useNavigation();
   const { isRefetchError, refetch } = useGardenPlants();
-  const { query, setQuery, selectedPlace } = view;
+  const { query, setQuery, selectedLocationLabel } = view;
   const subtitle = formatSubtitle({ plants, view });
   useAnnouncement(query?.trim() ? subtitle : null);
   // Add plant takes the position of Close search.
@@ -54,7 +54,9 @@ export function GardenHeader({ plants, view }: GardenHeaderProps): ReactElement 
           icon="add"
           label="Add plant"
           variant="primary"
-          onPress={() => navigation.navigate("PlantForm", { locationLabel: selectedPlace ?? "" })}
+          onPress={() =>
+            navigation.navigate("PlantForm", { locationLabel: selectedLocationLabel ?? "" })
+          }
         />
       </>
     ) : (

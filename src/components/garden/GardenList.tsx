@@ -37,7 +37,7 @@ function PlantList({ plants, request }: GardenListProps): ReactElement {
   useScrollToRequest(listRef, view);
   const { items } = view;
 
-  function checkPlace(locationLabel: string | null): void {
+  function startLocationRound(locationLabel: string | null): void {
     const listedPlants = items.flatMap((item) => (item.type === "plant" ? item.plant : []));
     const filter = { type: "location", label: locationLabel ?? "" } as const;
     startRound({ plants: listRoundPlants(listedPlants, filter, today), locationLabel });
@@ -48,14 +48,14 @@ function PlantList({ plants, request }: GardenListProps): ReactElement {
       case "empty":
         return <NoMatch view={view} />;
       case "header":
-        return <GardenSectionHeader header={item} onCheckPlace={checkPlace} />;
+        return <GardenSectionHeader header={item} onCheckAll={startLocationRound} />;
       case "plant":
         return (
           <CardSegment isFirst={item.isFirst} isLast={item.isLast}>
             <PlantRow
               plant={item.plant}
               noteExcerpt={item.noteExcerpt}
-              showsPlace={!item.isInPlace && view.selectedPlace === null}
+              showsLocationLabel={!item.hasLocationHeader && view.selectedLocationLabel === null}
             />
           </CardSegment>
         );

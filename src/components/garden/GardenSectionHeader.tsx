@@ -8,12 +8,12 @@ import type { SectionHeader } from "@/domain/gardenSections";
 
 interface GardenSectionHeaderProps {
   header: SectionHeader;
-  onCheckPlace: (locationLabel: string | null) => void;
+  onCheckAll: (locationLabel: string | null) => void;
 }
 
 export function GardenSectionHeader({
   header,
-  onCheckPlace,
+  onCheckAll,
 }: GardenSectionHeaderProps): ReactElement {
   const { title, detail, location } = header;
   return (
@@ -34,7 +34,7 @@ export function GardenSectionHeader({
           accessibilityLabel={`Check all in ${title}`}
           variant="text"
           size="small"
-          onPress={() => onCheckPlace(location.label)}
+          onPress={() => onCheckAll(location.label)}
         />
       )}
     </View>

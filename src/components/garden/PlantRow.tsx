@@ -33,11 +33,11 @@ function SyncDot({ syncStatus }: { syncStatus: SyncStatus }): ReactElement | nul
 
 interface PlantRowProps extends PlantMatch {
   /** False if a header or the selected chip shows the location label. */
-  showsPlace: boolean;
+  showsLocationLabel: boolean;
 }
 
 export const PlantRow = memo(function PlantRow({
-  showsPlace,
+  showsLocationLabel,
   ...match
 }: PlantRowProps): ReactElement {
   const navigation = useNavigation();
@@ -60,7 +60,7 @@ export const PlantRow = memo(function PlantRow({
               <TruncatedText variant="label" text={formatPlantName(plant)} />
               <SyncDot syncStatus={plant.overallSyncStatus} />
             </View>
-            {showsPlace && plant.locationLabel !== null && (
+            {showsLocationLabel && plant.locationLabel !== null && (
               <TruncatedText variant="caption" color="textSecondary" text={plant.locationLabel} />
             )}
           </View>

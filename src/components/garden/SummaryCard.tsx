@@ -58,8 +58,8 @@ interface SummaryCardProps {
 export function SummaryCard({ plants, view }: SummaryCardProps): ReactElement | null {
   const today = useToday();
   const isCompact = useIsCompact();
-  const { filter, selectedPlace } = view;
-  const round = useUnfinishedRound(selectedPlace);
+  const { filter, selectedLocationLabel } = view;
+  const round = useUnfinishedRound(selectedLocationLabel);
   const { summary, roundPlants } = useMemo(() => {
     const scope = filter.type === "location" ? filter : ({ type: "all" } as const);
     return {
@@ -86,7 +86,7 @@ export function SummaryCard({ plants, view }: SummaryCardProps): ReactElement | 
           >
             {formatSummaryHeadline(summary, today)}
           </AppText>
-          <StartButton plants={roundPlants} locationLabel={selectedPlace} />
+          <StartButton plants={roundPlants} locationLabel={selectedLocationLabel} />
         </View>
       )}
       {summary.nextDueDay !== null && (

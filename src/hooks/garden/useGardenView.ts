@@ -26,7 +26,7 @@ export interface GardenView {
   filter: GardenFilter;
   setFilter: (filter: GardenFilter) => void;
   /** The location label that filters the list, if any. A search ignores it. */
-  selectedPlace: string | null;
+  selectedLocationLabel: string | null;
   /** Null while the search field is closed. */
   query: string | null;
   setQuery: (query: string | null) => void;
@@ -76,7 +76,7 @@ export function useGardenView(
     filters,
     filter,
     setFilter,
-    selectedPlace: activeFilter.type === "location" ? activeFilter.label : null,
+    selectedLocationLabel: activeFilter.type === "location" ? activeFilter.label : null,
     query,
     setQuery,
     notesQuery,
