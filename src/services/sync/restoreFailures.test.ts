@@ -2,8 +2,8 @@ import { formatRecoveryCode } from "@/domain/recoveryCode";
 import type { RestoreOutcome } from "@/domain/syncSummary";
 import { createLargeGarden } from "@dev/demo/createLargeGarden";
 import { createPlant } from "@test/factories";
-import { startStalledRestore } from "@test/sync/stalledRestore";
 import { listPlantNames, restoreJournal } from "@test/sync/restoreSteps";
+import { startStalledRestore } from "@test/sync/stalledRestore";
 import { dropRequest, dropResponse, respondWith, respondWithHtml } from "@test/sync/testNetwork";
 import { createTestPhone, restartApp, type TestPhone } from "@test/sync/testPhone";
 
