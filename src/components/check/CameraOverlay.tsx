@@ -22,7 +22,7 @@ const FAILURE_REASONS: Record<CaptureFailure, string> = {
   storageFull: "didn't work, and storage is full. You can carry on without it.",
 };
 
-const { shade, control, transparent } = OVERLAY_COLORS;
+const { background, shade, control, transparent } = OVERLAY_COLORS;
 
 export interface CameraOverlayProps {
   header: ReactElement;
@@ -87,8 +87,9 @@ export function CameraOverlay({
           )}
         </FramingGuide>
         <LinearGradient
-          colors={[transparent, control, shade]}
-          locations={[0, 0.18, 1]}
+          // Opaque from the prompt down, because the preview's edge can lie behind its text.
+          colors={[transparent, background]}
+          locations={[0, 0.18]}
           style={[styles.bottom, { paddingBottom: bottom + SPACING.lg }]}
         >
           {failure === undefined ? (
@@ -111,7 +112,7 @@ export function CameraOverlay({
 }
 
 const styles = StyleSheet.create({
-  screen: { flex: 1, backgroundColor: OVERLAY_COLORS.background },
+  screen: { flex: 1, backgroundColor: background },
   // On a short screen, the preview extends under the header.
   top: { zIndex: 1, paddingBottom: SPACING.lg },
   bottom: { gap: SPACING.lg, paddingTop: SPACING.xxxl, paddingHorizontal: GUTTER },
