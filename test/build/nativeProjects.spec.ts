@@ -1,7 +1,7 @@
 import { expect, test } from "@playwright/test";
 import { AndroidConfig } from "expo/config-plugins";
 import { execFileSync } from "node:child_process";
-import { existsSync } from "node:fs";
+import { existsSync, readFileSync } from "node:fs";
 import { cp, mkdtemp, readFile, rm, symlink } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import path from "node:path";
@@ -160,6 +160,15 @@ test("the iOS app delegate gives React Native's factory to the scene delegate", 
   expect(await readIosFile("Trefoil/AppDelegate.swift")).toContain(
     "ExpoReactNativeFactoryProvider",
   );
+});
+
+test("no library's Gradle file names Firebase", () => {
+  const firebasePaths = Object.keys(dependencies)
+    .map((name) => path.join(MODULE_DIRECTORY, name, "android/build.gradle"))
+    .filter((gradlePath) => existsSync(gradlePath))
+    .filter((gradlePath) => readFileSync(gradlePath, "utf8").includes("com.google.firebase"));
+
+  expect(firebasePaths).toEqual([]);
 });
 
 test("Android turns off expo-camera's barcode scanner, which links ML Kit", async () => {

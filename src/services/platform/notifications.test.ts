@@ -1,5 +1,5 @@
 import { DeviceEventEmitter, Platform } from "react-native";
-import type { Notification } from "react-native-notify-kit";
+import notifee, { EventType, type Notification } from "react-native-notify-kit";
 
 import { createNotifications, notificationPermission } from "./notifications";
 
@@ -109,6 +109,17 @@ test.each([
   unsubscribe();
 
   expect(listener).toHaveBeenCalledTimes(callCount);
+});
+
+test("a press that brings the app back from the background reaches the listener", async () => {
+  const onBackgroundEvent = jest.spyOn(notifee, "onBackgroundEvent");
+  const listener = jest.fn();
+  const unsubscribe = createNotifications(jest.fn()).subscribeToPresses(listener);
+
+  await onBackgroundEvent.mock.lastCall?.[0]({ type: EventType.PRESS, detail: {} });
+  unsubscribe();
+
+  expect(listener).toHaveBeenCalledTimes(1);
 });
 
 test.each([
