@@ -1,6 +1,6 @@
 import type { Page } from "@playwright/test";
 
-import { pressButton, rateLeaves, runCheck, selectSeverity } from "./support/checkSteps";
+import { pressButton, rateLeaves, runCheck, selectSeverity, takePhoto } from "./support/checkSteps";
 import { openLatestCheck, openPlant } from "./support/journalSteps";
 import { expect, test } from "./support/test";
 
@@ -117,10 +117,10 @@ test("a check resumes after a reload with its photo and rating", async ({ page, 
   await launchApp({ garden: GARDEN });
   await openPlant(page, "Basil");
   await pressButton(page, "Start check");
-  await pressButton(page, "Take photo");
+  await takePhoto(page);
   await selectSeverity(page, "Treat");
   await pressButton(page, "Next");
-  await pressButton(page, "Take photo");
+  await takePhoto(page);
   // A capture is deleted only after the draft that replaces it is written.
   await expect.poll(() => listStoredPhotos(page)).toEqual(Array(2).fill(COMPRESSED_PHOTO));
 

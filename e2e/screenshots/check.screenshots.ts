@@ -1,6 +1,6 @@
 import type { Page } from "@playwright/test";
 
-import { pressButton, rateLeaves, selectSeverity } from "../support/checkSteps";
+import { pressButton, rateLeaves, selectSeverity, takePhoto } from "../support/checkSteps";
 import { openPlant } from "../support/journalSteps";
 import { keepInView } from "../support/keepInView";
 import { expect, test } from "../support/screenshotTest";
@@ -35,7 +35,7 @@ test("steps and review", async ({ page, launchApp, capture }) => {
   await expect(page.getByRole("button", { name: "Take photo" })).toBeEnabled();
   await capture("check-camera");
 
-  await pressButton(page, "Take photo");
+  await takePhoto(page);
   await capture("check-rating-first-leaf");
 
   await pressButton(page, "Retake");
@@ -48,7 +48,7 @@ test("steps and review", async ({ page, launchApp, capture }) => {
 
   await selectSeverity(page, "Treat");
   await pressButton(page, "Next");
-  await pressButton(page, "Take photo");
+  await takePhoto(page);
   await selectSeverity(page, "Watch");
   await capture("check-rating");
 
@@ -164,7 +164,7 @@ test("camera failures", async ({ page, launchApp, capture }) => {
       throw new Error("Failed to capture image");
     };
   });
-  await pressButton(page, "Take photo");
+  await takePhoto(page);
   await expect(page.getByText("That photo of leaf 1 didn't work.")).toBeVisible();
   await capture("check-camera-capture-failed");
 

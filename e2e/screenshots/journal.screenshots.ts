@@ -1,6 +1,6 @@
 import type { CheckSeed, PlantSeed } from "@dev/demo/plantSeed";
 
-import { pressButton, runCheck, selectSeverity } from "../support/checkSteps";
+import { pressButton, runCheck, selectSeverity, takePhoto } from "../support/checkSteps";
 import {
   openLatestCheck,
   openPlant,
@@ -105,7 +105,7 @@ test("failed checks and a draft", async ({ page, launchApp, capture }) => {
   await capture("journal-failed-checks");
 
   await pressButton(page, "Start check");
-  await pressButton(page, "Take photo");
+  await takePhoto(page);
   await selectSeverity(page, "Watch");
   await pressButton(page, "Next");
   await page.getByRole("heading", { name: "Leaf 2 of 3" }).waitFor();

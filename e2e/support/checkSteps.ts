@@ -11,12 +11,16 @@ export function selectSeverity(page: Page, label: SeverityLabel): Promise<void> 
   return page.getByRole("radio", { name: label }).click();
 }
 
+export async function takePhoto(page: Page): Promise<void> {
+  // Chromium's fake camera is ready before its first frame, which would give a black photo.
+  await page.waitForFunction(() => (document.querySelector("video")?.currentTime ?? 0) > 0);
+  await pressButton(page, "Take photo");
+}
+
 /** From the first leaf's camera to the review. */
 export async function rateLeaves(page: Page, labels: LeafLabels): Promise<void> {
   for (const label of labels) {
-    // Chromium's fake camera is ready before its first frame, which would give a black photo.
-    await page.waitForFunction(() => (document.querySelector("video")?.currentTime ?? 0) > 0);
-    await pressButton(page, "Take photo");
+    await takePhoto(page);
     await selectSeverity(page, label);
     await pressButton(page, "Next");
   }
