@@ -1,5 +1,6 @@
 import {
   areOverlapping,
+  calculateBoundingRectangle,
   createCenteredRectangle,
   expandRectangle,
   isInsideCanvas,
@@ -101,12 +102,15 @@ function positionLabel(
   if (!isInsideCanvas(expandRectangle(anchorBox, ANCHOR_GAP), size)) return undefined;
   if (reservedBoxes.some((box) => areOverlapping(box, anchorBox))) return undefined;
 
-  const [best] = listCandidateBoxes(anchor, estimateTextSize(text, fontSize))
+  const candidateBoxes = listCandidateBoxes(anchor, estimateTextSize(text, fontSize));
+  const candidateBounds = calculateBoundingRectangle(candidateBoxes);
+  const nearbyObstacles = obstacles.filter(({ box }) => areOverlapping(box, candidateBounds));
+  const [best] = candidateBoxes
     .filter((box) => isInsideCanvas(expandRectangle(box, EDGE_MARGIN), size))
     .filter((box) => !reservedBoxes.some((reservedBox) => areOverlapping(box, reservedBox)))
     .map((box) => ({
       box,
-      covered: obstacles.filter((obstacle) => areOverlapping(box, obstacle.box)),
+      covered: nearbyObstacles.filter((obstacle) => areOverlapping(box, obstacle.box)),
     }))
     .filter(({ covered }) => covered.every(({ isCoverable }) => isLeading && isCoverable))
     .map(({ box, covered }) => ({

@@ -54,3 +54,11 @@ export function calculateDistanceToRectangle(point: Point, rectangle: Rectangle)
     Math.max(Math.abs(point.y - center.y) - rectangle.height / 2, 0),
   );
 }
+
+export function calculateBoundingRectangle(boxes: Rectangle[]): Rectangle {
+  const x = Math.min(...boxes.map((box) => box.x));
+  const y = Math.min(...boxes.map((box) => box.y));
+  const right = Math.max(...boxes.map((box) => box.x + box.width));
+  const bottom = Math.max(...boxes.map((box) => box.y + box.height));
+  return { x, y, width: right - x, height: bottom - y };
+}
