@@ -11,6 +11,14 @@ function getJournalRows(page: Page) {
   return page.getByRole("button", { name: /confidence, leaves/ });
 }
 
+/** The list positions its rows absolutely, so their order in the document is arbitrary. */
+function getTopRowName(page: Page) {
+  return getJournalRows(page).evaluateAll((rows) => {
+    rows.sort((a, b) => a.getBoundingClientRect().top - b.getBoundingClientRect().top);
+    return rows[0]?.ariaLabel;
+  });
+}
+
 /** Returns the stored photos, which the browser's fake keeps in Cache Storage. */
 function listStoredPhotos(page: Page) {
   return page.evaluate(async () => {
@@ -54,9 +62,9 @@ test("acceptance 4: three Watch leaves give Watch, High, at the top of the Journ
   await pressButton(page, "Save");
 
   await expect(getJournalRows(page)).toHaveCount(2);
-  await expect(getJournalRows(page).first()).toHaveAccessibleName(
-    /^Today, .*, Watch, High confidence, leaves Watch Watch Watch/,
-  );
+  await expect
+    .poll(() => getTopRowName(page))
+    .toMatch(/^Today, .*, Watch, High confidence, leaves Watch Watch Watch/);
 });
 
 test.describe("without the camera permission", () => {
