@@ -13,8 +13,7 @@ const SCREEN_TESTS = "**/src/**/*.test.tsx";
 const ANDROID_SCREEN_TESTS = "**/src/**/*.android.test.tsx";
 const PLATFORM_TESTS = "**/src/services/platform/**/*.test.ts";
 
-/** SWC compiles the libraries, since Babel takes minutes for them on a cold cache. */
-function createLibraryTransform(parser, platform) {
+function createSwcTransform(parser, platform) {
   const transform = {
     react: { runtime: "automatic" },
     // Expo's Babel preset inlines this.
@@ -23,14 +22,19 @@ function createLibraryTransform(parser, platform) {
   return ["@swc/jest", { swcrc: false, jsc: { parser, transform, target: "es2022" } }];
 }
 
+/** Babel takes minutes on a cold cache, so it compiles only components, for their worklets. */
 function createTransform(platform) {
   const flowParser = { syntax: "flow", jsx: true, all: true, enums: true, components: true };
   // Without `engine`, Babel also lowers classes and async functions, which Metro does not.
   const caller = { name: "metro", bundler: "jest", engine: "hermes", platform };
   return {
-    "/node_modules/.+\\.jsx?$": createLibraryTransform(flowParser, platform),
-    "/node_modules/.+\\.tsx?$": createLibraryTransform({ syntax: "typescript" }, platform),
+    "/node_modules/.+\\.jsx?$": createSwcTransform(flowParser, platform),
+    "\\.ts$|\\.test\\.tsx$|/node_modules/.+\\.tsx$": createSwcTransform(
+      { syntax: "typescript" },
+      platform,
+    ),
     "\\.[jt]sx?$": ["babel-jest", { caller }],
+    "\\.(sql|svg|txt)$": "<rootDir>/test/textTransform.js",
   };
 }
 
