@@ -157,7 +157,7 @@ test("journal after a check", async ({ page, context, launchApp, capture }) => {
   await context.setOffline(true);
   await runCheck(page, ["Healthy", "Treat", "Watch"]);
   await page.getByText("Now Treat, was Critical").waitFor();
-  await capture("journal-next-plant");
+  await capture("journal-after-check");
 });
 
 test("unreadable checks and notes", async ({ page, launchApp, capture }) => {
